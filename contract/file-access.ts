@@ -1,0 +1,19 @@
+import * as v from 'valibot';
+
+/** The most that one message carries, before base64. */
+export const CHUNK_BYTES = 2 ** 20;
+
+const offset = v.pipe(v.number(), v.integer(), v.minValue(0));
+const range = { position: offset, length: v.pipe(offset, v.maxValue(CHUNK_BYTES)) };
+
+/** A file that the app has lent to a page. The page never learns where it is stored. */
+export const LentFile = v.object({ handle: v.string(), name: v.string(), size: offset });
+export type LentFile = v.InferOutput<typeof LentFile>;
+
+/** What the app answers for both pages. Bytes travel as base64. */
+export const fileAccessMethods = {
+  readFile: { params: v.object({ handle: v.string(), ...range }), result: v.string() },
+  appendFile: { params: v.object({ handle: v.string(), base64: v.string() }), result: v.void() },
+  /** Bundled data such as CMaps, fonts and WebAssembly. Returns less than `length` only at the end. */
+  readAsset: { params: v.object({ name: v.string(), ...range }), result: v.string() },
+};

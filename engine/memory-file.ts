@@ -1,0 +1,34 @@
+import type { ByteSource, OutputFile } from './host';
+
+export function memorySource(name: string, bytes: Uint8Array): ByteSource {
+  return {
+    name,
+    size: bytes.length,
+    read: async (position = 0, length = bytes.length) => bytes.subarray(position, position + length),
+    openSync: async () => ({
+      readInto: (target, position) => target.set(bytes.subarray(position, position + target.length)),
+      close: () => undefined,
+    }),
+  };
+}
+
+export function concatBytes(chunks: readonly Uint8Array[]): Uint8Array {
+  const whole = new Uint8Array(chunks.reduce((sum, chunk) => sum + chunk.length, 0));
+  let position = 0;
+  for (const chunk of chunks) {
+    whole.set(chunk, position);
+    position += chunk.length;
+  }
+  return whole;
+}
+
+export function memoryOutput(name: string): OutputFile & { bytes(): Uint8Array } {
+  const chunks: Uint8Array[] = [];
+  return {
+    write: async (chunk) => {
+      chunks.push(new Uint8Array(chunk));
+    },
+    bytes: () => concatBytes(chunks),
+    reopen: async () => memorySource(name, concatBytes(chunks)),
+  };
+}

@@ -1,0 +1,24 @@
+import { expect, test } from 'vitest';
+import { nodeHost } from '#server/node-host/node-host';
+import { textPdf } from '#testing/text-pdf';
+import { memorySource } from '../memory-file';
+import { openDocument } from './open-document';
+import { renderPage } from './render-page';
+
+const open = (bytes, password?) => openDocument(memorySource('in.pdf', bytes), nodeHost, password);
+
+test('opens a locked PDF with its password and draws its text', async () => {
+  const document = await open(await textPdf(['One', 'Two'], { password: 'open' }), 'open');
+  const page = renderPage(document, 1, 842);
+  document.close();
+  expect([document.pageCount, page.width, page.height]).toEqual([2, 595, 842]);
+  expect(page.data.some((sample) => sample < 100)).toBe(true);
+});
+
+test('says whether a file is not a PDF, damaged or locked', async () => {
+  const locked = await textPdf(['One'], { password: 'open' });
+  await expect(open(new TextEncoder().encode('hello'))).rejects.toMatchObject({ code: 'not-pdf' });
+  await expect(open(locked.subarray(0, 40))).rejects.toMatchObject({ code: 'damaged' });
+  await expect(open(locked)).rejects.toMatchObject({ code: 'password-required' });
+  await expect(open(locked, 'shut')).rejects.toMatchObject({ code: 'wrong-password' });
+});

@@ -1,0 +1,26 @@
+import { readdirSync, rmSync } from 'node:fs';
+import { basename, join } from 'node:path';
+import { build } from 'esbuild';
+
+const ENTRY_SUFFIX = '.entry.ts';
+
+/** Each `NAME.entry.ts` starts a process or a thread, and becomes `dist/NAME.js`. */
+const entryPoints = ['cli', 'server'].flatMap((folder) =>
+  readdirSync(folder, { recursive: true, encoding: 'utf8' })
+    .filter((path) => path.endsWith(ENTRY_SUFFIX))
+    .map((path) => ({ in: join(folder, path), out: basename(path, ENTRY_SUFFIX) })),
+);
+
+rmSync('dist/chunks', { recursive: true, force: true });
+await build({
+  entryPoints,
+  outdir: 'dist',
+  chunkNames: 'chunks/[name]-[hash]',
+  bundle: true,
+  splitting: true,
+  packages: 'external',
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  logLevel: 'warning',
+});

@@ -1,0 +1,5 @@
+import { nodeHost } from '#server/node-host/node-host';
+
+export function testTask(signal = new AbortController().signal) {
+  return { host: nodeHost, signal, progress: () => undefined };
+}

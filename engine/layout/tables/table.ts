@@ -1,0 +1,34 @@
+import type { Box } from '../../geometry';
+import type { Colour, Shape, Word } from '../../pdf/page-content';
+
+export interface Border {
+  width: number;
+  colour: Colour;
+}
+
+/** A rectangle of slots in a table's grid. */
+export interface Span {
+  row: number;
+  column: number;
+  rowSpan: number;
+  columnSpan: number;
+}
+
+export interface TableCell extends Box, Span {
+  /** The page's own word objects. */
+  words: Word[];
+  fill: Colour | null;
+  borders: Record<keyof Box, Border | null>;
+}
+
+export interface Table extends Box {
+  /** Ascending, one more than there are columns. */
+  columnEdges: number[];
+  rowEdges: number[];
+  /** By row, then column. They cover every slot of the grid exactly once. */
+  cells: TableCell[];
+  /** How many rows at the top name the columns. */
+  headerRows: number;
+  /** The page's shapes that the borders and fills stand for, so that nobody draws them again. */
+  shapes: Shape[];
+}

@@ -13,7 +13,10 @@ export type LentFile = v.InferOutput<typeof LentFile>;
 /** What the app answers for both pages. Bytes travel as base64. */
 export const fileAccessMethods = {
   readFile: { params: v.object({ handle: v.string(), ...range }), result: v.string() },
+  /** Starts a draft: a temporary file that the app deletes unless it keeps it. Returns its handle. */
+  createFile: { params: v.object({ name: v.string() }), result: v.string() },
   appendFile: { params: v.object({ handle: v.string(), base64: v.string() }), result: v.void() },
+  finishFile: { params: v.object({ handle: v.string() }), result: LentFile },
   /** Bundled data such as CMaps, fonts and WebAssembly. Returns less than `length` only at the end. */
   readAsset: { params: v.object({ name: v.string(), ...range }), result: v.string() },
 };

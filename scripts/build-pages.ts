@@ -1,0 +1,33 @@
+import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { bundlePage } from './bundle-page';
+import { ASSET_PACKS } from './page-assets';
+
+const OUTPUT = 'app/assets/generated';
+mkdirSync(OUTPUT, { recursive: true });
+
+const pages = readdirSync('webview').filter((name) => existsSync(join('webview', name, 'main.ts')));
+for (const page of pages)
+  writeFileSync(join(OUTPUT, `${page}.html`), await bundlePage(join('webview', page)));
+
+const places: Record<string, [pack: string, position: number, length: number]> = {};
+for (const [pack, assets] of Object.entries(ASSET_PACKS)) {
+  let position = 0;
+  const contents = Object.entries(assets).map(([name, path]) => {
+    const bytes = readFileSync(path);
+    places[name] = [pack, position, bytes.length];
+    position += bytes.length;
+    return bytes;
+  });
+  writeFileSync(join(OUTPUT, `${pack}.bin`), Buffer.concat(contents));
+}
+
+const requires = (names: string[], extension: string): string =>
+  names.map((name) => `'${name}': require('./${name}.${extension}')`).join(', ');
+writeFileSync(
+  join(OUTPUT, 'index.js'),
+  `exports.pages = { ${requires(pages, 'html')} };
+exports.packs = { ${requires(Object.keys(ASSET_PACKS), 'bin')} };
+exports.places = ${JSON.stringify(places)};
+`,
+);

@@ -32,3 +32,15 @@ export function unionOf(boxes: Iterable<Box>): Box {
   }
   return union;
 }
+
+/** Inside out (see `isEmpty`) where the two do not meet. */
+export function intersectionOf(a: Box, b: Box): Box {
+  return {
+    left: Math.max(a.left, b.left),
+    top: Math.max(a.top, b.top),
+    right: Math.min(a.right, b.right),
+    bottom: Math.min(a.bottom, b.bottom),
+  };
+}
+
+export const isEmpty = (box: Box): boolean => !(box.right > box.left && box.bottom > box.top);

@@ -22,7 +22,11 @@ export interface PdfiumMemory {
 export interface Pdfium {
   readonly calls: PdfiumCalls;
   readonly memory: PdfiumMemory;
+  /** Room for the small results of a call, to be read before the next one. */
+  readonly out: number;
 }
+
+const OUT_BYTES = 64;
 
 let instance: Promise<Pdfium> | undefined;
 
@@ -38,10 +42,8 @@ async function start(host: Host): Promise<Pdfium> {
     locateFile: (path: string) => path,
   });
   module.PDFiumExt_Init();
-  return {
-    calls: module.pdfium.wasmExports as unknown as PdfiumCalls,
-    memory: module.pdfium as unknown as PdfiumMemory,
-  };
+  const calls = module.pdfium.wasmExports as unknown as PdfiumCalls;
+  return { calls, memory: module.pdfium as unknown as PdfiumMemory, out: calls.malloc(OUT_BYTES) };
 }
 
 /** Lends `size` bytes of PDFium's heap for the length of `use`. */
@@ -53,4 +55,28 @@ export function withHeap<T>({ calls }: Pdfium, size: number, use: (pointer: numb
   } finally {
     calls.free(pointer);
   }
+}
+
+/** The 32-bit float or integer that the last call left in slot `index` of `out`. */
+export const floatOut = ({ memory, out }: Pdfium, index = 0): number => memory.HEAPF32[(out >>> 2) + index]!;
+export const intOut = ({ memory, out }: Pdfium, index = 0): number => memory.HEAP32[(out >>> 2) + index]!;
+
+/** Runs one of the calls that first report the length that they need and then fill a buffer. */
+export function readBytes(pdfium: Pdfium, fill: (buffer: number, length: number) => number): Uint8Array {
+  const length = fill(0, 0);
+  if (length <= 0) return new Uint8Array();
+  return withHeap(pdfium, length, (buffer) => {
+    fill(buffer, length);
+    return pdfium.memory.HEAPU8.slice(buffer, buffer + length);
+  });
+}
+
+const DECODERS = { 'utf-8': new TextDecoder(), 'utf-16le': new TextDecoder('utf-16le') };
+
+export function readString(
+  pdfium: Pdfium,
+  encoding: keyof typeof DECODERS,
+  fill: (buffer: number, length: number) => number,
+): string {
+  return DECODERS[encoding].decode(readBytes(pdfium, fill)).split('\0', 1)[0]!;
 }

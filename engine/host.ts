@@ -1,10 +1,13 @@
+import type { OcrRunner } from './ocr/ocr-page';
+
 /** What the engine needs from wherever it runs. Node and the workbench each supply it once. */
 export interface Host {
   readonly codec: ImageCodec;
+  readonly ocr: OcrRunner;
   loadAsset(name: EngineAsset): Promise<Uint8Array>;
 }
 
-export type EngineAsset = 'pdfium.wasm';
+export type EngineAsset = 'pdfium.wasm' | 'tesseract.wasm' | 'eng.traineddata.gz';
 
 /** One piece of work: its host, how it is cancelled and how it reports. */
 export interface Task {

@@ -1,13 +1,17 @@
 import { readFile } from 'node:fs/promises';
 import type { EngineAsset, Host } from '#engine/host';
+import { ocrThreads } from './ocr-threads';
 import { packageFile } from './package-file';
 import { sharpCodec } from './sharp-codec';
 
 const ASSET_FILES: Record<EngineAsset, string> = {
   'pdfium.wasm': '@embedpdf/pdfium/pdfium.wasm',
+  'tesseract.wasm': 'tesseract.js-core/tesseract-core-simd-lstm.wasm',
+  'eng.traineddata.gz': '@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz',
 };
 
 export const nodeHost: Host = {
   codec: sharpCodec,
+  ocr: ocrThreads,
   loadAsset: (name) => readFile(packageFile(ASSET_FILES[name])),
 };

@@ -1,0 +1,56 @@
+import type { Box } from '../geometry';
+import type { Raster } from '../host';
+import type { Turn } from '../raster';
+
+export interface OcrLanguage {
+  /** Tesseract's name for it, such as `deu`. */
+  code: string;
+  /** Its gzipped `traineddata` file. */
+  data: Uint8Array;
+}
+
+export interface OcrRequest {
+  /** One channel, dark text on a light ground. */
+  raster: Raster;
+  dpi: number;
+  /** Finds which way up the text is, and reads it that way. */
+  findTurn: boolean;
+  /** Read along with English. */
+  language?: OcrLanguage;
+}
+
+/** Plain data. Lengths are pixels of the raster after it has been turned by `turn`. */
+export interface OcrPage {
+  width: number;
+  height: number;
+  /** The turn that makes the text upright. */
+  turn: Turn;
+  /** In reading order. */
+  lines: OcrLine[];
+}
+
+export interface OcrLine extends Box {
+  /** Lines with the same number form one paragraph. */
+  paragraph: number;
+  /** From the top of an ascender to the foot of a descender: about nine tenths of the font size. */
+  textHeight: number;
+  /** Clockwise degrees of the baseline. */
+  angle: number;
+  words: OcrWord[];
+}
+
+/** The box is tight around the ink. */
+export interface OcrWord extends Box {
+  text: string;
+  /** The baseline's y at the word's left edge. */
+  baseline: number;
+  /** From 0 to 100. */
+  confidence: number;
+}
+
+/** Runs OCR away from the calling thread, so that it can be stopped and holds up nothing. */
+export interface OcrRunner {
+  /** How many pages it reads at once. */
+  readonly concurrency: number;
+  read(request: OcrRequest, signal: AbortSignal): Promise<OcrPage>;
+}

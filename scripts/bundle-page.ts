@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { type BuildOptions, build, type Plugin } from 'esbuild';
+import { pdfjsInternals } from './pdfjs-internals';
 
 /** The oldest WebViews that PDF.js's legacy build runs in. */
 const TARGETS = ['chrome110', 'safari16.4'];
@@ -34,7 +35,7 @@ async function bundle(entry: string, options?: BuildOptions): Promise<string> {
     // Libraries name these only in branches that run under Node.
     external: ['node:*', 'fs', 'path', 'crypto', 'module', 'url'],
     define: { 'import.meta.url': '"about:blank"' },
-    plugins: [inlineWorkers],
+    plugins: [inlineWorkers, pdfjsInternals],
     logLevel: 'error',
     ...options,
     write: false,

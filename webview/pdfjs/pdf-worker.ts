@@ -1,0 +1,88 @@
+import './coded-errors';
+import source from 'worker:./worker/main.worker';
+import { proxy, type Remote, transfer, wrap } from 'comlink';
+import { CodedError } from '#contract/errors';
+import { startWorker } from '../bridge/start-worker';
+import type { PdfService } from './worker/pdf-service';
+
+export type Service = Remote<PdfService>;
+
+export interface PdfSource {
+  size: number;
+  password?: string;
+  read(position: number, length: number): Promise<Uint8Array>;
+  readAsset(name: string): Promise<Uint8Array>;
+}
+
+/** PDF.js keeps every byte that it has read, and only ending its worker is sure to free them. */
+const BYTE_BUDGET = 40 * 2 ** 20;
+
+let spare: PdfWorker | undefined;
+
+/** A thread running PDF.js. It serves one document at a time, until it has read its budget of bytes. */
+export class PdfWorker {
+  /** The worker that the last document left behind, whose code is already compiled, or a new one. */
+  static take(): PdfWorker {
+    const worker = spare ?? new PdfWorker();
+    spare = undefined;
+    return worker;
+  }
+
+  readonly #thread = startWorker(source);
+  readonly #service: Service;
+  readonly #calls = new Map<Promise<unknown>, (reason: Error) => void>();
+  #bytesRead = 0;
+  #bytesToOpen = Infinity;
+
+  private constructor() {
+    const { port1, port2 } = new MessageChannel();
+    this.#thread.postMessage({}, [port2]);
+    this.#service = wrap(port1);
+  }
+
+  /** What opening took is not counted, or a repaired file would be reopened at every step. */
+  get isSpent(): boolean {
+    return this.#bytesRead - this.#bytesToOpen > BYTE_BUDGET;
+  }
+
+  /** Returns the page count. */
+  async open({ size, password, read, readAsset }: PdfSource): Promise<number> {
+    const handOver = (bytes: Uint8Array): Uint8Array => transfer(bytes, [bytes.buffer as ArrayBuffer]);
+    const readRange = (position: number, length: number): Promise<Uint8Array> => {
+      this.#bytesRead += length;
+      return read(position, length).then(handOver);
+    };
+    const before = this.#bytesRead;
+    this.#bytesToOpen = Infinity;
+    const pageCount = await this.call((service) =>
+      service.open({ size, password }, proxy(readRange), proxy(readAsset)),
+    );
+    this.#bytesToOpen = this.#bytesRead - before;
+    return pageCount;
+  }
+
+  call<T>(work: (service: Service) => Promise<T>): Promise<T> {
+    return new Promise((resolve, reject) => {
+      const call = work(this.#service);
+      this.#calls.set(call, reject);
+      call.finally(() => this.#calls.delete(call)).then(resolve, reject);
+    });
+  }
+
+  /** Ends the worker once the calls under way are done. */
+  async retire(): Promise<void> {
+    await Promise.allSettled(this.#calls.keys());
+    this.#thread.terminate();
+  }
+
+  /** Gives up the document at once. An idle worker with budget left waits for the next one. */
+  release(): void {
+    if (!spare && this.#calls.size === 0 && this.#bytesRead < BYTE_BUDGET) {
+      spare = this;
+      void this.#service.close();
+      return;
+    }
+    this.#thread.terminate();
+    for (const reject of this.#calls.values()) reject(new CodedError('cancelled', 'Cancelled'));
+  }
+}

@@ -1,0 +1,109 @@
+import './jpeg-decoder';
+import './lazy-images';
+import './page-tree';
+import './soft-masks';
+import {
+  getDocument,
+  PasswordResponses,
+  PDFDataRangeTransport,
+  type PDFDocumentProxy,
+  VerbosityLevel,
+} from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { CodedError } from '#contract/errors';
+import { type ReadRange, readingAhead } from './read-ahead';
+
+export type ReadAsset = (name: string) => Promise<Uint8Array>;
+
+/** Small, since the objects of a scan lie scattered between its images. */
+const RANGE_CHUNK_BYTES = 2 ** 14;
+/** To repair a file, PDF.js asks for all of it at once and holds it twice over. */
+const LARGEST_REQUEST = 200 * 2 ** 20;
+/** PDF.js reserves address space for the whole file, which engines refuse from here on. */
+const LARGEST_FILE = 2 ** 31 - 2 ** 21;
+
+export interface LoadedDocument {
+  pdf: PDFDocumentProxy;
+  /** Rejects when the file can no longer be read. PDF.js itself would wait for ever. */
+  failure: Promise<never>;
+}
+
+/** A worker has no DOM for SVG filters; soft-masks.ts stands in for the ones that matter. */
+class NoFilters {
+  addFilter = (): string => 'none';
+  destroy = (): undefined => undefined;
+}
+
+function assetFactories(readAsset: ReadAsset): Record<string, object> {
+  const inFolder = (folder: string): object =>
+    class {
+      fetch = ({ filename }: { filename: string }) => readAsset(`${folder}/${filename}`);
+    };
+  return {
+    StandardFontDataFactory: inFolder('standard_fonts'),
+    WasmFactory: inFolder('wasm'),
+    CMapReaderFactory: class {
+      fetch = async ({ name }: { name: string }) => ({
+        cMapData: await readAsset(`cmaps/${name}.bcmap`),
+        isCompressed: true,
+      });
+    },
+  };
+}
+
+function explain(error: unknown): unknown {
+  if (!(error instanceof Error) || error instanceof CodedError) return error;
+  if (error.name !== 'PasswordException')
+    return new CodedError('damaged', 'The file is damaged or is not a PDF', { cause: error });
+  return 'code' in error && error.code === PasswordResponses.INCORRECT_PASSWORD
+    ? new CodedError('wrong-password', 'The password is wrong')
+    : new CodedError('password-required', 'The file needs a password');
+}
+
+/** Opens a PDF by byte ranges, with PDF.js's parser and painter both on this thread. */
+export async function loadDocument(
+  { size, password }: { size: number; password?: string },
+  read: ReadRange,
+  readAsset: ReadAsset,
+): Promise<LoadedDocument> {
+  if (size === 0) throw new CodedError('not-pdf', 'The file is empty');
+  if (size > LARGEST_FILE) throw new CodedError('too-large', 'The reader opens files of up to 2 GB');
+
+  const range = new PDFDataRangeTransport(size, null);
+  const readRange = readingAhead(read, size);
+  const failure = new Promise<never>((_, reject) => {
+    let closed = false;
+    range.abort = () => {
+      closed = true;
+    };
+    range.requestDataRange = (begin, end) => {
+      if (end - begin > LARGEST_REQUEST)
+        return reject(new CodedError('too-large', 'The file is damaged, and too large to repair here'));
+      readRange(begin, end - begin).then((bytes) => closed || range.onDataRange(begin, bytes), reject);
+    };
+  });
+  const task = getDocument({
+    range,
+    password,
+    rangeChunkSize: RANGE_CHUNK_BYTES,
+    disableAutoFetch: true,
+    disableStream: true,
+    isEvalSupported: false,
+    isImageDecoderSupported: true,
+    enableXfa: false,
+    useWorkerFetch: false,
+    verbosity: VerbosityLevel.ERRORS,
+    ownerDocument: {
+      fonts: (self as unknown as Document).fonts,
+      createElement: () => new OffscreenCanvas(1, 1),
+    } as unknown as Document,
+    FilterFactory: NoFilters,
+    ...assetFactories(readAsset),
+  });
+  try {
+    const opened = task.promise.catch((error) => Promise.reject(explain(error)));
+    return { pdf: await Promise.race([opened, failure]), failure };
+  } catch (error) {
+    await task.destroy();
+    throw error;
+  }
+}

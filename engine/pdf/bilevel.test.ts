@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { bilevelImagesOf, imagePdf } from '#testing/image-pdf';
 import { type Bilevel, toBilevel } from './bilevel';
 import { encodeCcittG4 } from './ccitt-encoder';
+import { encodeJbig2 } from './jbig2-encoder';
 
 function draw(width: number, height: number, isWhite: (x: number, y: number) => boolean) {
   const data = new Uint8Array(width * height).map((_, at) =>
@@ -11,15 +12,21 @@ function draw(width: number, height: number, isWhite: (x: number, y: number) => 
   return toBilevel({ width, height, channels: 1, data });
 }
 
-async function expectRoundTrip(images: Bilevel[]) {
+const ENCODERS = {
+  CCITTFaxDecode: encodeCcittG4,
+  JBIG2Decode: encodeJbig2,
+};
+const FILTERS = ['CCITTFaxDecode', 'JBIG2Decode'] as const;
+
+async function expectRoundTrip(images: Bilevel[], filter: keyof typeof ENCODERS) {
   const stored = images.map((image) => ({
-    bytes: encodeCcittG4(image),
+    bytes: ENCODERS[filter](image),
     entries: {
       Width: image.width,
       Height: image.height,
       ColorSpace: 'DeviceGray',
       BitsPerComponent: 1,
-      Filter: 'CCITTFaxDecode',
+      Filter: filter,
       DecodeParms: { K: -1, Columns: image.width },
     },
   }));
@@ -33,17 +40,17 @@ async function expectRoundTrip(images: Bilevel[]) {
   });
 }
 
-test('poppler reads back runs of every code in both colours', async () => {
+test.each(FILTERS)('poppler reads back runs of every code in both colours from %s', async (filter) => {
   const lengths = [...Array(64).keys(), ...Array.from({ length: 42 }, (_, step) => 64 * (step + 1) + step)];
   const image = draw(
     5600,
     lengths.length * 2,
     (x, y) => y % 2 === 0 || Math.floor(x / lengths[y >> 1]!) !== 1,
   );
-  await expectRoundTrip([image]);
+  await expectRoundTrip([image], filter);
 });
 
-test('poppler reads back any image', async () => {
+test.each(FILTERS)('poppler reads back any image from %s', async (filter) => {
   const shapes = fc.tuple(
     fc.integer({ min: 1, max: 70 }),
     fc.array(fc.boolean(), { minLength: 300, maxLength: 300 }),
@@ -52,5 +59,5 @@ test('poppler reads back any image', async () => {
   const images = fc
     .sample(shapes, { seed: 1, numRuns: 60 })
     .map(([width, cells, run]) => draw(width, 20, (x, y) => cells[Math.floor((y * width + x) / run) % 300]!));
-  await expectRoundTrip(images);
+  await expectRoundTrip(images, filter);
 });

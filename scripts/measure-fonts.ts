@@ -1,8 +1,8 @@
 // Rewrites engine/layout/fonts/advances.json from the free fonts that share Office's metrics.
 // Usage: npx tsx scripts/measure-fonts.ts  (needs fontconfig, and the Liberation, Carlito and Caladea fonts)
 import { execFileSync } from 'node:child_process';
-import { writeFileSync } from 'node:fs';
-import { type Font, openSync } from 'fontkit';
+import { readFileSync, writeFileSync } from 'node:fs';
+import { create, type Font } from 'fontkit';
 
 const TWINS = {
   Arial: 'Liberation Sans',
@@ -20,7 +20,9 @@ const codes = [...range(0x20, 0x7e), ...range(0xa1, 0xbf), ...range(0x391, 0x3c9
 const characters = `${String.fromCodePoint(...codes)}ÆØßæøŁłŒœı×–—‘’“”„•…€™−`;
 
 function advancesOf(pattern: string): string {
-  const font = openSync(execFileSync('fc-match', ['-f', '%{file}', pattern], { encoding: 'utf8' })) as Font;
+  const font = create(
+    readFileSync(execFileSync('fc-match', ['-f', '%{file}', pattern], { encoding: 'utf8' })),
+  ) as Font;
   const advanceOf = (code: number): number =>
     font.hasGlyphForCodePoint(code) ? font.glyphForCodePoint(code).advanceWidth / font.unitsPerEm : 0;
   return [...characters].map((character) => Math.round(1000 * advanceOf(character.charCodeAt(0)))).join(' ');

@@ -1,0 +1,34 @@
+import { decodePDFRawStream, type PDFRawStream } from '@cantoo/pdf-lib';
+import { dictsAt, numberAt } from './objects';
+import { undoPngPredictor } from './predictor';
+
+/** Stops a few kilobytes that inflate without end from taking all memory. */
+const MAX_DECODED_BYTES = 512 * 2 ** 20;
+const FIRST_PNG_PREDICTOR = 10;
+const USUAL_EXPANSION = 4;
+
+/**
+ * A stream's data with its lossless filters undone. Throws on an image codec, on TIFF's predictor,
+ * on damage and past `maxBytes`.
+ */
+export function decodeStream(stream: PDFRawStream, maxBytes = MAX_DECODED_BYTES): Uint8Array {
+  const decoder = decodePDFRawStream(stream);
+  const step = stream.contents.length * USUAL_EXPANSION + 1024;
+  let length = 0;
+  for (let got = step; got === step; length += got) {
+    if (length > maxBytes) throw new RangeError('A stream inflates past the limit');
+    got = decoder.getBytes(step).length;
+  }
+  decoder.reset();
+  const data = decoder.getBytes(length) as Uint8Array;
+
+  const parameters = dictsAt(stream.dict, 'DecodeParms').at(-1);
+  const predictor = numberAt(parameters, 'Predictor') ?? 1;
+  if (predictor <= 1) return data;
+  if (predictor < FIRST_PNG_PREDICTOR) throw new RangeError(`Predictor ${predictor} is not supported`);
+  return undoPngPredictor(data, {
+    columns: numberAt(parameters, 'Columns') ?? 1,
+    colours: numberAt(parameters, 'Colors') ?? 1,
+    bits: numberAt(parameters, 'BitsPerComponent') ?? 8,
+  });
+}

@@ -1,0 +1,33 @@
+import { copyStringIntoBuffer, typedArrayFor } from '@cantoo/pdf-lib';
+import type { ByteSink } from '../../host';
+
+const BUFFER_BYTES = 2 ** 20;
+
+/** Gathers small pieces into large writes, and passes large pieces on without copying them. */
+export class BufferedSink {
+  position = 0;
+  private readonly buffer = new Uint8Array(BUFFER_BYTES);
+  private held = 0;
+
+  constructor(private readonly sink: ByteSink) {}
+
+  /** A string has one character for each byte. */
+  async write(...pieces: (string | Uint8Array)[]): Promise<void> {
+    for (const piece of pieces) {
+      this.position += piece.length;
+      if (this.held + piece.length > BUFFER_BYTES) await this.flush();
+      if (piece.length > BUFFER_BYTES) {
+        await this.sink.write(typedArrayFor(piece));
+        continue;
+      }
+      if (typeof piece === 'string') copyStringIntoBuffer(piece, this.buffer, this.held);
+      else this.buffer.set(piece, this.held);
+      this.held += piece.length;
+    }
+  }
+
+  async flush(): Promise<void> {
+    if (this.held > 0) await this.sink.write(this.buffer.subarray(0, this.held));
+    this.held = 0;
+  }
+}

@@ -1,0 +1,244 @@
+import {
+  PDFArray,
+  PDFBool,
+  type PDFContext,
+  PDFDict,
+  PDFHexString,
+  PDFName,
+  PDFNull,
+  PDFNumber,
+  type PDFObject,
+  PDFString,
+} from '@cantoo/pdf-lib';
+import type { AnyString } from '../objects';
+
+/** Real files nest fewer than 20 deep. */
+const MAX_NESTING = 200;
+const SPREAD_LIMIT = 8192;
+
+const SPACE = 1;
+const DELIMITER = 2;
+const KINDS = new Uint8Array(256);
+for (const character of '\0\t\n\f\r ') KINDS[character.charCodeAt(0)] = SPACE;
+for (const character of '()<>[]{}/%') KINDS[character.charCodeAt(0)] = DELIMITER;
+
+const [LF, CR, PERCENT, OPEN_PAREN, CLOSE_PAREN, SLASH, LESS, GREATER] = [10, 13, 37, 40, 41, 47, 60, 62];
+const [UPPER_R, OPEN_BRACKET, BACKSLASH, CLOSE_BRACKET] = [82, 91, 92, 93];
+
+export const isSpace = (byte: number | undefined): boolean => KINDS[byte!] === SPACE;
+export const isDigit = (byte: number | undefined): boolean => byte! >= 48 && byte! <= 57;
+
+/** What the objects being read belong to. */
+export interface ObjectHome {
+  readonly context: PDFContext;
+  /** Names by their spelling, since the library's own look-up is slow. */
+  readonly names: Map<string, PDFName>;
+  reference(objectNumber: number): PDFObject;
+}
+
+/** Reads PDF's object syntax as leniently as viewers do: a stray word costs one value, not the object. */
+export class SyntaxReader {
+  /** Set to decrypt each string as it is read. */
+  mapString?: (string: AnyString) => PDFObject;
+
+  constructor(
+    readonly bytes: Uint8Array,
+    private readonly home: ObjectHome,
+    public position = 0,
+  ) {}
+
+  /** Skips space and comments, and returns the next byte without taking it. */
+  peek(): number | undefined {
+    const { bytes } = this;
+    for (let inComment = false; ; this.position++) {
+      const byte = bytes[this.position];
+      if (byte === undefined) return undefined;
+      if (inComment) inComment = byte !== LF && byte !== CR;
+      else if (byte === PERCENT) inComment = true;
+      else if (KINDS[byte] !== SPACE) return byte;
+    }
+  }
+
+  takeKeyword(keyword: string): boolean {
+    this.peek();
+    if (!hasTextAt(this.bytes, this.position, keyword)) return false;
+    this.position += keyword.length;
+    return true;
+  }
+
+  takeInteger(): number | undefined {
+    if (!isDigit(this.peek())) return undefined;
+    let value = 0;
+    while (isDigit(this.bytes[this.position])) value = value * 10 + this.bytes[this.position++]! - 48;
+    return value;
+  }
+
+  /** Takes `12 0 obj`. */
+  takeObjectHeader(): { number: number; generation: number } | undefined {
+    const number = this.takeInteger();
+    const generation = this.takeInteger();
+    if (number === undefined || generation === undefined || !this.takeKeyword('obj')) return undefined;
+    return { number, generation };
+  }
+
+  takeValue(depth = 0): PDFObject {
+    if (depth > MAX_NESTING) throw new SyntaxError('Objects are nested too deeply');
+    const byte = this.peek();
+    switch (byte) {
+      case undefined:
+        throw new SyntaxError('The file ends inside an object');
+      case SLASH:
+        return this.takeName();
+      case OPEN_BRACKET:
+        return this.takeArray(depth);
+      case OPEN_PAREN:
+        return this.finishString(this.takeLiteralString());
+      case LESS:
+        if (this.bytes[this.position + 1] === LESS) return this.takeDict(depth);
+        return this.finishString(this.takeHexString());
+      default:
+        return (isDigit(byte) && this.takeReference()) || this.takeWordValue();
+    }
+  }
+
+  private takeWord(): string {
+    let word = '';
+    while (KINDS[this.bytes[this.position]!] === 0) word += String.fromCharCode(this.bytes[this.position++]!);
+    return word;
+  }
+
+  private takeWordValue(): PDFObject {
+    const word = this.takeWord();
+    const number = Number.parseFloat(word);
+    if (Number.isFinite(number)) return PDFNumber.of(number);
+    if (word === 'true') return PDFBool.True;
+    if (word === 'false') return PDFBool.False;
+    if (word === '') this.position++;
+    return word.startsWith('-') || word === '.' ? PDFNumber.of(0) : PDFNull;
+  }
+
+  private takeReference(): PDFObject | undefined {
+    const start = this.position;
+    const number = this.takeInteger()!;
+    if (this.takeInteger() !== undefined && this.peek() === UPPER_R) {
+      this.position++;
+      return this.home.reference(number);
+    }
+    this.position = start;
+    return undefined;
+  }
+
+  private takeName(): PDFName {
+    this.position++;
+    const spelling = this.takeWord();
+    let name = this.home.names.get(spelling);
+    if (!name) {
+      name = PDFName.of(spelling.replace(/#[\da-f]{2}/gi, (code) => code.toUpperCase()));
+      this.home.names.set(spelling, name);
+    }
+    return name;
+  }
+
+  /** An array or dictionary that was never closed ends with its object. */
+  private atEndOfObject(): boolean {
+    return hasTextAt(this.bytes, this.position, 'endobj') || hasTextAt(this.bytes, this.position, 'stream');
+  }
+
+  private takeArray(depth: number): PDFArray {
+    const array = PDFArray.withContext(this.home.context);
+    this.position++;
+    while (this.peek() !== CLOSE_BRACKET) {
+      if (this.atEndOfObject()) return array;
+      array.push(this.takeValue(depth + 1));
+    }
+    this.position++;
+    return array;
+  }
+
+  private takeDict(depth: number): PDFDict {
+    const entries = new Map<PDFName, PDFObject>();
+    this.position += 2;
+    while (!this.takeKeyword('>>') && !this.atEndOfObject()) {
+      const key = this.takeValue(depth + 1);
+      if (key instanceof PDFName && this.peek() !== GREATER) entries.set(key, this.takeValue(depth + 1));
+    }
+    return PDFDict.fromMapWithContext(entries, this.home.context);
+  }
+
+  private takeLiteralString(): PDFString {
+    const start = ++this.position;
+    for (let open = 1; open > 0; ) {
+      const byte = this.bytes[this.position++];
+      if (byte === undefined) throw new SyntaxError('The file ends inside a string');
+      if (byte === BACKSLASH) this.position++;
+      else if (byte === OPEN_PAREN) open++;
+      else if (byte === CLOSE_PAREN) open--;
+    }
+    return PDFString.of(binaryText(this.bytes.subarray(start, this.position - 1)));
+  }
+
+  private takeHexString(): PDFHexString {
+    const start = this.position + 1;
+    const end = this.bytes.indexOf(GREATER, start);
+    if (end < 0) throw new SyntaxError('The file ends inside a string');
+    this.position = end + 1;
+    return PDFHexString.of(binaryText(this.bytes.subarray(start, end)).replace(/[^\da-f]/gi, ''));
+  }
+
+  private finishString(string: AnyString): PDFObject {
+    return this.mapString ? this.mapString(string) : string;
+  }
+}
+
+/** One character for each byte. */
+export function binaryText(bytes: Uint8Array): string {
+  let text = '';
+  for (let start = 0; start < bytes.length; start += SPREAD_LIMIT) {
+    text += Reflect.apply(String.fromCharCode, null, bytes.subarray(start, start + SPREAD_LIMIT));
+  }
+  return text;
+}
+
+export function hasTextAt(bytes: Uint8Array, position: number, text: string): boolean {
+  for (let index = 0; index < text.length; index++) {
+    if (bytes[position + index] !== text.charCodeAt(index)) return false;
+  }
+  return true;
+}
+
+/** -1 when it does not occur. */
+export function indexOfText(bytes: Uint8Array, text: string, from = 0): number {
+  const first = text.charCodeAt(0);
+  let position = bytes.indexOf(first, from);
+  while (position >= 0 && !hasTextAt(bytes, position, text)) position = bytes.indexOf(first, position + 1);
+  return position;
+}
+
+/**
+ * The data of the stream whose dictionary `reader` has just taken, as a view of the file; undefined
+ * if no stream follows. A wrong `length` is mended by looking for the stream's end.
+ */
+export function takeStreamData(
+  reader: SyntaxReader,
+  length: () => number | undefined,
+): Uint8Array | undefined {
+  if (!reader.takeKeyword('stream')) return undefined;
+  const { bytes } = reader;
+  let start = reader.position;
+  while (bytes[start] === 32) start++;
+  if (bytes[start] !== CR && bytes[start] !== LF) start = reader.position;
+  if (bytes[start] === CR) start++;
+  if (bytes[start] === LF) start++;
+
+  let end = start + Math.max(0, length() ?? 0);
+  reader.position = end;
+  while (isSpace(bytes[reader.position])) reader.position++;
+  if (!hasTextAt(bytes, reader.position, 'endstream') && !hasTextAt(bytes, reader.position, 'endobj')) {
+    end = indexOfText(bytes, 'endstream', start);
+    if (end < 0) throw new SyntaxError('The file ends inside a stream');
+    reader.position = end;
+    if (end > start && bytes[end - 1] === LF) end--;
+    if (end > start && bytes[end - 1] === CR) end--;
+  }
+  return bytes.subarray(start, end);
+}

@@ -1,0 +1,105 @@
+import {
+  arrayAsString,
+  PDFArray,
+  type PDFContext,
+  PDFDict,
+  PDFHexString,
+  PDFName,
+  PDFNull,
+  PDFNumber,
+  type PDFObject,
+  PDFRawStream,
+  PDFString,
+} from '@cantoo/pdf-lib';
+
+// The library's own look-ups throw on a value of the wrong type. Real files are full of those, and
+// readers treat them as absent, so these do too.
+
+export type AnyString = PDFString | PDFHexString;
+type Holder = PDFDict | undefined;
+
+const UTF8_MARK = '\xef\xbb\xbf';
+/** Far deeper than any real page tree or form; it ends a chain of parents that loops. */
+const MAX_ANCESTORS = 64;
+
+/** The value as it is stored, which may be a reference. */
+export const rawAt = (dict: Holder, key: string): PDFObject | undefined => dict?.get(PDFName.of(key));
+
+export function valueAt(dict: Holder, key: string): PDFObject | undefined {
+  const value = dict?.lookup(PDFName.of(key));
+  return value === PDFNull ? undefined : value;
+}
+
+export const asDict = (value: unknown): PDFDict | undefined => (value instanceof PDFDict ? value : undefined);
+export const asName = (value: unknown): string | undefined =>
+  value instanceof PDFName ? value.decodeText() : undefined;
+export const asNumber = (value: unknown): number | undefined =>
+  value instanceof PDFNumber ? value.asNumber() : undefined;
+export const asString = (value: unknown): AnyString | undefined =>
+  value instanceof PDFString || value instanceof PDFHexString ? value : undefined;
+
+export const dictAt = (dict: Holder, key: string): PDFDict | undefined => asDict(valueAt(dict, key));
+export const nameAt = (dict: Holder, key: string): string | undefined => asName(valueAt(dict, key));
+export const numberAt = (dict: Holder, key: string): number | undefined => asNumber(valueAt(dict, key));
+export const bytesAt = (dict: Holder, key: string): Uint8Array | undefined =>
+  asString(valueAt(dict, key))?.asBytes();
+
+export function arrayAt(dict: Holder, key: string): PDFArray | undefined {
+  const value = valueAt(dict, key);
+  return value instanceof PDFArray ? value : undefined;
+}
+
+export function streamAt(dict: Holder, key: string): PDFRawStream | undefined {
+  const value = valueAt(dict, key);
+  return value instanceof PDFRawStream ? value : undefined;
+}
+
+/** An array's items with references followed. A lone value counts as an array of one. */
+export function itemsAt(dict: Holder, key: string): (PDFObject | undefined)[] {
+  const value = valueAt(dict, key);
+  if (!(value instanceof PDFArray)) return value ? [value] : [];
+  return value.asArray().map((_, index) => value.lookup(index));
+}
+
+export const dictsAt = (dict: Holder, key: string): PDFDict[] =>
+  itemsAt(dict, key).filter((item) => item instanceof PDFDict);
+export const numbersAt = (dict: Holder, key: string): number[] =>
+  itemsAt(dict, key).map((item) => asNumber(item) ?? 0);
+
+export function textAt(dict: Holder, key: string): string | undefined {
+  const string = asString(valueAt(dict, key));
+  if (!string) return undefined;
+  const bytes = string.asBytes();
+  const isUtf8 = arrayAsString(bytes.subarray(0, UTF8_MARK.length)) === UTF8_MARK;
+  return isUtf8 ? new TextDecoder().decode(bytes) : string.decodeText();
+}
+
+/** The nearest of a page or form field and its ancestors that has `key`. */
+export function holderOf(dict: PDFDict, key: string): PDFDict | undefined {
+  let node: Holder = dict;
+  for (let depth = 0; node && depth < MAX_ANCESTORS; depth++, node = dictAt(node, 'Parent')) {
+    if (valueAt(node, key)) return node;
+  }
+  return undefined;
+}
+
+/** Sets each entry as `context.obj` reads it (a string is a name), and removes those left undefined. */
+export function setEntries(dict: PDFDict, entries: Entries): void {
+  for (const [key, value] of Object.entries(entries)) {
+    if (value === undefined) dict.delete(PDFName.of(key));
+    else dict.set(PDFName.of(key), dict.context.obj([value]).get(0));
+  }
+}
+export type Entries = NonNullable<Parameters<PDFContext['stream']>[1]>;
+
+/** `binary` has one character for each byte. */
+export const binaryString = (binary: string): PDFString =>
+  PDFString.of(binary.replace(/[\\()]/g, '\\$&').replaceAll('\r', '\\r'));
+
+export const textString = (text: string): AnyString =>
+  /^[ -~]*$/.test(text) ? binaryString(text) : PDFHexString.fromText(text);
+
+/** Lets go of all that has been written, so that a long job holds one input or page at a time. */
+export function releaseObjects(context: PDFContext): void {
+  for (const [ref, object] of context.enumerateIndirectObjects()) if (object !== PDFNull) context.delete(ref);
+}

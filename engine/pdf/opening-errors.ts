@@ -1,0 +1,30 @@
+import { EngineError, type EngineErrorCode } from '../errors';
+import type { ByteSource } from '../host';
+
+/** Viewers look this far into a file for `%PDF-`. */
+export const HEADER_WINDOW_BYTES = 1024;
+
+/** PDFium takes a file's length as 32 bits. */
+const MAX_FILE_BYTES = 2 ** 32 - 1;
+
+const FAILURES = {
+  'not-pdf': ['not-pdf', 'This file is not a PDF'],
+  damaged: ['damaged', 'This PDF is damaged'],
+  'password-required': ['password-required', 'This PDF is locked with a password'],
+  'wrong-password': ['wrong-password', 'The password is wrong'],
+  'unknown-lock': ['damaged', 'This PDF is locked in a way that cannot be opened here'],
+  'too-large': ['too-large', 'This PDF is over 4 GiB, the largest that can be read'],
+} satisfies Record<string, [EngineErrorCode, string]>;
+
+export function openingError(
+  failure: keyof typeof FAILURES,
+  fileName: string,
+  options?: ErrorOptions,
+): EngineError {
+  const [code, reason] = FAILURES[failure];
+  return new EngineError(code, fileName, reason, options);
+}
+
+export function assertReadableSize(source: ByteSource): void {
+  if (source.size > MAX_FILE_BYTES) throw openingError('too-large', source.name);
+}

@@ -29,3 +29,8 @@ export const scaleOf = (m: Matrix): number => Math.sqrt(Math.abs(m[0] * m[3] - m
 /** The direction of the x axis on the shown page, in whole clockwise degrees from 0 to 359. */
 export const angleOf = (m: Matrix): number =>
   (Math.round((Math.atan2(m[1], m[0]) * 180) / Math.PI) + 360) % 360;
+
+export function invert([a, b, c, d, e, f]: Matrix): Matrix {
+  const area = a * d - b * c;
+  return [d / area, -b / area, -c / area, a / area, (c * f - d * e) / area, (b * e - a * f) / area];
+}

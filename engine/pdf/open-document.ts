@@ -19,6 +19,13 @@ export interface PdfDocument {
   readonly handle: number;
   /** Loads a page for the length of `use`. No handle taken from the page outlives it. */
   withPage<T>(index: number, use: (page: number) => T): T;
+  /** For work that has to wait while it holds a page. */
+  loadPage(index: number): LoadedPage;
+  close(): void;
+}
+
+export interface LoadedPage {
+  readonly handle: number;
   close(): void;
 }
 
@@ -63,6 +70,22 @@ export async function openDocument(source: ByteSource, host: Host, password = ''
   }
 
   let pagesInUse = 0;
+  const loadPage = (index: number): LoadedPage => {
+    if (pagesInUse === 0 && bytesRead > REOPEN_AFTER_BYTES) {
+      calls.FPDF_CloseDocument(handle);
+      handle = load();
+    }
+    const page = calls.FPDF_LoadPage(handle, index);
+    if (page === 0) throw new EngineError('damaged', source.name, `Page ${index + 1} of this PDF is damaged`);
+    pagesInUse++;
+    return {
+      handle: page,
+      close() {
+        pagesInUse--;
+        calls.FPDF_ClosePage(page);
+      },
+    };
+  };
   return {
     name: source.name,
     pdfium,
@@ -70,20 +93,13 @@ export async function openDocument(source: ByteSource, host: Host, password = ''
     get handle() {
       return handle;
     },
+    loadPage,
     withPage(index, use) {
-      if (pagesInUse === 0 && bytesRead > REOPEN_AFTER_BYTES) {
-        calls.FPDF_CloseDocument(handle);
-        handle = load();
-      }
-      const page = calls.FPDF_LoadPage(handle, index);
-      if (page === 0)
-        throw new EngineError('damaged', source.name, `Page ${index + 1} of this PDF is damaged`);
-      pagesInUse++;
+      const page = loadPage(index);
       try {
-        return use(page);
+        return use(page.handle);
       } finally {
-        pagesInUse--;
-        calls.FPDF_ClosePage(page);
+        page.close();
       }
     },
     close() {

@@ -1,4 +1,5 @@
 import type { Box } from '../geometry';
+import type { Turn } from '../raster';
 
 /** Six hex digits, as in `1F3864`. */
 export type Colour = string;
@@ -9,6 +10,8 @@ export interface PageContent {
   width: number;
   height: number;
   origin: 'text' | 'ocr';
+  /** Present where the shown page was turned to set its text upright. Every length here is of the turned page. */
+  turn?: Turn;
   /** In the order that the page draws them. */
   words: Word[];
   shapes: Shape[];
@@ -39,6 +42,8 @@ export interface Word extends Box {
   spaceAfter: boolean;
   /** Stacking position, shared with shapes and images. */
   z: number;
+  /** Present where several of the page's objects draw the word: the position of the last. */
+  lastZ?: number;
 }
 
 /** Vector artwork. Paths made only of upright lines and rectangles are split into those. */

@@ -1,4 +1,5 @@
 import { type Box, intersectionOf } from '../geometry';
+import type { Turn } from '../raster';
 import { type Matrix, mapRectangle, multiply } from './matrix';
 import type { Colour } from './page-content';
 import { floatOut, intOut, type Pdfium } from './pdfium';
@@ -25,7 +26,7 @@ export interface PageObject {
   outerClip: Box;
 }
 
-export function frameOf(pdfium: Pdfium, page: number): PageFrame {
+export function frameOf(pdfium: Pdfium, page: number, turn: Turn = 0): PageFrame {
   const { calls, out } = pdfium;
   calls.FPDF_GetPageBoundingBox(page, out);
   const [left, top, right, bottom] = [0, 1, 2, 3].map((slot) => floatOut(pdfium, slot)) as [
@@ -40,13 +41,9 @@ export function frameOf(pdfium: Pdfium, page: number): PageFrame {
     [-1, 0, 0, 1, right, -bottom],
     [0, -1, -1, 0, top, right],
   ];
-  return {
-    pdfium,
-    page,
-    width: calls.FPDF_GetPageWidthF(page),
-    height: calls.FPDF_GetPageHeightF(page),
-    toShown: byRotation[calls.FPDFPage_GetRotation(page) & 3]!,
-  };
+  const toShown = byRotation[(calls.FPDFPage_GetRotation(page) + turn / 90) & 3]!;
+  const shown = mapRectangle(toShown, left, bottom, right, top);
+  return { pdfium, page, width: shown.right, height: shown.bottom, toShown };
 }
 
 /** The page's objects in drawing order, with form XObjects replaced by what they hold. */
@@ -127,4 +124,11 @@ export function paintOf(pdfium: Pdfium, handle: number, part: 'fill' | 'stroke')
   if (!get(handle, out, out + 4, out + 8, out + 12)) return null;
   const rgb = (intOut(pdfium) << 16) | (intOut(pdfium, 1) << 8) | intOut(pdfium, 2);
   return { colour: rgb.toString(16).padStart(6, '0').toUpperCase(), opacity: intOut(pdfium, 3) / 255 };
+}
+
+/** From a text object's em square to the shown page. */
+export function textMatrixOf(pdfium: Pdfium, object: PageObject): Matrix {
+  pdfium.calls.FPDFTextObj_GetFontSize(object.handle, pdfium.out);
+  const size = floatOut(pdfium);
+  return multiply([size, 0, 0, size, 0, 0], matrixOf(pdfium, object));
 }

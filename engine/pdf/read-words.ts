@@ -76,6 +76,7 @@ export function readWords(frame: PageFrame, objects: PageObject[], styles: Style
           word.left - box.right < WORD_GAP * style.size));
     if (word && joins) {
       word.text += character;
+      if (z > word.z) word.lastZ = z;
       word.left = Math.min(word.left, box.left);
       word.right = Math.max(word.right, box.right);
       word.top = Math.min(word.top, box.top);

@@ -1,0 +1,49 @@
+import { extname } from 'node:path';
+import { Command } from 'commander';
+import type { ConversionReport, ConversionTarget } from '#engine/convert';
+import { type OutputOptions, openInput, runTask, writeOutput } from '../run-task';
+
+const TARGETS: ConversionTarget[] = ['docx', 'xlsx', 'pptx'];
+const NOTICES: Record<ConversionReport['notices'][number], string> = {
+  'no-table': 'No table was found. The text is on the sheet "Text".',
+};
+
+export const convertCommand = new Command('convert')
+  .description('Convert a PDF to Word, Excel or PowerPoint')
+  .argument('<input>', 'the PDF')
+  .requiredOption('-o, --output <file>', 'the new file; .docx, .xlsx or .pptx chooses the format')
+  .option('--password <password>', 'opens a locked PDF')
+  .option('--force', 'replace the output if it exists')
+  .addHelpText(
+    'after',
+    `
+Examples:
+  pdfrc convert report.pdf -o report.docx
+  pdfrc convert statement.pdf -o statement.xlsx --password secret
+  pdfrc convert talk.pdf -o talk.pptx
+
+Scanned pages are read by OCR, in English.`,
+  )
+  .action(async (input: string, options: OutputOptions & { password?: string }) => {
+    const target = TARGETS.find((name) => `.${name}` === extname(options.output).toLowerCase());
+    if (!target) throw new Error(`${options.output}: The name must end in .docx, .xlsx or .pptx`);
+    const source = await openInput(input);
+    const { convertPdf } = await import('#engine/convert');
+    const report = await runTask('Converting', (task) =>
+      writeOutput(options, (output) =>
+        convertPdf({ source, target, password: options.password }, output, task),
+      ),
+    );
+    if (report.ocrPages.length > 0) console.log(`Read by OCR: ${listPages(report.ocrPages)}.`);
+    if (report.doubtfulPages.length > 0)
+      console.log(`Compare with the PDF: ${listPages(report.doubtfulPages)}.`);
+    for (const notice of report.notices) console.log(NOTICES[notice]);
+  });
+
+/** As in "pages 1-3, 7". */
+function listPages(pages: number[]): string {
+  const starts = pages.filter((page, at) => pages[at - 1] !== page - 1);
+  const ends = pages.filter((page, at) => pages[at + 1] !== page + 1);
+  const ranges = starts.map((start, at) => (start === ends[at] ? start : `${start}-${ends[at]}`));
+  return `${pages.length === 1 ? 'page' : 'pages'} ${ranges.join(', ')}`;
+}

@@ -1,0 +1,106 @@
+import { EngineError } from './errors';
+import { type ByteSource, type OutputFile, subtask, type Task } from './host';
+import type { Notice, Writer } from './office/conversion';
+import { OfficePackage } from './office/ooxml/office-package';
+import { PictureStore } from './office/pictures';
+import { TextCheck } from './office/text-check';
+import { openDocument, type PdfDocument } from './pdf/open-document';
+import type { PageContent } from './pdf/page-content';
+import { readPages } from './pdf/read-pages';
+
+export type ConversionTarget = 'docx' | 'xlsx' | 'pptx';
+
+export interface ConversionRequest {
+  source: ByteSource;
+  target: ConversionTarget;
+  password?: string;
+  /** A PDF whose OCR would take longer than this is refused at the start. */
+  timeBudgetSeconds?: number;
+}
+
+/** Pages are numbered from 1. */
+export interface ConversionReport {
+  pageCount: number;
+  ocrPages: number[];
+  /** Pages that the user should compare with the PDF. */
+  doubtfulPages: number[];
+  notices: Notice[];
+}
+
+const WRITERS: Partial<Record<ConversionTarget, () => Promise<Writer>>> = {};
+
+const MEDIA_FOLDERS = { docx: 'word/media', xlsx: 'xl/media', pptx: 'ppt/media' };
+/** The share of the progress bar before the result is checked. */
+const WRITING_SHARE = 0.97;
+
+/** Converts a PDF page by page, then reopens the result to see that the text is in it. */
+export async function convertPdf(
+  request: ConversionRequest,
+  output: OutputFile,
+  task: Task,
+): Promise<ConversionReport> {
+  const document = await openDocument(request.source, task.host, request.password);
+  try {
+    return await convertDocument(document, request, output, task);
+  } finally {
+    document.close();
+  }
+}
+
+async function convertDocument(
+  document: PdfDocument,
+  { target, timeBudgetSeconds }: ConversionRequest,
+  output: OutputFile,
+  task: Task,
+): Promise<ConversionReport> {
+  const { name, pageCount } = document;
+  const ocrPages: number[] = [];
+  const doubtful = new Set<number>();
+  const notices = new Set<Notice>();
+  const check = new TextCheck();
+  const office = new OfficePackage(output, name);
+  const pictures = new PictureStore(
+    document,
+    office,
+    task.host.codec,
+    MEDIA_FOLDERS[target],
+    (index, words) => check.excuse(index, words),
+  );
+
+  async function* pages(): AsyncGenerator<PageContent> {
+    // A slide keeps its page's proportions; a document reads better with sideways pages set upright.
+    const options = { upright: target !== 'pptx', timeBudgetSeconds };
+    for await (const page of readPages(document, options, subtask(task, 0, WRITING_SHARE))) {
+      if (page.origin === 'ocr') ocrPages.push(page.index + 1);
+      check.sample(page);
+      yield page;
+    }
+  }
+
+  const write = await WRITERS[target]!();
+  await write({
+    pages: pages(),
+    pageCount,
+    office,
+    pictures,
+    markDoubtful: (index) => doubtful.add(index),
+    notify: (notice) => notices.add(notice),
+  });
+  await pictures.flush();
+  await office.finish(name.replace(/\.pdf$/i, ''));
+
+  const { missing, judged } = await check.run(await output.reopen());
+  if (missing.length > Math.max(1, judged / 2)) {
+    throw new EngineError(
+      'check-failed',
+      name,
+      'The converted file lacks much of the text, so it was not kept',
+    );
+  }
+  task.signal.throwIfAborted();
+  task.progress(1);
+  const doubtfulPages = [...new Set([...doubtful, ...missing])]
+    .map((index) => index + 1)
+    .sort((a, b) => a - b);
+  return { pageCount, ocrPages, doubtfulPages, notices: [...notices] };
+}

@@ -1,0 +1,19 @@
+import type { PageContent } from '../pdf/page-content';
+import type { OfficePackage } from './ooxml/office-package';
+import type { PictureStore } from './pictures';
+
+export type Notice = 'no-table';
+
+/** What a writer is given. The caller finishes the package and checks it. */
+export interface Conversion {
+  /** Read on demand, once. Progress, cancellation and OCR happen behind it. */
+  readonly pages: AsyncIterable<PageContent>;
+  readonly pageCount: number;
+  readonly office: OfficePackage;
+  readonly pictures: PictureStore;
+  /** Tells the user to check this page. */
+  markDoubtful(pageIndex: number): void;
+  notify(notice: Notice): void;
+}
+
+export type Writer = (conversion: Conversion) => Promise<void>;

@@ -1,7 +1,9 @@
 import { Command } from 'commander';
+import { convertCommand } from './commands/convert';
 import { describeFailure } from './describe-failure';
 
 const program = new Command('pdfrc').description('Convert, compress, merge and scan PDFs, or serve the app.');
+program.addCommand(convertCommand);
 
 try {
   await program.parseAsync();

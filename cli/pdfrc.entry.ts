@@ -1,9 +1,14 @@
 import { Command } from 'commander';
 import { convertCommand } from './commands/convert';
+import { serveCommand } from './commands/serve';
+import { workerCommand } from './commands/worker';
 import { describeFailure } from './describe-failure';
 
 const program = new Command('pdfrc').description('Convert, compress, merge and scan PDFs, or serve the app.');
 program.addCommand(convertCommand);
+
+program.addCommand(serveCommand);
+program.addCommand(workerCommand);
 
 try {
   await program.parseAsync();

@@ -12,6 +12,12 @@ export const ErrorCode = v.picklist([
   'no-space',
   'cancelled',
   'page-lost',
+  'bad-request',
+  'not-found',
+  'conflict',
+  'rate-limited',
+  'timeout',
+  'unreachable',
   'internal',
 ]);
 export type ErrorCode = v.InferOutput<typeof ErrorCode>;

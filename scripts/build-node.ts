@@ -1,4 +1,4 @@
-import { readdirSync, rmSync } from 'node:fs';
+import { readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { build } from 'esbuild';
 
@@ -24,3 +24,6 @@ await build({
   target: 'node20',
   logLevel: 'warning',
 });
+
+// A job's process may read dist but not the folder above, where Node would look up `#dist/*`.
+writeFileSync('dist/package.json', JSON.stringify({ type: 'module', imports: { '#dist/*': './*' } }));

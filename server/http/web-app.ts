@@ -1,0 +1,40 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { serveStatic } from '@hono/node-server/serve-static';
+import { Hono } from 'hono';
+import { packageFile } from '../node-host/package-file';
+
+/**
+ * The viewer and the workbench are `srcdoc` frames, which inherit this policy and then narrow it with
+ * their own; they need inline scripts, blob workers and WebAssembly. The app may use another server.
+ */
+const APP_POLICY = [
+  "default-src 'self' blob: data:",
+  "script-src 'self' 'unsafe-inline' 'wasm-unsafe-eval' blob:",
+  "style-src 'self' 'unsafe-inline'",
+  "connect-src 'self' blob: data: https: http://localhost:* http://127.0.0.1:*",
+  "object-src 'none'",
+  "base-uri 'none'",
+  "form-action 'none'",
+  "frame-ancestors 'none'",
+].join('; ');
+
+const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
+
+/** The browser build of the app, if this installation has one. */
+export function webApp(root = join(packageFile('#dist/pdfrc.js'), '../web')): Hono {
+  if (!existsSync(root)) return new Hono();
+  const appShell = serveStatic({ root, path: 'index.html' });
+  return new Hono()
+    .get('*', async (c, next) => {
+      await next();
+      if (!c.res.ok) return;
+      c.header('Content-Security-Policy', APP_POLICY);
+      c.header(
+        'Cache-Control',
+        HASHED_NAME.test(c.req.path) ? 'public, max-age=31536000, immutable' : 'no-cache',
+      );
+    })
+    .get('*', serveStatic({ root, precompressed: true }))
+    .get('*', (c, next) => (/\.\w+$/.test(c.req.path) ? next() : appShell(c, next)));
+}

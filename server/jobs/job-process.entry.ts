@@ -1,0 +1,40 @@
+import { once } from 'node:events';
+import { Worker } from 'node:worker_threads';
+import { EngineError } from '#engine/errors';
+import { loadPdfium } from '#engine/pdf/pdfium';
+import { nodeHost } from '../node-host/node-host';
+import { packageFile } from '../node-host/package-file';
+import { performOrder } from './perform-order';
+import type { Assignment, SandboxMessage } from './sandbox';
+
+const send = (message: SandboxMessage): void => void process.send?.(message);
+
+function describeFailure(error: unknown): SandboxMessage {
+  if (error instanceof EngineError) return { type: 'end', result: { code: error.code, error: error.reason } };
+  const { name, stack, code } = (error instanceof Error ? error : new Error()) as NodeJS.ErrnoException;
+  if (code === 'ENOSPC') {
+    return { type: 'end', result: { code: 'no-space', error: 'The server has run out of space' } };
+  }
+  return {
+    type: 'end',
+    result: { code: 'internal', error: 'This PDF could not be processed' },
+    crash: { name, stack },
+  };
+}
+
+const [memoryBytes, parentPid] = process.argv.slice(2).map(Number);
+new Worker(packageFile('#dist/job-watchdog.js'), { workerData: { memoryBytes, parentPid } });
+
+const [[assignment]] = await Promise.all([once(process, 'message'), loadPdfium(nodeHost)]);
+let reported = 0;
+const progress = (fraction: number): void => {
+  const percent = Math.min(99, Math.floor(fraction * 100));
+  if (percent > reported) send({ type: 'progress', progress: percent });
+  reported = Math.max(reported, percent);
+};
+try {
+  const task = { host: nodeHost, signal: new AbortController().signal, progress };
+  send({ type: 'end', result: await performOrder(assignment as Assignment, task) });
+} catch (error) {
+  send(describeFailure(error));
+}

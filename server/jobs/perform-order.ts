@@ -1,0 +1,19 @@
+import type { JobStatus } from '#contract/http';
+import { convertPdf } from '#engine/convert';
+import { EngineError } from '#engine/errors';
+import type { Task } from '#engine/host';
+import { diskSource, writeAtomically } from '../node-host/disk-file';
+import type { Assignment } from './sandbox';
+
+/** Leaves a file at `output` unless there is nothing to deliver. */
+export async function performOrder(
+  { order, input, output, timeBudgetSeconds }: Assignment,
+  task: Task,
+): Promise<Pick<JobStatus, 'conversion'>> {
+  // The server is never told the file's name, and this one becomes the result's title.
+  const source = await diskSource(input, 'Document.pdf');
+  if (order.kind === 'compress')
+    throw new EngineError('check-failed', source.name, 'This server cannot compress');
+  const request = { source, target: order.target, timeBudgetSeconds };
+  return { conversion: await writeAtomically(output, (file) => convertPdf(request, file, task)) };
+}

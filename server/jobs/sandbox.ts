@@ -1,0 +1,105 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { existsSync } from 'node:fs';
+import { constants, setPriority } from 'node:os';
+import { dirname, join } from 'node:path';
+import * as v from 'valibot';
+import { JobStatus } from '#contract/http';
+import { packageFile } from '../node-host/package-file';
+import type { JobSettings } from '../settings';
+import type { JobOrder } from '../store/job-store';
+import { randomKey } from '../store/keys';
+
+export interface Assignment {
+  order: JobOrder;
+  input: string;
+  output: string;
+  timeBudgetSeconds: number;
+}
+
+/** The process has read an untrusted file, so what it says is checked. */
+const Message = v.variant('type', [
+  v.object({ type: v.literal('progress'), progress: JobStatus.entries.progress }),
+  v.object({
+    type: v.literal('end'),
+    result: v.pick(JobStatus, ['conversion', 'error', 'code']),
+    crash: v.optional(v.object({ name: v.string(), stack: v.optional(v.string()) })),
+  }),
+]);
+export type SandboxMessage = v.InferOutput<typeof Message>;
+export type SandboxEnd = (SandboxMessage & { type: 'end' }) | { type: 'died'; signal: NodeJS.Signals | null };
+
+/** A process for one job. It loads the engine while it waits, so it is started ahead of need. */
+export interface Sandbox {
+  /** Its folder under `work`, which the caller makes and removes. */
+  workspace: string;
+  input: string;
+  output: string;
+  isAlive(): boolean;
+  run(order: JobOrder, onProgress: (percent: number) => void): Promise<SandboxEnd>;
+  lowerPriority(): void;
+  kill(): Promise<void>;
+}
+
+/** Our own build, and each folder that Node may take a dependency from. */
+function codePaths(entry: string): string[] {
+  const paths = [`${dirname(entry)}/*`];
+  for (let folder = entry; folder !== dirname(folder); folder = dirname(folder)) {
+    const modules = join(dirname(folder), 'node_modules');
+    if (existsSync(modules)) paths.push(`${modules}/*`);
+  }
+  return paths;
+}
+
+export function startSandbox(workFolder: string, { jobMemory, jobTimeout }: JobSettings): Sandbox {
+  const entry = packageFile('#dist/job-process.js');
+  const workspace = randomKey();
+  const input = join(workFolder, workspace, 'input.pdf');
+  const output = join(workFolder, workspace, 'out', 'result');
+  const flags = process.allowedNodeEnvironmentFlags;
+  const child = fork(entry, [String(jobMemory), String(process.pid)], {
+    execArgv: [
+      flags.has('--permission') ? '--permission' : '--experimental-permission',
+      ...[...codePaths(entry), `${dirname(input)}/*`].map((path) => `--allow-fs-read=${path}`),
+      `--allow-fs-write=${dirname(output)}/*`,
+      // For the image codec, and for the watchdog's and OCR's threads.
+      '--allow-addons',
+      '--allow-worker',
+      `--max-old-space-size=${Math.ceil(jobMemory / 2 ** 20)}`,
+    ],
+    env: {},
+    stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
+    // Ctrl-C is for the server, which then decides what becomes of the job.
+    detached: true,
+  });
+  const exited = once(child, 'exit').then(
+    ([, signal]): SandboxEnd => ({ type: 'died', signal }),
+    (): SandboxEnd => ({ type: 'died', signal: null }),
+  );
+  const isAlive = (): boolean => child.connected && child.exitCode === null && child.signalCode === null;
+  const prioritise = (priority: number): void => {
+    if (child.pid && isAlive()) setPriority(child.pid, priority);
+  };
+
+  return {
+    workspace,
+    input,
+    output,
+    isAlive,
+    run: (order, onProgress) =>
+      new Promise((resolve) => {
+        child.on('message', (message) => {
+          if (!v.is(Message, message)) child.kill('SIGTERM');
+          else if (message.type === 'progress') onProgress(message.progress);
+          else resolve(message);
+        });
+        child.send({ order, input, output, timeBudgetSeconds: jobTimeout * 60 } satisfies Assignment);
+        exited.then(resolve);
+      }),
+    lowerPriority: () => prioritise(constants.priority.PRIORITY_LOW),
+    async kill() {
+      child.kill('SIGKILL');
+      await exited;
+    },
+  };
+}

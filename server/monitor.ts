@@ -1,0 +1,28 @@
+import { destination, pino } from 'pino';
+import { scrubCrashEvent } from '#contract/crash-report';
+
+/** JSON lines on stderr. Callers pass only counts, codes and route patterns: no name, key or address. */
+export const log = pino({ base: undefined }, destination(2));
+
+let sendToSentry: ((error: unknown) => void) | undefined;
+
+/** Messages quote paths and keys, so an unexpected error is known by its type, code and stack alone. */
+export function reportError(during: string, error: unknown): void {
+  const { name, code, stack = '' }: Partial<NodeJS.ErrnoException> = error instanceof Error ? error : {};
+  const at = stack.match(/[\w.-]+\.[cm]?[jt]s:\d+:\d+/g);
+  log.error({ during, error: name, code, at }, 'unexpected error');
+  sendToSentry?.(error);
+}
+
+/** Returns the call that sends what is still waiting, before the process ends. */
+export async function startCrashReports(dsn: string): Promise<() => Promise<unknown>> {
+  const sentry = await import('@sentry/node-core/light');
+  sentry.init({
+    dsn,
+    defaultIntegrations: [sentry.onUncaughtExceptionIntegration()],
+    sendClientReports: false,
+    beforeSend: scrubCrashEvent,
+  });
+  sendToSentry = sentry.captureException;
+  return () => sentry.close(2000);
+}

@@ -1,0 +1,61 @@
+import { closeSync, mkdirSync, openSync, realpathSync, type Stats } from 'node:fs';
+import { link, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { tryLock } from 'fs-native-extensions';
+import { randomKey } from './keys';
+
+const PARTS = ['uploads', 'files', 'links', 'jobs', 'work', 'queue'] as const;
+
+/** The one record of every file, link and job. The queue only says what to do next, and can be rebuilt. */
+export type DataFolder = Record<(typeof PARTS)[number] | 'root', string>;
+
+export function openDataFolder(path: string): DataFolder {
+  for (const part of PARTS) mkdirSync(join(path, part), { recursive: true, mode: 0o700 });
+  const root = realpathSync(path);
+  return { root, ...Object.fromEntries(PARTS.map((part) => [part, join(root, part)])) } as DataFolder;
+}
+
+/** The system drops this lock when the process dies, so a restart after a crash never waits for it. */
+export function lockDataFolder({ root }: DataFolder): () => void {
+  const descriptor = openSync(join(root, 'server.lock'), 'a+');
+  if (tryLock(descriptor)) return () => closeSync(descriptor);
+  closeSync(descriptor);
+  throw new Error(`${root}: Another server is using this data folder`);
+}
+
+/** Resolves to `undefined` where the operation fails with the given system error. */
+export async function unless<T>(code: 'ENOENT' | 'EEXIST', operation: Promise<T>): Promise<T | undefined> {
+  try {
+    return await operation;
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code === code) return undefined;
+    throw error;
+  }
+}
+
+export const statIfPresent = (path: string): Promise<Stats | undefined> => unless('ENOENT', stat(path));
+
+export const remove = (path: string): Promise<void> => rm(path, { recursive: true, force: true });
+
+export async function readRecord<T>(path: string): Promise<T | undefined> {
+  const text = await unless('ENOENT', readFile(path, 'utf8'));
+  return text ? JSON.parse(text) : undefined;
+}
+
+async function publishRecord(path: string, record: object, publish: typeof rename): Promise<void> {
+  const draft = join(dirname(path), `${randomKey()}.draft`);
+  try {
+    await writeFile(draft, JSON.stringify(record));
+    await publish(draft, path);
+  } finally {
+    await remove(draft);
+  }
+}
+
+/** Readers see the old record or the new one, never a part. */
+export const replaceRecord = (path: string, record: object): Promise<void> =>
+  publishRecord(path, record, rename);
+
+/** Of several processes that race to write a record, the first wins. */
+export const createRecord = (path: string, record: object): Promise<void> =>
+  unless('EEXIST', publishRecord(path, record, link));

@@ -58,3 +58,8 @@ export const Markup = v.object({
 export type Markup = v.InferOutput<typeof Markup>;
 
 export const NO_MARKUP: Markup = { fields: [], marks: [] };
+
+/** Strokes as SVG path data. */
+export function inkPath(strokes: Ink['strokes']): string {
+  return strokes.map((stroke) => `M${stroke[0]?.join(' ')}L${stroke.flat().join(' ')}`).join('');
+}

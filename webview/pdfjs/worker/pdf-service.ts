@@ -1,10 +1,16 @@
 import { transfer } from 'comlink';
 import type { PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import type { Size } from '../page-geometry';
+import type { DocumentDetails, OutlineEntry } from '#contract/viewer';
+import type { PageAnnotations } from '../annotation-types';
+import type { Size, TextRun } from '../page-geometry';
+import { readAnnotations } from './annotations';
+import { readDetails } from './details';
 import { type LoadedDocument, loadDocument, type ReadAsset } from './load-document';
+import { readOutline } from './navigation';
 import { plainText, readPageText } from './page-text';
 import { type PaintRequest, paintPage } from './paint-page';
 import type { ReadRange } from './read-ahead';
+import { readTextRuns } from './text-runs';
 
 /** Pages whose decoded images are kept for the next zoom. One colour scan takes 35 MB. */
 const PAGES_KEPT_DECODED = 2;
@@ -76,6 +82,24 @@ export class PdfService {
           .then(plainText, () => '');
       return Promise.all(numbers.map(textOf));
     });
+  }
+
+  textRuns(number: number): Promise<TextRun[]> {
+    return this.#withPage(number, (page) =>
+      readTextRuns(() => readPageText(page), page.getViewport({ scale: 1 })),
+    );
+  }
+
+  annotations(number: number): Promise<PageAnnotations> {
+    return this.#withDocument(async (pdf) => readAnnotations(pdf, await pdf.getPage(number)));
+  }
+
+  outline(): Promise<OutlineEntry[]> {
+    return this.#withDocument(readOutline);
+  }
+
+  details(): Promise<DocumentDetails> {
+    return this.#withDocument(readDetails);
   }
 
   #keepDecoded(page: PDFPageProxy): void {

@@ -1,4 +1,5 @@
 import { Command } from 'commander';
+import { compressCommand } from './commands/compress';
 import { convertCommand } from './commands/convert';
 import { serveCommand } from './commands/serve';
 import { workerCommand } from './commands/worker';
@@ -6,6 +7,7 @@ import { describeFailure } from './describe-failure';
 
 const program = new Command('pdfrc').description('Convert, compress, merge and scan PDFs, or serve the app.');
 program.addCommand(convertCommand);
+program.addCommand(compressCommand);
 
 program.addCommand(serveCommand);
 program.addCommand(workerCommand);

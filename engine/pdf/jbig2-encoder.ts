@@ -29,7 +29,7 @@ class ArithmeticCoder {
   private code = 0;
   private freeBits = 12;
   /** The coder carries into the byte before the one that it writes, so it starts with a spare. */
-  private bytes = new Uint8Array(2 ** 16);
+  private bytes: Uint8Array = new Uint8Array(2 ** 16);
   private last = 0;
 
   put(context: number, bit: number): void {

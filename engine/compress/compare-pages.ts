@@ -1,0 +1,66 @@
+import type { Raster } from '../host';
+import type { PdfDocument } from '../pdf/open-document';
+import { renderPage } from '../pdf/render-page';
+
+const LONG_EDGE = 480;
+
+/**
+ * How far the mean colour of a square of `cell` pixels may move, out of 255. A lost or wrong letter trips the
+ * strict limit. Where images were resampled, their edges shift, so only a larger patch counts.
+ */
+const LIMITS = { strict: { cell: 3, shift: 40 }, resampled: { cell: 8, shift: 36 } };
+
+function largestShift(before: Raster, after: Raster, cell: number): number {
+  const { width, height, channels } = before;
+  const [a, b] = [before.data, after.data];
+  const sums = new Int32Array(Math.ceil(width / cell) * 3);
+  let largest = 0;
+  for (let y = 0, at = 0; y < height; y++) {
+    for (let x = 0; x < width; x++, at += channels) {
+      const sum = ((x / cell) | 0) * 3;
+      sums[sum]! += a[at]! - b[at]!;
+      sums[sum + 1]! += a[at + 1]! - b[at + 1]!;
+      sums[sum + 2]! += a[at + 2]! - b[at + 2]!;
+    }
+    if ((y + 1) % cell === 0 || y + 1 === height) {
+      for (const sum of sums) largest = Math.max(largest, Math.abs(sum));
+      sums.fill(0);
+    }
+  }
+  return largest / cell ** 2;
+}
+
+/** A page's picture, and its characters and count of annotations as one string. */
+function inspect(document: PdfDocument, index: number): { picture: Raster; facts: string } {
+  const { calls } = document.pdfium;
+  return document.withPage(index, (page) => {
+    const text = calls.FPDFText_LoadPage(page);
+    const characters = Array.from({ length: calls.FPDFText_CountChars(text) }, (_, at) =>
+      calls.FPDFText_GetUnicode(text, at),
+    );
+    calls.FPDFText_ClosePage(text);
+    const printed = characters.filter((character) => character > 0x20);
+    return {
+      picture: renderPage(document, index, LONG_EDGE),
+      facts: `${calls.FPDFPage_GetAnnotCount(page)} ${printed}`,
+    };
+  });
+}
+
+/** Whether a page has the same size, text, annotations and look in both documents. */
+export function isSamePage(
+  original: PdfDocument,
+  result: PdfDocument,
+  index: number,
+  hasNewImages: boolean,
+): boolean {
+  const [before, after] = [inspect(original, index), inspect(result, index)];
+  const { cell, shift } = hasNewImages ? LIMITS.resampled : LIMITS.strict;
+  if (
+    before.facts !== after.facts ||
+    before.picture.width !== after.picture.width ||
+    before.picture.height !== after.picture.height
+  )
+    return false;
+  return largestShift(before.picture, after.picture, cell) <= shift;
+}

@@ -1,0 +1,146 @@
+import { EngineError } from '../errors';
+import { type ByteSource, subtask, type Task } from '../host';
+import { memorySource } from '../memory-file';
+import { pace } from '../pace';
+import { type LoadedPdf, loadPdf } from '../pdf/load-pdf';
+import { openDocument } from '../pdf/open-document';
+import { writePdf } from '../pdf/write-pdf';
+import { isSamePage } from './compare-pages';
+import type { Edit } from './edit';
+import { shrinkFonts } from './fonts/shrink-fonts';
+import { type ImageEdit, isImage, type ListedImage, listImages, shrinkImages } from './images/shrink-images';
+import type { ImageQuality } from './levels';
+import { mergeDuplicates } from './merge-duplicates';
+import { shrinkContents } from './shrink-contents';
+import { withStandIns } from './stand-ins';
+import { deflate, streamsOf } from './streams';
+import { surveyPdf } from './survey';
+import { archivalPart, dropClutter, dropUnusedResources, repackStreams } from './tidy';
+
+/** A PDF on its way to being smaller. Its images can be redone at any quality, and any edit taken back. */
+export class Draft {
+  private imageEdits: ImageEdit[] = [];
+  /** Only the part that is written to takes memory. */
+  private readonly buffer: Uint8Array;
+  private writtenBytes = 0;
+
+  private constructor(
+    readonly pdf: LoadedPdf,
+    private readonly file: Uint8Array,
+    private readonly password: string,
+    private images: ListedImage[],
+    private otherEdits: Edit[],
+  ) {
+    this.buffer = new Uint8Array(file.length);
+  }
+
+  /** Loads a PDF and does all that does not depend on the quality. */
+  static async open(source: ByteSource, password: string, task: Task): Promise<Draft> {
+    const file = await source.read();
+    const pdf = await loadPdf(memorySource(source.name, file), { passwords: [password] });
+    dropClutter(pdf);
+    mergeDuplicates(pdf.context, pdf.trailer);
+    const survey = await surveyPdf(pdf, subtask(task, 0, 0.3));
+    dropUnusedResources(survey);
+    const originals = new Set(streamsOf(pdf.context).map(([, stream]) => stream));
+    const edits = [
+      ...(await shrinkContents(pdf, survey, subtask(task, 0.3, 0.8))),
+      ...(await shrinkFonts(pdf, survey, task)),
+    ];
+    await repackStreams(pdf, (stream) => isImage(stream) || !originals.has(stream), task);
+    const opensWithout = pdf.lock === undefined;
+    return new Draft(pdf, file, opensWithout ? '' : password, listImages(pdf, survey), edits);
+  }
+
+  /** Undefined quality changes no pixel. Returns the size that the file would have. */
+  async setQuality(quality: ImageQuality | undefined, task: Task): Promise<number> {
+    for (const edit of this.imageEdits) edit.undo();
+    this.imageEdits = await shrinkImages(this.images, quality, task);
+    return this.write(task);
+  }
+
+  /** The file as last written, which must have been smaller than the original. */
+  get bytes(): Uint8Array {
+    return this.buffer.subarray(0, this.writtenBytes);
+  }
+
+  /**
+   * Compares every page with the original. On a page that differs it takes back the new images, and then
+   * the fonts and content, for good. Returns the size that is left.
+   */
+  async verify(task: Task): Promise<number> {
+    let pages = [...this.pdf.pages.keys()];
+    for (let round = task; this.writtenBytes < this.file.length; round = subtask(task, 1, 1)) {
+      pages = await this.findChangedPages(pages, round);
+      if (pages.length === 0) break;
+      this.takeBack(pages);
+      await this.write(task);
+    }
+    return this.writtenBytes;
+  }
+
+  private async write({ signal }: Task): Promise<number> {
+    const { pdf, buffer } = this;
+    let position = 0;
+    const write = async (chunk: Uint8Array): Promise<void> => {
+      if (position + chunk.length <= buffer.length) buffer.set(chunk, position);
+      position += chunk.length;
+    };
+    // PDF/A-1 forbids object streams.
+    await writePdf(
+      pdf,
+      { write },
+      { signal, deflate, lock: pdf.lock, objectStreams: archivalPart(pdf) !== 1 },
+    );
+    this.writtenBytes = position;
+    return position;
+  }
+
+  private async findChangedPages(pages: number[], task: Task): Promise<number[]> {
+    const { name } = this.pdf;
+    const withNewImages = new Set(this.imageEdits.flatMap((edit) => [...edit.pages]));
+    const original = await openDocument(
+      withStandIns(name, this.file, this.imageEdits),
+      task.host,
+      this.password,
+    );
+    try {
+      const result = await openDocument(memorySource(name, this.bytes), task.host, this.password);
+      try {
+        if (result.pageCount !== original.pageCount) throw this.refusal('Pages would be lost');
+        const changed: number[] = [];
+        for (const [done, index] of pages.entries()) {
+          await pace(task);
+          if (!isSamePage(original, result, index, withNewImages.has(index))) changed.push(index);
+          task.progress((done + 1) / pages.length);
+        }
+        return changed;
+      } finally {
+        result.close();
+      }
+    } finally {
+      original.close();
+    }
+  }
+
+  private takeBack(pages: number[]): void {
+    const blamed = new Set<Edit>();
+    for (const page of pages) {
+      const isOnPage = (edit: Edit): boolean => edit.pages.has(page);
+      const suspects = this.imageEdits.some(isOnPage)
+        ? this.imageEdits.filter(isOnPage)
+        : this.otherEdits.filter(isOnPage);
+      if (suspects.length === 0) throw this.refusal(`Page ${page + 1} would change`);
+      for (const edit of suspects) blamed.add(edit);
+    }
+    for (const edit of blamed) edit.undo();
+    const kept = new Set(this.imageEdits.filter((edit) => blamed.has(edit)).map((edit) => edit.original));
+    this.images = this.images.filter(({ image }) => !kept.has(image.stream));
+    this.imageEdits = this.imageEdits.filter((edit) => !blamed.has(edit));
+    this.otherEdits = this.otherEdits.filter((edit) => !blamed.has(edit));
+  }
+
+  private refusal(reason: string): EngineError {
+    return new EngineError('check-failed', this.pdf.name, `${reason}, so this PDF was not compressed`);
+  }
+}

@@ -1,0 +1,93 @@
+import type { PDFDict, PDFRawStream } from '@cantoo/pdf-lib';
+import type { Task } from '../../host';
+import { pace } from '../../pace';
+import type { LoadedPdf } from '../../pdf/load-pdf';
+import { asDict, dictAt, type Entries, nameAt, streamAt, valueAt } from '../../pdf/objects';
+import { type Edit, replaceEntries } from '../edit';
+import { plainData, withPlainData } from '../streams';
+import type { Survey } from '../survey';
+import { dictionariesOf } from '../tidy';
+import { type FontUser, glyphFontOf, trueTypeNeeds } from './font-needs';
+import { readTables } from './sfnt';
+import { subsetTrueType } from './subset-truetype';
+import { type1ToCff } from './type1-to-cff';
+
+interface Rewriter {
+  /** The descriptor's key for the rewritten file. */
+  key: string;
+  /** Throws a RangeError for a font that it does not fully understand. */
+  rewrite(program: Uint8Array, users: FontUser[]): { data: Uint8Array; entries: Entries };
+}
+
+const REWRITERS: Record<string, Rewriter> = {
+  FontFile: {
+    key: 'FontFile3',
+    rewrite: (program) => ({
+      data: type1ToCff(program),
+      entries: { Subtype: 'Type1C', Length1: undefined, Length2: undefined, Length3: undefined },
+    }),
+  },
+  FontFile2: {
+    key: 'FontFile2',
+    rewrite(program, users) {
+      const tables = readTables(program);
+      const data = subsetTrueType(tables, trueTypeNeeds(users, tables));
+      return { data, entries: { Length1: data.length } };
+    },
+  },
+};
+
+const descriptorOf = (font: PDFDict): PDFDict | undefined => dictAt(glyphFontOf(font), 'FontDescriptor');
+
+/** Every font, with undefined strings for those in which the user of a form may type anything. */
+function fontUsers({ context, catalog }: LoadedPdf, survey: Survey): FontUser[] {
+  const dicts = dictionariesOf(context);
+  const form = dictAt(catalog, 'AcroForm');
+  const typedIn = new Set(
+    [form, ...dicts].flatMap((holder) => {
+      const list = dictAt(dictAt(holder, 'DR'), 'Font');
+      return list?.keys().flatMap((name) => asDict(list.lookup(name)) ?? []) ?? [];
+    }),
+  );
+  const listed = dicts.filter((dict) => /^(Type0|Type1|TrueType)$/.test(nameAt(dict, 'Subtype') ?? ''));
+  const isOpen = !survey.isComplete || valueAt(form, 'XFA') !== undefined;
+  return [...new Set([...survey.fonts.keys(), ...typedIn, ...listed])].map((font) => ({
+    font,
+    strings: isOpen || typedIn.has(font) ? undefined : (survey.fonts.get(font)?.strings ?? new Set()),
+  }));
+}
+
+function rewritten(file: PDFRawStream, rewriter: Rewriter, users: FontUser[]): PDFRawStream | undefined {
+  const program = plainData(file);
+  try {
+    const result = program && rewriter.rewrite(program, users);
+    return result && withPlainData(file, result.data, result.entries);
+  } catch (error) {
+    if (error instanceof RangeError) return undefined;
+    throw error;
+  }
+}
+
+/** Makes each embedded font smaller without changing its codes, widths or names. */
+export async function shrinkFonts(pdf: LoadedPdf, survey: Survey, task: Task): Promise<Edit[]> {
+  const edits: Edit[] = [];
+  const allUsers = fontUsers(pdf, survey);
+  for (const [key, rewriter] of Object.entries(REWRITERS)) {
+    const usersByFile = new Map<PDFRawStream, FontUser[]>();
+    for (const user of allUsers) {
+      const file = streamAt(descriptorOf(user.font), key);
+      if (file) (usersByFile.get(file) ?? usersByFile.set(file, []).get(file)!).push(user);
+    }
+    for (const [file, users] of usersByFile) {
+      await pace(task);
+      const smaller = rewritten(file, rewriter, users);
+      if (!smaller || smaller.contents.length >= file.contents.length) continue;
+      const entries = { [key]: undefined, [rewriter.key]: pdf.context.register(smaller) };
+      const pages = new Set(users.flatMap(({ font }) => [...(survey.fonts.get(font)?.pages ?? [])]));
+      for (const descriptor of new Set(users.map(({ font }) => descriptorOf(font)!))) {
+        edits.push(replaceEntries(descriptor, entries, pages));
+      }
+    }
+  }
+  return edits;
+}

@@ -1,0 +1,134 @@
+import { PDFRawStream } from '@cantoo/pdf-lib';
+import { EngineError } from '../../errors';
+import type { Host, Raster } from '../../host';
+import { concatBytes, memoryOutput } from '../../memory-file';
+import { dictsAt, type Entries, rawAt, valueAt } from '../../pdf/objects';
+import { openDocument } from '../../pdf/open-document';
+import type { Pdfium } from '../../pdf/pdfium';
+import { PdfWriter } from '../../pdf/write-pdf';
+import { blankRaster, toGrey } from '../../raster';
+import { filtersOf } from '../streams';
+import type { StoredImage } from './stored-image';
+
+/** Bytes for each pixel, by PDFium's bitmap format. One with alpha is not handled. */
+const PIXEL_BYTES: Record<number, number> = { 1: 1, 2: 3, 3: 4 };
+
+function copyBitmap({ calls, memory }: Pdfium, bitmap: number): Raster | undefined {
+  const pixelBytes = bitmap && PIXEL_BYTES[calls.FPDFBitmap_GetFormat(bitmap)];
+  if (!pixelBytes) return undefined;
+  const raster = blankRaster(
+    calls.FPDFBitmap_GetWidth(bitmap),
+    calls.FPDFBitmap_GetHeight(bitmap),
+    pixelBytes === 1 ? 1 : 3,
+  );
+  const { width, height, data } = raster;
+  const [start, stride, heap] = [
+    calls.FPDFBitmap_GetBuffer(bitmap) >>> 0,
+    calls.FPDFBitmap_GetStride(bitmap),
+    memory.HEAPU8,
+  ];
+  for (let y = 0; y < height; y++) {
+    const row = heap.subarray(start + y * stride, start + y * stride + width * pixelBytes);
+    if (pixelBytes === 1) data.set(row, y * width);
+    else {
+      for (let from = 0, to = y * width * 3; from < row.length; from += pixelBytes) {
+        data[to++] = row[from + 2]!;
+        data[to++] = row[from + 1]!;
+        data[to++] = row[from]!;
+      }
+    }
+  }
+  return raster;
+}
+
+/** PDFium reads every codec and colour space, but only from a page, so the image is given one of its own. */
+export async function decodeWithPdfium(
+  image: StoredImage,
+  colourEntries: Entries,
+  host: Host,
+): Promise<Raster | undefined> {
+  const { dict, contents } = image.stream;
+  const { context } = dict;
+  const bare = context.obj({
+    ...{ Subtype: 'Image', Width: image.width, Height: image.height, BitsPerComponent: image.bits },
+    ...{ Filter: rawAt(dict, 'Filter'), DecodeParms: rawAt(dict, 'DecodeParms'), ...colourEntries },
+  });
+  const picture = context.register(PDFRawStream.of(bare, contents));
+  const content = context.register(context.stream('/Image Do'));
+  const page = context.register(
+    context.obj({
+      Type: 'Page',
+      MediaBox: [0, 0, 1, 1],
+      Resources: { XObject: { Image: picture } },
+      Contents: content,
+    }),
+  );
+  const pages = context.register(context.obj({ Type: 'Pages', Kids: [page], Count: 1 }));
+  const root = context.register(context.obj({ Type: 'Catalog', Pages: pages }));
+  const file = memoryOutput('image');
+  await new PdfWriter(context, file).finish(context.obj({ Root: root }));
+  for (const ref of [picture, content, page, pages, root]) context.delete(ref);
+
+  const document = await openDocument(await file.reopen(), host);
+  const { calls } = document.pdfium;
+  try {
+    return document.withPage(0, (handle) => {
+      const bitmap = calls.FPDFImageObj_GetBitmap(calls.FPDFPage_GetObject(handle, 0));
+      try {
+        return copyBitmap(document.pdfium, bitmap);
+      } finally {
+        calls.FPDFBitmap_Destroy(bitmap);
+      }
+    });
+  } finally {
+    document.close();
+  }
+}
+
+const [START_OF_SCAN, FIRST_METADATA, LAST_METADATA, COMMENT] = [0xda, 0xe1, 0xed, 0xfe];
+const FRAME_MARKERS = [0xc0, 0xc1, 0xc2];
+
+/**
+ * The JPEG of an image that any JPEG decoder reads just as a PDF reader does, less the orientation and
+ * profile that a PDF reader ignores. Undefined for every other image.
+ */
+export function plainJpeg({ stream, width, height, colours }: StoredImage): Uint8Array | undefined {
+  if (
+    !colours.isDirect ||
+    filtersOf(stream).join() !== 'DCTDecode' ||
+    valueAt(dictsAt(stream.dict, 'DecodeParms')[0], 'ColorTransform')
+  )
+    return undefined;
+  const bytes = stream.contents;
+  const uint16 = (at: number): number => (bytes[at]! << 8) | bytes[at + 1]!;
+  const kept = [bytes.subarray(0, 2)];
+  let matchesEntries = false;
+  for (let at = 2; bytes[at] === 0xff; at += 2 + uint16(at + 2)) {
+    const marker = bytes[at + 1]!;
+    if (marker === START_OF_SCAN)
+      return matchesEntries ? concatBytes([...kept, bytes.subarray(at)]) : undefined;
+    if (FRAME_MARKERS.includes(marker)) {
+      matchesEntries =
+        uint16(at + 5) === height && uint16(at + 7) === width && bytes[at + 9] === colours.stored;
+    }
+    const isMetadata = marker === COMMENT || (marker >= FIRST_METADATA && marker <= LAST_METADATA);
+    if (!isMetadata) kept.push(bytes.subarray(at, at + 2 + uint16(at + 2)));
+  }
+  return undefined;
+}
+
+/** Many times faster than PDFium, since it skips the detail that is not wanted. Undefined if the data is damaged. */
+export async function decodeJpeg(
+  bytes: Uint8Array,
+  channels: number,
+  maxEdge: number,
+  host: Host,
+): Promise<Raster | undefined> {
+  try {
+    const raster = await host.codec.decode({ name: 'image', bytes }, maxEdge);
+    return channels === 1 ? toGrey(raster) : raster;
+  } catch (error) {
+    if (error instanceof EngineError) return undefined;
+    throw error;
+  }
+}

@@ -1,0 +1,62 @@
+import { type PDFContext, PDFDict, PDFName, PDFRawStream } from '@cantoo/pdf-lib';
+import type { Task } from '../host';
+import { pace } from '../pace';
+import { binaryText } from '../pdf/file/syntax-reader';
+import type { LoadedPdf } from '../pdf/load-pdf';
+import { dictAt, nameAt, setEntries, streamAt, valueAt } from '../pdf/objects';
+import { plainData, streamsOf, withPlainData } from './streams';
+import type { Survey } from './survey';
+
+export function dictionariesOf(context: PDFContext): PDFDict[] {
+  return context
+    .enumerateIndirectObjects()
+    .map(([, object]) => (object instanceof PDFRawStream ? object.dict : object))
+    .filter((object) => object instanceof PDFDict);
+}
+
+/** The part of PDF/A that the file claims to meet, or 0. */
+export function archivalPart({ catalog }: LoadedPdf): number {
+  const metadata = streamAt(catalog, 'Metadata');
+  const xml = binaryText((metadata && plainData(metadata)) ?? new Uint8Array());
+  return Number(/pdfaid:part\W+(\d)/.exec(xml)?.[1] ?? 0);
+}
+
+/** Drops what no reader shows: stored thumbnails, design programs' private data and pictures' own metadata. */
+export function dropClutter({ context, catalog, pages }: LoadedPdf): void {
+  for (const dict of dictionariesOf(context)) {
+    const isDrawn = /^(Image|Form)$/.test(nameAt(dict, 'Subtype') ?? '');
+    if (isDrawn) setEntries(dict, { Metadata: undefined, PieceInfo: undefined, Alternates: undefined });
+  }
+  for (const { dict } of pages) setEntries(dict, { Thumb: undefined, PieceInfo: undefined });
+  // This signature grants Adobe Reader extra features, and makes it complain once the bytes have changed.
+  const permissions = dictAt(catalog, 'Perms');
+  if (permissions) setEntries(permissions, { UR: undefined, UR3: undefined });
+}
+
+export const isSigned = ({ context }: LoadedPdf): boolean =>
+  dictionariesOf(context).some((dict) => valueAt(dictAt(dict, 'V'), 'ByteRange'));
+
+/** Pages that were cut from a longer document often still list all of its images and fonts. */
+export function dropUnusedResources({ usedNames, isComplete }: Survey): void {
+  if (!isComplete) return;
+  for (const [list, used] of usedNames) {
+    for (const name of list.keys()) if (!used.has(name)) list.delete(name);
+  }
+}
+
+/** Deflates every stream that nothing else has rewritten, where that makes it smaller. */
+export async function repackStreams(
+  pdf: LoadedPdf,
+  rewritten: (stream: PDFRawStream) => boolean,
+  task: Task,
+): Promise<void> {
+  // PDF/A wants its metadata readable without a PDF parser.
+  const keptPlain = archivalPart(pdf) > 0 && pdf.catalog.lookup(PDFName.of('Metadata'));
+  for (const [ref, stream] of streamsOf(pdf.context)) {
+    if (stream === keptPlain || rewritten(stream)) continue;
+    await pace(task);
+    const data = plainData(stream);
+    const repacked = data && withPlainData(stream, data);
+    if (repacked && repacked.contents.length < stream.contents.length) pdf.context.assign(ref, repacked);
+  }
+}

@@ -14,7 +14,7 @@ import { BufferedSink } from './file/buffered-sink';
 import type { Lock } from './file/lock';
 import { type Spelling, spell } from './file/syntax-writer';
 import type { LoadedPdf } from './load-pdf';
-import { type Entries, rawAt, setEntries } from './objects';
+import { type Entries, nameAt, rawAt, setEntries } from './objects';
 import { applyPngPredictor } from './predictor';
 
 export interface WriteOptions {
@@ -28,6 +28,15 @@ export interface WriteOptions {
   version?: string;
 }
 
+export interface WrittenFile {
+  size: number;
+  /** Where the data of each large image lies. */
+  imageSpans: (readonly [start: number, end: number])[];
+}
+
+const LARGE_IMAGE_BYTES = 64 * 1024;
+const STREAM_END = '\nendstream\nendobj\n';
+
 /** A viewer inflates a whole object stream to reach one object, so they are kept modest. */
 const OBJECT_STREAM_BYTES = 128 * 1024;
 const MAX_STREAM_MEMBERS = 0xffff;
@@ -36,7 +45,7 @@ type XrefEntry = [type: 0 | 1 | 2, place: number, index: number];
 const FREE: XrefEntry = [0, 0, 0xffff];
 
 /** Writes all that the trailer leads to, and nothing else. `pdf` can be written again afterwards. */
-export function writePdf(pdf: LoadedPdf, sink: ByteSink, options: WriteOptions = {}): Promise<void> {
+export function writePdf(pdf: LoadedPdf, sink: ByteSink, options: WriteOptions = {}): Promise<WrittenFile> {
   const version = options.objectStreams && pdf.version < '1.5' ? '1.5' : pdf.version;
   return new PdfWriter(pdf.context, sink, { version, ...options }).finish(pdf.trailer);
 }
@@ -46,6 +55,7 @@ export class PdfWriter {
   private readonly out: BufferedSink;
   private readonly numbers = new Map<PDFRef, number>();
   private readonly entries: XrefEntry[] = [FREE];
+  private readonly imageSpans: WrittenFile['imageSpans'] = [];
   private unwritten: PDFRef[] = [];
   private packed = { members: [] as number[], header: '', body: '' };
 
@@ -92,7 +102,7 @@ export class PdfWriter {
   }
 
   /** `source` gives `Root`, and may give `Info` and `ID`. */
-  async finish(source: PDFDict): Promise<void> {
+  async finish(source: PDFDict): Promise<WrittenFile> {
     const { lock, objectStreams } = this.options;
     const freshId = PDFHexString.fromBytes(crypto.getRandomValues(new Uint8Array(16)));
     const trailer = source.clone();
@@ -113,6 +123,7 @@ export class PdfWriter {
     await (objectStreams ? this.writeXrefStream(spellTrailer) : this.writeXrefTable(spellTrailer));
     await this.out.write(`startxref\n${start}\n%%EOF\n`);
     await this.out.flush();
+    return { size: this.out.position, imageSpans: this.imageSpans };
   }
 
   private newNumber(): number {
@@ -136,13 +147,17 @@ export class PdfWriter {
   private writeObject(number: number, syntax: string, data?: Uint8Array): Promise<void> {
     this.entries[number] = [1, this.out.position, 0];
     if (!data) return this.out.write(`${number} 0 obj\n${syntax}\nendobj\n`);
-    return this.out.write(`${number} 0 obj\n${syntax}stream\n`, data, '\nendstream\nendobj\n');
+    return this.out.write(`${number} 0 obj\n${syntax}stream\n`, data, STREAM_END);
   }
 
-  private writeStream(number: number, dict: PDFDict, clear: Uint8Array): Promise<void> {
+  private async writeStream(number: number, dict: PDFDict, clear: Uint8Array): Promise<void> {
     const data = this.options.lock?.encrypt(clear, { number, generation: 0 }, dict) ?? clear;
     setEntries(dict, { Length: data.length });
-    return this.writeObject(number, spell(dict, this.spelling(number)), data);
+    await this.writeObject(number, spell(dict, this.spelling(number)), data);
+    if (data.length > LARGE_IMAGE_BYTES && nameAt(dict, 'Subtype') === 'Image') {
+      const end = this.out.position - STREAM_END.length;
+      this.imageSpans.push([end - data.length, end]);
+    }
   }
 
   /** Returns whether the object stream is now full. */

@@ -17,8 +17,8 @@ export interface ObjectId {
 export interface Lock {
   /** The encryption dictionary. */
   readonly settings: PDFDict;
-  /** False for a file that is locked only against editing. */
-  readonly needsPassword: boolean;
+  /** The one that opened it: empty for a file that is locked only against editing. */
+  readonly password: string;
   decrypt(data: Uint8Array, id: ObjectId, stream?: PDFDict): Uint8Array;
   encrypt(data: Uint8Array, id: ObjectId, stream?: PDFDict): Uint8Array;
 }
@@ -52,7 +52,7 @@ export function openLock(
     );
     for (const spelling of new Set([...utf8, password.normalize('NFC')])) {
       const key = findKey(settings, stringAsByteArray(spelling), fileId);
-      if (key) return lockWith(settings, key, password !== '');
+      if (key) return lockWith(settings, key, password);
     }
   }
   return undefined;
@@ -66,7 +66,7 @@ function methodOf(settings: PDFDict, use: string): string {
 const leavesMetadataClear = (settings: PDFDict): boolean =>
   numberAt(settings, 'R')! >= 4 && valueAt(settings, 'EncryptMetadata') === PDFBool.False;
 
-function lockWith(settings: PDFDict, fileKey: Uint8Array, needsPassword: boolean): Lock {
+function lockWith(settings: PDFDict, fileKey: Uint8Array, password: string): Lock {
   const methodFor = (stream?: PDFDict): string => {
     if (!stream) return methodOf(settings, 'StrF');
     const type = nameAt(stream, 'Type');
@@ -84,7 +84,7 @@ function lockWith(settings: PDFDict, fileKey: Uint8Array, needsPassword: boolean
       const key = md5(concatBytes(fileKey, id, salt)).subarray(0, fileKey.length + id.length);
       return method === 'AESV2' ? aes(key, data) : rc4(key, data);
     };
-  return { settings, needsPassword, decrypt: using(decryptAes), encrypt: using(encryptAes) };
+  return { settings, password, decrypt: using(decryptAes), encrypt: using(encryptAes) };
 }
 
 const unpadded = (key: Uint8Array, iv: Uint8Array) => cbc(key, iv, { disablePadding: true });

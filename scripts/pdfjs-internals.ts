@@ -4,7 +4,7 @@ import type { Plugin } from 'esbuild';
 
 const INTERNALS: Record<string, string> = {
   'pdf.mjs': 'CanvasGraphics',
-  'pdf.worker.mjs': 'Catalog, ChunkedStream, Dict, Font, PartialEvaluator, Ref',
+  'pdf.worker.mjs': 'Catalog, ChunkedStream, Dict, PartialEvaluator, Ref',
 };
 
 /** Exports the private PDF.js classes that webview/pdfjs/worker adjusts. A renamed one fails the build. */

@@ -25,12 +25,13 @@ declare module 'pdfjs-dist/legacy/build/pdf.worker.mjs' {
     getBaseStreams(): ChunkedStream[] | null;
   }
 
-  export class PartialEvaluator {
-    buildPaintImageXObject(options: { image: { dict: Dict } }): Promise<void>;
+  export interface LoadedFont {
+    loadedName: string;
+    font: { _glyphCache?: Record<number, { unicode: string; width: number }> };
   }
 
-  export class Font {
-    loadedName: string;
-    charsToGlyphs(chars: string): { unicode: string; width: number }[];
+  export class PartialEvaluator {
+    buildPaintImageXObject(options: { image: { dict: Dict } }): Promise<void>;
+    loadFont(...options: unknown[]): Promise<LoadedFont>;
   }
 }

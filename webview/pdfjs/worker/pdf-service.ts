@@ -5,12 +5,13 @@ import type { PageAnnotations } from '../annotation-types';
 import type { Size, TextRun } from '../page-geometry';
 import { readAnnotations } from './annotations';
 import { readDetails } from './details';
+import { forgetFonts } from './glyph-widths';
 import { type LoadedDocument, loadDocument, type ReadAsset } from './load-document';
 import { readOutline } from './navigation';
 import { plainText, readPageText } from './page-text';
 import { type PaintRequest, paintPage } from './paint-page';
 import type { ReadRange } from './read-ahead';
-import { readTextRuns } from './text-runs';
+import { textRuns } from './text-runs';
 
 /** Pages whose decoded images are kept for the next zoom. One colour scan takes 35 MB. */
 const PAGES_KEPT_DECODED = 2;
@@ -33,6 +34,7 @@ export class PdfService {
     const pdf = this.#document?.pdf;
     this.#document = undefined;
     this.#decoded = [];
+    forgetFonts();
     this.#closing = pdf?.destroy();
     await this.#closing;
   }
@@ -85,8 +87,8 @@ export class PdfService {
   }
 
   textRuns(number: number): Promise<TextRun[]> {
-    return this.#withPage(number, (page) =>
-      readTextRuns(() => readPageText(page), page.getViewport({ scale: 1 })),
+    return this.#withPage(number, async (page) =>
+      textRuns(await readPageText(page), page.getViewport({ scale: 1 })),
     );
   }
 

@@ -1,7 +1,7 @@
 import { type PageViewport, Util } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import { Font } from 'pdfjs-dist/legacy/build/pdf.worker.mjs';
 import type { TextItem } from 'pdfjs-dist/types/src/display/api';
 import type { TextRun } from '../page-geometry';
+import { glyphWidths } from './glyph-widths';
 import type { PageText } from './page-text';
 
 /** The box of a line, in font sizes: how far it rises over the baseline, and its whole height. */
@@ -12,21 +12,9 @@ const USUAL_WIDTH = 500;
 const SPACE_WIDTH = 270;
 const MEASURING_SIZE = 100;
 
-// PDF.js reports only the length of a whole run. The fonts' own widths put a highlight on the right letters.
-const widthsByFont = new Map<string, Map<string, number>>();
-const { charsToGlyphs } = Font.prototype;
-let readers = 0;
+type Widths = Map<string, number>;
 
-function recordingCharsToGlyphs(this: Font, chars: string): ReturnType<Font['charsToGlyphs']> {
-  const glyphs = charsToGlyphs.call(this, chars);
-  const widths = widthsByFont.get(this.loadedName) ?? new Map<string, number>();
-  widthsByFont.set(this.loadedName, widths);
-  for (const { unicode, width } of glyphs) widths.set(unicode, width);
-  return glyphs;
-}
-
-function characterEdges({ str, fontName, dir }: TextItem, length: number): Float32Array {
-  const widths = dir === 'ttb' ? undefined : widthsByFont.get(fontName);
+function characterEdges({ str, dir }: TextItem, length: number, widths?: Widths): Float32Array {
   const edges = new Float32Array(str.length + 1);
   let total = 0;
   for (let index = 0; index < str.length; index++) {
@@ -45,7 +33,7 @@ function naturalLength(text: string, fontFamily: string): number {
   return ruler.measureText(text).width / MEASURING_SIZE;
 }
 
-function toRun(item: TextItem, { styles }: PageText, viewport: PageViewport): TextRun {
+function toRun(item: TextItem, { styles }: PageText, viewport: PageViewport, widths?: Widths): TextRun {
   const [a, b, c, d, x, y] = Util.transform(viewport.transform, item.transform);
   const { vertical = false, fontFamily = 'sans-serif' } = styles[item.fontName] ?? {};
   const fontSize = Math.hypot(c, d);
@@ -60,26 +48,14 @@ function toRun(item: TextItem, { styles }: PageText, viewport: PageViewport): Te
     angle,
     length,
     height: fontSize * LINE_HEIGHT,
-    edges: characterEdges(item, length),
+    edges: characterEdges(item, length, vertical ? undefined : widths),
     fontFamily,
     naturalLength: naturalLength(item.str, fontFamily),
   };
 }
 
-/** Where each character of the text that `read` extracts stands on the page. */
-export async function readTextRuns(
-  read: () => Promise<PageText>,
-  viewport: PageViewport,
-): Promise<TextRun[]> {
-  readers++;
-  Font.prototype.charsToGlyphs = recordingCharsToGlyphs;
-  try {
-    const text = await read();
-    return text.items.map((item) => toRun(item, text, viewport));
-  } finally {
-    if (--readers === 0) {
-      Font.prototype.charsToGlyphs = charsToGlyphs;
-      widthsByFont.clear();
-    }
-  }
+/** Where each character of a page's text stands. */
+export function textRuns(text: PageText, viewport: PageViewport): TextRun[] {
+  const widths = new Map(Object.keys(text.styles).map((font) => [font, glyphWidths(font)]));
+  return text.items.map((item) => toRun(item, text, viewport, widths.get(item.fontName)));
 }

@@ -1,0 +1,173 @@
+import { randomBytes } from 'node:crypto';
+import { expect, test } from '@playwright/test';
+import sharp from 'sharp';
+import { NO_MARKUP } from '#contract/markup';
+import { imagePdf } from '#testing/image-pdf';
+import { applicationPdf, linkedPdf, numberedPdf, softMaskPdf } from '#testing/reader-pdfs';
+import { textPdf } from '#testing/text-pdf';
+import { type Browser, chromiumBrowser, startWebKit } from './browsers';
+import * as inPage from './in-page';
+import { type StandInApp, startStandInApp } from './stand-in-app';
+
+for (const engine of ['Chromium', 'WebKit']) {
+  test.describe(`the viewer page in ${engine}`, () => {
+    let browser: Browser;
+    let app: StandInApp;
+    const untilSharp = (page: number) => expect.poll(() => browser.run(inPage.isSharp, page)).toBe(true);
+    const boxOf = async (selector: string) => {
+      await expect.poll(() => browser.run(inPage.boxOf, selector)).not.toBeNull();
+      return (await browser.run(inPage.boxOf, selector))!;
+    };
+
+    test.beforeAll(async ({ browser: chromium }) => {
+      browser = engine === 'WebKit' ? await startWebKit() : chromiumBrowser(await chromium.newPage());
+      app = await startStandInApp(browser);
+    });
+    test.afterAll(async () => {
+      app.stop();
+      await browser.stop();
+    });
+
+    test('draws soft masks', async () => {
+      await app.open(await softMaskPdf());
+      await untilSharp(1);
+      const colours = await browser.run(inPage.coloursAcross, { page: 1, at: [0.15, 0.5, 0.85] });
+      expect(colours.map(([red]) => Math.round(red! / 128))).toEqual([0, 1, 2]);
+    });
+
+    test('reads only the scanned pages that it shows, and no image to search', async () => {
+      const size = { width: 64, height: 64, channels: 3 } as const;
+      const red = await sharp({ create: { ...size, background: 'red' } })
+        .jpeg()
+        .toBuffer();
+      const image = {
+        bytes: Buffer.concat([red, randomBytes(2 ** 20)]),
+        entries: { Width: 64, Height: 64, ColorSpace: 'DeviceRGB', BitsPerComponent: 8, Filter: 'DCTDecode' },
+      };
+      await app.open(await imagePdf(Array(40).fill(image)), { place: { page: 30, offset: 0, zoom: 1 } });
+      await untilSharp(30);
+      const [colour] = await browser.run(inPage.coloursAcross, { page: 30, at: [0.5] });
+      expect(colour!.map((level) => Math.round(level / 255))).toEqual([1, 0, 0]);
+      await app.call('search', 'word');
+      expect(app.told.searchChanged).toMatchObject({ count: 0, progress: 1, hasText: false });
+      expect(app.bytesRead).toBeLessThan(12 * 2 ** 20);
+    });
+
+    test('asks for a password, and refuses a damaged file', async () => {
+      const locked = await textPdf(['Secret'], { password: 'open' });
+      await expect(app.open(locked)).rejects.toMatchObject({ code: 'password-required' });
+      await expect(app.open(locked, { password: 'shut' })).rejects.toMatchObject({ code: 'wrong-password' });
+      await expect(app.open(Buffer.from('%PDF-1.7 and no more'))).rejects.toMatchObject({ code: 'damaged' });
+      expect(await app.open(locked, { password: 'open' })).toEqual({ pageCount: 1 });
+    });
+
+    test('finds a word across accents and a broken line, and marks its letters', async () => {
+      await app.open(await textPdf(['Nothing here', 'iiiiiiii Résumé', 'My re-\nsume is long']));
+      await app.call('search', 'RESUME');
+      expect(app.told.searchChanged).toMatchObject({ count: 2, current: 0, progress: 1 });
+      expect(await app.call('listHits', 10)).toEqual([
+        { page: 2, before: 'iiiiiiii ', match: 'Résumé', after: '' },
+        { page: 3, before: 'My ', match: 're- sume', after: ' is long' },
+      ]);
+      const [mark, page] = [await boxOf('[data-page="2"] mark.current'), await boxOf('[data-page="2"]')];
+      // In 12-point Helvetica, eight letters i and a space are 24.6 points long.
+      expect(((mark.x - page.x) / page.width) * 595).toBeCloseTo(72 + 24.6, 0);
+      await app.call('showHit', 1);
+      await boxOf('[data-page="3"] mark.current + mark.current');
+    });
+
+    test('searches a long document in several workers, or from the index', async () => {
+      const long = await numberedPdf(150);
+      await app.open(long, { place: { page: 75, offset: 0, zoom: 1 } });
+      await app.call('search', 'sheet');
+      expect(app.told.searchChanged).toMatchObject({ count: 150, current: 74 });
+
+      await app.open(long);
+      app.index = Array(150).fill('only in the index');
+      await app.call('search', 'index');
+      app.index = null;
+      expect(app.told.searchChanged).toMatchObject({ count: 150, progress: 1 });
+    });
+
+    test('lets text be selected', async () => {
+      await app.open(await textPdf(['First line\nSecond line']));
+      await expect.poll(() => browser.run(inPage.selectPageText, 1)).toMatch(/^First line\s+Second line$/);
+    });
+
+    test('pinches about the fingers, from 50% to 500%, within a cap on pixels', async () => {
+      await app.open(await numberedPdf(5), { place: { page: 3, offset: 0, zoom: 1 } });
+      const pinch = (from: number, to: number) => {
+        const fingers = (span: number) => [-1, 1].map((side): [number, number] => [150 + side * span, 300]);
+        return browser.run(inPage.touch, { from: fingers(from), to: fingers(to) });
+      };
+      const underFingers = async () => {
+        const { x, y, width, height } = await boxOf('[data-page="3"]');
+        return [(150 - x) / width, (300 - y) / height];
+      };
+      const before = await underFingers();
+      await pinch(10, 140);
+      await expect.poll(() => app.told.placeChanged?.zoom).toBe(5);
+      expect(await underFingers()).toEqual(before.map((fraction) => expect.closeTo(fraction, 2)));
+      await untilSharp(3);
+      await boxOf('[data-page="3"] canvas.detail');
+      expect(Math.max(...(await browser.run(inPage.canvasPixels)))).toBeLessThanOrEqual(2 ** 23);
+      await pinch(140, 5);
+      await expect.poll(() => app.told.placeChanged?.zoom).toBe(0.5);
+    });
+
+    test('turns single pages by swiping, but not past the last', async () => {
+      await app.open(await numberedPdf(2), { mode: 'single' });
+      for (let swipe = 0; swipe < 2; swipe++)
+        await browser.run(inPage.touch, { from: [[300, 300]], to: [[60, 300]] });
+      await expect.poll(() => app.told.placeChanged?.page).toBe(2);
+      await expect.poll(async () => (await boxOf('[data-page="2"]')).x).toBe(8);
+    });
+
+    test('reaches any page of a document too long to lay out at once', async () => {
+      await app.open(await numberedPdf(2500));
+      await app.call('goTo', { page: 2500, offset: 0 });
+      await expect.poll(() => browser.run(inPage.selectPageText, 2500)).toBe('This is sheet 2500.');
+    });
+
+    test('follows links and the outline, and leaves addresses to the app', async () => {
+      await app.open(await linkedPdf());
+      await boxOf('[aria-label="Note"]');
+      expect(await browser.run(inPage.boxOf, '[aria-label*="javascript"]')).toBeNull();
+      for (const label of ['Note', 'Link to https://example.com/terms', 'Link to page 9'])
+        await browser.run(inPage.press, label);
+      await expect
+        .poll(() => app.told)
+        .toMatchObject({
+          noteTapped: 'Check this figure',
+          linkTapped: 'https://example.com/terms',
+          jumped: { page: 1 },
+          placeChanged: { page: 9, offset: expect.closeTo(0.5, 2) },
+        });
+      expect(await app.call('outline', undefined)).toEqual([
+        { title: 'Beginning', depth: 0, to: { page: 1, offset: 0 } },
+        { title: 'Middle', depth: 1, to: { page: 5, offset: 0 } },
+        { title: 'End', depth: 0, to: { page: 11, offset: 0 } },
+      ]);
+    });
+
+    test('fills fields, and places text where it is tapped', async () => {
+      await app.open(await applicationPdf());
+      await app.call('setMarkup', NO_MARKUP);
+      await boxOf('input[aria-label="Name"]');
+      const page = await boxOf('[data-page="1"]');
+      await browser.run(inPage.press, 'Agree');
+      await app.call('setTool', { kind: 'text', text: '6 January' });
+      await browser.run(inPage.tapAt, [page.x + page.width / 2, page.y + page.height * 0.75]);
+      await browser.run(inPage.typeInto, { label: 'Name', text: 'Zoë' });
+      await expect
+        .poll(() => app.told.markupChanged?.markup)
+        .toMatchObject({
+          fields: [
+            { name: 'Agree', value: { on: 'Yes' } },
+            { name: 'Name', value: { text: 'Zoë' } },
+          ],
+          marks: [{ page: 1, text: '6 January', x: expect.closeTo(297, -1), y: expect.closeTo(625, -1) }],
+        });
+    });
+  });
+}

@@ -46,7 +46,7 @@ describe.each(['Redis with a separate worker', 'embedded PGlite'])('on %s', (bac
     expect(status).toMatchObject({ state: 'done', progress: 100, conversion: { pageCount: 1 } });
     const result = await api.download(status.resultUrl!);
     expect(result.length).toBe(status.resultBytes);
-    expect(unzipOffice(result).text('word/document.xml')).toContain('quarterly figures');
+    expect(unzipOffice(result).xml('word/document.xml')).toContain('quarterly figures');
 
     await api.send('DELETE', `/jobs/${id}`);
     await expect(api.download(status.resultUrl!)).rejects.toThrow('404');

@@ -63,7 +63,10 @@ test('slow jobs that fill every place make way for a small one', async () => {
 test('quotas count stored files and uploads under way', async () => {
   const { api } = await serve('--jobs 0 --max-file-size 60KB --max-storage 100KB');
   const tooLarge = await api.announce(70_000);
-  expect([tooLarge.status, (await tooLarge.json()).error]).toEqual([413, 'This server takes files of up to 60 KB']);
+  expect([tooLarge.status, (await tooLarge.json()).error]).toEqual([
+    413,
+    'This server takes files of up to 60 KB',
+  ]);
   const stored = await api.upload(new Uint8Array(40_000));
   await api.createUpload(40_000);
   expect((await api.announce(40_000)).status).toBe(507);
@@ -72,7 +75,9 @@ test('quotas count stored files and uploads under way', async () => {
 });
 
 test('rate limits hold an install, and an address that invents install ids', async () => {
-  const { api } = await serve('--jobs 0 --starts-per-hour 1 --behind-proxy --public-url https://pdf.example.org');
+  const { api } = await serve(
+    '--jobs 0 --starts-per-hour 1 --behind-proxy --public-url https://pdf.example.org',
+  );
   const start = (installId: string, forwardedFor: string) =>
     api.announce(1, { [INSTALL_ID_HEADER]: installId, 'X-Forwarded-For': forwardedFor });
   expect((await start('one', '192.0.2.1')).status).toBe(201);
@@ -81,7 +86,8 @@ test('rate limits hold an install, and an address that invents install ids', asy
   expect(Number(refused.headers.get('Retry-After'))).toBeGreaterThan(3000);
 
   const statuses = [];
-  for (let n = 0; n < 11; n++) statuses.push((await start(`made-up-${n}`, `198.51.100.${n}, 192.0.2.3`)).status);
+  for (let n = 0; n < 11; n++)
+    statuses.push((await start(`made-up-${n}`, `198.51.100.${n}, 192.0.2.3`)).status);
   expect(statuses).toEqual([...Array(10).fill(201), 429]);
 });
 

@@ -14,7 +14,12 @@ const defaults = {
 };
 
 test('sizes and addresses are read', () => {
-  const options = { host: '0.0.0.0', behindProxy: true, publicUrl: 'https://pdf.example.org/', maxStorage: '1.5 gb' };
+  const options = {
+    host: '0.0.0.0',
+    behindProxy: true,
+    publicUrl: 'https://pdf.example.org/',
+    maxStorage: '1.5 gb',
+  };
   expect(parseSettings(ServerSettings, { ...defaults, ...options })).toMatchObject({
     publicUrl: 'https://pdf.example.org',
     maxStorage: 1.5 * 2 ** 30,

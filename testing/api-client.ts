@@ -8,8 +8,12 @@ const CHUNK_TYPE = { 'Content-Type': 'application/offset+octet-stream' };
 
 /** The HTTP API as a client sees it, with no retries. */
 export function apiClient(url: string, common: Record<string, string> = {}) {
-  const send = (method: string, path: string, headers: Record<string, string> = {}, body?: string | Uint8Array) =>
-    fetch(url + path, { method, headers: { ...common, ...headers }, body: body as BodyInit });
+  const send = (
+    method: string,
+    path: string,
+    headers: Record<string, string> = {},
+    body?: string | Uint8Array,
+  ) => fetch(url + path, { method, headers: { ...common, ...headers }, body: body as BodyInit });
   const accepted = async (reply: Promise<Response>) => {
     const response = await reply;
     if (!response.ok) throw new Error(`${response.status} ${await response.text()}`);
@@ -24,7 +28,12 @@ export function apiClient(url: string, common: Record<string, string> = {}) {
     createUpload: async (size: number, headers = {}) =>
       (await accepted(api.announce(size, headers))).headers.get('Location')!.split('/').at(-1)!,
     append: (key: string, offset: number, chunk: Uint8Array) =>
-      send('PATCH', `/files/${key}`, { ...TUS_HEADERS, ...CHUNK_TYPE, 'Upload-Offset': String(offset) }, chunk),
+      send(
+        'PATCH',
+        `/files/${key}`,
+        { ...TUS_HEADERS, ...CHUNK_TYPE, 'Upload-Offset': String(offset) },
+        chunk,
+      ),
     offset: async (key: string) =>
       Number((await accepted(send('HEAD', `/files/${key}`, TUS_HEADERS))).headers.get('Upload-Offset')),
     async upload(bytes: Uint8Array) {
@@ -33,9 +42,13 @@ export function apiClient(url: string, common: Record<string, string> = {}) {
       return key;
     },
     async startJob(fileKey: string, order: object = { kind: 'convert', target: 'docx' }, headers = {}) {
-      return v.parse(JobReply, await (await accepted(api.post('/jobs', { ...order, fileKey }, headers))).json()).jobId;
+      return v.parse(
+        JobReply,
+        await (await accepted(api.post('/jobs', { ...order, fileKey }, headers))).json(),
+      ).jobId;
     },
-    status: async (id: string) => v.parse(JobStatus, await (await accepted(send('GET', `/jobs/${id}`))).json()),
+    status: async (id: string) =>
+      v.parse(JobStatus, await (await accepted(send('GET', `/jobs/${id}`))).json()),
     /** Polls until the job is in one of `states`. */
     async until(id: string, states: JobStatus['state'][] = ['done', 'failed', 'cancelled'], everyMs = 25) {
       for (;;) {
@@ -46,11 +59,13 @@ export function apiClient(url: string, common: Record<string, string> = {}) {
     },
     download: async (address: string) =>
       new Uint8Array(await (await accepted(send('GET', new URL(address, url).pathname))).arrayBuffer()),
-    run: async (bytes: Uint8Array, order?: object) => api.until(await api.startJob(await api.upload(bytes), order)),
+    run: async (bytes: Uint8Array, order?: object) =>
+      api.until(await api.startJob(await api.upload(bytes), order)),
   };
   return api;
 }
 export type ApiClient = ReturnType<typeof apiClient>;
 
 /** The names in some parts of a server's data folder. */
-export const storedIn = (data: string, ...parts: string[]) => parts.flatMap((part) => readdirSync(join(data, part)));
+export const storedIn = (data: string, ...parts: string[]) =>
+  parts.flatMap((part) => readdirSync(join(data, part)));

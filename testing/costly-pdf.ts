@@ -8,7 +8,9 @@ async function paddedPdf(pages: number, paddingBytes: number) {
   const content = Buffer.alloc(paddingBytes, ' ');
   content.write('BT /F 12 Tf 72 700 Td (A page that costs more than it shows) Tj ET');
   const { context } = document;
-  const stream = context.register(context.stream(deflateSync(content, { level: 1 }), { Filter: 'FlateDecode' }));
+  const stream = context.register(
+    context.stream(deflateSync(content, { level: 1 }), { Filter: 'FlateDecode' }),
+  );
   for (let index = 0; index < pages; index++) {
     const { node } = document.addPage([595, 842]);
     node.set(PDFName.of('Contents'), stream);

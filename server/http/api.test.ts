@@ -6,7 +6,14 @@ import { apiClient, storedIn } from '#testing/api-client';
 import { startRedis, startServer } from '#testing/server-process';
 
 const redis = await startRedis();
-const server = await startServer(['--redis', redis.url, '--jobs', '0', '--public-url', 'https://pdf.example.org']);
+const server = await startServer([
+  '--redis',
+  redis.url,
+  '--jobs',
+  '0',
+  '--public-url',
+  'https://pdf.example.org',
+]);
 afterAll(() => server.stop().then(() => redis.stop()));
 
 const api = apiClient(server.url);
@@ -111,15 +118,24 @@ describe('links', () => {
 
 test('bad requests get an error and a code', async () => {
   await expectRefusal(api.send('POST', '/jobs', {}, '{'), 400, 'bad-request');
-  await expectRefusal(api.post('/jobs', { kind: 'convert', target: 'odt', fileKey: UNKNOWN }), 400, 'bad-request');
-  await expectRefusal(api.post('/jobs', { kind: 'convert', target: 'docx', fileKey: '../server.lock' }), 400, 'bad-request');
+  await expectRefusal(
+    api.post('/jobs', { kind: 'convert', target: 'odt', fileKey: UNKNOWN }),
+    400,
+    'bad-request',
+  );
+  await expectRefusal(
+    api.post('/jobs', { kind: 'convert', target: 'docx', fileKey: '../server.lock' }),
+    400,
+    'bad-request',
+  );
   await expectRefusal(api.post('/jobs', { padding: 'x'.repeat(20_000) }), 413, 'too-large');
   await expectRefusal(api.send('POST', '/files'), 412, 'bad-request');
   await expectRefusal(api.send('POST', '/files', TUS_HEADERS), 400, 'bad-request');
   await expectRefusal(api.announce(2 ** 52), 507, 'no-space');
   await expectRefusal(api.send('GET', '/files/..%2Fserver.lock'), 404, 'not-found');
   await expectRefusal(api.append(UNKNOWN, 0, bytes), 404, 'not-found');
-  for (const method of ['GET', 'DELETE']) await expectRefusal(api.send(method, `/jobs/${UNKNOWN}`), 404, 'not-found');
+  for (const method of ['GET', 'DELETE'])
+    await expectRefusal(api.send(method, `/jobs/${UNKNOWN}`), 404, 'not-found');
 });
 
 test('an app at another origin may upload', async () => {
@@ -145,7 +161,10 @@ test('the OpenAPI description holds the schemas that requests are checked with',
 test('logs are JSON and hold no name, key or address', async () => {
   await share('Salary review.pdf');
   await expect.poll(() => server.output()).toContain('"route":"/links"');
-  const lines = server.output().split('\n').filter((line) => line.startsWith('{'));
+  const lines = server
+    .output()
+    .split('\n')
+    .filter((line) => line.startsWith('{'));
   expect(lines.map((line) => JSON.parse(line).msg)).toContain('request');
   expect(lines.join()).not.toMatch(/Salary|Résumé|[0-9a-f]{32}|127\.0\.0\.1/);
 });

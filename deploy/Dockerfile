@@ -1,0 +1,19 @@
+# Not yet run: see docs/self-hosting.md. Build from the repository's root.
+FROM node:20-bookworm AS build
+WORKDIR /src
+COPY . .
+RUN npm ci && npm --prefix app ci && npm run build:web && npm prune --omit=dev --ignore-scripts
+
+FROM node:20-bookworm-slim
+WORKDIR /opt/pdfrc
+COPY --from=build /src/package.json ./
+COPY --from=build /src/bin bin
+COPY --from=build /src/dist dist
+COPY --from=build /src/node_modules node_modules
+RUN install -d -o node -m 700 /data
+USER node
+ENV PDFRC_DATA=/data
+VOLUME /data
+EXPOSE 8787
+ENTRYPOINT ["node", "bin/pdfrc.js"]
+CMD ["serve", "--host", "0.0.0.0", "--behind-proxy"]

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { ErrorCode } from './errors';
-import { ConversionReport, Level, Target } from './jobs';
+import { CompressionReport, ConversionReport, Level, Target } from './jobs';
 
 export const INSTALL_ID_HEADER = 'X-Install-Id';
 /** Sent with `POST /jobs`, so that repeating a request whose reply was lost makes no second job. */
@@ -45,6 +45,7 @@ export const JobStatus = v.object({
   ),
   resultBytes: v.optional(v.number()),
   conversion: v.optional(ConversionReport),
+  compression: v.optional(CompressionReport),
   error: v.optional(v.string()),
   code: v.optional(ErrorCode),
 });

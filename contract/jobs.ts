@@ -14,3 +14,12 @@ export const ConversionReport = v.object({
   notices: v.array(v.picklist(['no-table'])),
 });
 export type ConversionReport = v.InferOutput<typeof ConversionReport>;
+
+/** Only `compressed` comes with a file. For `cannot-fit`, `resultBytes` is the smallest legible size. */
+export const CompressionReport = v.object({
+  outcome: v.picklist(['compressed', 'already-optimised', 'already-fits', 'cannot-fit']),
+  originalBytes: v.number(),
+  resultBytes: v.number(),
+  breaksSignature: v.boolean(),
+});
+export type CompressionReport = v.InferOutput<typeof CompressionReport>;

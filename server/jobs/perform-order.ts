@@ -1,6 +1,5 @@
 import type { JobStatus } from '#contract/http';
 import { convertPdf } from '#engine/convert';
-import { EngineError } from '#engine/errors';
 import type { Task } from '#engine/host';
 import { diskSource, writeAtomically } from '../node-host/disk-file';
 import type { Assignment } from './sandbox';
@@ -9,11 +8,19 @@ import type { Assignment } from './sandbox';
 export async function performOrder(
   { order, input, output, timeBudgetSeconds }: Assignment,
   task: Task,
-): Promise<Pick<JobStatus, 'conversion'>> {
+): Promise<Pick<JobStatus, 'conversion' | 'compression'>> {
   // The server is never told the file's name, and this one becomes the result's title.
   const source = await diskSource(input, 'Document.pdf');
-  if (order.kind === 'compress')
-    throw new EngineError('check-failed', source.name, 'This server cannot compress');
-  const request = { source, target: order.target, timeBudgetSeconds };
-  return { conversion: await writeAtomically(output, (file) => convertPdf(request, file, task)) };
+  if (order.kind === 'convert') {
+    const request = { source, target: order.target, timeBudgetSeconds };
+    return { conversion: await writeAtomically(output, (file) => convertPdf(request, file, task)) };
+  }
+  const { compressPdf } = await import('#engine/compress/compress-pdf');
+  const goal = order.maxBytes ? { maxBytes: order.maxBytes } : { level: order.level };
+  const compression = await writeAtomically(
+    output,
+    (file) => compressPdf({ source, goal }, file, task),
+    ({ outcome }) => outcome === 'compressed',
+  );
+  return { compression };
 }

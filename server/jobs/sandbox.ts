@@ -22,7 +22,7 @@ const Message = v.variant('type', [
   v.object({ type: v.literal('progress'), progress: JobStatus.entries.progress }),
   v.object({
     type: v.literal('end'),
-    result: v.pick(JobStatus, ['conversion', 'error', 'code']),
+    result: v.pick(JobStatus, ['conversion', 'compression', 'error', 'code']),
     crash: v.optional(v.object({ name: v.string(), stack: v.optional(v.string()) })),
   }),
 ]);

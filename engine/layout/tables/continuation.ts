@@ -1,14 +1,78 @@
-import type { Table } from './table';
+import { centreX, unionOf, widthOf } from '../../geometry';
+import { countOf } from './shares';
+import { slotAt } from './sorted';
+import type { Table, TableCell } from './table';
+import { kindOf } from './text-kinds';
 
-/**
- * Whether `next`, the first thing on its page, carries on `previous`, the last thing on the page before.
- * If so, says how many rows at its top only repeat the header.
- */
-export function continuationOf(previous: Table, next: Table): { repeatedRows: number } | null {
-  if (previous.columnEdges.length !== next.columnEdges.length) return null;
-  const sameColumns = previous.columnEdges.every((edge, i) => Math.abs(edge - next.columnEdges[i]!) < 4);
-  return sameColumns ? { repeatedRows: rowText(previous, 0) === rowText(next, 0) ? 1 : 0 } : null;
+export interface Continuation {
+  /** How many rows at the top only repeat the header. */
+  repeatedRows: number;
+  /** For each column, the column of the earlier table that it carries on. */
+  columns: number[];
 }
 
-const rowText = (table: Table, row: number): string =>
-  table.cells.flatMap((cell) => (cell.row === row ? cell.words.map((word) => word.text) : [])).join('');
+const MAX_REPEATED_ROWS = 6;
+/** The share of a table's width by which it may differ from page to page. */
+const MAX_DRIFT = 0.2;
+
+/** Whether `next`, the first thing on its page, carries on `previous` column for column. */
+export function continuationOf(previous: Table, next: Table): Continuation | null {
+  return previous.columnEdges.length === next.columnEdges.length ? looseContinuationOf(previous, next) : null;
+}
+
+/** The same, allowing for columns that are empty on the later page and so cannot be seen. */
+export function looseContinuationOf(previous: Table, next: Table): Continuation | null {
+  const count = next.columnEdges.length - 1;
+  const same = [...Array(count).keys()];
+  const repeatedRows = repeatedRowsOf(previous, next);
+  if (repeatedRows > 0 && previous.columnEdges.length === count + 1) return { repeatedRows, columns: same };
+  if (repeatedRows === 0 && next.headerRows > 0) return null;
+
+  const columns = same.map((column) => {
+    const words = cellsIn(next, column).flatMap((cell) => cell.words);
+    const middle = (next.columnEdges[column]! + next.columnEdges[column + 1]!) / 2;
+    // Facing pages have different margins.
+    const shift = previous.columnEdges.length === count + 1 ? previous.left - next.left : 0;
+    return slotAt(previous.columnEdges, (words.length > 0 ? centreX(unionOf(words)) : middle) + shift);
+  });
+  const fits =
+    columns.every((column, index) => index === 0 || column > columns[index - 1]!) &&
+    count > previous.columnEdges.length / 2 &&
+    Math.abs(widthOf(previous) - widthOf(next)) < MAX_DRIFT * widthOf(previous) &&
+    columns.every(
+      (column, index) => !(Math.abs(valueShare(previous, column) - valueShare(next, index)) > 0.7),
+    );
+  return fits ? { repeatedRows, columns } : null;
+}
+
+const textOf = ({ words }: TableCell): string => words.map((word) => word.text).join(' ');
+
+const cellsIn = ({ cells, headerRows }: Table, column: number): TableCell[] =>
+  cells.filter(
+    (cell) =>
+      cell.column === column && cell.columnSpan === 1 && cell.row >= headerRows && cell.words.length > 0,
+  );
+
+/** NaN for an empty column. */
+function valueShare(table: Table, column: number): number {
+  const cells = cellsIn(table, column);
+  return countOf(cells, (cell) => kindOf(textOf(cell)) !== 'text') / cells.length;
+}
+
+function repeatedRowsOf(previous: Table, next: Table): number {
+  const rowText = ({ cells }: Table, row: number) =>
+    cells.flatMap((cell) => (cell.row === row ? textOf(cell) : [])).join('');
+  const most = Math.min(
+    MAX_REPEATED_ROWS,
+    Math.max(1, previous.headerRows, next.headerRows),
+    next.rowEdges.length - 2,
+  );
+  let count = 0;
+  while (count < most && rowText(next, count) === rowText(previous, count)) count++;
+  const cutsSpan = next.cells.some((cell) => cell.row < count && cell.row + cell.rowSpan > count);
+  return cutsSpan ||
+    !/\p{L}/u.test(rowText(next, 0)) ||
+    count < Math.min(previous.headerRows, next.headerRows)
+    ? 0
+    : count;
+}

@@ -1,69 +1,179 @@
-import { holdsCentreOf } from '../../geometry';
-import type { PageContent } from '../../pdf/page-content';
-import { clusters, isShading, type Rule, type Rules, ruleAlong, rulesOf, SNAP } from './rules';
-import type { Table, TableCell } from './table';
+import { areaOf, type Box, centreX, holdsCentreOf, overlapX, overlapY, unionOf } from '../../geometry';
+import type { PageContent, Word } from '../../pdf/page-content';
+import { type DrawingOrder, drawingOrderOf } from './drawing-order';
+import { dressGrid } from './dress-grid';
+import { type Lattice, latticesOf } from './lattices';
+import { type OpenTable, openGridOf, openTableOf } from './open-grid';
+import { isOpenTable, isRuledTable } from './plausibility';
+import { growRegion, seedsOf } from './regions';
+import { ruledGridOf } from './ruled-grid';
+import { coverage, type Rules, rulesBetween, rulesOf } from './rules';
+import { withoutRunningText } from './running-text';
+import { shadingOf } from './shading';
+import { countOf } from './shares';
+import { slotAt } from './sorted';
+import { keepPhrases, phrasesOf, type Strip, stripsOf } from './strips';
+import { boxOfGrid, type Grid, type Table } from './table';
 
-/** The page's tables from top to bottom. No word is in two of them. */
-export function findTables(page: PageContent): Table[] {
-  return lattices(rulesOf(page.shapes))
-    .map((lattice) => ruledTable(lattice, page))
-    .filter((table) => table.cells.filter((cell) => cell.words.length).length >= 3)
-    .filter(
-      (table, _, all) =>
-        !all.some((outer) => outer !== table && outer.left < table.left && holdsCentreOf(outer, table)),
+export interface TableOptions {
+  /** Gives every record a row, even where the author typed several into one ruled cell. */
+  rowPerRecord?: boolean;
+}
+
+interface Sheet {
+  page: PageContent;
+  rules: Rules;
+  order: DrawingOrder;
+}
+
+/**
+ * The page's tables from top to bottom. No word is in two of them.
+ *
+ * Rules that touch each other enclose the cells of ruled tables. What text remains, paragraphs
+ * aside, is searched for runs of lines that share their columns.
+ */
+export function findTables(page: PageContent, { rowPerRecord = false }: TableOptions = {}): Table[] {
+  const shading = shadingOf(page);
+  const rules = rulesOf(page, shading);
+  const sheet = { page, rules, order: drawingOrderOf(page.words) };
+  const ornaments = new Set<Word>();
+  const cut = (words: Word[]) => stripsOf(words, rules.posts, ornaments);
+
+  const ruled: Grid[] = [];
+  const fragments: Grid[] = [];
+  let free = page.words;
+  for (const lattice of latticesOf(rules).sort((a, b) => areaOf(b) - areaOf(a))) {
+    const words = free.filter((word) => holdsCentreOf(lattice, word));
+    if (words.length < 2) continue;
+    const grid = ruledGridOf(lattice, cut(words), words, sheet.order, !rowPerRecord);
+    if (!grid || !isRuledTable(grid, page)) continue;
+    if (isFragment(grid, lattice, free)) fragments.push(grid);
+    else {
+      ruled.push(grid);
+      free = free.filter((word) => !holdsCentreOf(lattice, word));
+    }
+  }
+
+  const { strips, prose } = withoutRunningText(cut(free), sheet.order);
+  const open = openTablesIn(strips, [...prose, ...ruled.map(boxOfGrid)], sheet).map((table) =>
+    openGridOf(table, rules),
+  );
+  const grids = [...ruled, ...open];
+  for (const fragment of fragments) {
+    const isClear = !grids.some((grid) => overlaps(boxOfGrid(grid), boxOfGrid(fragment)));
+    if (isClear && standsAlone(fragment, rules, rowPerRecord)) grids.push(fragment);
+  }
+  return grids
+    .map((grid) =>
+      dressGrid(
+        grid,
+        page,
+        rules,
+        shading,
+        [...ornaments].filter((word) => holdsCentreOf(boxOfGrid(grid), word)),
+      ),
     )
-    .sort((a, b) => a.top - b.top);
+    .sort((a, b) => a.top - b.top || a.left - b.left);
 }
 
-function lattices({ across, down }: Rules): Rules[] {
-  const groups = new Map<Rule, Rule[]>([...across, ...down].map((rule) => [rule, [rule]]));
-  const reaches = (rule: Rule, at: number) => at >= rule.from - SNAP && at <= rule.to + SNAP;
-  for (const post of down) {
-    for (const rail of across) {
-      const [kept, moved] = [groups.get(post)!, groups.get(rail)!];
-      if (kept === moved || !reaches(post, rail.at) || !reaches(rail, post.at)) continue;
-      for (const rule of moved) groups.set(rule, kept);
-      kept.push(...moved);
-    }
-  }
-  const rails = new Set(across);
-  return [...new Set(groups.values())]
-    .map((rules) => ({ across: rules.filter((r) => rails.has(r)), down: rules.filter((r) => !rails.has(r)) }))
-    .filter((lattice) => edgesOf(lattice.across).length > 1 && edgesOf(lattice.down).length > 2);
+const overlaps = (a: Box, b: Box): boolean => overlapX(a, b) > 1 && overlapY(a, b) > 1;
+
+/** A boxed header, a shaded stripe or a ruled body may be only part of a table that alignment shows whole. */
+function isFragment(grid: Grid, lattice: Lattice, words: Word[]): boolean {
+  const { rowEdges, columnEdges, cells } = grid;
+  const height = rowEdges.length - 1;
+  if (height === 1) return true;
+  const { size } = cells.find((cell) => cell.words.length > 0)!.words[0]!.style;
+  const near = (box: Box) =>
+    stripsOf(
+      words.filter((word) => holdsCentreOf(box, word)),
+      [],
+      new Set(),
+    );
+  const keepsColumns = ({ phrases }: Strip) =>
+    phrases.length > Math.max(1, (columnEdges.length - 1) / 2) &&
+    phrases.every(
+      (phrase) => slotAt(columnEdges, phrase.left + 1) === slotAt(columnEdges, phrase.right - 1),
+    ) &&
+    new Set(phrases.map((phrase) => slotAt(columnEdges, centreX(phrase)))).size === phrases.length;
+  const below = near({ ...lattice, top: lattice.bottom, bottom: lattice.bottom + 4 * size });
+  if (height <= 3 && below.some(keepsColumns) && grid.headerRows >= height - 1) return true;
+  const above = near({ ...lattice, top: lattice.top - 2.5 * size, bottom: lattice.top });
+  if (grid.headerRows === 0 && above.some(keepsColumns)) return true;
+
+  const beside = near({ ...lattice, left: 0, right: lattice.left });
+  const levels = cells.flatMap((cell) => cell.words.slice(0, 1)).map((word) => word.baseline);
+  const isLabel = (strip: Strip) =>
+    strip.phrases.length === 1 &&
+    strip.phrases[0]!.words.length < 7 &&
+    levels.some((level) => Math.abs(level - strip.baseline) < size / 4);
+  return (
+    countOf(beside, isLabel) > 0.7 * Math.max(height, beside.length) &&
+    lattice.left - unionOf(beside).right < 4 * size
+  );
 }
 
-const edgesOf = (rules: Rule[]) => clusters(rules, (rule) => rule.at, SNAP).map((run) => run[0]!.at);
+/** One row of boxes is a table in a form, but not in a workbook, and a stripe of shading never is. */
+function standsAlone(grid: Grid, { posts }: Rules, rowPerRecord: boolean): boolean {
+  if (grid.rowEdges.length > 2) return true;
+  const { top, bottom } = boxOfGrid(grid);
+  const isDrawn = (x: number) =>
+    coverage(
+      rulesBetween(posts, x - 2, x + 2).filter((post) => post.border),
+      top,
+      bottom,
+    ) > 0.8;
+  return !rowPerRecord && grid.columnEdges.every(isDrawn);
+}
 
-function ruledTable({ across, down }: Rules, page: PageContent): Table {
-  const [xs, ys] = [edgesOf(down), edgesOf(across)];
-  const box = { left: xs[0]!, top: ys[0]!, right: xs.at(-1)!, bottom: ys.at(-1)! };
-  const shapes = page.shapes.filter((shape) => shape.kind !== 'path' && holdsCentreOf(box, shape));
-  const taken = new Set<number>();
-  const cells: TableCell[] = [];
-  for (let row = 0; row < ys.length - 1; row++) {
-    for (let column = 0; column < xs.length - 1; column++) {
-      if (taken.has(row * xs.length + column)) continue;
-      let [x, y] = [column + 1, row + 1];
-      const [left, top] = [xs[column]!, ys[row]!];
-      while (x < xs.length - 1 && !taken.has(row * xs.length + x) && !ruleAlong(down, xs[x]!, top, ys[y]!))
-        x++;
-      const right = xs[x]!;
-      while (y < ys.length - 1 && !ruleAlong(across, ys[y]!, left, right)) y++;
-      const bottom = ys[y]!;
-      for (let r = row; r < y; r++) for (let c = column; c < x; c++) taken.add(r * xs.length + c);
-      const cell = { left, top, right, bottom, row, column, rowSpan: y - row, columnSpan: x - column };
-      cells.push({
-        ...cell,
-        words: page.words.filter((word) => holdsCentreOf(cell, word)),
-        fill: shapes.filter((shape) => isShading(shape) && holdsCentreOf(shape, cell)).at(-1)?.fill ?? null,
-        borders: {
-          left: ruleAlong(down, left, top, bottom)?.border ?? null,
-          right: ruleAlong(down, right, top, bottom)?.border ?? null,
-          top: ruleAlong(across, top, left, right)?.border ?? null,
-          bottom: ruleAlong(across, bottom, left, right)?.border ?? null,
-        },
-      });
-    }
+function openTablesIn(all: Strip[], obstacles: Box[], sheet: Sheet): OpenTable[] {
+  const { page, rules, order } = sheet;
+  const tables: OpenTable[] = [];
+  const tried = new Set<Strip>();
+  for (const seed of seedsOf(all)) {
+    if (tried.has(seed)) continue;
+    const region = growRegion(
+      { strips: all, rails: rules.rails, obstacles: [...obstacles, ...tables] },
+      seed,
+    );
+    for (const strip of region) tried.add(strip);
+    const table = region.length > 1 ? openTableOf(region, rules, order) : null;
+    if (!table) continue;
+    const parting = partingOf(table, rules);
+    if (parting !== undefined) {
+      for (const side of [-1, 1]) {
+        const half = keepPhrases(region, (phrase) => side * (centreX(phrase) - parting) > 0);
+        tables.push(...openTablesIn(half, obstacles, sheet));
+      }
+    } else if (isOpenTable(table, page, rules.rails) && !tables.some((other) => overlaps(other, table)))
+      tables.push(table);
   }
-  return { ...box, columnEdges: xs, rowEdges: ys, cells, headerRows: 1, shapes };
+  return tables;
+}
+
+/** Where two tables stand side by side: each has its own rules, and none crosses between them. */
+function partingOf(table: OpenTable, { rails }: Rules): number | undefined {
+  const { columns, rows, header } = table;
+  const { size } = rows[0]![0]!;
+  const near = rulesBetween(rails, table.top - size, table.bottom + size);
+  const isRailed = (from: number, to: number) =>
+    near.some((rail) => rail.from < from + size && rail.to > to - size);
+  for (let index = 2; index < columns.length - 1; index++) {
+    const [before, after] = [columns[index - 1]!, columns[index]!];
+    const middle = (before.right + after.left) / 2;
+    if (
+      after.left - before.right < 2 * size ||
+      near.some((rail) => rail.from < before.right && rail.to > after.left)
+    )
+      continue;
+    if (
+      phrasesOf([...header, ...rows.flat()]).some((phrase) => phrase.left < middle && phrase.right > middle)
+    )
+      continue;
+    const opensWithLabels =
+      countOf(after.phrases, (phrase) => phrase.kind === 'text') > after.phrases.length / 2;
+    if (opensWithLabels && (isRailed(table.left, before.right) || isRailed(after.left, table.right)))
+      return middle;
+  }
+  return undefined;
 }

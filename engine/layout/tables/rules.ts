@@ -1,6 +1,9 @@
-import { heightOf, widthOf } from '../../geometry';
-import type { Shape } from '../../pdf/page-content';
+import { centreX, centreY, heightOf, widthOf } from '../../geometry';
+import type { PageContent } from '../../pdf/page-content';
+import { PAPER, type Shading } from './shading';
+import { clusters, countBefore } from './sorted';
 import type { Border } from './table';
+import { isTypedRule } from './text-kinds';
 
 /** An upright line: `at` is its place across its direction, `from` and `to` are its ends. */
 export interface Rule {
@@ -11,46 +14,60 @@ export interface Rule {
   border: Border | null;
 }
 
-/** Both lists are sorted by `at`. */
+/** Rails run across the page and posts run down it. Both lists are sorted by `at`. */
 export interface Rules {
-  across: Rule[];
-  down: Rule[];
+  rails: Rule[];
+  posts: Rule[];
 }
 
-/** Points. Lines closer than this are one line: a double rule, or a border beside its shading. */
+/** Points by which lines may miss each other and still meet. */
 export const SNAP = 3;
+/** Points by which the pieces of one line may be out of true. */
 const SAME_LINE = 0.6;
-const WHITE = 'FFFFFF';
+/** How far to each side of an edge, in points, its two colours are compared. */
+const PROBE = 0.35;
+const TYPED_RULE_WIDTH = 0.5;
 
-export const isShading = (shape: Shape): boolean =>
-  shape.kind === 'rectangle' && shape.fill !== null && shape.fill !== WHITE;
+/** The lines and changes of shade that a reader can see, with pieces and dashes joined. */
+export function rulesOf(page: PageContent, shading: Shading): Rules {
+  const rails: Rule[] = [];
+  const posts: Rule[] = [];
+  const colourAt = (x: number, y: number) => shading(x, y)?.fill ?? PAPER;
+  const add = (list: Rule[], rule: Rule) => {
+    const middle = (rule.from + rule.to) / 2;
+    const reach = PROBE + (rule.border?.width ?? 0) / 2;
+    const side = (at: number) => (list === rails ? colourAt(middle, at) : colourAt(at, middle));
+    const before = side(rule.at - reach);
+    if ((rule.border && rule.border.colour !== before) || before !== side(rule.at + reach)) list.push(rule);
+  };
 
-/** The page's lines and the edges of its boxes, with pieces and dashes joined. */
-export function rulesOf(shapes: Shape[]): Rules {
-  const across: Rule[] = [];
-  const down: Rule[] = [];
-  for (const shape of shapes) {
+  for (const shape of page.shapes) {
     const { left, top, right, bottom } = shape;
     if (shape.kind === 'rule') {
-      const border = { width: Math.min(widthOf(shape), heightOf(shape)), colour: shape.fill ?? '000000' };
+      const border = { width: Math.min(widthOf(shape), heightOf(shape)), colour: shape.fill ?? PAPER };
       if (widthOf(shape) >= heightOf(shape))
-        across.push({ at: (top + bottom) / 2, from: left, to: right, border });
-      else down.push({ at: (left + right) / 2, from: top, to: bottom, border });
-    } else if (shape.kind === 'rectangle' && (shape.stroke || isShading(shape))) {
+        add(rails, { at: centreY(shape), from: left, to: right, border });
+      else add(posts, { at: centreX(shape), from: top, to: bottom, border });
+    } else if (shape.kind === 'rectangle' && Math.max(widthOf(shape), heightOf(shape)) > SNAP) {
       const border = shape.stroke ? { width: shape.strokeWidth, colour: shape.stroke } : null;
-      for (const at of [top, bottom]) across.push({ at, from: left, to: right, border });
-      for (const at of [left, right]) down.push({ at, from: top, to: bottom, border });
+      for (const at of [top, bottom]) add(rails, { at, from: left, to: right, border });
+      for (const at of [left, right]) add(posts, { at, from: top, to: bottom, border });
     }
   }
-  return { across: joinPieces(across), down: joinPieces(down) };
+  for (const word of page.words) {
+    if (!isTypedRule(word.text) || word.text.startsWith('_')) continue;
+    const border = { width: TYPED_RULE_WIDTH, colour: word.style.colour };
+    rails.push({ at: centreY(word), from: word.left, to: word.right, border });
+  }
+  return { rails: joinPieces(rails), posts: joinPieces(posts) };
 }
 
 function joinPieces(pieces: Rule[]): Rule[] {
   const joined: Rule[] = [];
-  for (const line of clusters(pieces, (rule) => rule.at, SAME_LINE)) {
+  for (const line of clusters(pieces, placeOf, SAME_LINE)) {
     const open = new Map<string, Rule>();
     for (const piece of line.sort((a, b) => a.from - b.from)) {
-      const look = piece.border ? `${piece.border.colour} ${Math.round(piece.border.width * 4)}` : '';
+      const look = piece.border ? `${piece.border.colour} ${Math.round(piece.border.width * 2)}` : '';
       const last = open.get(look);
       if (last && piece.from - last.to <= SNAP) last.to = Math.max(last.to, piece.to);
       else {
@@ -59,29 +76,22 @@ function joinPieces(pieces: Rule[]): Rule[] {
       }
     }
   }
-  return joined.filter((rule) => rule.to - rule.from > SNAP).sort((a, b) => a.at - b.at);
+  return joined.filter((rule) => rule.to - rule.from > SNAP + 1).sort((a, b) => a.at - b.at);
 }
 
-/** Sorts items into runs that each reach at most `reach` past their first. */
-export function clusters<T>(items: T[], place: (item: T) => number, reach: number): T[][] {
-  const runs: T[][] = [];
-  let start = -Infinity;
-  for (const item of [...items].sort((a, b) => place(a) - place(b))) {
-    if (place(item) - start > reach) {
-      runs.push([]);
-      start = place(item);
-    }
-    runs.at(-1)!.push(item);
-  }
-  return runs;
-}
+export const placeOf = (rule: Rule): number => rule.at;
 
-/** The rule that covers most of the stretch, a drawn one for choice, if the stretch is mostly covered. */
-export function ruleAlong(rules: Rule[], at: number, from: number, to: number): Rule | undefined {
-  let best: Rule | undefined;
-  for (const rule of rules) {
-    if (Math.abs(rule.at - at) > SNAP) continue;
-    if (Math.min(rule.to, to) - Math.max(rule.from, from) > (to - from) / 2 && !best?.border) best = rule;
+export const rulesBetween = (rules: Rule[], low: number, high: number): Rule[] =>
+  rules.slice(countBefore(rules, low, placeOf), countBefore(rules, high, placeOf));
+
+/** The share of a stretch that the rules cover between them. */
+export function coverage(rules: Rule[], from: number, to: number): number {
+  let covered = 0;
+  let reached = from;
+  for (const rule of rules.length > 1 ? rules.toSorted((a, b) => a.from - b.from) : rules) {
+    const end = Math.min(rule.to, to);
+    covered += Math.max(0, end - Math.max(rule.from, reached));
+    reached = Math.max(reached, end);
   }
-  return best;
+  return covered / (to - from);
 }

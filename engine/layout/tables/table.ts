@@ -31,4 +31,25 @@ export interface Table extends Box {
   headerRows: number;
   /** The page's shapes that the borders and fills stand for, so that nobody draws them again. */
   shapes: Shape[];
+  /** Dot leaders and lines typed as dashes. They belong to the table but to no cell. */
+  ornaments: Word[];
 }
+
+export interface GridCell extends Span {
+  words: Word[];
+}
+
+/** A table's structure, before its looks are known. Slots without a cell are empty. */
+export interface Grid {
+  columnEdges: number[];
+  rowEdges: number[];
+  cells: GridCell[];
+  headerRows: number;
+}
+
+export const boxOfGrid = ({ columnEdges, rowEdges }: Pick<Grid, 'columnEdges' | 'rowEdges'>): Box => ({
+  left: columnEdges[0]!,
+  top: rowEdges[0]!,
+  right: columnEdges.at(-1)!,
+  bottom: rowEdges.at(-1)!,
+});

@@ -1,0 +1,37 @@
+import { coverage, placeOf, type Rule } from './rules';
+import { clusters } from './sorted';
+
+/** A boundary between two rows or columns of a ruled table. */
+export interface Fence {
+  at: number;
+  rules: Rule[];
+  /** The stretch over which the text shows a boundary that no rule draws. */
+  implied?: { from: number; to: number };
+}
+
+/** In ems: no text fits between lines this close, so they are a double rule or cell spacing. */
+const SAME_FENCE = 0.62;
+
+/** One fence for each line of rules, and one at each end. */
+export function fencesOf(rules: Rule[], low: number, high: number, size: number): Fence[] {
+  const reach = SAME_FENCE * size;
+  const fences = clusters(rules, placeOf, reach).map((line): Fence => {
+    const drawn = line.filter((rule) => rule.border);
+    const main = drawn.length > 0 ? drawn : line;
+    return { at: (main[0]!.at + main.at(-1)!.at) / 2, rules: line };
+  });
+  if (fences[0]!.at - low > 1.5 * reach) fences.unshift({ at: low, rules: [] });
+  if (high - fences.at(-1)!.at > 1.5 * reach) fences.push({ at: high, rules: [] });
+  return fences;
+}
+
+export const isDrawn = (fence: Fence, from: number, to: number): boolean =>
+  coverage(fence.rules, from, to) > 0.55;
+
+export const isImplied = ({ implied }: Fence, from: number, to: number): boolean =>
+  !!implied && implied.from < (from + to) / 2 && implied.to > (from + to) / 2;
+
+export const edgesOf = (fences: Fence[]): number[] => fences.map((fence) => fence.at);
+
+export const withFences = (fences: Fence[], added: Fence[]): Fence[] =>
+  [...fences, ...added].sort((a, b) => a.at - b.at);

@@ -1,0 +1,186 @@
+import { centreX, overlapX, unionOf } from '../../geometry';
+import { type Column, holdsValues, linesUp, rangeOf } from './columns';
+import { FULL_RAIL } from './regions';
+import { coverage, type Rule, type Rules, rulesBetween } from './rules';
+import { countOf, shareOf } from './shares';
+import { isValue, type Phrase, pitchOf, railsBetween, type Strip } from './strips';
+import type { GridCell } from './table';
+import { isYear } from './text-kinds';
+
+const MAX_HEADER_LINES = 10;
+
+/** The lines of one heading, over the columns `first` to `last`. */
+interface Heading {
+  first: number;
+  last: number;
+  phrases: Phrase[];
+  tier: number;
+}
+
+/** How many strips at the top of a table without a grid are its header. */
+export function headerLength(strips: Strip[], rails: Rule[]): number {
+  const { left, right } = unionOf(strips);
+  const isRecord = ({ phrases }: Strip) => {
+    const cells = phrases.length > 1 ? phrases.slice(1) : phrases;
+    const amounts = countOf(
+      cells,
+      (cell) => isValue(cell) && !isYear(cell.text) && !/^\(\D|^\W$/.test(cell.text),
+    );
+    return amounts > 0 && (3 * amounts >= cells.length || isValue(phrases.at(-1)!) || isValue(phrases[0]!));
+  };
+  const top = strips.slice(0, Math.min(MAX_HEADER_LINES, strips.length - 1));
+  const firstRecord = strips.findIndex(isRecord);
+  const mostPhrases = Math.max(...strips.map((strip) => strip.phrases.length));
+  const railed = top.findIndex(
+    (strip, index) =>
+      coverage(railsBetween(rails, strip, strips[index + 1]!), left, right) > FULL_RAIL &&
+      top.slice(0, index + 1).some(({ phrases }) => 2 * phrases.length >= mostPhrases),
+  );
+  if (railed >= 0) {
+    const records = top.slice(0, railed + 1).filter(isRecord);
+    const rulesEveryRow =
+      strips[railed + 2] && railsBetween(rails, strips[railed + 1]!, strips[railed + 2]!).length > 0;
+    const namesByNumber =
+      records.length === 1 && (railed > 0 || !rulesEveryRow) && countOf(strips, isRecord) > 3;
+    if (records.length === 0 && (firstRecord >= 0 || !rulesEveryRow || standsOut(strips))) return railed + 1;
+    if (namesByNumber) return railed + 1;
+  }
+  if (firstRecord < 0 || firstRecord > MAX_HEADER_LINES) return standsOut(strips) ? 1 : 0;
+  // Subheadings and the opening lines of the first row lie between the header and the first amount.
+  const last = strips
+    .slice(0, firstRecord)
+    .findLastIndex(
+      (strip) =>
+        strip.right > left + 0.6 * (right - left) &&
+        strip.phrases.at(-1)!.left > left + 0.4 * (right - left) &&
+        !(isValue(strip.phrases[0]!) && strip.left < left + strip.size),
+    );
+  return last + 1;
+}
+
+function standsOut([first, ...rest]: Strip[]): boolean {
+  const { style } = first!.phrases.at(-1)!;
+  return first!.phrases.length > 1 && shareOf(rest, (strip) => strip.phrases.at(-1)!.style === style) < 0.3;
+}
+
+/** The header's cells, in as many rows as it has tiers, and the top of each row after the first. */
+export function headerCells(
+  strips: Strip[],
+  columns: Column[],
+  rules: Rules,
+): { cells: GridCell[]; tops: number[] } {
+  const headings: Heading[] = [];
+  strips.forEach((strip, index) => {
+    const ranges = strip.phrases.map((phrase) => rangeOf(columns, phrase));
+    strip.phrases.forEach((phrase, place) => {
+      const free: [number, number] = [
+        (ranges[place - 1]?.[1] ?? -1) + 1,
+        (ranges[place + 1]?.[0] ?? columns.length) - 1,
+      ];
+      const beneath = strips.slice(index + 1);
+      if (beneath.length > 0)
+        ranges[place] = widen(phrase, ranges[place]!, free, { strip, beneath, columns, rules });
+      const [first, last] = ranges[place]!;
+      addHeading(headings, { first, last, phrases: [phrase], tier: 0 }, rules.rails);
+    });
+  });
+
+  const tiers = Math.max(0, ...headings.map((heading) => heading.tier + 1));
+  const cells = headings.map((heading) => {
+    const under = headings.filter((other) => other.tier > heading.tier && shareColumn(heading, other));
+    return {
+      row: heading.tier,
+      rowSpan: Math.min(tiers, ...under.map((other) => other.tier)) - heading.tier,
+      column: heading.first,
+      columnSpan: heading.last - heading.first + 1,
+      words: heading.phrases.flatMap((phrase) => phrase.words),
+    };
+  });
+  const topOf = (tier: number) =>
+    unionOf(headings.flatMap((each) => (each.tier === tier ? each.phrases : []))).top;
+  return { cells, tops: Array.from({ length: Math.max(0, tiers - 1) }, (_, tier) => topOf(tier + 1)) };
+}
+
+const shareColumn = (a: Heading, b: Heading): boolean => a.first <= b.last && b.first <= a.last;
+
+function addHeading(headings: Heading[], heading: Heading, rails: Rule[]): void {
+  const phrase = heading.phrases[0]!;
+  const above = headings.filter((other) => shareColumn(other, heading));
+  heading.tier = Math.max(0, ...above.map((other) => other.tier + 1));
+  const nearest = above.findLast((other) => other.tier === heading.tier - 1);
+  const last = nearest?.phrases.at(-1);
+  if (nearest && last) {
+    const isRuledOff = rulesBetween(rails, last.baseline, phrase.baseline - phrase.style.size / 2).some(
+      (rail) => rail.from < centreX(phrase) && rail.to > centreX(phrase),
+    );
+    const isSameLine = Math.abs(last.baseline - phrase.baseline) < phrase.style.size / 2;
+    if (isSameLine || (!isRuledOff && nearest.first === heading.first && nearest.last === heading.last)) {
+      nearest.phrases.push(phrase);
+      return;
+    }
+  }
+  headings.push(heading);
+}
+
+interface Setting {
+  strip: Strip;
+  beneath: Strip[];
+  columns: Column[];
+  rules: Rules;
+}
+
+/** A heading spans the columns that its underline or box takes in, or else those it is centred on. */
+function widen(
+  phrase: Phrase,
+  range: [number, number],
+  free: [number, number],
+  setting: Setting,
+): [number, number] {
+  const { strip, beneath, columns, rules } = setting;
+  const { size } = phrase.style;
+  const within = (from: number, to: number): [number, number] | null => {
+    const isIn = (column: Column) =>
+      column.left + column.right > 2 * from && column.left + column.right < 2 * to;
+    const [first, last] = [columns.findIndex(isIn), columns.findLastIndex(isIn)];
+    const holds = first >= 0 && first <= range[0] && last >= range[1] && first >= free[0] && last <= free[1];
+    return holds && last - first < columns.length - 1 ? [first, last] : null;
+  };
+  const next =
+    beneath.find((other) => other.phrases.some((each) => overlapX(each, phrase) > -2 * size)) ?? beneath[0]!;
+  const underline = railsBetween(rules.rails, strip, next).find(
+    (rail) =>
+      rail.from < centreX(phrase) &&
+      rail.to > centreX(phrase) &&
+      rail.to - rail.from > phrase.right - phrase.left + size,
+  );
+  const posts = rules.posts.filter((post) => post.from < phrase.baseline && post.to > phrase.baseline);
+  const [before, after] = [
+    posts.findLast((post) => post.at < phrase.left),
+    posts.find((post) => post.at > phrase.right),
+  ];
+  const drawn =
+    (underline && within(underline.from, underline.to)) ?? (before && after && within(before.at, after.at));
+  if (drawn) return drawn;
+
+  const [column, isOverOne] = [
+    columns[range[0]]!,
+    range[0] === range[1] && overlapsColumn(phrase, columns[range[0]]!),
+  ];
+  const wraps = pitchOf(strip, next) < 1.6 && next.phrases.some((other) => linesUp(other, phrase, size / 4));
+  if (isOverOne && !underline && (wraps || linesUp(column, phrase, size / 2) || !holdsValues(column)))
+    return range;
+  let best = range;
+  let bestMiss = Infinity;
+  for (let first = range[0]; first >= Math.max(free[0], Math.min(1, range[0])); first--) {
+    for (let last = range[1]; last <= free[1]; last++) {
+      // Among spans that are about as well centred, a lone heading takes the widest.
+      const bonus = strip.phrases.length === 1 ? (last - first) * size * 0.3 : 0;
+      const miss = Math.abs((columns[first]!.left + columns[last]!.right) / 2 - centreX(phrase)) - bonus;
+      if (miss < bestMiss - size / 4) [best, bestMiss] = [[first, last], miss];
+    }
+  }
+  return best;
+}
+
+const overlapsColumn = (phrase: Phrase, column: Column): boolean =>
+  phrase.left < column.right && phrase.right > column.left;

@@ -1,0 +1,147 @@
+import { centreX, centreY, widthOf } from '../../geometry';
+import { type Column, columnsOf, holdsValues } from './columns';
+import type { DrawingOrder } from './drawing-order';
+import { edgesOf, type Fence, isDrawn, withFences } from './fences';
+import { rowsOf } from './rows';
+import { countOf, shareOf } from './shares';
+import { slotAt } from './sorted';
+import { isValue, keepPhrases, type Phrase, phrasesOf, type Strip } from './strips';
+import { isListLabel, startsInLowerCase } from './text-kinds';
+
+const EVERYWHERE = { from: -Infinity, to: Infinity };
+
+/** Adds the columns that a partly ruled table shows only by alignment, or rules only in its header. */
+export function withImpliedColumns(columns: Fence[], rows: Fence[], strips: Strip[]): Fence[] {
+  const marked = columns.map((fence, index) => {
+    if (index === 0 || index === columns.length - 1) return fence;
+    const open = strips.filter((strip) => !isDrawn(fence, strip.baseline - strip.size / 2, strip.baseline));
+    const isParted = ({ phrases }: Strip) => {
+      const after = phrases.findIndex((phrase) => phrase.left > fence.at);
+      return after > 0 && phrases[after - 1]!.right < fence.at && phrases.some(isValue);
+    };
+    const crossing = countOf(open, ({ phrases }) => phrases.some((phrase) => crosses(phrase, fence.at)));
+    const parted = countOf(open, isParted);
+    return parted > 2 * crossing && parted >= open.length / 3 ? { ...fence, implied: EVERYWHERE } : fence;
+  });
+
+  const added = columns.slice(1).flatMap((after, index) => {
+    const before = columns[index]!;
+    const inside = keepPhrases(
+      strips,
+      (phrase) => phrase.left > before.at - 1 && phrase.right < after.at + 1,
+    );
+    const parted = inside.filter(
+      ({ phrases }) => phrases.length > 1 && !isListLabel(phrases[0]!.text.replace(/^\d+\.\d+$/, '')),
+    );
+    if (parted.length < 2 || parted.length < inside.length / 2) return [];
+    const header = inside.filter((strip) => strip.baseline < rows[1]!.at);
+    const found = columnsOf(parted);
+    const isNamed = header.some((strip) => strip.phrases.length >= found.length);
+    return found.slice(1).flatMap((column, place): Fence[] => {
+      const previous = found[place]!;
+      const isAmounts =
+        holdsValues(column) && shareOf(column.phrases, (phrase) => /^[(*]/.test(phrase.text)) < 0.8;
+      const isClear = column.left - previous.right > parted[0]!.size || isNamed;
+      const isFull =
+        Math.min(column.phrases.length, previous.phrases.length) >=
+        Math.max(isNamed ? 2 : 3, parted.length / 2);
+      if (!isFull || !isClear || !(isAmounts || (isNamed && parted.length > 3))) return [];
+      return [{ at: (previous.right + column.left) / 2, rules: [], implied: EVERYWHERE }];
+    });
+  });
+  return withFences(marked, added);
+}
+
+export const crosses = (phrase: Phrase, x: number): boolean => phrase.left < x - 1 && phrase.right > x + 1;
+
+/**
+ * Adds the rows of a table that rules its columns but not its records.
+ * With `keepDrawnCells`, a band whose text was drawn a whole cell at a time stays one row.
+ */
+export function withImpliedRows(
+  rows: Fence[],
+  columnFences: Fence[],
+  strips: Strip[],
+  order: DrawingOrder,
+  keepDrawnCells: boolean,
+): Fence[] {
+  const [xs, ys] = [edgesOf(columnFences), edgesOf(rows)];
+  const bands: Strip[][] = ys.slice(1).map(() => []);
+  for (const strip of strips) bands[slotAt(ys, centreY(strip))]!.push(strip);
+  const filled = countOf(bands, (band) => band.length > 0);
+
+  const parted = bands.map((band, index) => {
+    if (band.length < 2) return [band];
+    const columns = columnsIn(band, xs);
+    if (columns.length < 2 || (keepDrawnCells && isDrawnByCell(columns, order))) return [band];
+    const isHeader = index === 0 && filled > 1 && band.length < strips.length / 2;
+    if (isHeader || !(holdsRecords(band, columns) || (filled <= 3 && holdsShortLines(band, columns, xs))))
+      return [band];
+    return rowsOf(band, columns, order, () => false);
+  });
+  // Where most records have a rule of their own, two lines in one band are two lines of a cell.
+  const isMostlyRuled = filled > 4 && countOf(parted, (band) => band.length > 1) < filled / 3;
+  const isStacked = (band: Strip[][]) => band.length === 2 && !band.every(hasOwnLabel(xs));
+  const added = parted.flatMap((band) =>
+    (isMostlyRuled && band.length < 3) || isStacked(band)
+      ? []
+      : band.slice(1).map(
+          (row, index): Fence => ({
+            at: (band[index]!.at(-1)!.bottom + row[0]!.top) / 2,
+            rules: [],
+            implied: EVERYWHERE,
+          }),
+        ),
+  );
+  return withFences(rows, added);
+}
+
+const hasOwnLabel =
+  (xs: number[]) =>
+  (row: Strip[]): boolean =>
+    phrasesOf(row).some(
+      (phrase) =>
+        (phrase.right < xs[1]! || !isValue(phrase)) &&
+        !startsInLowerCase(phrase.text) &&
+        !phrase.text.startsWith('('),
+    );
+
+function columnsIn(band: Strip[], xs: number[]): Column[] {
+  const columns = xs
+    .slice(1)
+    .map((right, index): Column => ({ left: xs[index]! + 1, right: right - 1, phrases: [] }));
+  for (const phrase of phrasesOf(band)) columns[slotAt(xs, centreX(phrase))]!.phrases.push(phrase);
+  return columns.filter((column) => column.phrases.length > 0);
+}
+
+const isDrawnByCell = (columns: Column[], order: DrawingOrder): boolean =>
+  columns.every(({ phrases }) =>
+    phrases.slice(1).every((phrase, index) => order.follows(phrases[index]!, phrase)),
+  );
+
+/** A column after the first has a value on each of several lines that hold more besides. */
+function holdsRecords(band: Strip[], columns: Column[]): boolean {
+  const accompanied = new Set(phrasesOf(band.filter((strip) => strip.phrases.length > 1)));
+  const stacks = columns.map((column) =>
+    holdsValues(column)
+      ? countOf(column.phrases, (phrase) => phrase.kind === 'value' && accompanied.has(phrase))
+      : 0,
+  );
+  const hasProse = columns.some(
+    ({ phrases }) => shareOf(phrases.slice(1), (phrase) => startsInLowerCase(phrase.text)) > 0.6,
+  );
+  return Math.max(...stacks.slice(1)) >= (hasProse ? Math.max(3, band.length / 2) : 2) || stacks[0]! >= 3;
+}
+
+/** Every column has a line on nearly every strip, and those lines end well before they must. */
+function holdsShortLines(band: Strip[], columns: Column[], xs: number[]): boolean {
+  const isShort = (phrase: Phrase) => {
+    const slot = slotAt(xs, centreX(phrase));
+    return widthOf(phrase) < 0.75 * (xs[slot + 1]! - xs[slot]!) && !startsInLowerCase(phrase.text);
+  };
+  return (
+    band.length >= 4 &&
+    columns.every(({ phrases }) => phrases.length >= 0.8 * band.length) &&
+    shareOf(phrasesOf(band), isShort) > 0.7
+  );
+}

@@ -1,0 +1,152 @@
+import { type Box, overlapX, unionOf } from '../../geometry';
+import { type Column, columnsOf, cutAtGutters, holdsValues, linesUp, meets, rangeOf } from './columns';
+import type { DrawingOrder } from './drawing-order';
+import { headerCells, headerLength } from './header';
+import { FULL_RAIL } from './regions';
+import { rowsOf } from './rows';
+import { coverage, type Rule, type Rules, rulesBetween } from './rules';
+import { isValue, type Phrase, phrasesOf, railsBetween, type Strip } from './strips';
+import type { Grid, GridCell } from './table';
+
+/** A table that is held together by alignment, perhaps with a few rules. */
+export interface OpenTable extends Box {
+  header: Strip[];
+  rows: Strip[][];
+  columns: Column[];
+}
+
+/** In ems: the room left around the text where no rule marks the table's edge, and how far off such a rule may be. */
+const MARGIN = 0.2;
+const RULE_REACH = 1.5;
+const SIDE_REACH = 6;
+
+export function openTableOf(strips: Strip[], rules: Rules, order: DrawingOrder): OpenTable | null {
+  const length = headerLength(strips, rules.rails);
+  const columns = columnsOf(strips.slice(length), strips.slice(0, length));
+  if (columns.length < 2) return null;
+  const body = strips.slice(length).map((strip) =>
+    cutAtGutters(strip, columns, (before, after, column) => {
+      const [left, right] = [columns[column]!, columns[column + 1]!];
+      if (strip.phrases.length === 1 && !isValue(after)) return false;
+      if (holdsValues(right)) return /^\W*\d/.test(after.text) || isValue(after);
+      return (
+        (holdsValues(left) && isValue(before)) || Math.abs(after.left - right.left) < after.style.size / 8
+      );
+    }),
+  );
+  const header = strips.slice(0, length).map((strip, index) =>
+    cutAtGutters(strip, columns, (before, after, column) => {
+      const { size } = after.style;
+      const isLowest = !phrasesOf(strips.slice(index + 1, length)).some(
+        (other) => overlapX(other, unionOf([before, after])) > 0,
+      );
+      const isWide = after.left - before.right > 0.4 * size && !after.style.monospace;
+      const fits =
+        linesUp(columns[column]!, before, size / 2) || linesUp(columns[column + 1]!, after, size / 2);
+      return strip.phrases.length > 1 && ((isLowest && (fits || isWide)) || (fits && isWide));
+    }),
+  );
+  const box = unionOf(strips);
+  const isRuled = (upper: Strip, lower: Strip) =>
+    coverage(railsBetween(rules.rails, upper, lower), box.left, box.right) > FULL_RAIL;
+  return { ...box, header, columns, rows: rowsOf(body, columns, order, isRuled) };
+}
+
+export function openGridOf(table: OpenTable, rules: Rules): Grid {
+  const { header, rows, columns } = table;
+  const { cells, tops } = headerCells(header, columns, rules);
+  const headerRows = header.length > 0 ? tops.length + 1 : 0;
+  for (const [index, row] of rows.entries()) cells.push(...cellsOf(row, headerRows + index, columns));
+
+  const { size } = rows[0]![0]!;
+  const blocks = [...(header.length > 0 ? [header] : []), ...rows];
+  const railsIn = (low: number, high: number) =>
+    rulesBetween(rules.rails, low, high).filter((rail) => rail.from < table.right && rail.to > table.left);
+  const above = longest(railsIn(table.top - RULE_REACH * size, table.top + size / 3).toReversed());
+  const below = longest(railsIn(table.bottom - size / 5, table.bottom + RULE_REACH * size));
+  const between = blocks.slice(1).map((block, index) => {
+    const [upper, lower] = [blocks[index]!.at(-1)!, block[0]!];
+    return (
+      longest(railsIn(upper.baseline, lower.baseline - lower.size / 2))?.at ?? (upper.bottom + lower.top) / 2
+    );
+  });
+  const rowEdges = ascending([
+    above?.at ?? table.top - MARGIN * size,
+    ...tops.map((top) => longest(railsIn(top - size / 2, top + size / 3))?.at ?? top),
+    ...between,
+    below?.at ?? table.bottom + MARGIN * size,
+  ]);
+
+  const rails = railsIn(rowEdges[0]! - 1, rowEdges.at(-1)! + 1);
+  const reach = SIDE_REACH * size;
+  const columnEdges = ascending([
+    Math.min(
+      table.left - MARGIN * size,
+      ...rails.map((rail) => rail.from).filter((x) => x > table.left - reach),
+    ),
+    ...columns.slice(1).map((_, index) => edgeAfter(index, table, rules.posts)),
+    Math.max(
+      table.right + MARGIN * size,
+      ...rails.map((rail) => rail.to).filter((x) => x < table.right + reach),
+    ),
+  ]);
+  return { columnEdges, rowEdges, cells, headerRows };
+}
+
+const longest = (rules: Rule[]): Rule | undefined =>
+  rules.reduce<Rule | undefined>(
+    (best, rule) => (best && best.to - best.from >= rule.to - rule.from - 1 ? best : rule),
+    undefined,
+  );
+
+function ascending(edges: number[]): number[] {
+  for (let index = 1; index < edges.length; index++)
+    edges[index] = Math.max(edges[index]!, edges[index - 1]! + 1);
+  return edges;
+}
+
+/** On a post if there is one; else close to a column of words, which start at its edge, or midway. */
+function edgeAfter(index: number, table: OpenTable, posts: Rule[]): number {
+  const { columns, header, rows } = table;
+  const [before, after] = [columns[index]!, columns[index + 1]!];
+  const post = rulesBetween(posts, before.right, after.left).find(
+    (each) => each.from < table.bottom && each.to > table.top,
+  );
+  if (post) return post.at;
+  let [low, high] = [before.right, after.left];
+  for (const phrase of phrasesOf([...header, ...rows.flat()])) {
+    if (meets(before, phrase) && phrase.right < high) low = Math.max(low, phrase.right);
+    else if (meets(after, phrase) && phrase.left > low) high = Math.min(high, phrase.left);
+  }
+  const padding = Math.min((high - low) / 2, rows[0]![0]!.size / 2);
+  if (!holdsValues(after)) return high - padding;
+  return holdsValues(before) ? low + padding : (low + high) / 2;
+}
+
+function cellsOf(strips: Strip[], row: number, columns: Column[]): GridCell[] {
+  const placed = strips.flatMap(({ phrases }) => {
+    const ranges = phrases.map((phrase) => rangeOf(columns, phrase));
+    return phrases.map((phrase, index) => ({ phrase, range: clearOfNeighbours(ranges, index, phrase) }));
+  });
+  const cells: GridCell[] = [];
+  for (const { phrase, range } of placed.sort((a, b) => a.range[0] - b.range[0])) {
+    const [first, last] = range;
+    const cell = cells.at(-1);
+    if (cell && first < cell.column + cell.columnSpan) {
+      cell.columnSpan = Math.max(cell.columnSpan, last - cell.column + 1);
+      cell.words.push(...phrase.words);
+    } else {
+      const nextStart = placed.find((other) => other.range[0] > first)?.range[0] ?? columns.length;
+      const columnSpan = Math.min(last + 1, nextStart) - first;
+      cells.push({ row, rowSpan: 1, column: first, columnSpan, words: [...phrase.words] });
+    }
+  }
+  return cells;
+}
+
+/** A long label may reach over a column that another phrase of its line fills; an amount keeps to one. */
+function clearOfNeighbours(ranges: [number, number][], index: number, phrase: Phrase): [number, number] {
+  const [first, last] = ranges[index]!;
+  if (isValue(phrase) && index > 0) return [last, last];
+  return [first, Math.max(first, Math.min(last, (ranges[index + 1]?.[0] ?? Infinity) - 1))];
+}

@@ -1,0 +1,200 @@
+import { widthOf } from '../../geometry';
+import { quantile } from '../statistics';
+import { type Column, holdsValues, rangeOf } from './columns';
+import type { DrawingOrder } from './drawing-order';
+import { countOf, shareOf } from './shares';
+import { isValue, type Phrase, pitchOf, type Strip } from './strips';
+import { endsOpenly, isBullet, startsInLowerCase } from './text-kinds';
+
+/** A strip with its phrases filed by column. */
+interface Entry {
+  strip: Strip;
+  cells: Map<number, Phrase>;
+  /** The columns of values in which it has one. */
+  values: number[];
+  /** It has what each row has once: an amount, or in a table of words a first cell and another. */
+  isRecord: boolean;
+}
+
+/** What is usual in one table. */
+interface Habits {
+  columns: Column[];
+  order: DrawingOrder;
+  /** In ems, between lines that are surely in different rows. */
+  rowPitch: number;
+  /** A wrapped row has its amounts on its last line, as on many bank statements. */
+  amountsLast: boolean;
+  drawnByColumn: boolean;
+  lowerCaseLabels: boolean;
+}
+
+/** In ems: lines closer than the first are side by side; those further than the second never wrap. */
+const SIDE_BY_SIDE = 0.8;
+const MAX_LEADING = 1.9;
+/** In ems: how much closer than rows the lines of one cell must be for it to show. */
+const CLOSER = 0.15;
+/** The evidence that it takes to put a line in the row above. */
+const CONVINCING = 2;
+
+/** Groups a body's strips into rows. `isRuled` says whether a rule parts two neighbouring strips. */
+export function rowsOf(
+  strips: Strip[],
+  columns: Column[],
+  order: DrawingOrder,
+  isRuled: (upper: Strip, lower: Strip) => boolean,
+): Strip[][] {
+  const entries = entriesOf(strips, columns);
+  const habits = habitsOf(entries, columns, order);
+  const bands: Entry[][] = [];
+  entries.forEach((entry, index) => {
+    if (index === 0 || isRuled(strips[index - 1]!, entry.strip)) bands.push([entry]);
+    else bands.at(-1)!.push(entry);
+  });
+  const hasValues = entries.some((entry) => entry.values.length > 0);
+  const isOneRow = (band: Entry[]) =>
+    hasValues ? countOf(band, (entry) => entry.isRecord) <= 1 : band.length <= 0.6 * entries.length;
+  const rulesEveryRow = bands.length >= 3 && shareOf(bands, isOneRow) >= 0.7;
+  return bands
+    .flatMap((band) =>
+      rulesEveryRow && isOneRow(band) && !opensWithHeading(band) ? [band] : partBand(band, habits),
+    )
+    .map((row) => row.map((entry) => entry.strip));
+}
+
+function entriesOf(strips: Strip[], columns: Column[]): Entry[] {
+  const ofValues = columns.map(holdsValues);
+  const firstText = ofValues.indexOf(false);
+  // Dates and numbers ahead of the description label a row; amounts come after it.
+  const firstAmount = ofValues.indexOf(true, firstText + 1);
+  return strips.map((strip) => {
+    const cells = new Map(strip.phrases.toReversed().map((phrase) => [rangeOf(columns, phrase)[0], phrase]));
+    const values = [...cells].flatMap(([column, phrase]) =>
+      ofValues[column] && isValue(phrase) ? [column] : [],
+    );
+    const isRecord =
+      firstAmount >= 0
+        ? values.some((column) => column >= firstAmount) ||
+          (cells.has(0) &&
+            countOf([...cells.keys()], (column) => column >= firstAmount && ofValues[column]) > 1)
+        : cells.has(0) && cells.size > 1 && !strip.phrases.every((phrase) => startsInLowerCase(phrase.text));
+    return { strip, cells, values, isRecord };
+  });
+}
+
+function habitsOf(entries: Entry[], columns: Column[], order: DrawingOrder): Habits {
+  const pairs = entries.slice(1).map((lower, index) => ({ upper: entries[index]!, lower }));
+  const pitches = (list: typeof pairs) => list.map(({ upper, lower }) => pitchOf(upper.strip, lower.strip));
+  const ofRecords = pairs.filter(({ upper, lower }) => upper.isRecord && lower.isRecord);
+  const keyed = entries.filter((entry) => entry.cells.has(0) && entry.cells.size > 1);
+  const opensEarly = countOf(
+    pairs,
+    ({ upper, lower }) =>
+      upper.cells.has(0) && upper.cells.size > 1 && !upper.isRecord && !lower.cells.has(0),
+  );
+  const closesLate = countOf(
+    pairs,
+    ({ upper, lower }) => !upper.isRecord && !upper.cells.has(0) && lower.cells.has(0),
+  );
+  return {
+    columns,
+    order,
+    rowPitch: ofRecords.length > 0 ? quantile(pitches(ofRecords), 0.4) : quantile(pitches(pairs), 0.85),
+    amountsLast: opensEarly > closesLate,
+    drawnByColumn: shareOf(ofRecords, ({ upper, lower }) => isDrawnWithin(upper, lower, order)) > 0.5,
+    lowerCaseLabels: shareOf(keyed, (entry) => startsInLowerCase(entry.cells.get(0)!.text)) > 0.6,
+  };
+}
+
+const isBold = ({ strip }: Entry): boolean => strip.phrases[0]!.style.bold;
+
+const opensWithHeading = ([first, second]: Entry[]): boolean =>
+  !!second &&
+  first!.cells.size === 1 &&
+  second.isRecord &&
+  second.cells.has(0) &&
+  isBold(first!) &&
+  !isBold(second);
+
+/** Joins lines where the evidence is strongest first, and never two records. */
+function partBand(band: Entry[], habits: Habits): Entry[][] {
+  const rowOf = band.map((entry) => [entry]);
+  const joints = band
+    .slice(1)
+    .map((lower, index) => ({
+      index,
+      evidence: evidenceOfWrap(band[index]!, lower, band[index + 2], habits),
+    }))
+    .filter((joint) => joint.evidence >= CONVINCING)
+    .sort((a, b) => b.evidence - a.evidence);
+  for (const { index } of joints) {
+    const [above, below] = [rowOf[index]!, rowOf[index + 1]!];
+    if (above.some((upper) => below.some((lower) => clash(upper, lower, habits)))) continue;
+    above.push(...below);
+    rowOf.fill(above, index + 1, index + 1 + below.length);
+  }
+  return [...new Set(rowOf)];
+}
+
+function clash(upper: Entry, lower: Entry, { rowPitch }: Habits): boolean {
+  const pitch = pitchOf(upper.strip, lower.strip);
+  const sharesColumn = upper.values.some((column) => lower.values.includes(column));
+  if (upper.isRecord && lower.isRecord) {
+    if (pitch < SIDE_BY_SIDE) return sharesColumn;
+    return upper.values.length + lower.values.length > 0 || pitch > rowPitch - CLOSER;
+  }
+  return sharesColumn && (lower.isRecord || pitch > rowPitch - CLOSER);
+}
+
+/** Whether a cell of the upper line runs on into the lower one before the rest of its row is drawn. */
+function isDrawnWithin(upper: Entry, lower: Entry, order: DrawingOrder): boolean {
+  const lastDrawn = Math.max(...upper.strip.phrases.map(order.last));
+  const firstOfLower = Math.min(...lower.strip.phrases.map(order.first));
+  return (
+    firstOfLower < lastDrawn &&
+    [...lower.cells].some(
+      ([column, phrase]) => upper.cells.has(column) && order.follows(upper.cells.get(column)!, phrase),
+    )
+  );
+}
+
+function evidenceOfWrap(upper: Entry, lower: Entry, next: Entry | undefined, habits: Habits): number {
+  const pitch = pitchOf(upper.strip, lower.strip);
+  if (pitch < SIDE_BY_SIDE) return 3 * CONVINCING;
+  if (pitch > MAX_LEADING) return 0;
+  let evidence = 0;
+  if (pitch < habits.rowPitch - CLOSER) evidence += 2.5;
+  else if (pitch > habits.rowPitch + 2 * CLOSER) evidence -= 2;
+  if (!habits.drawnByColumn && isDrawnWithin(upper, lower, habits.order)) evidence += 3;
+  if (isBold(upper) !== isBold(lower) && lower.cells.has(0) && (isBold(lower) || !upper.isRecord))
+    evidence -= 2;
+
+  if (!lower.cells.has(0)) {
+    // With no first cell it leans on a neighbour: the side that its table's amounts are not on.
+    const isLabelled = !upper.isRecord && upper.cells.has(0);
+    if (habits.amountsLast) evidence += upper.isRecord ? -2 : 2;
+    else if (!lower.isRecord || (isLabelled && !(isBold(upper) && !isBold(lower)))) evidence += 2;
+  }
+  const column = [...lower.cells.keys()].findLast((key) => upper.cells.has(key));
+  if (column === undefined) return evidence;
+  const [above, below] = [upper.cells.get(column)!, lower.cells.get(column)!];
+  if (above.text.endsWith(':')) evidence -= 2;
+  if (endsOpenly(above.text)) evidence += 2;
+  if (startsInLowerCase(below.text) && !habits.lowerCaseLabels) evidence += 2;
+  else if (/^\(\D/.test(below.text) || isBullet(below.text[0]!))
+    evidence += upper.isRecord === lower.isRecord ? 1 : 2;
+  if (upper.isRecord && !lower.isRecord && isSubdued(below, above)) evidence += 2;
+  return evidence + evidenceOfFit(above, below, next?.cells.get(column), habits.columns[column]!);
+}
+
+/** Smaller or paler, as the details under an item on an invoice are. */
+const isSubdued = ({ style }: Phrase, { style: main }: Phrase): boolean =>
+  !style.bold && (style.size < main.size - 0.4 || style.colour > main.colour || main.bold);
+
+/** A line wraps only when the next word would not fit, and what follows often hangs. */
+function evidenceOfFit(above: Phrase, below: Phrase, next: Phrase | undefined, column: Column): number {
+  const { size } = above.style;
+  if (above.hasLeader) return -2;
+  if (above.right + widthOf(below.words[0]!) < column.right || above.words.length < 2) return 0;
+  const hangs = below.left > above.left + size / 3 && !(next && next.left > below.left - size / 3);
+  return hangs ? 2 : 1;
+}

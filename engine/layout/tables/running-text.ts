@@ -1,0 +1,90 @@
+import { type Box, overlapX, overlapY, unionOf, widthOf } from '../../geometry';
+import { UNSPACED } from '../scripts';
+import { quantile } from '../statistics';
+import type { DrawingOrder } from './drawing-order';
+import { shareOf } from './shares';
+import { keepPhrases, type Phrase, phrasesOf, type Strip } from './strips';
+import { startsInLowerCase } from './text-kinds';
+
+/** In ems: the narrowest column of prose, and the widest spacing of its lines. */
+const MIN_MEASURE = 9;
+const MAX_LEADING = 2.3;
+const MIN_LINES = 3;
+/** A cell of a table without rules seldom holds more lines. */
+const MAX_CELL_LINES = 10;
+/** In ems: the most white space between the paragraphs and headings of one column. */
+const MAX_PARAGRAPH_GAP = 3;
+
+/** Takes paragraphs out of the strips, so that a table beside or between them stands alone. */
+export function withoutRunningText(strips: Strip[], order: DrawingOrder): { strips: Strip[]; prose: Box[] } {
+  const drawn = phrasesOf(strips).sort((a, b) => order.first(a) - order.first(b));
+  const taken = new Set<Phrase>();
+  const prose: Box[] = [];
+  for (let start = 0, end = 1; start < drawn.length; start = end++) {
+    while (end < drawn.length && wrapsTo(drawn[end - 1]!, drawn[end]!)) end++;
+    if (end - start < MIN_LINES) continue;
+    const lines = drawn.slice(start, end);
+    const box = unionOf(lines);
+    const isCell =
+      lines.length <= MAX_CELL_LINES &&
+      [drawn[start - 1], drawn[end]].some((other) => other && isBeside(box, other));
+    if (isCell || !readsAsProse(lines)) continue;
+    for (const line of lines) taken.add(line);
+    prose.push(box);
+  }
+  for (const box of prose) takeRestOfColumn(box, strips, taken);
+  return { strips: keepPhrases(strips, (phrase) => !taken.has(phrase)), prose };
+}
+
+const isBeside = (a: Box, b: Box): boolean => overlapY(a, b) > 0 && overlapX(a, b) < 0;
+
+function wrapsTo(upper: Phrase, lower: Phrase): boolean {
+  const { size } = upper.style;
+  const leading = (lower.baseline - upper.baseline) / size;
+  return (
+    widthOf(upper) > MIN_MEASURE * size &&
+    leading > 0.8 &&
+    leading < MAX_LEADING &&
+    Math.abs(lower.style.size - size) < 0.1 * size &&
+    overlapX(upper, lower) > 0
+  );
+}
+
+/** Whether lines, from top to bottom, fill their measure and run on from each other. */
+export function readsAsProse(lines: Phrase[]): boolean {
+  const widths = lines.slice(0, -1).map(widthOf);
+  const measure = quantile(widths, 0.9);
+  if (!(measure > MIN_MEASURE * lines[0]!.style.size)) return false;
+  const hasCase = lines.some((line) => /\p{Ll}/u.test(line.text) && !UNSPACED.test(line.text));
+  if (!hasCase) {
+    return (
+      measure > 1.5 * MIN_MEASURE * lines[0]!.style.size &&
+      shareOf(widths, (width) => width > 0.95 * measure) > 0.7
+    );
+  }
+  return (
+    shareOf(widths, (width) => width > 0.75 * measure) > 0.6 &&
+    shareOf(lines.slice(1), (line) => startsInLowerCase(line.text)) >= 0.4 &&
+    shareOf(lines, (line) => line.words.length > 2) > 0.6
+  );
+}
+
+/** Where a paragraph has something beside it, the headings and short lines of its column go too. */
+function takeRestOfColumn(box: Box, strips: Strip[], taken: Set<Phrase>): void {
+  const level = strips.filter((strip) => overlapY(strip, box) > 0);
+  if (!level.some((strip) => strip.phrases.some((phrase) => isBeside(box, phrase) && phrase.text.length > 3)))
+    return;
+  for (const step of [-1, 1]) {
+    let reached = box;
+    for (let index = strips.indexOf(level.at(step < 0 ? 0 : -1)!) + step; strips[index]; index += step) {
+      const { phrases, size } = strips[index]!;
+      const [phrase, second] = phrases.filter((each) => overlapX(each, box) > 0);
+      if (!phrase) continue;
+      const sticksOut = phrase.left < box.left - size || phrase.right > box.right + 2 * size;
+      if (second || sticksOut || taken.has(phrase) || -overlapY(reached, phrase) > MAX_PARAGRAPH_GAP * size)
+        break;
+      taken.add(phrase);
+      reached = phrase;
+    }
+  }
+}

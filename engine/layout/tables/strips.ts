@@ -1,0 +1,160 @@
+import { type Box, unionOf } from '../../geometry';
+import type { TextStyle, Word } from '../../pdf/page-content';
+import { groupLines, mainStyleOf } from '../lines';
+import type { Line } from '../model';
+import { lineText } from '../text';
+import { type Rule, rulesBetween } from './rules';
+import { isBullet, isCurrency, isDots, isTypedRule, kindOf, type TextKind } from './text-kinds';
+
+/** Words on one line that are too close together to be in different cells. */
+export interface Phrase extends Box {
+  words: Word[];
+  text: string;
+  kind: TextKind;
+  style: TextStyle;
+  baseline: number;
+  /** A row of dots leads on from it. */
+  hasLeader: boolean;
+}
+
+/** A line right across the page or table, cut into phrases from left to right. */
+export interface Strip extends Box {
+  phrases: Phrase[];
+  baseline: number;
+  size: number;
+}
+
+/** In ems: wider than a space, in ordinary type and in a typewriter's. */
+const PHRASE_GAP = 0.62;
+const TYPEWRITER_GAP = 0.95;
+/** In ems: a drawn space, stretched to justify or doubled after a full stop. */
+const STRETCHED_SPACE = 1.1;
+/** In ems: how far a bullet, a sign or a unit may stand from what it belongs to. */
+const BULLET_GAP = 3;
+const SUFFIX_GAP = 1.3;
+const LEADER_DOTS = 4;
+
+const PLAIN_NUMBER = /^[-−+$£€]?\d[\d.,]*%?$/;
+const SUFFIX = /^(?:%|\)|CR|DR|Cr|Dr)$/;
+
+export function phraseOf(words: Word[]): Phrase {
+  const style = mainStyleOf(words);
+  const text = words.length === 1 ? words[0]!.text : lineText({ words });
+  const { left, top, right, bottom } = unionOf(words);
+  const { baseline } = words.find((word) => word.style === style)!;
+  return { left, top, right, bottom, words, text, kind: kindOf(text), style, baseline, hasLeader: false };
+}
+
+export function stripOf(phrases: Phrase[]): Strip {
+  const main = phrases.reduce((a, b) => (b.text.length > a.text.length ? b : a));
+  const { left, top, right, bottom } = unionOf(phrases);
+  return { left, top, right, bottom, phrases, baseline: main.baseline, size: main.style.size };
+}
+
+/** The strips with only the phrases that pass the test. */
+export function keepPhrases(strips: Strip[], test: (phrase: Phrase) => boolean): Strip[] {
+  return strips.flatMap((strip) => {
+    const kept = strip.phrases.filter(test);
+    if (kept.length === strip.phrases.length) return [strip];
+    return kept.length > 0 ? [stripOf(kept)] : [];
+  });
+}
+
+export const phrasesOf = (strips: Strip[]): Phrase[] => strips.flatMap((strip) => strip.phrases);
+export const isValue = (phrase: Phrase): boolean => phrase.kind !== 'text';
+
+/** From baseline to baseline, in ems. */
+export const pitchOf = (a: Strip, b: Strip): number =>
+  Math.abs(b.baseline - a.baseline) / Math.max(a.size, b.size);
+
+/** The rails that run between two strips. */
+export const railsBetween = (rails: Rule[], upper: Strip, lower: Strip): Rule[] =>
+  rulesBetween(rails, upper.baseline, lower.baseline - lower.size / 2);
+
+/** Cuts upright words into strips. Leaders and typed lines are set aside as ornaments. */
+export function stripsOf(words: Word[], posts: Rule[], ornaments: Set<Word>): Strip[] {
+  return groupLines(words.filter((word) => word.angle === 0))
+    .map((line) => phrasesIn(line, posts, ornaments))
+    .filter((phrases) => phrases.length > 0)
+    .map(stripOf);
+}
+
+function phrasesIn({ words }: Line, posts: Rule[], ornaments: Set<Word>): Phrase[] {
+  const phrases: Phrase[] = [];
+  let run: Word[] = [];
+  const close = () => {
+    if (run.length > 0) phrases.push(...partNumbers(run).map(phraseOf));
+    run = [];
+  };
+  for (let index = 0; index < words.length; index++) {
+    const word = words[index]!;
+    const leader = leaderAt(words, index);
+    if (leader.length > 0 || (isTypedRule(word.text) && !word.text.startsWith('_'))) {
+      close();
+      for (const ornament of [word, ...leader]) ornaments.add(ornament);
+      if (leader.length > 0 && phrases.length > 0) phrases.at(-1)!.hasLeader = true;
+      index += Math.max(0, leader.length - 1);
+      continue;
+    }
+    if (run.length > 0 && (isFenced(run.at(-1)!, word, posts) || !carriesOn(run, word, words[index + 1])))
+      close();
+    run.push(word);
+  }
+  close();
+  return phrases;
+}
+
+function leaderAt(words: Word[], start: number): Word[] {
+  let end = start;
+  let dots = 0;
+  for (; end < words.length && isDots(words[end]!.text); end++) {
+    const word = words[end]!;
+    if (end > start && word.left - words[end - 1]!.right > word.style.size) break;
+    dots += word.text.replaceAll('…', '...').length;
+  }
+  return dots >= LEADER_DOTS || end - start > 1 ? words.slice(start, end) : [];
+}
+
+function isFenced(word: Word, next: Word, posts: Rule[]): boolean {
+  if (posts.length === 0) return false;
+  const middle = word.baseline - word.style.size / 3;
+  return rulesBetween(posts, word.right - 1, next.left + 1).some(
+    (post) =>
+      post.from < middle && post.to > middle && (post.border || next.left - word.right > word.style.size / 3),
+  );
+}
+
+function carriesOn(run: Word[], word: Word, next: Word | undefined): boolean {
+  const last = run.at(-1)!;
+  const gap = (word.left - last.right) / Math.max(word.style.size, last.style.size);
+  if (gap <= (last.style.monospace ? TYPEWRITER_GAP : PHRASE_GAP)) return true;
+  // Accounts set the currency at the far left of its amount's cell.
+  if (run.length === 1 && isCurrency(last.text) && last.text.length < 3) return kindOf(word.text) !== 'text';
+  if (run.length === 1 && isBullet(last.text)) return gap < BULLET_GAP && !isBullet(word.text);
+  if (gap > SUFFIX_GAP) return false;
+  if (/\d$/.test(last.text)) {
+    return (
+      SUFFIX.test(word.text) ||
+      (word.text === '€' && (!next || next.left - word.right > word.left - last.right))
+    );
+  }
+  return (
+    last.spaceAfter &&
+    gap < STRETCHED_SPACE &&
+    (/^\p{Ll}/u.test(word.text) || /\p{L}[.,:;]$/u.test(last.text))
+  );
+}
+
+/** Parts numbers in columns so narrow that only a space lies between them, but not `1 234,50`. */
+function partNumbers(run: Word[]): Word[][] {
+  if (run.length === 1 || !run.every((word) => PLAIN_NUMBER.test(word.text))) return [run];
+  const parts = [[run[0]!]];
+  for (const word of run.slice(1)) {
+    const last = parts.at(-1)!.at(-1)!;
+    const isGroup = /^\D?\d{1,3}$/.test(last.text) && /^\d{3}(?!\d)/.test(word.text);
+    const isSpaced = word.left - last.right > word.style.size / 5 && word.style.size === last.style.size;
+    if (isSpaced && !isGroup && /\d[.,]\d/.test(`${last.text} ${word.text}`)) parts.push([word]);
+    else parts.at(-1)!.push(word);
+  }
+  return parts;
+}

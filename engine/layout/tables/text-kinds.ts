@@ -1,0 +1,47 @@
+import { monthNumber } from './months';
+
+/** A `filler` stands where a value is missing: a dash, `n/a`, `(X)`. */
+export type TextKind = 'value' | 'filler' | 'text';
+
+/** A regular expression's source that matches a currency's sign or code. */
+export const CURRENCY =
+  '(?:[A-Z]{0,2}\\$|[€£¥￥₹₩₽₺₪₫฿₱₦₴円元원]|USD|EUR|GBP|CHF|INR|JPY|CNY|RMB|SGD|AUD|CAD|NZD|HKD|SEK|NOK|DKK|PLN|CZK|HUF|RON|ZAR|AED|SAR|BRL|MXN|TRY|TL|RUB|KRW|MYR|IDR|THB|PHP|RM|Rp\\.?|Rs\\.?|Fr\\.|kr\\.?|zł|Kč|Ft|lei|руб\\.?)';
+
+const CURRENCY_ALONE = new RegExp(`^[-(]?${CURRENCY}$`);
+const FILLER = /^(?:[-–—―−‐.…*†‡#x×]{1,5}|\(?(?:n[./]?a\.?|nil|[XDSZ])\)?)$/i;
+const LONGEST_VALUE = 28;
+const LETTERS = /\p{L}+/gu;
+
+export const isCurrency = (text: string): boolean => CURRENCY_ALONE.test(text);
+export const isTypedRule = (text: string): boolean => text.length > 5 && /^[-=_─━═–—+|]+$/.test(text);
+export const isDots = (text: string): boolean => /^[.…·․‥]+$/.test(text);
+export const isBullet = (text: string): boolean => /^[•◦▪▫■□●○‣▶►➢➤✓✔❑❏❒☐◆◇♦❖∙·\ue000-\uf8ff]$/.test(text);
+export const isListLabel = (text: string): boolean =>
+  /^(?:[([]?(?:\d{1,3}|[a-z]|[ivx]{1,5})[.)\]]|\d{1,2}(?:\.\d{1,2})+\.?|[-–—*o§①-⑳])$/i.test(text);
+export const isYear = (text: string): boolean =>
+  /^(?:FY ?)?(?:19|20)\d\d(?:[-–/]\d{2,4})?\W?[a-z\d]?\W?$/.test(text);
+export const isCaption = (text: string): boolean =>
+  /^(?:(?:table|tab\.|tabelle|tableau|tabla|tabella|tabela|tabel|exhibit|figure|fig\.|chart|schedule|таблица)[ :]*[A-Z]{0,3}[-.]?[\dIVX]|[表표図图] ?\d)/i.test(
+    text,
+  );
+export const isNote = (text: string): boolean =>
+  /^(?:(?:sources?|notes?|quelle|fuente|fonte|bron|abbreviations)\s?[:.]|[*†‡]+ ?\p{L}|[注※])/iu.test(text);
+
+/** Tells numbers, amounts, dates and times from words, loosely: this is about layout, not meaning. */
+export function kindOf(text: string): TextKind {
+  if (text.length > LONGEST_VALUE) return 'text';
+  if (!/\d/.test(text)) return FILLER.test(text) ? 'filler' : 'text';
+  let letters = 0;
+  for (const word of text.match(LETTERS) ?? []) {
+    if (!monthNumber(word) && !isCurrency(word)) letters += word.length;
+  }
+  return letters <= (/^\p{L}/u.test(text) ? 0 : 3) ? 'value' : 'text';
+}
+
+export const startsInLowerCase = (text: string): boolean => /^\p{Ll}/u.test(text);
+
+/** Ends where no label would: at a comma, a hyphen or a joining word. */
+export const endsOpenly = (text: string): boolean =>
+  /(?:[,&/(]|\p{L}-| (?:and|or|of|the|for|to|in|on|by|with|from|und|oder|der|für|et|de|des|du|y|e|di|en|van))$/u.test(
+    text,
+  );

@@ -27,7 +27,9 @@ export interface ConversionReport {
   notices: Notice[];
 }
 
-const WRITERS: Partial<Record<ConversionTarget, () => Promise<Writer>>> = {};
+const WRITERS: Partial<Record<ConversionTarget, () => Promise<Writer>>> = {
+  xlsx: async () => (await import('./office/xlsx/write-xlsx')).writeXlsx,
+};
 
 const MEDIA_FOLDERS = { docx: 'word/media', xlsx: 'xl/media', pptx: 'ppt/media' };
 /** The share of the progress bar before the result is checked. */

@@ -1,0 +1,158 @@
+import { groupLines, splitAtGaps } from '../../layout/lines';
+import type { Line } from '../../layout/model';
+import { looseContinuationOf } from '../../layout/tables/continuation';
+import { findTables } from '../../layout/tables/find-tables';
+import { countOf } from '../../layout/tables/shares';
+import type { Table } from '../../layout/tables/table';
+import { isCaption, kindOf } from '../../layout/tables/text-kinds';
+import type { PageContent } from '../../pdf/page-content';
+import { Block } from './block';
+import { cellText } from './cell-text';
+import { type Cell, type Row, rowsOf, withoutCaptions } from './rows';
+import { TEXT_SHEET, titleOf } from './sheet-names';
+import { PLAIN_LOOK, type Styles } from './styles';
+import { Conventions } from './values/conventions';
+
+/** Excel's limits, the first less a page's worth so that a page is never cut. */
+export const MAX_ROWS = 1_048_576 - 20_000;
+const MAX_CELL_LENGTH = 32_767;
+const MAX_COLUMNS = 16_384;
+/** In ems: text this far apart goes in separate cells of the Text sheet. */
+const TEXT_GAP = 2;
+/** The most lines of footer and header between two parts of a table that does not repeat its header. */
+const MAX_LINES_BETWEEN = 12;
+
+/** The table that ended the page before, and may go on. */
+interface Unfinished {
+  block: Block;
+  /** Its first part, which has the header. */
+  first: Table;
+  title: string;
+  linesBelow: number;
+}
+
+/** Sorts pages into tables, joined where they run on, and the text around them. */
+export class Gatherer {
+  readonly tables: Block[] = [];
+  readonly texts: Block[] = [];
+  readonly #conventions = new Conventions();
+  #unfinished: Unfinished | undefined;
+
+  constructor(readonly styles: Styles) {}
+
+  addPage(page: PageContent): void {
+    const found = findTables(page, { rowPerRecord: true }).filter(fitsExcel);
+    const tables = found.map(withoutCaptions);
+    const taken = new Set(
+      tables.flatMap((table) => table.cells.flatMap((cell) => cell.words).concat(table.ornaments)),
+    );
+    const rest = page.words.filter((word) => !taken.has(word));
+    for (const word of rest) this.#conventions.learnWord(word.text);
+    const lines = groupLines(rest.filter((word) => word.angle === 0));
+    this.#addText(page.index + 1, lines, cellText(rest.filter((word) => word.angle !== 0)));
+
+    let before = this.#unfinished;
+    this.#unfinished = undefined;
+    for (const table of tables) {
+      const title = titleOf(table, lines);
+      const carried =
+        before &&
+        this.#carryOn(
+          before,
+          table,
+          title,
+          countOf(lines, (line) => line.baseline < table.top),
+        );
+      const linesBelow = countOf(lines, (line) => line.baseline > table.bottom);
+      this.#unfinished = { ...(carried ?? this.#start(table, title, page.index + 1)), linesBelow };
+      before = undefined;
+    }
+  }
+
+  finish(): void {
+    this.tables.at(-1)?.pack();
+    this.texts.at(-1)?.pack();
+  }
+
+  #start(table: Table, title: string, pageNumber: number): Omit<Unfinished, 'linesBelow'> {
+    this.tables.at(-1)?.pack();
+    const { rows, headerRows } = rowsOf(table, this.styles);
+    const block = new Block(
+      title || `Table ${this.tables.length + 1} (page ${pageNumber})`,
+      rows,
+      headerRows,
+      this.#conventions,
+    );
+    this.tables.push(block);
+    return { block, first: table, title };
+  }
+
+  #carryOn(before: Unfinished, table: Table, title: string, linesAbove: number): Unfinished | undefined {
+    const continuation = looseContinuationOf(before.first, table);
+    const numberOf = (caption: string) => caption.match(/\S*\d\w*(?:[.-]\d+)*/)?.[0];
+    const isAnother = isCaption(title) && numberOf(title) !== numberOf(before.title);
+    if (!continuation || isAnother || before.block.height > MAX_ROWS) return undefined;
+    if (continuation.repeatedRows === 0 && before.linesBelow + linesAbove > MAX_LINES_BETWEEN)
+      return undefined;
+    const { rows } = rowsOf(
+      { ...table, headerRows: 0 },
+      this.styles,
+      continuation.repeatedRows,
+      continuation.columns,
+    );
+    const last = before.block.lastRow;
+    if (last && rows[0] && isRestOf(last, rows[0])) finishRow(last, rows.shift()!);
+    before.block.append(rows);
+    return before;
+  }
+
+  #addText(pageNumber: number, lines: Line[], turned: string): void {
+    const texts = lines.map((line) => splitAtGaps(line, TEXT_GAP).map((piece) => cellText(piece.words)));
+    if (turned) texts.push([turned]);
+    const rows = texts.map((pieces) => textRow([`${pageNumber}`, ...pieces.flatMap(inCellLengths)], 0));
+    if (rows.length === 0) return;
+    if (!(this.texts.length > 0 && this.texts.at(-1)!.height <= MAX_ROWS)) this.startText();
+    this.texts.at(-1)!.append(rows);
+  }
+
+  startText(): void {
+    this.texts.at(-1)?.pack();
+    const bold = this.styles.lookIndex({ ...PLAIN_LOOK, bold: true });
+    this.texts.push(new Block(TEXT_SHEET, [textRow(['Page', 'Text'], bold)], 1));
+  }
+}
+
+const textRow = (texts: string[], look: number): Row =>
+  texts.slice(0, MAX_COLUMNS).map((text, column): Cell => [column, text, look, 1, 1]);
+
+const inCellLengths = (text: string): string[] =>
+  text.length > MAX_CELL_LENGTH ? text.match(new RegExp(`.{1,${MAX_CELL_LENGTH >> 1}}`, 'gsu'))! : [text];
+
+/** A table with a cell too long for Excel goes to the Text sheet line by line, so that none of it is cut. */
+const fitsExcel = ({ cells }: Table): boolean =>
+  cells.every(
+    ({ words }) => words.reduce((length, word) => length + word.text.length + 1, 0) < MAX_CELL_LENGTH / 2,
+  );
+
+/** Whether a page break has cut one row in two: the second part has no first cell, and one part no amount. */
+function isRestOf(last: Row, next: Row): boolean {
+  const hasAmount = (row: Row) => row.some(([column, text]) => column > 0 && kindOf(text) === 'value');
+  const isPlain = (row: Row) => row.every(([, , , columnSpan, rowSpan]) => columnSpan * rowSpan === 1);
+  const fits = next.every(
+    ([column, text]) =>
+      !text || last.some((cell) => cell[0] === column && cell[1].length + text.length < MAX_CELL_LENGTH),
+  );
+  return (
+    !next.some(([column, text]) => column === 0 && text) &&
+    hasAmount(last) !== hasAmount(next) &&
+    fits &&
+    isPlain(next)
+  );
+}
+
+function finishRow(last: Row, rest: Row): void {
+  for (const [column, text] of rest) {
+    const cell = last.find((each) => each[0] === column);
+    if (cell && text) cell[1] = `${cell[1]} ${text}`.trim();
+  }
+}

@@ -4,7 +4,8 @@ import type { Plugin } from 'esbuild';
 
 const INTERNALS: Record<string, string> = {
   'pdf.mjs': 'CanvasGraphics',
-  'pdf.worker.mjs': 'Catalog, ChunkedStream, Dict, PartialEvaluator, Ref',
+  'pdf.worker.mjs': `bidi, Catalog, ChunkedStream, Dict, EvaluatorPreprocessor, normalizeUnicode,
+    PartialEvaluator, Ref, StateManager, TextState`,
 };
 
 /** Exports the private PDF.js classes that webview/pdfjs/worker adjusts. A renamed one fails the build. */

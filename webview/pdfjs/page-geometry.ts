@@ -25,6 +25,11 @@ export interface TextRun {
   naturalLength: number;
 }
 
+/** A page's text. Offsets into it count one character for each line's end. */
+export function textOf(runs: Pick<TextRun, 'text' | 'endsLine'>[]): string {
+  return runs.map(({ text, endsLine }) => (endsLine ? `${text}\n` : text)).join('');
+}
+
 export function boxAround(points: readonly (readonly [number, number])[]): Box {
   let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
   for (const [x, y] of points) {

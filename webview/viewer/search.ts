@@ -1,12 +1,12 @@
 import { findMatches, foldQuery, matchPositions, snippetOf } from '#contract/text-search';
 import type { Hit, SearchStatus } from '#contract/viewer';
-import type { Box } from '../pdfjs/page-geometry';
+import { type Box, textOf } from '../pdfjs/page-geometry';
 import type { RangedDocument } from '../pdfjs/ranged-document';
 import type { DocumentText, PageText } from './document-text';
 import { create, position } from './dom';
 import { PageView } from './page-view';
 import type { Pages } from './pages';
-import { boxesOf, textOf } from './text-geometry';
+import { boxesOf } from './text-geometry';
 import type { Viewport } from './viewport';
 
 const REPORT_EVERY_MS = 100;

@@ -3,11 +3,6 @@ import { type Box, boxAround, type TextRun } from '../pdfjs/page-geometry';
 
 const lengthOf = ({ text, endsLine }: TextRun): number => text.length + (endsLine ? 1 : 0);
 
-/** The page's text, as the offsets here count it. */
-export function textOf(runs: TextRun[]): string {
-  return runs.map(({ text, endsLine }) => (endsLine ? `${text}\n` : text)).join('');
-}
-
 function cornersOf({ x, y, angle, height, edges }: TextRun, start: number, end: number): [number, number][] {
   const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
   return [edges[start] as number, edges[end] as number].flatMap((along) =>

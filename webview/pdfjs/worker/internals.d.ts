@@ -6,7 +6,9 @@ declare module 'pdfjs-dist/legacy/build/pdf.worker.mjs' {
   }
 
   export class Dict {
+    objId?: string;
     get(key: string): unknown;
+    getArray(key: string): unknown[] | undefined;
     getAsync(key: string): Promise<unknown>;
     has(key: string): boolean;
   }
@@ -25,13 +27,78 @@ declare module 'pdfjs-dist/legacy/build/pdf.worker.mjs' {
     getBaseStreams(): ChunkedStream[] | null;
   }
 
-  export interface LoadedFont {
-    loadedName: string;
-    font: { _glyphCache?: Record<number, { unicode: string; width: number }> };
+  interface Glyph {
+    unicode: string;
+    width: number;
+    vmetric?: [advance: number];
+    originalCharCode: number;
+    category: { isWhitespace: boolean; isZeroWidthDiacritic: boolean; isInvisibleFormatMark: boolean };
+  }
+
+  interface Font {
+    vertical?: boolean;
+    fallbackName?: string;
+    isType3Font?: boolean;
+    isCharBBox?: boolean;
+    bbox?: [number, number, number, number];
+    fontMatrix?: [number, number, number, number];
+    charsToGlyphs(chars: string): Glyph[];
+  }
+
+  export class TextState {
+    ctm: number[];
+    textMatrix: number[];
+    textLineMatrix: number[];
+    font: Font | null;
+    fontSize: number;
+    charSpacing: number;
+    wordSpacing: number;
+    leading: number;
+    textHScale: number;
+    textRise: number;
+    translateTextMatrix(x: number, y: number): void;
+    translateTextLineMatrix(x: number, y: number): void;
+    clone(): TextState;
+  }
+
+  export class StateManager {
+    constructor(state: TextState);
+    state: TextState;
+    transform(matrix: unknown[]): void;
+  }
+
+  export interface ContentStream {
+    dict?: Dict;
+  }
+
+  /** Reads operators, and itself carries out those that save, restore and transform the state. */
+  export class EvaluatorPreprocessor {
+    constructor(stream: ContentStream, xref: unknown, states: StateManager);
+    read(operation: { fn: number; args: unknown[] }): boolean;
+  }
+
+  export interface Content {
+    stream: ContentStream;
+    resources: Dict;
+    viewBox: [number, number, number, number];
+    task: unknown;
+    includeMarkedContent?: boolean;
+    intersector?: unknown;
   }
 
   export class PartialEvaluator {
+    xref: unknown;
+    pageIndex: number;
     buildPaintImageXObject(options: { image: { dict: Dict } }): Promise<void>;
-    loadFont(...options: unknown[]): Promise<LoadedFont>;
+    getTextContent(content: Content): Promise<void>;
+    loadFont(
+      name: string | null,
+      reference: unknown,
+      resources: Dict,
+      task: unknown,
+    ): Promise<{ font: Font }>;
   }
+
+  export function bidi(text: string, level: number, vertical: boolean): { str: string; dir: string };
+  export function normalizeUnicode(text: string): string;
 }

@@ -1,19 +1,109 @@
-import type { PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import type { TextItem, TextStyle } from 'pdfjs-dist/types/src/display/api';
+// PDF.js's own extraction multiplies matrices for every glyph and then reports only the length of each
+// run. This walks the same operators with the same fonts several times as fast, and keeps each letter's place.
+import { OPS, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import {
+  bidi,
+  type Content,
+  type ContentStream,
+  Dict,
+  EvaluatorPreprocessor,
+  PartialEvaluator,
+  StateManager,
+  TextState,
+} from 'pdfjs-dist/legacy/build/pdf.worker.mjs';
+import { type GlyphRun, RunCollector } from './run-collector';
+import { applyTextOperator, RIGHT_TO_LEFT } from './text-operators';
 
-export interface PageText {
-  items: TextItem[];
-  styles: Record<string, TextStyle>;
+interface Walk {
+  evaluator: PartialEvaluator;
+  task: Content['task'];
+  collector: RunCollector;
+  /** Forms being walked, which a damaged file may draw again from within, and forms that had no text. */
+  skippedForms: Set<string | undefined>;
 }
 
-export async function readPageText(page: PDFPageProxy): Promise<PageText> {
-  return (await page.getTextContent()) as PageText;
+const { getTextContent } = PartialEvaluator.prototype;
+
+function resource(resources: Dict, kind: string, name: unknown): unknown {
+  const named = resources.get(kind);
+  return named instanceof Dict ? named.get((name as { name: string }).name) : undefined;
 }
 
-export function itemText({ str, hasEOL }: TextItem): string {
-  return hasEOL ? `${str}\n` : str;
+async function walkForm(
+  form: ContentStream | undefined,
+  resources: Dict,
+  state: TextState,
+  walk: Walk,
+): Promise<boolean> {
+  const dict = form?.dict;
+  if (!form || !dict || walk.skippedForms.has(dict.objId)) return false;
+  if ((dict.get('Subtype') as { name?: string } | undefined)?.name !== 'Form') return false;
+  const states = new StateManager(state.clone());
+  const [matrix, own] = [dict.getArray('Matrix'), dict.get('Resources')];
+  if (matrix?.length === 6) states.transform(matrix);
+  walk.skippedForms.add(dict.objId);
+  const hasText = await walkContent(form, own instanceof Dict ? own : resources, states, walk);
+  if (hasText) walk.skippedForms.delete(dict.objId);
+  return hasText;
 }
 
-export function plainText({ items }: PageText): string {
-  return items.map(itemText).join('');
+/** Says whether the content has any text in it. */
+async function walkContent(
+  stream: ContentStream,
+  resources: Dict,
+  states: StateManager,
+  walk: Walk,
+): Promise<boolean> {
+  const { evaluator, task, collector } = walk;
+  const operation = { fn: 0, args: [] as unknown[] };
+  let hasText = false;
+  async function setFont(name: string | null, reference: unknown, size: unknown): Promise<void> {
+    states.state.font = (await evaluator.loadFont(name, reference, resources, task)).font;
+    states.state.fontSize = size as number;
+  }
+  try {
+    const operators = new EvaluatorPreprocessor(stream, evaluator.xref, states);
+    for (; operators.read(operation); operation.args.length = 0) {
+      const { fn, args } = operation;
+      hasText ||= fn === OPS.beginText;
+      if (fn === OPS.setFont) await setFont((args[0] as { name: string }).name, null, args[1]);
+      else if (fn === OPS.setGState) {
+        const font = (resource(resources, 'ExtGState', args[0]) as Dict | undefined)?.get('Font');
+        if (Array.isArray(font)) await setFont(null, font[0], font[1]);
+      } else if (fn === OPS.paintXObject) {
+        const form = resource(resources, 'XObject', args[0]) as ContentStream | undefined;
+        hasText = (await walkForm(form, resources, states.state, walk)) || hasText;
+      } else applyTextOperator(fn, args, states.state, collector);
+    }
+  } catch (error) {
+    // As when painting, what stands before the damage is kept.
+    if ((error as Error).name !== 'FormatError') throw error;
+  }
+  return hasText;
+}
+
+/** What PDF.js has loaded for the page that is asked for, handed to us in place of being extracted. */
+const loadedByPage = new Map<number, [PartialEvaluator, Content][]>();
+
+PartialEvaluator.prototype.getTextContent = async function (content) {
+  // PDF.js also reads the text of annotations through here, with one of these set.
+  if (content.includeMarkedContent || content.intersector) return getTextContent.call(this, content);
+  loadedByPage.set(this.pageIndex, [...(loadedByPage.get(this.pageIndex) ?? []), [this, content]]);
+};
+
+function inReadingOrder(run: GlyphRun): GlyphRun {
+  if (!RIGHT_TO_LEFT.test(run.text)) return run;
+  const { str, dir } = bidi(run.text, -1, run.vertical);
+  return { ...run, text: str, edges: dir === 'rtl' ? run.edges.toReversed() : run.edges };
+}
+
+export async function readGlyphRuns(page: PDFPageProxy): Promise<GlyphRun[]> {
+  await page.getTextContent();
+  const loaded = loadedByPage.get(page.pageNumber - 1)?.shift();
+  if (!loaded) return [];
+  const [evaluator, { stream, resources, viewBox, task }] = loaded;
+  const collector = new RunCollector(viewBox);
+  const walk: Walk = { evaluator, task, collector, skippedForms: new Set() };
+  await walkContent(stream, resources, new StateManager(new TextState()), walk);
+  return collector.runs.map(inReadingOrder);
 }

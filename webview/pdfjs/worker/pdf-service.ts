@@ -2,16 +2,15 @@ import { transfer } from 'comlink';
 import type { PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import type { DocumentDetails, OutlineEntry } from '#contract/viewer';
 import type { PageAnnotations } from '../annotation-types';
-import type { Size, TextRun } from '../page-geometry';
+import { type Size, type TextRun, textOf } from '../page-geometry';
 import { readAnnotations } from './annotations';
 import { readDetails } from './details';
-import { forgetFonts } from './glyph-widths';
 import { type LoadedDocument, loadDocument, type ReadAsset } from './load-document';
 import { readOutline } from './navigation';
-import { plainText, readPageText } from './page-text';
+import { readGlyphRuns } from './page-text';
 import { type PaintRequest, paintPage } from './paint-page';
 import type { ReadRange } from './read-ahead';
-import { textRuns } from './text-runs';
+import { asShown } from './text-runs';
 
 /** Pages whose decoded images are kept for the next zoom. One colour scan takes 35 MB. */
 const PAGES_KEPT_DECODED = 2;
@@ -34,7 +33,6 @@ export class PdfService {
     const pdf = this.#document?.pdf;
     this.#document = undefined;
     this.#decoded = [];
-    forgetFonts();
     this.#closing = pdf?.destroy();
     await this.#closing;
   }
@@ -77,19 +75,20 @@ export class PdfService {
         (_, at) => first + at,
       );
       // One damaged page must not hide the text of the others.
-      const textOf = (number: number) =>
+      const pageText = (number: number) =>
         pdf
           .getPage(number)
-          .then(readPageText)
-          .then(plainText, () => '');
-      return Promise.all(numbers.map(textOf));
+          .then(readGlyphRuns)
+          .then(textOf, () => '');
+      return Promise.all(numbers.map(pageText));
     });
   }
 
   textRuns(number: number): Promise<TextRun[]> {
-    return this.#withPage(number, async (page) =>
-      textRuns(await readPageText(page), page.getViewport({ scale: 1 })),
-    );
+    return this.#withPage(number, async (page) => {
+      const viewport = page.getViewport({ scale: 1 });
+      return (await readGlyphRuns(page)).map((run) => asShown(run, viewport));
+    });
   }
 
   annotations(number: number): Promise<PageAnnotations> {

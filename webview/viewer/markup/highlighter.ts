@@ -1,5 +1,5 @@
-import { type Box, boxAround, type TextRun } from '../../pdfjs/page-geometry';
-import { boxesOf, characterNear, textOf } from '../text-geometry';
+import { type Box, boxAround, type TextRun, textOf } from '../../pdfjs/page-geometry';
+import { boxesOf, characterNear } from '../text-geometry';
 
 type Point = [x: number, y: number];
 

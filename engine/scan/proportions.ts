@@ -1,0 +1,36 @@
+import { perspectiveOnto, type Quad } from './quad';
+
+/** A phone's main camera: about 27 mm on a 35 mm frame, whose diagonal is 43 mm. */
+const USUAL_FOCAL_LENGTH = 0.65;
+/** How far, as a factor, other lenses and cropped photos commonly stray from that. */
+const FOCAL_SPREAD = 1.5;
+/** How far from square, as a cosine, a sheet looks through curl and misplaced corners alone. */
+const SKEW_SPREAD = 0.02;
+
+export interface SheetShape {
+  /** Width over height. */
+  aspect: number;
+  /** The cosine of the sheet's corner angle; near 0 when the quad can be a photo of a rectangle. */
+  skew: number;
+}
+
+/**
+ * The true shape of a sheet from its outline in a photo, in pixels (Zhang and He, "Whiteboard scanning
+ * and image enhancement"). Their formula for the focal length fails when two sides are parallel, as in most
+ * shots, so this takes the focal length that best balances a square sheet against a usual lens.
+ */
+export function sheetShape(quad: Quad, photo: { width: number; height: number }): SheetShape {
+  const centred = quad.map(([x, y]) => [x - photo.width / 2, y - photo.height / 2]) as Quad;
+  const { a, b, d, e, g, h } = perspectiveOnto(centred);
+  const usual = USUAL_FOCAL_LENGTH * Math.hypot(photo.width, photo.height);
+  let best = { cost: Infinity, aspect: 1, skew: 1 };
+  for (let stray = -1; stray <= 3; stray += 0.125) {
+    const focal = usual * FOCAL_SPREAD ** stray;
+    const across = Math.sqrt(a * a + d * d + (g * focal) ** 2);
+    const down = Math.sqrt(b * b + e * e + (h * focal) ** 2);
+    const skew = Math.abs(a * b + d * e + g * h * focal ** 2) / (across * down);
+    const cost = stray ** 2 + (skew / SKEW_SPREAD) ** 2;
+    if (cost < best.cost) best = { cost, aspect: across / down, skew };
+  }
+  return best;
+}

@@ -1,16 +1,16 @@
 import { createHash } from 'node:crypto';
-import bytes from 'bytes';
 import { html, raw } from 'hono/html';
+import prettyBytes from 'pretty-bytes';
 
 const STYLE = `
-:root { color-scheme: light dark; --ground: #f4f1ea; --sheet: #fff; --ink: #1d1b18; --quiet: #5f5a51; --accent: #a8341f; --on-accent: #fff }
-@media (prefers-color-scheme: dark) { :root { --ground: #171614; --sheet: #23211e; --ink: #f1ede4; --quiet: #aea89b; --accent: #f0917c; --on-accent: #171614 } }
+:root { color-scheme: light dark; --ground: #f7f9f5; --ink: #15211a; --quiet: #526258; --accent: #0b6841; --on-accent: #fff }
+@media (prefers-color-scheme: dark) { :root { --ground: #0e1512; --ink: #e8f0ea; --quiet: #9fb2a6; --accent: #72d6a1; --on-accent: #052414 } }
 body { margin: 0; min-height: 100dvh; display: grid; place-items: center; background: var(--ground); color: var(--ink); font: 1rem/1.5 system-ui, sans-serif }
-main { box-sizing: border-box; width: min(26rem, 100vw - 2rem); margin: 1rem; padding: 2rem 1.5rem; background: var(--sheet); border-radius: 6px }
+main { box-sizing: border-box; width: min(26rem, 100vw); padding: 1.25rem }
 svg { width: 2.5rem; fill: none; stroke: var(--accent); stroke-width: 1.5; stroke-linejoin: round; stroke-linecap: round }
 h1 { margin: .75rem 0 .25rem; font-size: 1.375rem; line-height: 1.25; overflow-wrap: anywhere }
 p { margin: .25rem 0; color: var(--quiet) }
-a { display: block; margin: 1.5rem 0 1rem; padding: .8rem; border-radius: 6px; background: var(--accent); color: var(--on-accent); font-weight: 600; text-align: center; text-decoration: none }
+a { display: block; margin: 1.5rem 0 1rem; padding: .8rem; border-radius: 10px; background: var(--accent); color: var(--on-accent); font-weight: 600; text-align: center; text-decoration: none }
 a:active { opacity: .8 }
 `;
 
@@ -47,7 +47,7 @@ export function linkPage(link: {
 }): Markup {
   return page(
     link.name,
-    html`<p>${bytes.format(link.size, { unitSeparator: ' ', decimalPlaces: 1 })}</p>
+    html`<p>${prettyBytes(link.size)}</p>
   <a href="${link.downloadPath}">Download</a>
   <p>This link expires on ${EXPIRY_FORMAT.format(link.expiresAt)} UTC.</p>`,
   );

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { ErrorCode } from './errors';
 import { CompressionReport, ConversionReport, Level, Target } from './jobs';
+import { OcrLanguageCode } from './ocr-languages';
 
 export const INSTALL_ID_HEADER = 'X-Install-Id';
 /** Sent with `POST /jobs`, so that repeating a request whose reply was lost makes no second job. */
@@ -60,3 +61,6 @@ export const LinkReply = v.object({ url: v.string(), expiresAt: Time });
 export type LinkReply = v.InferOutput<typeof LinkReply>;
 
 export const HealthReply = v.object({ status: v.literal('ok') });
+
+export const OcrLanguageList = v.array(v.object({ code: OcrLanguageCode, bytes: v.number() }));
+export type OcrLanguageList = v.InferOutput<typeof OcrLanguageList>;

@@ -21,7 +21,10 @@ export function shrinkToPlanes(raster: Raster, width: number, height: number): P
   const { channels, data } = raster;
   const samples = Math.min(MAX_SAMPLES, Math.ceil(raster.width / width));
   const offsets = (count: number, size: number, stride: number): Int32Array =>
-    Int32Array.from({ length: count * samples }, (_, i) => Math.floor(((i + 0.5) * size) / (count * samples)) * stride);
+    Int32Array.from(
+      { length: count * samples },
+      (_, i) => Math.floor(((i + 0.5) * size) / (count * samples)) * stride,
+    );
   const columns = offsets(width, raster.width, channels);
   const rows = offsets(height, raster.height, raster.width * channels);
   const planes = Array.from({ length: Math.min(channels, 3) }, () => blankPlane(width, height));
@@ -91,7 +94,8 @@ export const spreadLight = (plane: Plane, radius: number): Plane => filterBothWa
 export const spreadDark = (plane: Plane, radius: number): Plane => filterBothWays(plane, radius, minPass);
 
 /** Fills in dark marks up to twice `radius` wide, and leaves the edges of wider shapes where they are. */
-export const eraseMarks = (plane: Plane, radius: number): Plane => spreadDark(spreadLight(plane, radius), radius);
+export const eraseMarks = (plane: Plane, radius: number): Plane =>
+  spreadDark(spreadLight(plane, radius), radius);
 
 export function lumaPlane(planes: Plane[]): Plane {
   if (planes.length === 1) return planes[0]!;
@@ -101,13 +105,16 @@ export function lumaPlane(planes: Plane[]): Plane {
   return result;
 }
 
-export const clamp = (value: number, low: number, high: number): number => Math.min(high, Math.max(low, value));
+export const clamp = (value: number, low: number, high: number): number =>
+  Math.min(high, Math.max(low, value));
 
 /** Rises from 0 at `low` to 1 at `high`. */
-export const ramp = (value: number, low: number, high: number): number => clamp((value - low) / (high - low), 0, 1);
+export const ramp = (value: number, low: number, high: number): number =>
+  clamp((value - low) / (high - low), 0, 1);
 
 export function quantile(values: ArrayLike<number>, share: number): number {
   return Float32Array.from(values).sort()[Math.floor(share * (values.length - 1))] ?? 0;
 }
 
-export const mean = (values: number[]): number => values.reduce((sum, value) => sum + value, 0) / (values.length || 1);
+export const mean = (values: number[]): number =>
+  values.reduce((sum, value) => sum + value, 0) / (values.length || 1);

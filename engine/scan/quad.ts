@@ -31,8 +31,11 @@ export function orderCorners(points: Quad): Quad {
   const [x, y] = points.reduce((sum, point) => [sum[0] + point[0] / 4, sum[1] + point[1] / 4], [0, 0]);
   const bearing = (point: Point): number => Math.atan2(point[1] - y, point[0] - x);
   const ring = [...points].sort((a, b) => bearing(a) - bearing(b)) as Quad;
-  const rightward = ([a, b, c, d]: Quad): number => (b[0] - a[0]) / distance(a, b) + (c[0] - d[0]) / distance(c, d);
-  return [0, 1, 2, 3].map((first) => startAt(ring, first)).reduce((a, b) => (rightward(b) > rightward(a) ? b : a));
+  const rightward = ([a, b, c, d]: Quad): number =>
+    (b[0] - a[0]) / distance(a, b) + (c[0] - d[0]) / distance(c, d);
+  return [0, 1, 2, 3]
+    .map((first) => startAt(ring, first))
+    .reduce((a, b) => (rightward(b) > rightward(a) ? b : a));
 }
 
 /** The perspective map from the unit square: `x = (a u + b v + c) / w`, `y = (d u + e v + f) / w`, `w = g u + h v + 1`. */
@@ -43,7 +46,16 @@ export function perspectiveOnto([[x0, y0], [x1, y1], [x2, y2], [x3, y3]]: Quad):
   const determinant = (x1 - x2) * (y3 - y2) - (x3 - x2) * (y1 - y2);
   const g = (skewX * (y3 - y2) - (x3 - x2) * skewY) / determinant;
   const h = ((x1 - x2) * skewY - skewX * (y1 - y2)) / determinant;
-  return { a: x1 - x0 + g * x1, b: x3 - x0 + h * x3, c: x0, d: y1 - y0 + g * y1, e: y3 - y0 + h * y3, f: y0, g, h };
+  return {
+    a: x1 - x0 + g * x1,
+    b: x3 - x0 + h * x3,
+    c: x0,
+    d: y1 - y0 + g * y1,
+    e: y3 - y0 + h * y3,
+    f: y0,
+    g,
+    h,
+  };
 }
 
 export function project({ a, b, c, d, e, f, g, h }: Perspective, u: number, v: number): Point {

@@ -158,6 +158,13 @@ test('the OpenAPI description holds the schemas that requests are checked with',
   expect(await (await api.send('GET', '/health')).json()).toEqual({ status: 'ok' });
 });
 
+test('installed OCR languages are offered', async () => {
+  const languages = await (await api.send('GET', '/ocr/languages')).json();
+  const { length } = await api.download('/ocr/languages/fra');
+  expect(languages).toContainEqual({ code: 'fra', bytes: length });
+  await expectRefusal(api.send('GET', '/ocr/languages/klingon'), 404, 'not-found');
+});
+
 test('logs are JSON and hold no name, key or address', async () => {
   await share('Salary review.pdf');
   await expect.poll(() => server.output()).toContain('"route":"/links"');

@@ -12,6 +12,7 @@ import { jobRoutes } from './job-routes';
 import { rateLimit } from './limits';
 import { LINK_STYLE_SOURCE } from './link-pages';
 import { linkRoutes } from './link-routes';
+import { ocrRoutes } from './ocr-routes';
 import { openApiDocument } from './openapi';
 import { describeError } from './replies';
 import { webApp } from './web-app';
@@ -60,6 +61,7 @@ export function createApp(services: Services, settings: ServerSettings, publicUr
       .route('/files', fileRoutes(services, settings, publicUrl))
       .route('/jobs', jobRoutes(services, publicUrl))
       .route('/', linkRoutes(services, publicUrl))
+      .route('/ocr/languages', ocrRoutes())
       .get('/openapi.json', (c) => c.json(openApiDocument))
       .get('/health', async (c) => {
         const answer = services.queues.jobs.getWaitingCount();

@@ -1,11 +1,14 @@
 import { toJsonSchema } from '@valibot/to-json-schema';
 import type * as v from 'valibot';
 import * as http from '#contract/http';
+import { OcrLanguageCode } from '#contract/ocr-languages';
 
 const schema = (of: v.GenericSchema) => toJsonSchema(of, { target: 'openapi-3.0', ignoreActions: ['trim'] });
 const json = (of: v.GenericSchema) => ({ content: { 'application/json': { schema: schema(of) } } });
 const binary = (type: string) => ({ content: { [type]: { schema: { type: 'string', format: 'binary' } } } });
-const inPath = (name: string) => [{ name, in: 'path', required: true, schema: schema(http.Key) }];
+const inPath = (name: string, of: v.GenericSchema = http.Key) => [
+  { name, in: 'path', required: true, schema: schema(of) },
+];
 const header = (name: string, description: string, required = true) => ({
   name,
   in: 'header',
@@ -93,6 +96,15 @@ export const openApiDocument = {
     '/s/{token}/download': {
       parameters: inPath('token'),
       get: operation("Download a link's file", download),
+    },
+    '/ocr/languages': {
+      get: operation('List the OCR languages on offer', {
+        200: { description: 'The languages', ...json(http.OcrLanguageList) },
+      }),
+    },
+    '/ocr/languages/{code}': {
+      parameters: inPath('code', OcrLanguageCode),
+      get: operation("Download a language's gzipped traineddata", download),
     },
     '/health': {
       get: operation('Check the server and its queue', {

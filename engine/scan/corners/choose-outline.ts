@@ -22,7 +22,10 @@ const FULL_PRINT = 0.05;
 
 /** The page among the outlines, or nothing when cropping to the best might cut content off. */
 export function chooseOutline(scene: Scene, outlines: RatedOutline[]): RatedOutline | undefined {
-  const best = outlines.reduce<RatedOutline | undefined>((a, b) => (a && a.score >= b.score ? a : b), undefined);
+  const best = outlines.reduce<RatedOutline | undefined>(
+    (a, b) => (a && a.score >= b.score ? a : b),
+    undefined,
+  );
   if (!best || best.score < LEAST_SCORE) return undefined;
   const page = [...outlines]
     .sort((a, b) => a.area - b.area)
@@ -37,7 +40,9 @@ function carriesOn(outer: RatedOutline, inner: RatedOutline): boolean {
   if (outer.area < inner.area * LEAST_GROWTH || outer.skew > inner.skew + MOST_ADDED_SKEW) return false;
   if (bordersOf(outer) > bordersOf(inner)) return false;
   const [outerSides, innerSides] = [sidesOf(outer.quad), sidesOf(inner.quad)];
-  const shared = outerSides.filter((side) => inner.quad.filter(([x, y]) => depthBehind(side, x, y) < ON_SIDE).length >= 2);
+  const shared = outerSides.filter(
+    (side) => inner.quad.filter(([x, y]) => depthBehind(side, x, y) < ON_SIDE).length >= 2,
+  );
   return (
     shared.length >= 2 &&
     inner.quad.every(([x, y]) => depthInside(outerSides, x, y) > -ON_SIDE) &&
@@ -57,11 +62,17 @@ function mayBePartOfPage(scene: Scene, outline: RatedOutline): boolean {
   const outside = pixelsOutside(scene, outline);
   const surfaceFrom = (lightness: number): { share: number; print: number } => {
     const pixels = outside.filter((at) => lightAt(scene, at) > lightness * outline.light);
-    return { share: pixels.length / outside.length, print: mean(pixels.map((at) => ramp(printAt(scene, at), 0.1, 0.2))) };
+    return {
+      share: pixels.length / outside.length,
+      print: mean(pixels.map((at) => ramp(printAt(scene, at), 0.1, 0.2))),
+    };
   };
   const [asLight, lighter] = [surfaceFrom(0.85), surfaceFrom(1.15)];
   const isPlain = edge >= PLAIN_EDGE || mean(traced.map((side) => side.step)) >= PLAIN_STEP;
-  return (lighter.share > 0.85 && lighter.print > FULL_PRINT) || (!isPlain && asLight.share > 0.5 && asLight.print > SPARSE_PRINT);
+  return (
+    (lighter.share > 0.85 && lighter.print > FULL_PRINT) ||
+    (!isPlain && asLight.share > 0.5 && asLight.print > SPARSE_PRINT)
+  );
 }
 
 function pixelsOutside({ width, height }: Scene, { quad }: RatedOutline): number[] {

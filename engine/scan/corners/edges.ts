@@ -45,10 +45,16 @@ function mainAxis(xx: number, yy: number, xy: number): typeof axis {
 }
 
 /** The index offset of the pixel nearest to a short vector. */
-const offsetOf = (x: number, y: number, width: number): number => Math.floor(y + 0.5) * width + Math.floor(x + 0.5);
+const offsetOf = (x: number, y: number, width: number): number =>
+  Math.floor(y + 0.5) * width + Math.floor(x + 0.5);
 
 /** The gradient of all three channels at once (Di Zenzo). Fills in the normals, and returns the steepness. */
-function measureGradient({ normalX, normalY }: Edges, surface: Float32Array[], width: number, height: number): Plane {
+function measureGradient(
+  { normalX, normalY }: Edges,
+  surface: Float32Array[],
+  width: number,
+  height: number,
+): Plane {
   const gradient = blankPlane(width, height);
   const [light, warm, cool] = surface as [Float32Array, Float32Array, Float32Array];
   for (let row = 1; row < height - 1; row++) {
@@ -84,7 +90,10 @@ function markSteps({ edge, normalX, normalY }: Edges, gradient: Plane): void {
       const next = offsetOf(normalX[at]!, normalY[at]!, width);
       if (here < steepness[at + next]! || here <= steepness[at - next]!) continue;
       const aside = Math.abs(offsetOf(normalX[at]! * CALM_REACH, normalY[at]! * CALM_REACH, width));
-      const calm = Math.min(clutter[Math.min(at + aside, edge.length - 1)]!, clutter[Math.max(at - aside, 0)]!);
+      const calm = Math.min(
+        clutter[Math.min(at + aside, edge.length - 1)]!,
+        clutter[Math.max(at - aside, 0)]!,
+      );
       edge[at] = Math.max(0, (here - NOISE_GRADIENT - STEP_LEAD * calm) / (here + CLEAR_GRADIENT));
     }
   }
@@ -100,7 +109,8 @@ function markHairlines({ edge, normalX, normalY }: Edges, { width, height, data:
       const xx = 2 * here - depth[at - 2]! - depth[at + 2]!;
       const yy = 2 * here - depth[at - 2 * width]! - depth[at + 2 * width]!;
       if (xx + yy < HAIRLINE_DEPTH) continue;
-      const xy = depth[at + width - 1]! + depth[at - width + 1]! - depth[at + width + 1]! - depth[at - width - 1]!;
+      const xy =
+        depth[at + width - 1]! + depth[at - width + 1]! - depth[at + width + 1]! - depth[at - width - 1]!;
       const { x, y } = mainAxis(xx, yy, xy);
       const next = offsetOf(x, y, width);
       if (here < depth[at + next]! || here <= depth[at - next]!) continue;

@@ -16,7 +16,9 @@ import { readScene } from './scene';
  */
 export function findCorners(photo: Raster): Quad | null {
   const scene = readScene(photo);
-  const outlines = proposeQuads(scene, findLines(scene)).map((quad) => rateOutline(scene, traceOutline(scene, quad)));
+  const outlines = proposeQuads(scene, findLines(scene)).map((quad) =>
+    rateOutline(scene, traceOutline(scene, quad)),
+  );
   const page = chooseOutline(scene, outlines);
   return page ? scaleQuad(orderCorners(page.quad), 1 / scene.width, 1 / scene.height) : null;
 }

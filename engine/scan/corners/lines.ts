@@ -101,12 +101,17 @@ export function lineThrough([x, y]: Point, [toX, toY]: Point): Line {
 export const meetingAlong = (line: Line, other: Line): number =>
   ((other.x - line.x) * other.dy - (other.y - line.y) * other.dx) / (line.dx * other.dy - line.dy * other.dx);
 
-export const pointAlong = (line: Line, along: number): Point => [line.x + along * line.dx, line.y + along * line.dy];
+export const pointAlong = (line: Line, along: number): Point => [
+  line.x + along * line.dx,
+  line.y + along * line.dy,
+];
 
 /** How far a point lies to the right of a line: inside, for the sides of a quad. */
-export const depthBehind = (line: Line, x: number, y: number): number => (y - line.y) * line.dx - (x - line.x) * line.dy;
+export const depthBehind = (line: Line, x: number, y: number): number =>
+  (y - line.y) * line.dx - (x - line.x) * line.dy;
 
-export const sidesOf = (quad: Quad): Line[] => quad.map((corner, i) => lineThrough(corner, quad[(i + 1) % 4]!));
+export const sidesOf = (quad: Quad): Line[] =>
+  quad.map((corner, i) => lineThrough(corner, quad[(i + 1) % 4]!));
 
 /** How far a point lies inside a quad's sides; negative outside. */
 export function depthInside(sides: Line[], x: number, y: number): number {

@@ -1,4 +1,13 @@
-import { areaOfQuad, distance, isConvex, orderCorners, type Point, type Quad, scaleQuad, WHOLE_PHOTO } from '../quad';
+import {
+  areaOfQuad,
+  distance,
+  isConvex,
+  orderCorners,
+  type Point,
+  type Quad,
+  scaleQuad,
+  WHOLE_PHOTO,
+} from '../quad';
 import { type Line, meetingAlong, pointAlong, sidesOf } from './lines';
 import { edgeSupport, pixelAt, type Scene } from './scene';
 
@@ -61,10 +70,12 @@ export function proposeQuads(scene: Scene, found: Line[]): Quad[] {
           const d = rungs[j]!.line;
           const worth = rungs[i]!.worth + rungs[j]!.worth + worthOf(a, b, d) + worthOf(c, b, d);
           if (!(worth > leastWorth)) continue;
-          const corner = (line: number, other: number): Point => pointAlong(lines[line]!, meetings[line * count + other]!);
+          const corner = (line: number, other: number): Point =>
+            pointAlong(lines[line]!, meetings[line * count + other]!);
           const quad: Quad = [corner(a, b), corner(c, b), corner(c, d), corner(a, d)];
           if (areaOfQuad(quad) < 0) quad.reverse();
-          if (!isConvex(quad) || areaOfQuad(quad) < SMALLEST_AREA_SHARE * scene.width * scene.height) continue;
+          if (!isConvex(quad) || areaOfQuad(quad) < SMALLEST_AREA_SHARE * scene.width * scene.height)
+            continue;
           if (shortlist.push({ worth, quad }) > 2 * SHORTLIST) trim();
         }
       }

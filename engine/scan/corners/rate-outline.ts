@@ -52,7 +52,8 @@ export function rateOutline(scene: Scene, outline: Outline): RatedOutline {
   const sides = sidesOf(quad).map((line, i) => {
     const path = paths[i]!;
     if (path.length === 0) return BORDER;
-    const overrun = (edgeBeyond(scene, line, quad[i]!, -1) + edgeBeyond(scene, line, quad[(i + 1) % 4]!, 1)) / 2;
+    const overrun =
+      (edgeBeyond(scene, line, quad[i]!, -1) + edgeBeyond(scene, line, quad[(i + 1) % 4]!, 1)) / 2;
     return { ...weighPath(scene, line, path, likeness), overrun };
   });
   const overall = (trait: keyof SideEvidence): number => mean(sides.map((side) => side[trait]));
@@ -101,7 +102,12 @@ function mainSurface(scene: Scene, inside: number[]): { light: number; likeness:
   return { light, likeness };
 }
 
-function weighPath(scene: Scene, { dx, dy }: Line, path: WeightedPoint[], likeness: Likeness): Omit<SideEvidence, 'overrun'> {
+function weighPath(
+  scene: Scene,
+  { dx, dy }: Line,
+  path: WeightedPoint[],
+  likeness: Likeness,
+): Omit<SideEvidence, 'overrun'> {
   let [edge, margin, step, lostPrint] = [0, 0, 0, 0];
   for (const { x, y, weight } of path) {
     edge += Math.min(1, weight / FULL_SUPPORT);
@@ -127,7 +133,11 @@ function edgeBeyond(scene: Scene, { dx, dy }: Line, [x, y]: Point, direction: 1 
   for (let reach = RIM + 1; reach < LOOK_BEYOND; reach += 2) {
     let support = 0;
     for (let aside = -2; aside <= 2; aside++) {
-      const at = pixelAt(scene, x + direction * reach * dx - aside * dy, y + direction * reach * dy + aside * dx);
+      const at = pixelAt(
+        scene,
+        x + direction * reach * dx - aside * dy,
+        y + direction * reach * dy + aside * dx,
+      );
       support = Math.max(support, edgeSupport(scene, at, -dy, dx));
     }
     supports.push(support);

@@ -32,7 +32,9 @@ export function readScene(photo: Raster): Scene {
   const brightness = lumaPlane(erased);
   const [red, , blue] = erased;
   const tint = (colour: Plane = brightness): Plane => difference(colour, brightness, TINT_GAIN);
-  const surface = [brightness, tint(red), tint(blue ?? red)].map((plane) => blur(plane, 1).data) as Scene['surface'];
+  const surface = [brightness, tint(red), tint(blue ?? red)].map(
+    (plane) => blur(plane, 1).data,
+  ) as Scene['surface'];
   const print = difference(brightness, lumaPlane(colours), 1);
   return { width, height, surface, print: print.data, ...findEdges(surface, print) };
 }

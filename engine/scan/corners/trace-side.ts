@@ -22,8 +22,10 @@ export function traceSide(scene: Scene, from: Point, to: Point): WeightedPoint[]
   const support = new Float32Array(steps * lanes);
   const total = new Float32Array(steps * lanes);
   const cameFrom = new Int8Array(steps * lanes);
-  const xAt = (step: number, lane: number): number => x + ((step + 0.5) / steps) * length * dx - (lane - stray) * dy;
-  const yAt = (step: number, lane: number): number => y + ((step + 0.5) / steps) * length * dy + (lane - stray) * dx;
+  const xAt = (step: number, lane: number): number =>
+    x + ((step + 0.5) / steps) * length * dx - (lane - stray) * dy;
+  const yAt = (step: number, lane: number): number =>
+    y + ((step + 0.5) / steps) * length * dy + (lane - stray) * dx;
 
   for (let step = 0, cell = 0; step < steps; step++) {
     for (let lane = 0; lane < lanes; lane++, cell++) {

@@ -28,6 +28,7 @@ export interface ConversionReport {
 }
 
 const WRITERS: Partial<Record<ConversionTarget, () => Promise<Writer>>> = {
+  docx: async () => (await import('./office/docx/write-docx')).writeDocx,
   xlsx: async () => (await import('./office/xlsx/write-xlsx')).writeXlsx,
 };
 

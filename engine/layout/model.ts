@@ -1,5 +1,7 @@
 import type { Box } from '../geometry';
 import type { Colour, Link, TextStyle, Word } from '../pdf/page-content';
+import type { Note } from './blocks';
+import type { Figure } from './figures/figure';
 
 /** What layout learns about a word beyond its font. */
 export interface Marks {
@@ -7,6 +9,12 @@ export interface Marks {
   strike?: boolean;
   highlight?: Colour;
   link?: Link['target'];
+  /** The word is the number of its page. */
+  pageNumber?: boolean;
+  /** The word is the reference to this footnote. */
+  note?: Note;
+  /** The word stands for this picture. */
+  picture?: Figure;
 }
 
 export interface MarkedWord extends Word {
@@ -69,7 +77,10 @@ export type Alignment = 'left' | 'centre' | 'right' | 'justify';
 /** Its box is that of its printed lines. Lengths are in points. */
 export interface Paragraph extends Box {
   kind: 'paragraph';
-  /** Without the list marker. */
+  frame: Frame;
+  /** Its lines as printed. */
+  printed: Line[];
+  /** Its lines without list marker and leader dots. */
   lines: Line[];
   /** In logical order, without the list marker. */
   runs: Run[];

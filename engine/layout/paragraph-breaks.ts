@@ -20,7 +20,7 @@ const FIT_ALLOWANCE = 0.6;
 /** How many lines on either side tell where the text's own right edge is. */
 const NEIGHBOURS = 6;
 
-const SENTENCE_END = /[.!?:。！？：؟]["'”’)\]）」]*\d{0,2}$/;
+export const SENTENCE_END = /[.!?:。！？：؟]["'”’)\]）」]*\d{0,2}$/;
 
 /** A line with what the break rules ask about it. Right-to-left lines are mirrored within the frame. */
 interface Row {

@@ -52,6 +52,8 @@ export function paragraphOf(printed: Line[], frame: Frame, options: ParagraphOpt
   const paragraph: Paragraph = {
     kind: 'paragraph',
     ...unionOf(printed),
+    frame,
+    printed,
     lines,
     runs: runsOf(lines, { tabbed, hyphenRule: options.hyphenRule }),
     marker: item?.marker,
@@ -67,7 +69,7 @@ export function paragraphOf(printed: Line[], frame: Frame, options: ParagraphOpt
         : SINGLE_SPACING * Math.max(...lines[0]!.words.map((word) => word.style.size)),
     tabs: stops,
   };
-  setIndents(paragraph, printed, frame);
+  setIndents(paragraph);
   return paragraph;
 }
 
@@ -108,8 +110,8 @@ function alignmentOf(
   return flush.length > 0.75 * full.length ? 'justify' : natural;
 }
 
-function setIndents(paragraph: Paragraph, printed: Line[], frame: Frame): void {
-  const { align, rightToLeft, lines, marker, style } = paragraph;
+function setIndents(paragraph: Paragraph): void {
+  const { printed, frame, align, rightToLeft, lines, marker, style } = paragraph;
   const room = { left: paragraph.left - frame.left, right: frame.right - paragraph.right };
   const wraps = printed.length > 1;
   if (align === 'centre') {

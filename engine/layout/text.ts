@@ -85,8 +85,9 @@ function joinLines(run: Run, last: MarkedWord, next: MarkedWord, hyphenRule = dr
   return splitsAddress || /\S[-/–—]$/.test(last.text.slice(-2)) ? '' : ' ';
 }
 
-const isDecorated = (run: Run): boolean =>
-  Boolean(run.underline || run.strike || run.highlight || run.link || run.script);
+const MARKS = ['underline', 'strike', 'highlight', 'link', 'pageNumber', 'note', 'picture'] as const;
+
+const isDecorated = (run: Run): boolean => Boolean(run.script) || MARKS.some((mark) => run[mark]);
 
 function append(runs: Run[], separator: string, run: Run): void {
   const last = runs.at(-1);
@@ -101,8 +102,4 @@ function append(runs: Run[], separator: string, run: Run): void {
   runs.push(run);
 }
 
-function sameMarks(a: Marks, b: Marks): boolean {
-  return (
-    a.underline === b.underline && a.strike === b.strike && a.highlight === b.highlight && a.link === b.link
-  );
-}
+const sameMarks = (a: Marks, b: Marks): boolean => MARKS.every((mark) => a[mark] === b[mark]);

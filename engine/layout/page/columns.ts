@@ -1,0 +1,184 @@
+import { heightOf, unionOf, widthOf } from '../../geometry';
+import { groupLines } from '../lines';
+import { splitMarker } from '../list-markers';
+import type { Line } from '../model';
+import { isNear, sumOf } from '../statistics';
+import { type Item, linesIn, type Row, rowsOf, wordsIn } from './items';
+
+// Lengths are in ems of the body text.
+export const MIN_GUTTER = 0.7;
+const MIN_COLUMN_WIDTH = 3;
+const PROSE_WIDTH = 9;
+const PROSE_LINES = 4;
+/** Bounds the search on pages with thousands of scattered labels. */
+const MAX_GUTTERS_TRIED = 24;
+const MAX_SPLITS = 40;
+
+/** A full-width slice of a page or column. Most have one column. */
+export type Slice = Item[][];
+
+interface Split {
+  /** The rows that stand in columns, `to` excluded. */
+  from: number;
+  to: number;
+  x: number;
+}
+
+/** Cuts items into slices from the top down, each with its columns from left to right. */
+export function findColumns(items: Item[], em: number, splitsLeft = MAX_SPLITS): Slice[] {
+  if (items.length === 0) return [];
+  const rows = rowsOf(items);
+  const split = splitsLeft > 0 ? bestSplit(rows, em) : undefined;
+  if (!split) return [[items]];
+  const within = (from: number, to?: number): Item[] => rows.slice(from, to).flatMap((row) => row.members);
+  const columns = sidesOf(rows, split).flatMap((side) => {
+    const slices = findColumns(side, em, splitsLeft >> 2);
+    return slices.length === 1 ? slices[0]! : [side];
+  });
+  return [
+    ...findColumns(within(0, split.from), em, splitsLeft - 1),
+    columns,
+    ...findColumns(within(split.to), em, splitsLeft - 1),
+  ];
+}
+
+function sidesOf(rows: Row[], { from, to, x }: Split): [Item[], Item[]] {
+  const items = rows.slice(from, to).flatMap((row) => row.members);
+  return [items.filter((item) => item.left < x), items.filter((item) => item.left >= x)];
+}
+
+function bestSplit(rows: Row[], em: number): Split | undefined {
+  let best: Split | undefined;
+  let bestScore = 0;
+  for (const x of gutterCandidates(rows, em)) {
+    const isClear = (row: Row): boolean =>
+      row.members.every((item) => item.left >= x || item.right <= x + 0.5 - MIN_GUTTER * em);
+    for (let from = 0, to = 0; from < rows.length; from = ++to) {
+      while (to < rows.length && isClear(rows[to]!)) to++;
+      for (const split of to > from ? splitsWithin(rows, { from, to, x }, em) : []) {
+        const [left, right] = sidesOf(rows, split).map(unionOf);
+        // The tallest wins; between equals, the widest gutter.
+        const score = rows[split.to - 1]!.bottom - rows[split.from]!.top + (right!.left - left!.right) / 100;
+        if (score > bestScore) [best, bestScore] = [split, score];
+      }
+    }
+  }
+  return best;
+}
+
+/** Just left of each edge at which something starts that has a neighbour on its left. */
+function gutterCandidates(rows: Row[], em: number): number[] {
+  const counts = new Map<number, number>();
+  const { left } = unionOf(rows);
+  if (rows.every((row) => row.members.length === 1)) return [];
+  for (const item of rows.flatMap((row) => row.members)) {
+    if (item.left - left < MIN_COLUMN_WIDTH * em) continue;
+    const x = Math.floor(item.left * 2 - 0.01) / 2;
+    counts.set(x, (counts.get(x) ?? 0) + heightOf(item));
+  }
+  const edges = [...counts.keys()].sort((a, b) => a - b);
+  // A column of centred lines starts at its widest, so an edge with clear space before it counts double.
+  const weight = (x: number, index: number): number =>
+    counts.get(x)! + Math.min(x - (edges[index - 1] ?? left), 4 * em);
+  return edges
+    .map((x, index) => ({ x, weight: weight(x, index) }))
+    .sort((a, b) => b.weight - a.weight)
+    .slice(0, MAX_GUTTERS_TRIED)
+    .map(({ x }) => x);
+}
+
+/**
+ * A clear strip may be a gutter, or only the gap at a tab stop. Nearly every program draws a column
+ * to its end before the next, and tabbed text row by row, so the drawing order tells them apart.
+ */
+function splitsWithin(rows: Row[], strip: Split, em: number): Split[] {
+  const [left, right] = sidesOf(rows, strip);
+  if (left.length === 0 || right.length === 0) return [];
+  const parts = cutWhereDrawnInOrder(rows, strip).filter((part) =>
+    standSideBySide(...sidesOf(rows, part), em),
+  );
+  if (parts.length === 1 || (parts.length > 1 && !(isProse(left, em) && isProse(right, em)))) {
+    return parts.map((part) => withLoneRows(rows, part, strip));
+  }
+  if (!isProse(left, em) || !isProse(right, em)) return [];
+  const hasBoth = (row: Row, at: number): boolean =>
+    at >= strip.from && at < strip.to && row.left < strip.x && row.right > strip.x;
+  const core = { from: rows.findIndex(hasBoth), to: rows.findLastIndex(hasBoth) + 1, x: strip.x };
+  return core.from < 0 ? [] : [withLoneRows(rows, core, strip)];
+}
+
+function cutWhereDrawnInOrder(rows: Row[], { from, to, x }: Split): Split[] {
+  const ordersIn = (row: Row): number[] => row.members.flatMap((item) => item.order ?? []);
+  const earliestBelow: number[] = [];
+  for (let at = to - 1, earliest = Infinity; at >= from; at--) {
+    earliestBelow[at - from] = earliest;
+    earliest = ordersIn(rows[at]!).reduce((a, b) => Math.min(a, b), earliest);
+  }
+  const parts: Split[] = [];
+  for (let at = from, start = from, latest = -1; at < to; at++) {
+    latest = ordersIn(rows[at]!).reduce((a, b) => Math.max(a, b), latest);
+    if (latest > earliestBelow[at - from]!) continue;
+    if (at > start || rows[at]!.members.length > 1) parts.push({ from: start, to: at + 1, x });
+    start = at + 1;
+  }
+  return parts;
+}
+
+function standSideBySide(left: Item[], right: Item[], em: number): boolean {
+  const [leftRows, rightRows] = [textRows(left), textRows(right)];
+  if (leftRows === 0 || rightRows === 0) return false;
+  if ([left, right].some((side) => widthOf(unionOf(side)) < MIN_COLUMN_WIDTH * em)) return false;
+  if (
+    groupLines(wordsIn(left)).every((line) => line.words.length === 1 && isMarker(line)) &&
+    linesIn(left)[0]
+  ) {
+    return false;
+  }
+  const drawn = [...left.map((item) => [item.order, 0]), ...right.map((item) => [item.order, 1])]
+    .filter(([order]) => order !== null)
+    .sort((a, b) => a[0]! - b[0]!);
+  const switches = drawn.filter(([, side], at) => at > 0 && side !== drawn[at - 1]![1]).length;
+  if (switches > Math.max(1, 0.5 * Math.min(leftRows, rightRows))) return false;
+  if (Math.min(leftRows, rightRows) > 1) return true;
+  if ([...left, ...right].some((item) => item.kind === 'table')) return true;
+  // A lone line that shares a baseline with the other side is a label and a tab.
+  const [lone, other] = leftRows === 1 ? [left, right] : [right, left];
+  const { baseline, size } = linesIn(lone)[0]!;
+  return (
+    leftRows + rightRows > 2 && !linesIn(other).some((line) => isNear(line.baseline, baseline, 0.3 * size))
+  );
+}
+
+function isMarker(line: Line): boolean {
+  const word = line.words[0]!;
+  const following = { ...word, text: 'x', left: word.right + line.size, right: word.right + 2 * line.size };
+  return splitMarker({ ...line, words: [word, following] }) !== null;
+}
+
+function textRows(items: Item[]): number {
+  const tableRows = sumOf(items, (item) => (item.kind === 'table' ? item.table.rowEdges.length - 1 : 0));
+  return rowsOf(linesIn(items)).length + tableRows;
+}
+
+function isProse(items: Item[], em: number): boolean {
+  const lines = linesIn(items);
+  const long = lines.filter((line) => widthOf(line) > PROSE_WIDTH * em && line.words.length > 2);
+  const runningOn = long.filter((line) => /^[\p{Ll}\p{Lo}]/u.test(line.words[0]!.text));
+  return runningOn.length >= PROSE_LINES && long.length > 0.4 * lines.length;
+}
+
+/** Columns seldom start and end level: takes in the rows above and below that have only one side. */
+function withLoneRows(rows: Row[], core: Split, strip: Split): Split {
+  const isLone = (at: number): boolean => rows[at]!.right < core.x || rows[at]!.left >= core.x;
+  const gapAbove = (at: number): number =>
+    rows[at - 1] && rows[at] ? rows[at]!.top - rows[at - 1]!.bottom : Infinity;
+  const coreHeight = rows[core.to - 1]!.bottom - rows[core.from]!.top;
+  let { from, to } = core;
+  // Stop at the widest gap, so that the last line of a full-width paragraph stays with it.
+  for (let at = core.from - 1; at >= strip.from && isLone(at); at--) {
+    if (core.from - at > 2 && rows[core.from]!.top - rows[at]!.top > coreHeight) break;
+    if (gapAbove(at) > gapAbove(from) && rows[at]!.left < core.x) from = at;
+  }
+  for (let at = core.to; at < strip.to && isLone(at) && rows[at]!.left >= core.x; at++) to = at + 1;
+  return { from, to, x: core.x };
+}

@@ -1,0 +1,75 @@
+import { heightOf, overlapX, overlapY } from '../../geometry';
+import type { Shape } from '../../pdf/page-content';
+import type { Block, Float, PageSetup, TextBlock } from '../blocks';
+import type { Figure } from '../figures/figure';
+import { lineOf } from '../lines';
+import type { Frame } from '../model';
+import { paragraphOf } from '../paragraphs';
+import { boxOf } from './items';
+import { PICTURE_STYLE } from './prepare-page';
+import { textBlockOf, topOf } from './stack';
+
+/** Artwork taller than this share of the page belongs to the page, and not to some paragraph on it. */
+const PAGE_ARTWORK = 0.45;
+/** In points: how far from a paragraph a float may be and still move with it. */
+const MAX_ANCHOR_DISTANCE = 150;
+
+export const pictureFloat = (figure: Figure): Float => ({
+  ...boxOf(figure),
+  content: { kind: 'picture', figure },
+  z: figure.z,
+});
+
+/** Leaves out white on white paper, which some programs paint under everything. */
+export function shapeFloats(shapes: Shape[], pictures: Figure[]): Float[] {
+  const isWhite = ({ fill, stroke }: Shape): boolean =>
+    [fill, stroke].every((colour) => !colour || colour === 'FFFFFF');
+  const grounds = [
+    ...pictures,
+    ...shapes.filter((shape) => shape.kind === 'rectangle' && shape.fill && !isWhite(shape)),
+  ];
+  const shows = (shape: Shape): boolean =>
+    !isWhite(shape) ||
+    grounds.some(
+      (ground) => ground.z < shape.z && overlapX(ground, shape) > 0 && overlapY(ground, shape) > 0,
+    );
+  return shapes
+    .filter(shows)
+    .map((shape) => ({ ...boxOf(shape), content: { kind: 'shape', shape }, z: shape.z }));
+}
+
+/** A paragraph with no text and next to no height, for a page that has nothing else to hold its floats. */
+export function emptyBlock(frame: Frame, top: number): TextBlock {
+  const style = { ...PICTURE_STYLE, size: 1 };
+  const box = { left: frame.left, right: frame.left, top, bottom: top + 1 };
+  const word = { ...box, text: ' ', style, baseline: top + 1, angle: 0, spaceAfter: false, z: 0 };
+  return { ...textBlockOf(paragraphOf([lineOf([word])], frame)), runs: [] };
+}
+
+/** Ties each float to the nearest of a page's paragraphs, of which there must be one. */
+export function anchorFloats(floats: Float[], columns: Block[][], { body, height }: PageSetup): void {
+  const paragraphs = columns.flat().filter((block) => block.kind === 'paragraph');
+  // A column's first paragraph may turn out to have started in the column before.
+  const settled = paragraphs.filter(
+    (block) => !block.dropLines && !columns.some((column) => column[0] === block),
+  );
+  for (const float of floats) {
+    const distanceTo = (block: TextBlock): number =>
+      Math.abs(float.top - block.top) +
+      (block.top > float.top ? 5 : 0) +
+      (overlapX({ ...block, ...block.frame }, float) > 0 ? 0 : height);
+    const nearest = settled.reduce<TextBlock | undefined>(
+      (best, block) => (best && distanceTo(best) <= distanceTo(block) ? best : block),
+      undefined,
+    );
+    const isInBody = float.top >= body.top - 2 && float.bottom <= body.bottom + 2;
+    if (
+      nearest &&
+      isInBody &&
+      heightOf(float) < PAGE_ARTWORK * height &&
+      distanceTo(nearest) < MAX_ANCHOR_DISTANCE
+    ) {
+      nearest.floats.push({ ...float, offset: float.top - (topOf(nearest) - nearest.spaceBefore) });
+    } else (settled[settled.length >> 2] ?? paragraphs[0]!).floats.push(float);
+  }
+}

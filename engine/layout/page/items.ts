@@ -1,0 +1,44 @@
+import type { Box } from '../../geometry';
+import type { Figure } from '../figures/figure';
+import type { Line, MarkedWord } from '../model';
+import type { Table } from '../tables/table';
+
+interface Placed extends Box {
+  /** Position in the page's drawing order; pictures have none that can be trusted. */
+  order: number | null;
+}
+
+/** Something that takes up room in a page's flow: a stretch of a line, a table or a picture. */
+export type Item =
+  | (Placed & { kind: 'text'; line: Line })
+  | (Placed & { kind: 'table'; table: Table })
+  | (Placed & { kind: 'picture'; figure: Figure });
+
+export const boxOf = ({ left, top, right, bottom }: Box): Box => ({ left, top, right, bottom });
+
+export const linesIn = (items: readonly Item[]): Line[] =>
+  items.flatMap((item) => (item.kind === 'text' ? [item.line] : []));
+
+export const wordsIn = (items: readonly Item[]): MarkedWord[] => linesIn(items).flatMap((line) => line.words);
+
+export interface Row<Member extends Box = Item> extends Box {
+  members: Member[];
+}
+
+/** In points: tightly set lines overlap by this much without being side by side. */
+const rowOverlap = (box: Box): number => Math.min(4, 0.3 * (box.bottom - box.top));
+
+/** Groups boxes that stand side by side, from the top down. */
+export function rowsOf<Member extends Box>(members: readonly Member[]): Row<Member>[] {
+  const rows: Row<Member>[] = [];
+  for (const member of members.toSorted((a, b) => a.top - b.top)) {
+    const row = rows.at(-1);
+    if (row && member.top < row.bottom - rowOverlap(member)) {
+      row.members.push(member);
+      row.left = Math.min(row.left, member.left);
+      row.right = Math.max(row.right, member.right);
+      row.bottom = Math.max(row.bottom, member.bottom);
+    } else rows.push({ ...boxOf(member), members: [member] });
+  }
+  return rows;
+}

@@ -1,0 +1,154 @@
+import { type Box, centreY, heightOf, unionOf, widthOf } from '../../geometry';
+import type { Shape } from '../../pdf/page-content';
+import type { Block, Float, PageSetup, RunningHead, RunningHeads } from '../blocks';
+import type { Frame } from '../model';
+import { isRightToLeft } from '../scripts';
+import { type BlockContext, columnBlocks, sliceBlocks } from './column-blocks';
+import { decorate, joinStackedFills } from './decorations';
+import { anchorFloats, emptyBlock, pictureFloat, shapeFloats } from './floats';
+import { referencesIn, takeFootnotes } from './footnotes';
+import { type Item, wordsIn } from './items';
+import type { PreparedPage } from './prepare-page';
+import type { PageParts } from './running-heads';
+import { slantedFloats } from './slanted-text';
+import type { SliceGroup } from './slice-groups';
+import { bottomOf, stack, topOf } from './stack';
+
+export interface Column {
+  frame: Frame;
+  blocks: Block[];
+  /** Where its last block ends. */
+  bottom: number;
+  /** What its footnotes take from the foot of the page. */
+  notesHeight: number;
+}
+
+/** One page as blocks, before it is joined to its neighbours. */
+export interface PageLayout extends Pick<PageParts, 'number'> {
+  page: PreparedPage;
+  heads: RunningHeads;
+  /** From the top down, each with its columns in reading order. */
+  bands: Column[][];
+  floats: Float[];
+}
+
+export function layOutPage(
+  page: PreparedPage,
+  parts: PageParts,
+  groups: SliceGroup[],
+  frame: Frame,
+  shared: Omit<BlockContext, 'floats'>,
+): PageLayout {
+  const context: BlockContext = { ...shared, floats: [] };
+  const references = referencesIn(parts.body);
+  let shapes = joinStackedFills(page.shapes);
+  const heads: RunningHeads = {};
+  const body = unionOf(parts.body);
+  for (const edge of ['header', 'footer'] as const) {
+    if (parts[edge].length === 0) continue;
+    const own = unionOf(parts[edge]);
+    const isOwn = (shape: Shape): boolean =>
+      edge === 'header'
+        ? shape.bottom < Math.min(body.top, own.bottom + shared.em)
+        : shape.top > Math.max(body.bottom, own.top - shared.em);
+    heads[edge] = runningHead(parts[edge], shapes.filter(isOwn), edge, page, frame, shared);
+    shapes = shapes.filter((shape) => !isOwn(shape));
+  }
+
+  const bands = groups.map((group, at) => {
+    const columns = group.columns.map(({ frame: own, slices }): Column => {
+      const foot = at === groups.length - 1 && slices.at(-1)?.length === 1 ? slices.at(-1)![0]! : [];
+      const notes = takeFootnotes(foot, own, references, shapes, context);
+      if (notes.height > 0) slices[slices.length - 1] = [notes.items];
+      shapes = shapes.filter((shape) => shape !== notes.separator);
+      return { frame: own, blocks: [], bottom: 0, notesHeight: notes.height && notes.height + shared.em };
+    });
+    return columns;
+  });
+  // Blocks come second, since their runs must know which words refer to notes.
+  groups.forEach((group, at) => {
+    group.columns.forEach(({ slices }, index) => {
+      const column = bands[at]![index]!;
+      column.blocks = sliceBlocks(slices, column.frame, context);
+      shapes = decorate(column.blocks, shapes);
+    });
+    if (group.columns.length > 1 && isRightToLeft(wordsIn(group.columns[0]!.slices.flat(2))))
+      bands[at]!.reverse();
+  });
+  const floats = [
+    ...context.floats,
+    ...page.backdrops.map(pictureFloat),
+    ...shapeFloats(shapes, page.figures),
+    ...slantedFloats(page.slanted),
+  ];
+  return { page, heads, bands, floats, number: parts.number };
+}
+
+function runningHead(
+  items: Item[],
+  shapes: Shape[],
+  edge: 'header' | 'footer',
+  page: PreparedPage,
+  frame: Frame,
+  shared: Omit<BlockContext, 'floats'>,
+): RunningHead {
+  const context: BlockContext = { ...shared, floats: [] };
+  const blocks = columnBlocks(items, frame, context);
+  const floats = [...context.floats, ...shapeFloats(decorate(blocks, shapes), page.figures)];
+  if (!blocks.some((block) => block.kind === 'paragraph')) {
+    blocks.push(emptyBlock(frame, blocks[0] ? bottomOf(blocks.at(-1)!) : centreY(unionOf(items))));
+  }
+  const top = topOf(blocks[0]!);
+  const bottom = stack(blocks, top);
+  const host = blocks.find((block) => block.kind === 'paragraph')!;
+  host.floats = floats.map((float) => ({ ...float, wrap: undefined }));
+  const distance = Math.max(0, edge === 'header' ? top : page.height - bottom);
+  return {
+    blocks,
+    distance,
+    key: items
+      .toSorted((a, b) => Math.round((a.top - b.top) / 6) || a.left - b.left)
+      .map(keyOf)
+      .join(''),
+  };
+}
+
+const sizeOf = (box: Box): string => `[${Math.round(widthOf(box) / 4)} ${Math.round(heightOf(box) / 4)}]`;
+
+function keyOf(item: Item): string {
+  if (item.kind === 'picture') return sizeOf(item);
+  const words = item.kind === 'text' ? item.line.words : item.table.cells.flatMap((cell) => cell.words);
+  return wordsIn([item]).some((word) => word.marks?.pageNumber)
+    ? wordsIn([item])
+        .map((word) => (word.marks?.pageNumber ? '#' : word.text))
+        .join('')
+    : words.map((word) => word.text).join('');
+}
+
+/** Spaces the page's blocks within its margins, and gives its floats their paragraphs. */
+export function settlePage({ bands, heads, floats }: PageLayout, setup: PageSetup): void {
+  let top = Math.max(setup.body.top, heads.header ? bottomOf(heads.header.blocks.at(-1)!) : 0);
+  if (bands.length === 0) bands.push([{ frame: setup.body, blocks: [], bottom: 0, notesHeight: 0 }]);
+  const columns = bands.flat();
+  const blocks = columns.flatMap((column) => column.blocks);
+  if (blocks.length === 0 || (floats.length > 0 && blocks.every((block) => block.kind === 'table'))) {
+    const last = columns.at(-1)!;
+    last.blocks.push(emptyBlock(last.frame, last.blocks[0] ? bottomOf(last.blocks.at(-1)!) : top));
+  }
+  bands.forEach((band, at) => {
+    const above = at > 0 && bands[at - 1]!.length === 1 ? bands[at - 1]![0]!.blocks.at(-1) : undefined;
+    const start = Math.min(...band.flatMap((column) => (column.blocks[0] ? [topOf(column.blocks[0])] : [])));
+    // Space before a column's first block would be lost when text flows into that column.
+    if (above?.kind === 'paragraph' && start > top && start < Infinity) {
+      above.spaceAfter = start - top;
+      top = start;
+    }
+    for (const column of band) column.bottom = stack(column.blocks, top);
+    top = Math.max(...band.map((column) => column.bottom));
+  });
+  anchorFloats(
+    floats,
+    columns.map((column) => column.blocks),
+    setup,
+  );
+}

@@ -1,0 +1,185 @@
+import { heightOf, widthOf } from '../../geometry';
+import type { PageNumber } from '../blocks';
+import { lineOf } from '../lines';
+import { romanValue } from '../list-markers';
+import type { MarkedWord } from '../model';
+import { commonest, isNear } from '../statistics';
+import { type Item, linesIn, type Row, rowsOf, wordsIn } from './items';
+import type { PreparedPage } from './prepare-page';
+
+// Depths are shares of the page's height, from its top or bottom edge.
+/** A letterhead may reach this deep if it is on nearly every page. */
+const LETTERHEAD_DEPTH = 0.26;
+const MARGIN_DEPTH = 0.14;
+/** With no other page to compare, only text this near the edge is taken for a running head. */
+const LONE_DEPTH = { header: 0.075, footer: 0.105 };
+/** In points: how far a running head may move from page to page. */
+const DRIFT = 2.5;
+const NEIGHBOURS = [-2, -1, 1, 2];
+
+type Edge = 'header' | 'footer';
+
+export interface PageParts {
+  header: Item[];
+  body: Item[];
+  footer: Item[];
+  /** The number printed on the page, if any. Its word is marked as the page number. */
+  number?: PageNumber;
+}
+
+interface EdgeRow extends Row {
+  /** From the edge to the row's far side, in points. */
+  depth: number;
+  /** Its content, with numbers blanked. */
+  pattern: string;
+  numbers: (PageNumber & { word: MarkedWord })[];
+  /** The space between it and the next row inwards. */
+  clearance: number;
+}
+
+/** Separates each page's header and footer from its body, by what recurs on nearby pages of one size. */
+export function separateRunningHeads(pages: PreparedPage[], em: number): PageParts[] {
+  const rows = pages.map((page) => rowsOf(page.items));
+  const [headers, footers] = (['header', 'footer'] as const).map((edge) => {
+    const candidates = pages.map((page, at) => edgeRows(rows[at]!, page.height, edge));
+    return runningRows(candidates, pages[0]!.height, edge, em);
+  });
+  const running = pages.map((_, at) => [...footers![at]!, ...headers![at]!]);
+  return pages.map((page, at) => {
+    const header = new Set(headers![at]!.flatMap((row) => row.members));
+    const footer = new Set(footers![at]!.flatMap((row) => row.members));
+    const number = pageNumberOf(running, at);
+    const marked = (items: Set<Item>): Item[] =>
+      [...items].map((item) => (number ? markNumber(item, number) : item));
+    return {
+      header: marked(header),
+      body: page.items.filter((item) => !header.has(item) && !footer.has(item)),
+      footer: marked(footer),
+      number: number && { value: number.value, format: number.format },
+    };
+  });
+}
+
+function edgeRows(rows: Row[], pageHeight: number, edge: Edge): EdgeRow[] {
+  const inwards = edge === 'header' ? rows : rows.toReversed();
+  return inwards.flatMap((row, at) => {
+    const depth = edge === 'header' ? row.bottom : pageHeight - row.top;
+    if (depth > LETTERHEAD_DEPTH * pageHeight) return [];
+    const next = inwards[at + 1];
+    const clearance = next ? Math.max(next.top - row.bottom, row.top - next.bottom) : Infinity;
+    const members = row.members.toSorted((a, b) => a.left - b.left);
+    const numbers = wordsIn(members).flatMap((word) => numberIn(word) ?? []);
+    return [{ ...row, depth, clearance, numbers, pattern: members.map(patternOf).join('') }];
+  });
+}
+
+const NUMERAL = /\d{1,4}(?!.*\d)|^[ivxl]{1,6}$|^[IVXL]{1,6}$/;
+
+function patternOf(item: Item): string {
+  if (item.kind === 'picture') return `[${Math.round(widthOf(item) / 4)} ${Math.round(heightOf(item) / 4)}]`;
+  const words = item.kind === 'text' ? item.line.words : item.table.cells.flatMap((cell) => cell.words);
+  return words.map((word) => word.text.replace(item.kind === 'text' ? NUMERAL : /\d+$/, '#')).join('');
+}
+
+function numberIn(word: MarkedWord): EdgeRow['numbers'][number] | undefined {
+  const numeral = (/^\d{1,4}(?=\/\d+$)/.exec(word.text) ?? NUMERAL.exec(word.text))?.[0];
+  if (!numeral) return undefined;
+  if (/\d/.test(numeral)) return { word, value: +numeral, format: 'decimal' };
+  return { word, value: romanValue(numeral), format: /[a-z]/.test(numeral) ? 'lowerRoman' : 'upperRoman' };
+}
+
+const countsPages = (row: EdgeRow, other: EdgeRow, step: number): boolean =>
+  row.numbers.some((a) => other.numbers.some((b) => b.value - a.value === step));
+
+function recurs(row: EdgeRow, other: EdgeRow, step: number): boolean {
+  if (!isNear(row.depth, other.depth, DRIFT)) return false;
+  if (row.pattern.replaceAll('1', '') !== other.pattern.replaceAll('1', '')) return false;
+  return row.numbers.every((a, at) => [0, step].includes((other.numbers[at]?.value ?? a.value) - a.value));
+}
+
+function runningRows(pages: EdgeRow[][], pageHeight: number, edge: Edge, em: number): EdgeRow[][] {
+  const recurring = pages.map((rows, at) => {
+    const matches = (test: (other: EdgeRow, step: number) => boolean): number =>
+      NEIGHBOURS.filter((step) => pages[at + step]?.some((other) => test(other, step))).length;
+    const neighbours = NEIGHBOURS.filter((step) => pages[at + step]).length;
+    const isRunning = (row: EdgeRow): boolean => {
+      const repeats = matches((other, step) => recurs(row, other, step));
+      if (row.depth > MARGIN_DEPTH * pageHeight)
+        return repeats >= Math.max(2, neighbours - 1) && !hasTable(row);
+      if (hasTable(row)) return repeats === neighbours && repeats > 0 && row.clearance > 0.5 * em;
+      const isCounting = (other: EdgeRow, step: number): boolean =>
+        isNear(row.depth, other.depth, DRIFT) && countsPages(row, other, step);
+      // "Chapter 2" may follow "Chapter 1", but in larger type than any running head.
+      if (linesIn(row.members).some((line) => line.size > 1.25 * em) && matches(isCounting) > 0) return false;
+      return repeats > 0 || (isSetApart(row, em) && matches(isCounting) > 0);
+    };
+    const end = rows.findIndex((row) => !isRunning(row));
+    const running = rows.slice(0, end < 0 ? undefined : end);
+    // Body text that happens to recur runs straight on into the rest of the body.
+    while (running.length > 0 && running.at(-1)!.clearance < 0.25 * em && neighbours < 3) running.pop();
+    return running;
+  });
+  const usualDepth = commonest(
+    recurring.flatMap((rows) => rows.slice(-1)),
+    (row) => Math.round(row.depth),
+  );
+  return pages.map((rows, at) => {
+    const found = recurring[at]!;
+    if (usualDepth !== undefined) {
+      // A chapter's own title, or a first page's own footer, in the place that the others use.
+      const inPlace = rows.filter(
+        (row) => row.depth <= Math.min(usualDepth + DRIFT, MARGIN_DEPTH * pageHeight),
+      );
+      return inPlace.length > found.length && isSetApart(inPlace.at(-1)!, em) ? inPlace : found;
+    }
+    const outer = rows.filter(
+      (row) => row.depth <= LONE_DEPTH[edge] * pageHeight || isBareNumber(row, pageHeight),
+    );
+    const isBodyElsewhere = (row: EdgeRow): boolean =>
+      pages.some((others) =>
+        others.some((other) => other.depth < row.depth + em && other.clearance < 0.4 * em && others !== rows),
+      );
+    const last = outer.findLastIndex((row) => isSetApart(row, em) && !isBodyElsewhere(row));
+    const lone = rows.slice(0, last + 1);
+    return lone.length <= 3 && lone.every((row) => isMarginal(row, em)) ? lone : [];
+  });
+}
+
+const hasTable = (row: Row): boolean => row.members.some((item) => item.kind === 'table');
+const isMarginal = (row: Row, em: number): boolean =>
+  !hasTable(row) && linesIn(row.members).every((line) => line.size <= 1.15 * em) && heightOf(row) < 4 * em;
+const isSetApart = (row: EdgeRow, em: number): boolean => row.clearance > 0.8 * em && isMarginal(row, em);
+const isBareNumber = (row: EdgeRow, pageHeight: number): boolean =>
+  row.depth < MARGIN_DEPTH * pageHeight && /^[-–—]?#[-–—]?$/.test(row.pattern);
+
+function pageNumberOf(running: EdgeRow[][], at: number): EdgeRow['numbers'][number] | undefined {
+  const numbersOn = (page: number): EdgeRow['numbers'] => running[page]?.flatMap((row) => row.numbers) ?? [];
+  const counting = numbersOn(at).find(({ value, format }) =>
+    NEIGHBOURS.some((step) =>
+      numbersOn(at + step).some((other) => other.value === value + step && other.format === format),
+    ),
+  );
+  return (
+    counting ?? running[at]!.find((row) => /^(page)?[-–—]?#[-–—]?((of|\/)#)?$/i.test(row.pattern))?.numbers[0]
+  );
+}
+
+/** Cuts the number out of its word, as in `A-12` or `3/9`, and marks it. */
+function markNumber(item: Item, { word, value, format }: EdgeRow['numbers'][number]): Item {
+  if (item.kind !== 'text' || !item.line.words.includes(word)) return item;
+  const numeral = format === 'decimal' ? String(value) : word.text;
+  const start = word.text.startsWith(`${numeral}/`) ? 0 : word.text.lastIndexOf(numeral);
+  const cuts = [0, start, start + numeral.length, word.text.length];
+  const xAt = (index: number): number => word.left + (widthOf(word) * cuts[index]!) / word.text.length;
+  const parts = [0, 1, 2].map((index) => ({
+    ...word,
+    text: word.text.slice(cuts[index], cuts[index + 1]),
+    left: xAt(index),
+    right: xAt(index + 1),
+    marks: { ...word.marks, pageNumber: index === 1 || undefined },
+  }));
+  const words = item.line.words.flatMap((other) =>
+    other === word ? parts.filter((part) => part.text) : [other],
+  );
+  return { ...item, line: lineOf(words) };
+}

@@ -1,0 +1,87 @@
+import type { Block, Note, TableBlock } from '../../layout/blocks';
+import type { Context } from './context';
+import { FOOTNOTES_PATH } from './footnotes';
+import { bookmarksXml, type Nesting, paragraphXml } from './paragraphs';
+import { tableRowsXml, tableStartXml } from './tables';
+import { spacerXml } from './wordml';
+
+const COLUMN_BREAK = '<w:r><w:br w:type="column"/></w:r>';
+const NESTING: Nesting = { blocksXml, noteXml };
+
+/** Writes blocks one by one. It keeps the last open: a table may go on, and a paragraph may end a section. */
+export class BlockWriter {
+  /** The second half of the last paragraph, if that was the last block. */
+  #paragraphEnd?: string;
+  #isInTable = false;
+
+  constructor(
+    readonly write: (xml: string) => void,
+    readonly context: Context,
+  ) {}
+
+  add(block: Block): void {
+    const followsTable = this.#isInTable;
+    if (block.kind === 'table' && block.continues && followsTable) {
+      this.#addRows(block);
+      return;
+    }
+    this.#close();
+    if (block.breakBefore === 'column') this.write(spacerXml(0, { content: COLUMN_BREAK }));
+    if (block.kind === 'paragraph') {
+      const [start, end] = paragraphXml(block, this.context, NESTING);
+      this.write(start);
+      this.#paragraphEnd = end;
+      return;
+    }
+    // Two tables with nothing between them would be read as one.
+    if (followsTable || block.spaceBefore > 1 || block.breakBefore === 'page') {
+      this.write(
+        spacerXml(block.spaceBefore, { before: block.breakBefore === 'page' ? '<w:pageBreakBefore/>' : '' }),
+      );
+    }
+    this.write(tableStartXml(block));
+    this.#addRows(block);
+  }
+
+  /** Whatever holds blocks must end with a paragraph; in the body, it carries the section's properties. */
+  end(sectionXml = ''): void {
+    if (this.#paragraphEnd) {
+      this.write(sectionXml);
+      this.#close();
+    } else {
+      this.#close();
+      this.write(spacerXml(0, { after: sectionXml }));
+    }
+  }
+
+  #addRows(table: TableBlock): void {
+    this.write(
+      bookmarksXml(table, this.context) + tableRowsXml(table, (blocks) => blocksXml(blocks, this.context)),
+    );
+    this.#isInTable = true;
+  }
+
+  #close(): void {
+    this.write(this.#isInTable ? '</w:tbl>' : (this.#paragraphEnd ?? ''));
+    this.#paragraphEnd = undefined;
+    this.#isInTable = false;
+  }
+}
+
+export function blocksXml(blocks: Block[], context: Context): string {
+  const parts: string[] = [];
+  const writer = new BlockWriter((xml) => parts.push(xml), context);
+  for (const block of blocks) writer.add(block);
+  writer.end();
+  return parts.join('');
+}
+
+/** In the text, the reference to a note; within the note, its own mark. */
+function noteXml(note: Note, context: Context): string {
+  const { footnotes, office } = context;
+  if (context.plainStyle === 'FootnoteText') return footnotes.ownMark;
+  const relationships = office.relationshipsOf(FOOTNOTES_PATH);
+  return footnotes.add(note, () =>
+    blocksXml(note.blocks, { ...context, relationships, plainStyle: 'FootnoteText' }),
+  );
+}

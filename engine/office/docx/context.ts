@@ -1,0 +1,24 @@
+import type { Figure } from '../../layout/figures/figure';
+import type { FontBook } from '../../layout/fonts/font-book';
+import type { OfficePackage } from '../ooxml/office-package';
+import type { Relationships } from '../ooxml/relationships';
+import type { StoredPicture } from '../pictures';
+import type { Footnotes } from './footnotes';
+import type { Numbering } from './numbering';
+import type { Styles } from './styles';
+
+/** What the writing of one part shares with the rest of the document. */
+export interface Context {
+  /** Those of the part being written. */
+  relationships: Relationships;
+  /** The style of its plain paragraphs. */
+  plainStyle: 'Normal' | 'Header' | 'Footer' | 'FootnoteText';
+  office: OfficePackage;
+  fonts: FontBook;
+  styles: Styles;
+  numbering: Numbering;
+  footnotes: Footnotes;
+  pictures: WeakMap<Figure, StoredPicture>;
+  /** For drawings and bookmarks, which must differ throughout the document. */
+  nextId(): number;
+}

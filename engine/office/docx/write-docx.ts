@@ -1,0 +1,93 @@
+import type { Section } from '../../layout/blocks';
+import { type DocumentPart, layOutDocument } from '../../layout/document/lay-out-document';
+import { FontBook } from '../../layout/fonts/font-book';
+import type { Conversion, Writer } from '../conversion';
+import type { OpenPart } from '../ooxml/office-package';
+import { BlockWriter } from './block-writer';
+import type { Context } from './context';
+import { FOOTNOTES_PATH, Footnotes } from './footnotes';
+import { Numbering } from './numbering';
+import { formatOf } from './run-format';
+import { Sections } from './sections';
+import { Styles } from './styles';
+import { NAMESPACES } from './wordml';
+
+const DOCUMENT_PATH = 'word/document.xml';
+
+export const writeDocx: Writer = async (conversion) => {
+  const fonts = new FontBook();
+  let writer: DocumentWriter | undefined;
+  for await (const part of layOutDocument(conversion.pages, fonts)) {
+    writer ??= new DocumentWriter(conversion, fonts, new Styles(formatOf(part.body, fonts)));
+    await writer.add(part);
+  }
+  await writer?.finish();
+};
+
+class DocumentWriter {
+  readonly #context: Context;
+  readonly #part: OpenPart;
+  readonly #blocks: BlockWriter;
+  readonly #sections: Sections;
+  #section?: Section;
+
+  constructor(
+    readonly conversion: Conversion,
+    fonts: FontBook,
+    styles: Styles,
+  ) {
+    const { office } = conversion;
+    let lastId = 0;
+    this.#context = {
+      office,
+      relationships: office.relationshipsOf(DOCUMENT_PATH),
+      plainStyle: 'Normal',
+      fonts,
+      styles,
+      numbering: new Numbering(fonts),
+      footnotes: new Footnotes(office),
+      pictures: new WeakMap(),
+      nextId: () => ++lastId,
+    };
+    office.setMainPart(DOCUMENT_PATH);
+    this.#part = office.openPart(DOCUMENT_PATH, 'wordprocessingml.document.main');
+    this.#part.write(`<w:document ${NAMESPACES}><w:body>`);
+    this.#blocks = new BlockWriter(this.#part.write, this.#context);
+    this.#sections = new Sections(this.#context);
+  }
+
+  async add({ pages, items }: DocumentPart): Promise<void> {
+    for (const page of pages) {
+      const stored = await this.conversion.pictures.store(page, page.figures);
+      for (const [at, figure] of page.figures.entries()) this.#context.pictures.set(figure, stored[at]!);
+    }
+    for (const item of items) {
+      if (item.kind !== 'section') this.#blocks.add(item);
+      else {
+        if (this.#section) this.#blocks.end(await this.#sections.propertiesXml(this.#section));
+        this.#section = item;
+      }
+    }
+  }
+
+  async finish(): Promise<void> {
+    const { office, relationships, styles, numbering, footnotes } = this.#context;
+    this.#blocks.end();
+    this.#part.write(
+      `${this.#section ? await this.#sections.propertiesXml(this.#section) : ''}</w:body></w:document>`,
+    );
+    await this.#part.close();
+    await footnotes.close();
+    relationships.toPart('footnotes', FOOTNOTES_PATH);
+    const parts = { styles: styles.toXml(), numbering: numbering.toXml(), settings: this.#settingsXml() };
+    for (const [name, xml] of Object.entries(parts)) {
+      await office.addPart(`word/${name}.xml`, `wordprocessingml.${name}`, xml);
+      relationships.toPart(name, `word/${name}.xml`);
+    }
+  }
+
+  #settingsXml(): string {
+    const even = this.#sections.hasEvenHeads ? '<w:evenAndOddHeaders/>' : '';
+    return `<w:settings ${NAMESPACES}>${even}<w:footnotePr>${this.#context.footnotes.numberingXml}<w:footnote w:id="-1"/><w:footnote w:id="0"/></w:footnotePr><w:compat><w:compatSetting w:name="compatibilityMode" w:uri="http://schemas.microsoft.com/office/word" w:val="15"/></w:compat></w:settings>`;
+  }
+}

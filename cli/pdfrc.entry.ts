@@ -1,12 +1,14 @@
 import { Command } from 'commander';
 import { compressCommand } from './commands/compress';
 import { convertCommand } from './commands/convert';
+import { mergeCommand } from './commands/merge';
 import { serveCommand } from './commands/serve';
 import { workerCommand } from './commands/worker';
 import { describeFailure } from './describe-failure';
 
 const program = new Command('pdfrc').description('Convert, compress, merge and scan PDFs, or serve the app.');
 program.addCommand(convertCommand);
+program.addCommand(mergeCommand);
 program.addCommand(compressCommand);
 
 program.addCommand(serveCommand);

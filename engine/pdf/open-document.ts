@@ -1,10 +1,8 @@
 import { EngineError } from '../errors';
 import type { ByteSource, Host } from '../host';
+import { assertReadableSize, HEADER_WINDOW_BYTES, openingError } from './opening-errors';
 import { loadPdfium, type Pdfium, withHeap } from './pdfium';
 
-/** PDFium takes a file's length as 32 bits. */
-const MAX_FILE_BYTES = 2 ** 32 - 1;
-const HEADER_WINDOW_BYTES = 1024;
 const PASSWORD_ERROR = 4;
 const SECURITY_ERROR = 5;
 
@@ -30,9 +28,7 @@ export interface LoadedPage {
 }
 
 export async function openDocument(source: ByteSource, host: Host, password = ''): Promise<PdfDocument> {
-  if (source.size > MAX_FILE_BYTES) {
-    throw new EngineError('too-large', source.name, 'This PDF is over 4 GiB, the largest that can be read');
-  }
+  assertReadableSize(source);
   const pdfium = await loadPdfium(host);
   const { calls, memory } = pdfium;
   const reader = await source.openSync();
@@ -118,15 +114,8 @@ async function explainFailure(
   pdfiumError: number,
   password: string,
 ): Promise<EngineError> {
-  if (pdfiumError === PASSWORD_ERROR) {
-    return password
-      ? new EngineError('wrong-password', source.name, 'The password is wrong')
-      : new EngineError('password-required', source.name, 'This PDF is locked with a password');
-  }
-  if (pdfiumError === SECURITY_ERROR) {
-    return new EngineError('damaged', source.name, 'This PDF is locked in a way that cannot be opened here');
-  }
-  return (await startsLikePdf(source))
-    ? new EngineError('damaged', source.name, 'This PDF is damaged')
-    : new EngineError('not-pdf', source.name, 'This file is not a PDF');
+  if (pdfiumError === PASSWORD_ERROR)
+    return openingError(password ? 'wrong-password' : 'password-required', source.name);
+  if (pdfiumError === SECURITY_ERROR) return openingError('unknown-lock', source.name);
+  return openingError((await startsLikePdf(source)) ? 'damaged' : 'not-pdf', source.name);
 }

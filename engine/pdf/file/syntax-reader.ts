@@ -133,7 +133,7 @@ export class SyntaxReader {
     const spelling = this.takeWord();
     let name = this.home.names.get(spelling);
     if (!name) {
-      name = PDFName.of(spelling.replace(/#[\da-f]{2}/gi, (code) => code.toUpperCase()));
+      name = nameSpelt(spelling);
       this.home.names.set(spelling, name);
     }
     return name;
@@ -189,6 +189,10 @@ export class SyntaxReader {
     return this.mapString ? this.mapString(string) : string;
   }
 }
+
+/** The library decodes only upper-case escapes. */
+export const nameSpelt = (spelling: string): PDFName =>
+  PDFName.of(spelling.replace(/#[\da-f]{2}/gi, (code) => code.toUpperCase()));
 
 /** One character for each byte. */
 export function binaryText(bytes: Uint8Array): string {

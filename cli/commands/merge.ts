@@ -1,0 +1,47 @@
+import { Command, Option } from 'commander';
+import type { PaperChoice } from '#engine/merge/images/page-layout';
+import { type OutputOptions, openInput, runTask, writeOutput } from '../run-task';
+
+interface MergeOptions extends OutputOptions {
+  password?: string[];
+  pageSize: PaperChoice;
+}
+
+export const mergeCommand = new Command('merge')
+  .description('Join PDFs and images into one PDF')
+  .argument('<inputs...>', 'PDF, JPEG, PNG or WebP files, in order')
+  .requiredOption('-o, --output <file>', 'the new PDF')
+  .option(
+    '--password <password>',
+    'tried on each locked input; give it once for each password',
+    (password, earlier: string[] = []) => [...earlier, password],
+  )
+  .addOption(
+    new Option('--page-size <size>', 'of the pages that images become')
+      .choices(['a4', 'letter', 'fit'])
+      .default('a4'),
+  )
+  .option('--force', 'replace the output if it exists')
+  .addHelpText(
+    'after',
+    `
+Examples:
+  pdfrc merge cover.png report.pdf appendix.pdf -o all.pdf
+  pdfrc merge photos/*.jpg -o album.pdf --page-size fit
+  pdfrc merge --password first --password second january.pdf february.pdf -o statements.pdf
+
+Bookmarks, links, annotations, attachments, layers and form values are kept.
+The result has no password, and digital signatures do not carry over.`,
+  )
+  .action(async (paths: string[], options: MergeOptions) => {
+    const inputs = await Promise.all(paths.map(async (path) => ({ source: await openInput(path) })));
+    const { mergeFiles } = await import('#engine/merge/merge-files');
+    const request = { inputs, passwords: options.password, paper: options.pageSize };
+    const { pdfs } = await runTask('Merging', (task) =>
+      writeOutput(options, (output) => mergeFiles(request, output, task)),
+    );
+    for (const { name, locked, signed } of pdfs) {
+      if (locked) console.log(`${name} is locked; the merged PDF is not.`);
+      if (signed) console.log(`${name} has a digital signature, which does not hold in the merged PDF.`);
+    }
+  });

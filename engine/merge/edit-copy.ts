@@ -1,0 +1,48 @@
+import type { ByteSource, OutputFile, Task } from '../host';
+import { memorySource } from '../memory-file';
+import { type LoadedPdf, loadPdf } from '../pdf/load-pdf';
+import { assertReadableSize } from '../pdf/opening-errors';
+import { writePdf } from '../pdf/write-pdf';
+import { dropSignatures } from './catalog/fields';
+import { checkOutput, sampleText } from './check-output';
+
+export interface PdfInput {
+  source: ByteSource;
+  password?: string;
+}
+
+export interface Edit {
+  /** The source's index of each page of the copy. By default all, in order. */
+  order?: number[];
+  /** By default the copy is locked as the source is. */
+  unlock?: boolean;
+  apply?(pdf: LoadedPdf): void | Promise<void>;
+}
+
+/** Writes a changed copy of a PDF, then reopens and checks it. */
+export async function editCopy(
+  { source, password = '' }: PdfInput,
+  edit: Edit,
+  output: OutputFile,
+  task: Task,
+): Promise<{ pageCount: number }> {
+  assertReadableSize(source);
+  const held = memorySource(source.name, await source.read());
+  task.progress(0.3);
+  const pdf = await loadPdf(held, { passwords: [password] });
+  dropSignatures(pdf);
+  await edit.apply?.(pdf);
+  const samples = await sampleText(held, pdf, task.host, edit.order);
+  task.progress(0.5);
+  const lock = edit.unlock ? undefined : pdf.lock;
+  const written = await writePdf(pdf, output, { objectStreams: true, lock, signal: task.signal });
+  task.progress(0.8);
+  const pageCount = (edit.order ?? pdf.pages).length;
+  await checkOutput(output, written, { pageCount, samples, password: lock?.password }, task.host);
+  task.progress(1);
+  return { pageCount };
+}
+
+/** The same document with no password and no restrictions. */
+export const unlockPdf = (input: PdfInput, output: OutputFile, task: Task): Promise<{ pageCount: number }> =>
+  editCopy(input, { unlock: true }, output, task);

@@ -1,0 +1,30 @@
+import type { ByteSource } from '../host';
+import { type LoadedPdf, loadPdf } from '../pdf/load-pdf';
+import { isSigned } from './catalog/fields';
+import { fileKindOf } from './file-kind';
+
+/** What a person should know about a file before it is merged or its pages are changed. */
+export interface InputFacts {
+  kind: 'pdf' | 'image';
+  pageCount: number;
+  /** It opens only with a password. */
+  locked: boolean;
+  /** It has a digital signature, which no changed copy can keep. */
+  signed: boolean;
+}
+
+export function describePdf(pdf: LoadedPdf): InputFacts {
+  return {
+    kind: 'pdf',
+    pageCount: pdf.pages.length,
+    locked: Boolean(pdf.lock?.password),
+    signed: isSigned(pdf),
+  };
+}
+
+/** Rejects as merging would: for a missing or wrong password, damage, or a file of another kind. */
+export async function inspectInput(source: ByteSource, password = ''): Promise<InputFacts> {
+  if ((await fileKindOf(source)) !== 'pdf')
+    return { kind: 'image', pageCount: 1, locked: false, signed: false };
+  return describePdf(await loadPdf(source, { passwords: [password] }));
+}

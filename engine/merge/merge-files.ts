@@ -1,0 +1,94 @@
+import { PDFBool } from '@cantoo/pdf-lib';
+import { EngineError } from '../errors';
+import type { OutputFile, Task } from '../host';
+import { memorySource } from '../memory-file';
+import { type LoadedPdf, loadPdf } from '../pdf/load-pdf';
+import { valueAt } from '../pdf/objects';
+import { assertReadableSize } from '../pdf/opening-errors';
+import type { CatalogPart } from './catalog/catalog-part';
+import { pinDestinations } from './catalog/destinations';
+import { dropSignatures } from './catalog/fields';
+import { formPart } from './catalog/form';
+import { layersPart } from './catalog/layers';
+import { namesPart, settingsPart } from './catalog/names';
+import { outlinePart } from './catalog/outline';
+import { pageLabelsPart } from './catalog/page-labels';
+import { structurePart } from './catalog/structure';
+import { sampleText } from './check-output';
+import { fileKindOf } from './file-kind';
+import { singleImagePage } from './images/image-page';
+import type { PaperChoice } from './images/page-layout';
+import { type ImageInput, readImage } from './images/read-image';
+import { describePdf, type InputFacts } from './inspect-input';
+import { NewDocument } from './new-document';
+import { detachPage } from './page-tree';
+
+export interface MergeRequest {
+  /** PDFs and images, in order. Only an image is turned. */
+  inputs: readonly ImageInput[];
+  /** Each is tried on each locked input. */
+  passwords?: readonly string[];
+  /** For the pages that images become. */
+  paper: PaperChoice;
+}
+
+export interface MergeReport {
+  pageCount: number;
+  /** The PDFs among the inputs. */
+  pdfs: (InputFacts & { name: string })[];
+}
+
+const PARTS = [outlinePart, formPart, namesPart, layersPart, pageLabelsPart, structurePart, settingsPart];
+/** The rest of the progress is the check. */
+const WRITING_SHARE = 0.95;
+
+/** Joins PDFs and images into one unlocked PDF, holding one input in memory at a time. */
+export async function mergeFiles(
+  request: MergeRequest,
+  output: OutputFile,
+  task: Task,
+): Promise<MergeReport> {
+  const { inputs, passwords, paper } = request;
+  const document = new NewDocument(output, task);
+  const { context } = document;
+  const parts: CatalogPart[] = PARTS.map((create) => create(context));
+  const pdfs: MergeReport['pdfs'] = [];
+
+  async function addPdf({ source }: ImageInput): Promise<void> {
+    assertReadableSize(source);
+    const held = memorySource(source.name, await source.read());
+    const pdf = await loadPdf(held, { passwords, context });
+    assertHasOwnPages(pdf);
+    pdfs.push({ name: pdf.name, ...describePdf(pdf) });
+    const samples = await sampleText(held, pdf, task.host);
+    for (const { dict } of pdf.pages) detachPage(dict);
+    dropSignatures(pdf);
+    pinDestinations(pdf);
+    const carried = parts.flatMap((part) => part.add(pdf, document.pageCount));
+    await document.addPages(pdf.pages, carried, samples);
+  }
+
+  const totalBytes = inputs.reduce((sum, { source }) => sum + source.size, 0);
+  let doneBytes = 0;
+  for (const input of inputs) {
+    task.signal.throwIfAborted();
+    if ((await fileKindOf(input.source)) === 'pdf') await addPdf(input);
+    else await document.addImagePage(singleImagePage(await readImage(input, task.host.codec), paper));
+    doneBytes += input.source.size;
+    task.progress((WRITING_SHARE * doneBytes) / totalBytes);
+  }
+  await document.finish(Object.assign({}, ...parts.map((part) => part.finish(document.pageCount))));
+  task.progress(1);
+  return { pageCount: document.pageCount, pdfs };
+}
+
+/** A dynamic XFA form is drawn from XML, and its only page is a notice to open it elsewhere. */
+function assertHasOwnPages({ name, catalog }: LoadedPdf): void {
+  if (valueAt(catalog, 'NeedsRendering') === PDFBool.True) {
+    throw new EngineError(
+      'not-pdf',
+      name,
+      'This is a dynamic XFA form, which has no pages to merge. Print it to PDF first',
+    );
+  }
+}

@@ -1,8 +1,11 @@
 import { readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { build } from 'esbuild';
+import manifest from '../package.json';
 
 const ENTRY_SUFFIX = '.entry.ts';
+/** These come as hundreds of small modules, which take Node longer to load than a usual merge takes. */
+const BUNDLED = /^(@cantoo\/pdf-lib|@noble\/)/;
 
 /** Each `NAME.entry.ts` starts a process or a thread, and becomes `dist/NAME.js`. */
 const entryPoints = ['cli', 'server'].flatMap((folder) =>
@@ -18,7 +21,7 @@ await build({
   chunkNames: 'chunks/[name]-[hash]',
   bundle: true,
   splitting: true,
-  packages: 'external',
+  external: Object.keys(manifest.dependencies).filter((name) => !BUNDLED.test(name)),
   platform: 'node',
   format: 'esm',
   target: 'node20',

@@ -48,7 +48,7 @@ function isGrey({ channels, data }: Raster): boolean {
   return true;
 }
 
-function toIndexed(rgb: Uint8Array): { indices: Uint8Array; palette: Uint8Array } | undefined {
+export function toIndexed(rgb: Uint8Array): { indices: Uint8Array; palette: Uint8Array } | undefined {
   const known = new Map<number, number>();
   const indices = new Uint8Array(rgb.length / 3);
   const palette = new Uint8Array(MAX_PALETTE_COLOURS * 3);

@@ -1,6 +1,7 @@
 import type { ImageCodec, Raster } from '../host';
 import type { Figure } from '../layout/figures/figure';
-import { hideObjects } from '../pdf/draw-objects';
+import { loadFlatPage } from '../pdf/annotations';
+import { setShown } from '../pdf/draw-objects';
 import type { PdfDocument } from '../pdf/open-document';
 import type { PageContent, Word } from '../pdf/page-content';
 import { frameOf, listObjects, type PageFrame, type PageObject } from '../pdf/page-objects';
@@ -41,11 +42,11 @@ export class PictureStore {
   /** One picture for each figure, to fill its box. Each call loads the page again, so ask for a page's at once. */
   async store(page: Pick<PageContent, 'index' | 'turn'>, figures: Figure[]): Promise<StoredPicture[]> {
     if (figures.length === 0) return [];
-    const loaded = this.document.loadPage(page.index);
+    const loaded = loadFlatPage(this.document, page.index);
     try {
       const frame = frameOf(this.document.pdfium, loaded.handle, page.turn);
       const objects = listObjects(frame);
-      hideObjects(frame, objects);
+      setShown(frame, objects, false);
       const stored: StoredPicture[] = [];
       for (const figure of figures) {
         const { key, load, ...placement } = this.#read(frame, objects, figure);

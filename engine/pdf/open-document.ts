@@ -1,7 +1,7 @@
 import { EngineError } from '../errors';
 import type { ByteSource, Host } from '../host';
 import { assertReadableSize, HEADER_WINDOW_BYTES, openingError } from './opening-errors';
-import { loadPdfium, type Pdfium, withHeap } from './pdfium';
+import { loadPdfium, type Pdfium, withCString } from './pdfium';
 
 const PASSWORD_ERROR = 4;
 const SECURITY_ERROR = 5;
@@ -47,10 +47,8 @@ export async function openDocument(source: ByteSource, host: Host, password = ''
     reader.close();
   };
 
-  const secret = new TextEncoder().encode(`${password}\0`);
   const load = (): number =>
-    withHeap(pdfium, secret.length, (pointer) => {
-      memory.HEAPU8.set(secret, pointer);
+    withCString(pdfium, password, (pointer) => {
       const loaded = calls.FPDF_LoadCustomDocument(fileAccess, pointer);
       bytesRead = 0;
       return loaded;
@@ -66,8 +64,15 @@ export async function openDocument(source: ByteSource, host: Host, password = ''
   }
 
   let pagesInUse = 0;
+  // PDFium drops a font when the last page that uses it closes, so each page stays open until the next is done.
+  let lingeringPage = 0;
+  const linger = (page: number): void => {
+    calls.FPDF_ClosePage(lingeringPage);
+    lingeringPage = page;
+  };
   const loadPage = (index: number): LoadedPage => {
     if (pagesInUse === 0 && bytesRead > REOPEN_AFTER_BYTES) {
+      linger(0);
       calls.FPDF_CloseDocument(handle);
       handle = load();
     }
@@ -78,7 +83,7 @@ export async function openDocument(source: ByteSource, host: Host, password = ''
       handle: page,
       close() {
         pagesInUse--;
-        calls.FPDF_ClosePage(page);
+        linger(page);
       },
     };
   };
@@ -99,6 +104,7 @@ export async function openDocument(source: ByteSource, host: Host, password = ''
       }
     },
     close() {
+      linger(0);
       calls.FPDF_CloseDocument(handle);
       release();
     },

@@ -27,10 +27,26 @@ export interface TextStyle {
   bold: boolean;
   italic: boolean;
   monospace: boolean;
+  /** What the font's flags say, which many programs leave unset. */
+  serif?: boolean;
   colour: Colour;
 }
 
-/** Glyphs of one style with no space between them. The box spans the font's ascent and descent. */
+/** In ems: how far a word's box reaches above and below its baseline, whatever the font. */
+export const ASCENT = 0.9;
+export const DESCENT = 0.22;
+
+/** The block-level structure element that holds a word in a tagged PDF. */
+export interface Tag {
+  /** Unique on its page. */
+  id: number;
+  /** Such as `P`, `H1` or `Artifact`. A paragraph in an item, a cell or a note has the role `LI`, `TD` or `Note`. */
+  role: string;
+  /** Its place in the outermost table: the index of its row, and its index among that row's cells. */
+  cell?: { table: number; row: number; column: number };
+}
+
+/** Glyphs of one style with no space between them. */
 export interface Word extends Box {
   /** In logical order, with ligatures spelled out and no control characters. */
   text: string;
@@ -42,20 +58,49 @@ export interface Word extends Box {
   spaceAfter: boolean;
   /** Stacking position, shared with shapes and images. */
   z: number;
-  /** Present where several of the page's objects draw the word: the position of the last. */
+  /** The position of the last of the page's objects that draw the word. */
   lastZ?: number;
+  /** Extra points between the letters of spaced-out text. */
+  letterSpacing?: number;
+  /** Vertical writing: the word runs down the page, but its glyphs stand upright. */
+  upright?: boolean;
+  tag?: Tag;
 }
 
 /** Vector artwork. Paths made only of upright lines and rectangles are split into those. */
 export interface Shape extends Box {
   /** A rule is an upright line, stroked or drawn as a thin rectangle; its box has its thickness. */
   kind: 'rule' | 'rectangle' | 'path';
-  /** A rule's colour is its fill. */
+  /** As it looks on white; a gradient has its average. A rule's colour is its fill. */
   fill: Colour | null;
   stroke: Colour | null;
   strokeWidth: number;
   z: number;
+  cornerRadius?: number;
+  /** How exactly it is painted. Absent for a gradient or a pattern. */
+  pen?: Pen;
+  /** The subpaths of a `path`, unless it is very long or cut by its clip. */
+  outlines?: Outline[];
 }
+
+export interface Paint {
+  colour: Colour;
+  opacity: number;
+}
+
+export interface Pen {
+  fill: Paint | null;
+  stroke: Paint | null;
+  dashed: boolean;
+}
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+/** The points of a cubic curve come in threes: two controls and the end. */
+export type Outline = (Point & { onCurve: boolean })[];
 
 /** A bitmap; the box is the part that its clip leaves visible. */
 export interface PlacedImage extends Box {

@@ -1,10 +1,15 @@
 import { type Box, intersectionOf } from '../geometry';
 import type { Turn } from '../raster';
-import { type Matrix, mapRectangle, multiply } from './matrix';
-import type { Colour } from './page-content';
+import { colourOf } from './colour';
+import { invert, type Matrix, mapRectangle, multiply } from './matrix';
+import { boxAround, isRectangle, readOutlines } from './outline';
+import type { Paint, Tag } from './page-content';
 import { floatOut, intOut, type Pdfium } from './pdfium';
 
 export const OBJECT_TYPE = { text: 1, path: 2, image: 3, shading: 4, form: 5 } as const;
+
+/** PDFium ignores /UserUnit. A page smaller than this can only be measured in inches. */
+const MIN_PAGE_POINTS = 20;
 
 /** A loaded page, and the map from its user space to the page as it is shown. */
 export interface PageFrame {
@@ -13,6 +18,8 @@ export interface PageFrame {
   width: number;
   height: number;
   toShown: Matrix;
+  /** From the page as PDFium draws it, which knows nothing of our turn and unit. */
+  fromDrawn: Matrix;
 }
 
 /** One thing that a page draws. Its place in the list of `listObjects` is its `z`. */
@@ -23,7 +30,17 @@ export interface PageObject {
   /** From the space of the page or form that holds the object to the shown page. */
   toShown: Matrix;
   /** What the enclosing forms leave visible. */
-  outerClip: Box;
+  outerClip: Clip;
+  /** The enclosing forms' opacity. */
+  opacity: number;
+  /** The clipping paths already read in the same page or form, by the address of their first point. */
+  clips: Map<number, Clip>;
+  tag?: Tag;
+}
+
+export interface Clip extends Box {
+  /** It is some other shape than its box. */
+  shaped: boolean;
 }
 
 export function frameOf(pdfium: Pdfium, page: number, turn: Turn = 0): PageFrame {
@@ -41,29 +58,51 @@ export function frameOf(pdfium: Pdfium, page: number, turn: Turn = 0): PageFrame
     [-1, 0, 0, 1, right, -bottom],
     [0, -1, -1, 0, top, right],
   ];
-  const toShown = byRotation[(calls.FPDFPage_GetRotation(page) + turn / 90) & 3]!;
+  const unit = Math.max(right - left, top - bottom) < MIN_PAGE_POINTS ? 72 : 1;
+  const toShown = multiply(byRotation[(calls.FPDFPage_GetRotation(page) + turn / 90) & 3]!, [
+    unit,
+    0,
+    0,
+    unit,
+    0,
+    0,
+  ]);
   const shown = mapRectangle(toShown, left, bottom, right, top);
-  return { pdfium, page, width: shown.right, height: shown.bottom, toShown };
+  return {
+    pdfium,
+    page,
+    width: shown.right,
+    height: shown.bottom,
+    toShown,
+    fromDrawn: multiply(invert(byRotation[calls.FPDFPage_GetRotation(page) & 3]!), toShown),
+  };
 }
 
 /** The page's objects in drawing order, with form XObjects replaced by what they hold. */
 export function listObjects({ pdfium, page, width, height, toShown }: PageFrame): PageObject[] {
   const { calls } = pdfium;
   const objects: PageObject[] = [];
-  const add = (handle: number, toShown: Matrix, outerClip: Box): void => {
-    const object = { handle, type: calls.FPDFPageObj_GetType(handle), z: objects.length, toShown, outerClip };
-    if (object.type !== OBJECT_TYPE.form) {
+  type Holder = Pick<PageObject, 'toShown' | 'outerClip' | 'opacity' | 'clips'>;
+  const add = (handle: number, { toShown, outerClip, opacity, clips }: Holder): void => {
+    const type = calls.FPDFPageObj_GetType(handle);
+    const object = { handle, type, z: objects.length, toShown, outerClip, opacity, clips, tag: undefined };
+    if (type !== OBJECT_TYPE.form) {
       objects.push(object);
       return;
     }
-    const inner = matrixOf(pdfium, object);
-    const clip = clipOf(pdfium, object);
+    const form = {
+      toShown: matrixOf(pdfium, object),
+      outerClip: clipOf(pdfium, object),
+      opacity: paintOf(pdfium, object, 'fill').opacity,
+      clips: new Map(),
+    };
     const count = calls.FPDFFormObj_CountObjects(handle);
-    for (let index = 0; index < count; index++) add(calls.FPDFFormObj_GetObject(handle, index), inner, clip);
+    for (let index = 0; index < count; index++) add(calls.FPDFFormObj_GetObject(handle, index), form);
   };
-  const pageBox = { left: 0, top: 0, right: width, bottom: height };
+  const outerClip = { left: 0, top: 0, right: width, bottom: height, shaped: false };
+  const holder = { toShown, outerClip, opacity: 1, clips: new Map() };
   const count = calls.FPDFPage_CountObjects(page);
-  for (let index = 0; index < count; index++) add(calls.FPDFPage_GetObject(page, index), toShown, pageBox);
+  for (let index = 0; index < count; index++) add(calls.FPDFPage_GetObject(page, index), holder);
   return objects;
 }
 
@@ -91,39 +130,40 @@ export function rectangleOut(pdfium: Pdfium, toShown: Matrix): Box {
   );
 }
 
-/** The box that the object's clipping paths leave visible. */
-export function clipOf(pdfium: Pdfium, object: PageObject): Box {
-  const { calls, out } = pdfium;
-  const clipPath = calls.FPDFPageObj_GetClipPath(object.handle);
+/** What the object's clipping paths leave visible. */
+export function clipOf(pdfium: Pdfium, { handle, toShown, outerClip, clips }: PageObject): Clip {
+  const { calls } = pdfium;
+  const clipPath = calls.FPDFPageObj_GetClipPath(handle);
   const pathCount = calls.FPDFClipPath_CountPaths(clipPath);
-  let clip = object.outerClip;
+  let clip = outerClip;
   for (let path = 0; path < pathCount; path++) {
-    let [x0, y0, x1, y1] = [Infinity, Infinity, -Infinity, -Infinity];
-    const segmentCount = calls.FPDFClipPath_CountPathSegments(clipPath, path);
-    for (let index = 0; index < segmentCount; index++) {
-      calls.FPDFPathSegment_GetPoint(calls.FPDFClipPath_GetPathSegment(clipPath, path, index), out, out + 4);
-      x0 = Math.min(x0, floatOut(pdfium));
-      x1 = Math.max(x1, floatOut(pdfium));
-      y0 = Math.min(y0, floatOut(pdfium, 1));
-      y1 = Math.max(y1, floatOut(pdfium, 1));
+    const segmentAt = (index: number) => calls.FPDFClipPath_GetPathSegment(clipPath, path, index);
+    let own = clips.get(segmentAt(0));
+    if (!own) {
+      const outlines = readOutlines(
+        pdfium,
+        calls.FPDFClipPath_CountPathSegments(clipPath, path),
+        segmentAt,
+        toShown,
+      );
+      const box = boxAround(outlines.flat());
+      own = { ...box, shaped: !outlines.every((outline) => isRectangle(outline, box)) };
+      clips.set(segmentAt(0), own);
     }
-    if (segmentCount > 0) clip = intersectionOf(clip, mapRectangle(object.toShown, x0, y0, x1, y1));
+    const { left, top, right, bottom } = intersectionOf(clip, own);
+    clip = { left, top, right, bottom, shaped: clip.shaped || own.shaped };
   }
   return clip;
 }
 
-export interface Paint {
-  colour: Colour;
-  opacity: number;
-}
-
-/** Null for a pattern, which has no one colour. */
-export function paintOf(pdfium: Pdfium, handle: number, part: 'fill' | 'stroke'): Paint | null {
+export function paintOf(pdfium: Pdfium, { handle, opacity }: PageObject, part: 'fill' | 'stroke'): Paint {
   const { calls, out } = pdfium;
   const get = part === 'fill' ? calls.FPDFPageObj_GetFillColor : calls.FPDFPageObj_GetStrokeColor;
-  if (!get(handle, out, out + 4, out + 8, out + 12)) return null;
-  const rgb = (intOut(pdfium) << 16) | (intOut(pdfium, 1) << 8) | intOut(pdfium, 2);
-  return { colour: rgb.toString(16).padStart(6, '0').toUpperCase(), opacity: intOut(pdfium, 3) / 255 };
+  if (!get(handle, out, out + 4, out + 8, out + 12)) return { colour: '000000', opacity };
+  return {
+    colour: colourOf(intOut(pdfium), intOut(pdfium, 1), intOut(pdfium, 2)),
+    opacity: (opacity * intOut(pdfium, 3)) / 255,
+  };
 }
 
 /** From a text object's em square to the shown page. */

@@ -80,3 +80,11 @@ export function readString(
 ): string {
   return DECODERS[encoding].decode(readBytes(pdfium, fill)).split('\0', 1)[0]!;
 }
+
+export function withCString<T>(pdfium: Pdfium, text: string, use: (pointer: number) => T): T {
+  const bytes = new TextEncoder().encode(`${text}\0`);
+  return withHeap(pdfium, bytes.length, (pointer) => {
+    pdfium.memory.HEAPU8.set(bytes, pointer);
+    return use(pointer);
+  });
+}

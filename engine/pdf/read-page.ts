@@ -1,50 +1,92 @@
 import { intersectionOf, isEmpty } from '../geometry';
+import { addTurns, type Turn } from '../raster';
+import { loadFlatPage } from './annotations';
+import { withoutHiddenLayers } from './hidden-layers';
+import { invert, mapRectangle, multiply } from './matrix';
 import type { PdfDocument } from './open-document';
-import type { PageContent, PlacedImage } from './page-content';
-import { boundsOf, clipOf, frameOf, listObjects, OBJECT_TYPE, type PageObject } from './page-objects';
+import type { Link, PageContent, PlacedImage, Word } from './page-content';
+import {
+  boundsOf,
+  clipOf,
+  frameOf,
+  listObjects,
+  OBJECT_TYPE,
+  type PageFrame,
+  type PageObject,
+} from './page-objects';
 import { intOut, type Pdfium } from './pdfium';
 import { readLinks } from './read-links';
 import { readShapes } from './read-shapes';
-import { readWords, type StyleTable } from './read-words';
-import { uprightTurn } from './upright-turn';
+import { applyTags } from './read-tags';
+import { type PageText, readWords } from './text/read-words';
+import { StyleBook } from './text/text-runs';
 
-const styleTables = new WeakMap<PdfDocument, StyleTable>();
+/** The share of the text that must run one way to turn a page, so that a chart's labels never do. */
+const SIDEWAYS_SHARE = 0.7;
 
-/** Everything that a page draws, as plain data in the coordinates of the page as it is shown. */
-export function readPage(document: PdfDocument, index: number, { upright = true } = {}): PageContent {
+const styleBooks = new WeakMap<PdfDocument, StyleBook>();
+
+export function stylesOf(document: PdfDocument): StyleBook {
+  const styles = styleBooks.get(document) ?? new StyleBook();
+  styleBooks.set(document, styles);
+  return styles;
+}
+
+/**
+ * Everything that a page draws, as plain data in the coordinates of the page as it is shown.
+ * With `upright`, a page whose text is mostly sideways is turned first.
+ */
+export function readPage(
+  document: PdfDocument,
+  index: number,
+  { upright = true } = {},
+): PageContent & PageText {
   const { pdfium } = document;
-  const styles = styleTables.get(document) ?? new Map();
-  styleTables.set(document, styles);
-  return document.withPage(index, (page) => {
-    let frame = frameOf(pdfium, page);
-    let objects = listObjects(frame);
-    const turn = upright ? uprightTurn(frame, objects) : 0;
-    if (turn) {
-      frame = frameOf(pdfium, page, turn);
-      objects = listObjects(frame);
-    }
-    const ofType = (...types: number[]) => objects.filter(({ type }) => types.includes(type));
-    return {
-      index,
-      width: frame.width,
-      height: frame.height,
-      origin: 'text',
-      turn,
-      words: readWords(frame, ofType(OBJECT_TYPE.text), styles),
-      shapes: ofType(OBJECT_TYPE.path, OBJECT_TYPE.shading).flatMap((object) => readShapes(pdfium, object)),
-      images: ofType(OBJECT_TYPE.image).flatMap((object) => readImage(pdfium, object)),
-      links: readLinks(frame, document.handle),
-    };
+  let links: Link[] = [];
+  const page = loadFlatPage(document, index, (handle) => {
+    links = readLinks(frameOf(pdfium, handle), document.handle);
   });
+  try {
+    const shown = frameOf(pdfium, page.handle);
+    const content = readContent(document, shown);
+    const turn = upright ? uprightTurn(content.words.length > 0 ? content.words : content.hiddenWords) : 0;
+    if (turn === 0) return { index, origin: 'text', links, ...content };
+
+    const turned = frameOf(pdfium, page.handle, turn);
+    const toTurned = multiply(invert(shown.toShown), turned.toShown);
+    for (const link of links)
+      Object.assign(link, mapRectangle(toTurned, link.left, link.top, link.right, link.bottom));
+    return { index, origin: 'text', turn, links, ...readContent(document, turned) };
+  } finally {
+    page.close();
+  }
+}
+
+function readContent(document: PdfDocument, frame: PageFrame) {
+  const { pdfium, width, height } = frame;
+  const everything = listObjects(frame);
+  const objects = withoutHiddenLayers(frame, everything);
+  const texts = objects.filter(({ type }) => type === OBJECT_TYPE.text);
+  if (pdfium.calls.FPDFCatalog_IsTagged(document.handle)) applyTags(frame, texts);
+  return {
+    width,
+    height,
+    ...readWords(frame, texts, stylesOf(document)),
+    shapes: readShapes(frame, objects, everything),
+    images: objects.flatMap((object) => (object.type === OBJECT_TYPE.image ? readImage(pdfium, object) : [])),
+  };
 }
 
 function readImage(pdfium: Pdfium, object: PageObject): PlacedImage[] {
+  const { calls, out } = pdfium;
   const box = intersectionOf(boundsOf(pdfium, object), clipOf(pdfium, object));
-  if (
-    isEmpty(box) ||
-    !pdfium.calls.FPDFImageObj_GetImagePixelSize(object.handle, pdfium.out, pdfium.out + 4)
-  ) {
-    return [];
-  }
+  if (isEmpty(box) || !calls.FPDFImageObj_GetImagePixelSize(object.handle, out, out + 4)) return [];
   return [{ ...box, pixelWidth: intOut(pdfium), pixelHeight: intOut(pdfium, 1), z: object.z }];
+}
+
+function uprightTurn(words: Word[]): Turn {
+  const lengthAt = (wanted?: number): number =>
+    words.reduce((sum, { angle, text }) => sum + (angle === (wanted ?? angle) ? text.length : 0), 0);
+  const enough = SIDEWAYS_SHARE * lengthAt();
+  return addTurns(0, -([0, 90, 180, 270].find((angle) => lengthAt(angle) > enough) ?? 0));
 }

@@ -1,129 +1,197 @@
-import { type Box, heightOf, intersectionOf, isEmpty, widthOf } from '../geometry';
-import { mapX, mapY, scaleOf } from './matrix';
-import type { Shape } from './page-content';
-import { boundsOf, clipOf, matrixOf, OBJECT_TYPE, type PageObject, paintOf } from './page-objects';
+import { areaOf, type Box, heightOf, intersectionOf, isEmpty, unionOf, widthOf } from '../geometry';
+import { colourDistance, onWhite } from './colour';
+import { averagePaint, drawObjects, withObjectsHidden } from './draw-objects';
+import { scaleOf } from './matrix';
+import { boxAround, cornerRadiusOf, isRectangle, isUpright, readOutlines } from './outline';
+import type { Outline, Paint, Pen, Shape } from './page-content';
+import {
+  boundsOf,
+  type Clip,
+  clipOf,
+  matrixOf,
+  OBJECT_TYPE,
+  type PageFrame,
+  type PageObject,
+  paintOf,
+} from './page-objects';
 import { floatOut, intOut, type Pdfium } from './pdfium';
 
-const SEGMENT = { line: 0, curve: 1, move: 2 } as const;
-/** A filled rectangle up to this many points thick, and longer than that, is a rule. */
+/** A filled rectangle up to this many points thick, and twice as long, is a rule. */
 const MAX_RULE_THICKNESS = 3;
-/** Points by which a line may lean and still be upright. */
-const MAX_LEAN = 0.3;
 /** What a stroke of width 0, "the thinnest possible", is taken to be. */
 const HAIRLINE = 0.25;
-const PATTERN_COLOUR = '808080';
+/** A path with more points is not kept as an outline, unless it is a grid of rules. */
+const MAX_OUTLINE_POINTS = 400;
+/** The colours that PDFium reports for a gradient and for a tiled pattern. */
+const PATTERN_STAND_INS = ['FFFFFF', 'BFBFBF'];
+const PATTERN_PROBE = { width: 24, height: 24 };
+/** How opaque a shape is taken to be when it is blended, as a highlighter's stroke is. */
+const BLENDED_OPACITY = 0.5;
 
-interface Point {
-  x: number;
-  y: number;
-}
+type Look = Pick<Shape, 'fill' | 'stroke' | 'strokeWidth' | 'z' | 'pen'>;
 
-type Look = Pick<Shape, 'fill' | 'stroke' | 'strokeWidth' | 'z'>;
+/** The rules and rectangles that a page's paths are made of, and its other artwork as `path` shapes. */
+export function readShapes(frame: PageFrame, objects: PageObject[], everything: PageObject[]): Shape[] {
+  const { pdfium } = frame;
+  const painted = objects
+    .filter(({ type }) => type === OBJECT_TYPE.path || type === OBJECT_TYPE.shading)
+    .map((object) => ({ object, look: lookOf(pdfium, object) }))
+    .filter(({ look }) => look.fill || look.stroke);
+  const suspects = painted.filter(
+    ({ look }) => PATTERN_STAND_INS.includes(look.pen?.fill?.colour ?? '') || !look.pen,
+  );
+  if (suspects.length > 0) withObjectsHidden(frame, everything, () => revealPatterns(frame, suspects));
 
-/** The rules and rectangles that a path or shading is made of, or else the object as one `path`. */
-export function readShapes(pdfium: Pdfium, object: PageObject): Shape[] {
-  const clip = clipOf(pdfium, object);
-  const look = lookOf(pdfium, object);
-  if (!look.fill && !look.stroke) return [];
-  const outlines = object.type === OBJECT_TYPE.path ? uprightOutlines(pdfium, object) : null;
-  const shapes = (outlines && splitOutlines(outlines, look)) ?? [
-    shape('path', boundsOf(pdfium, object), look),
-  ];
-  return shapes
-    .map((each) => Object.assign(each, intersectionOf(each, clip)))
-    .filter((each) => !isEmpty(each));
-}
-
-function shape(kind: Shape['kind'], { left, top, right, bottom }: Box, look: Look): Shape {
-  return { left, top, right, bottom, kind, ...look };
+  return painted.flatMap(({ object, look }) => {
+    const clip = clipOf(pdfium, object);
+    return shapesOf(pdfium, object, look, clip)
+      .map((shape) => Object.assign(shape, intersectionOf(shape, clip)))
+      .filter((shape) => !isEmpty(shape));
+  });
 }
 
 function lookOf(pdfium: Pdfium, object: PageObject): Look {
   const { calls, out } = pdfium;
   const { handle, z } = object;
-  if (object.type === OBJECT_TYPE.shading) return { fill: PATTERN_COLOUR, stroke: null, strokeWidth: 0, z };
+  if (object.type === OBJECT_TYPE.shading) return { fill: 'FFFFFF', stroke: null, strokeWidth: 0, z };
   calls.FPDFPath_GetDrawMode(handle, out, out + 4);
   const [filled, stroked] = [intOut(pdfium), intOut(pdfium, 1)];
-  const colourOf = (part: 'fill' | 'stroke') => {
-    const paint = paintOf(pdfium, handle, part);
-    return paint?.opacity === 0 ? null : (paint?.colour ?? PATTERN_COLOUR);
-  };
-  const fill = filled ? colourOf('fill') : null;
-  const stroke = stroked ? colourOf('stroke') : null;
-  if (!stroke) return { fill, stroke, strokeWidth: 0, z };
-  calls.FPDFPageObj_GetStrokeWidth(handle, out);
-  const strokeWidth = floatOut(pdfium) * scaleOf(matrixOf(pdfium, object));
-  return { fill, stroke, strokeWidth: Math.max(strokeWidth, HAIRLINE), z };
-}
-
-/** The path's subpaths, or null as soon as one has a curve or a slanting line. */
-function uprightOutlines(pdfium: Pdfium, object: PageObject): Point[][] | null {
-  const { calls, out } = pdfium;
-  const matrix = matrixOf(pdfium, object);
-  const outlines: Point[][] = [];
-  const count = calls.FPDFPath_CountSegments(object.handle);
-  for (let index = 0; index < count; index++) {
-    const segment = calls.FPDFPath_GetPathSegment(object.handle, index);
-    const type = calls.FPDFPathSegment_GetType(segment);
-    if (type === SEGMENT.curve) return null;
-    calls.FPDFPathSegment_GetPoint(segment, out, out + 4);
-    const [x, y] = [floatOut(pdfium), floatOut(pdfium, 1)];
-    const point = { x: mapX(matrix, x, y), y: mapY(matrix, x, y) };
-    const outline = outlines.at(-1);
-    if (type === SEGMENT.move || !outline) outlines.push([point]);
-    else if (isUpright(outline.at(-1)!, point)) outline.push(point);
-    else return null;
+  const visible = (paint: Paint): Paint | null => (paint.opacity > 0 ? paint : null);
+  const fill = filled ? visible(paintOf(pdfium, object, 'fill')) : null;
+  const stroke = stroked ? visible(paintOf(pdfium, object, 'stroke')) : null;
+  let strokeWidth = 0;
+  if (stroke) {
+    calls.FPDFPageObj_GetStrokeWidth(handle, out);
+    strokeWidth = Math.max(HAIRLINE, floatOut(pdfium) * scaleOf(matrixOf(pdfium, object)));
   }
-  return outlines.filter((outline) => outline.length > 1);
+  const colours = { fill: fill && onWhite(fill), stroke: stroke && onWhite(stroke) };
+  if (fill?.opacity === 1 && !stroke && calls.FPDFPageObj_HasTransparency(handle))
+    fill.opacity = BLENDED_OPACITY;
+  const pen: Pen = { fill, stroke, dashed: stroke !== null && calls.FPDFPageObj_GetDashCount(handle) > 0 };
+  return { ...colours, strokeWidth, z, pen };
 }
 
-const isUpright = (a: Point, b: Point): boolean =>
-  Math.min(Math.abs(a.x - b.x), Math.abs(a.y - b.y)) <= MAX_LEAN;
-
-function boxAround(points: Point[]): Box {
-  const box = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
-  for (const { x, y } of points) {
-    box.left = Math.min(box.left, x);
-    box.right = Math.max(box.right, x);
-    box.top = Math.min(box.top, y);
-    box.bottom = Math.max(box.bottom, y);
-  }
-  return box;
-}
-
-function isRectangle(outline: Point[], box: Box): boolean {
-  const near = (value: number, low: number, high: number) => Math.min(value - low, high - value) <= MAX_LEAN;
-  return (
-    outline.length >= 4 &&
-    outline.every(({ x, y }) => near(x, box.left, box.right) && near(y, box.top, box.bottom))
+/** Draws the suspects to see which are gradients or patterns, halving the list so that plain white costs one drawing. */
+function revealPatterns(frame: PageFrame, suspects: { object: PageObject; look: Look }[]): void {
+  const objects = suspects.map(({ object }) => object);
+  const box = intersectionOf(
+    unionOf(objects.map((object) => boundsOf(frame.pdfium, object))),
+    objects[0]!.outerClip,
   );
+  const [first] = suspects;
+  if (!first || isEmpty(box)) return;
+  const { colour, opacity } = averagePaint(drawObjects(frame, objects, box, PATTERN_PROBE));
+  if (suspects.length === 1) {
+    const { look } = first;
+    if (
+      opacity > 0 &&
+      !look.stroke &&
+      (!look.pen?.fill || colourDistance(colour, look.pen.fill.colour) > 1)
+    ) {
+      look.fill = colour;
+      look.pen = undefined;
+    }
+  } else if (opacity > 0 && colour !== 'FFFFFF') {
+    const half = suspects.length >> 1;
+    revealPatterns(frame, suspects.slice(0, half));
+    revealPatterns(frame, suspects.slice(half));
+  }
 }
 
-function splitOutlines(outlines: Point[][], look: Look): Shape[] | null {
+function shapesOf(pdfium: Pdfium, object: PageObject, look: Look, clip: Clip): Shape[] {
+  const { calls } = pdfium;
+  const { handle } = object;
+  const count = object.type === OBJECT_TYPE.path ? calls.FPDFPath_CountSegments(handle) : 0;
+  const outlines = readOutlines(
+    pdfium,
+    count,
+    (index) => calls.FPDFPath_GetPathSegment(handle, index),
+    matrixOf(pdfium, object),
+  );
+  const isCutToShape =
+    clip.shaped &&
+    look.fill !== null &&
+    look.pen !== undefined &&
+    outlines.some((outline) => reachesEdge(boxAround(outline), clip));
+  const plain = count > 0 && !isCutToShape ? plainShapes(outlines, look) : null;
+  if (plain) return plain;
+
+  const grow = look.strokeWidth / 2;
+  const own = count > 0 ? boxAround(outlines.flat()) : boundsOf(pdfium, object);
+  const box = {
+    left: own.left - grow,
+    top: own.top - grow,
+    right: own.right + grow,
+    bottom: own.bottom + grow,
+  };
+  const isWhole = !isCutToShape && areaOf(intersectionOf(box, clip)) > 0.9 * areaOf(box);
+  return [
+    { ...shape('path', box, look), outlines: isWhole && count <= MAX_OUTLINE_POINTS ? outlines : undefined },
+  ];
+}
+
+const reachesEdge = (box: Box, clip: Box): boolean => areaOf(intersectionOf(box, clip)) > 0.5 * areaOf(clip);
+
+function shape(
+  kind: Shape['kind'],
+  { left, top, right, bottom }: Box,
+  { fill, stroke, strokeWidth, z, pen }: Look,
+): Shape {
+  return { left, top, right, bottom, kind, fill, stroke, strokeWidth, z, pen };
+}
+
+/** Null if the outlines are more than rules and rectangles. */
+function plainShapes(outlines: Outline[], look: Look): Shape[] | null {
   const shapes: Shape[] = [];
   for (const outline of outlines) {
     const box = boxAround(outline);
     const thickness = Math.min(widthOf(box), heightOf(box));
-    if (thickness <= MAX_RULE_THICKNESS && Math.max(widthOf(box), heightOf(box)) > 2 * thickness) {
+    const length = Math.max(widthOf(box), heightOf(box));
+    if (!isUpright(outline)) {
+      const cornerRadius = outlines.length === 1 ? cornerRadiusOf(outline, box) : 0;
+      if (cornerRadius > 0) return [{ ...shape('rectangle', box, look), cornerRadius }];
+      // Word ends a cell's border with a mitre.
+      if (
+        thickness > MAX_RULE_THICKNESS ||
+        length < 8 * Math.max(1, thickness) ||
+        outline.length > 7 ||
+        look.stroke
+      )
+        return null;
       shapes.push(rule(box, look));
-    } else if (isRectangle(outline, box) && (look.fill || outline.length > 4)) {
+    } else if (thickness <= MAX_RULE_THICKNESS && length > 2 * thickness) shapes.push(rule(box, look));
+    else if (isRectangle(outline, box) && (look.fill || outline.length > 4))
       shapes.push(shape('rectangle', box, look));
-    } else if (look.fill) {
-      return null;
-    } else {
-      for (let index = 1; index < outline.length; index++) {
-        shapes.push(rule(boxAround(outline.slice(index - 1, index + 1)), look));
-      }
-    }
+    else if (look.fill) return null;
+    else
+      for (let at = 1; at < outline.length; at++)
+        shapes.push(rule(boxAround(outline.slice(at - 1, at + 1)), look));
   }
-  return shapes;
+  return asFrame(shapes, look) ?? shapes;
 }
 
-function rule(box: Box, { fill, stroke, strokeWidth, z }: Look): Shape {
-  const across = widthOf(box) >= heightOf(box);
-  const grow = Math.max(strokeWidth, HAIRLINE - (across ? heightOf(box) : widthOf(box))) / 2;
-  const thick = across
+/** A filled rectangle with another just inside it is a border with a hole, not two fills. */
+function asFrame(shapes: Shape[], look: Look): Shape[] | null {
+  if (shapes.length !== 2 || look.stroke || shapes.some(({ kind }) => kind !== 'rectangle')) return null;
+  const [inner, outer] = shapes.toSorted((a, b) => areaOf(a) - areaOf(b)) as [Shape, Shape];
+  if (areaOf(intersectionOf(inner, outer)) < 0.99 * areaOf(inner) || isEmpty(intersectionOf(inner, outer)))
+    return null;
+  const sides = [
+    { ...outer, bottom: inner.top },
+    { ...outer, top: inner.bottom },
+    { ...outer, right: inner.left },
+    { ...outer, left: inner.right },
+  ].filter((side) => !isEmpty(side));
+  return sides.map((side) =>
+    Math.min(widthOf(side), heightOf(side)) <= MAX_RULE_THICKNESS ? rule(side, look) : side,
+  );
+}
+
+function rule(box: Box, { fill, stroke, strokeWidth, z, pen }: Look): Shape {
+  const level = widthOf(box) >= heightOf(box);
+  const grow = Math.max(strokeWidth, HAIRLINE - (level ? heightOf(box) : widthOf(box))) / 2;
+  const thick = level
     ? { ...box, top: box.top - grow, bottom: box.bottom + grow }
     : { ...box, left: box.left - grow, right: box.right + grow };
-  return shape('rule', thick, { fill: stroke ?? fill, stroke: null, strokeWidth: 0, z });
+  return shape('rule', thick, { fill: stroke ?? fill, stroke: null, strokeWidth: 0, z, pen });
 }

@@ -1,6 +1,6 @@
 import type { Raster } from '../host';
 import type { PdfDocument } from './open-document';
-import { withHeap } from './pdfium';
+import { type Pdfium, withHeap } from './pdfium';
 
 const BITMAP_BGRX = 3;
 const DRAW_ANNOTATIONS = 0x01;
@@ -23,20 +23,22 @@ export function pageSize(document: PdfDocument, index: number): PageSize {
 
 /** Draws a page with its annotations on white, `longEdge` pixels along its longer side. */
 export function renderPage(document: PdfDocument, index: number, longEdge: number): Raster {
-  const { calls, memory } = document.pdfium;
-  const size = pageSize(document, index);
+  return document.withPage(index, (page) => renderLoadedPage(document.pdfium, page, longEdge));
+}
+
+export function renderLoadedPage(pdfium: Pdfium, page: number, longEdge: number): Raster {
+  const { calls, memory } = pdfium;
+  const size = { width: calls.FPDF_GetPageWidthF(page), height: calls.FPDF_GetPageHeightF(page) };
   const scale = longEdge / Math.max(size.width, size.height);
   const width = Math.max(1, Math.round(size.width * scale));
   const height = Math.max(1, Math.round(size.height * scale));
   const length = width * height * 4;
 
-  return document.withPage(index, (page) =>
-    withHeap(document.pdfium, length, (pixels) => {
-      const bitmap = calls.FPDFBitmap_CreateEx(width, height, BITMAP_BGRX, pixels, width * 4);
-      calls.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, WHITE);
-      calls.FPDF_RenderPageBitmap(bitmap, page, 0, 0, width, height, 0, DRAW_ANNOTATIONS | RGB_BYTE_ORDER);
-      calls.FPDFBitmap_Destroy(bitmap);
-      return { width, height, channels: 4, data: memory.HEAPU8.slice(pixels, pixels + length) };
-    }),
-  );
+  return withHeap(pdfium, length, (pixels) => {
+    const bitmap = calls.FPDFBitmap_CreateEx(width, height, BITMAP_BGRX, pixels, width * 4);
+    calls.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, WHITE);
+    calls.FPDF_RenderPageBitmap(bitmap, page, 0, 0, width, height, 0, DRAW_ANNOTATIONS | RGB_BYTE_ORDER);
+    calls.FPDFBitmap_Destroy(bitmap);
+    return { width, height, channels: 4, data: memory.HEAPU8.slice(pixels, pixels + length) };
+  });
 }

@@ -61,11 +61,8 @@ export interface ImageCodec {
    * Rejects with an `unsupported-image` error when this platform cannot read the file.
    */
   decode(file: { name: string; bytes: Uint8Array }, maxEdge?: number): Promise<Raster>;
-  /**
-   * `quality` is on libjpeg's scale of 1 to 100. Alpha is flattened onto white, and grey stays one channel.
-   * `smallest` takes several times as long, for a progressive file about a fifth smaller.
-   */
-  encodeJpeg(raster: Raster, quality: number, effort?: 'smallest'): Promise<Uint8Array>;
+  /** `quality` is on libjpeg's scale of 1 to 100. Alpha is flattened onto white, and grey stays one channel. */
+  encodeJpeg(raster: Raster, quality: number): Promise<Uint8Array>;
   encodePng(raster: Raster): Promise<Uint8Array>;
   /** Keeps the number of channels. */
   resize(raster: Raster, width: number, height: number): Promise<Raster>;

@@ -1,5 +1,7 @@
-import type { Raster } from '../host';
-import type { PdfDocument } from '../pdf/open-document';
+import { EngineError } from '../errors';
+import type { ByteSource, Raster, Task } from '../host';
+import { pace } from '../pace';
+import { openDocument, type PdfDocument } from '../pdf/open-document';
 import { renderPage } from '../pdf/render-page';
 
 const LONG_EDGE = 480;
@@ -48,7 +50,7 @@ function inspect(document: PdfDocument, index: number): { picture: Raster; facts
 }
 
 /** Whether a page has the same size, text, annotations and look in both documents. */
-export function isSamePage(
+function isSamePage(
   original: PdfDocument,
   result: PdfDocument,
   index: number,
@@ -63,4 +65,39 @@ export function isSamePage(
   )
     return false;
   return largestShift(before.picture, after.picture, cell) <= shift;
+}
+
+export interface Comparison {
+  original: ByteSource;
+  result: ByteSource;
+  password?: string;
+  pages: number[];
+  withNewImages: ReadonlySet<number>;
+}
+
+/** Those of the pages that differ, as PDFium reads the two files. It shares no code with our writer. */
+export async function changedPages(comparison: Comparison, task: Task): Promise<number[]> {
+  const { pages, password, withNewImages } = comparison;
+  const original = await openDocument(comparison.original, task.host, password);
+  let result: PdfDocument | undefined;
+  try {
+    result = await openDocument(comparison.result, task.host, password);
+    if (result.pageCount !== original.pageCount) {
+      throw new EngineError(
+        'check-failed',
+        original.name,
+        'Pages would be lost, so this PDF was not compressed',
+      );
+    }
+    const changed: number[] = [];
+    for (const [done, index] of pages.entries()) {
+      await pace(task);
+      if (!isSamePage(original, result, index, withNewImages.has(index))) changed.push(index);
+      task.progress((done + 1) / pages.length);
+    }
+    return changed;
+  } finally {
+    result?.close();
+    original.close();
+  }
 }

@@ -1,9 +1,9 @@
 import { EngineError } from '../errors';
 import { type ByteSource, type OutputFile, subtask, type Task } from '../host';
+import { isSigned } from '../merge/catalog/fields';
 import { assertReadableSize } from '../pdf/opening-errors';
 import { Draft } from './draft';
 import { type CompressLevel, LEVELS, QUALITY_LADDER } from './levels';
-import { isSigned } from './tidy';
 
 export type CompressGoal = { level: CompressLevel } | { maxBytes: number };
 

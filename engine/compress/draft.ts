@@ -1,11 +1,9 @@
 import { EngineError } from '../errors';
 import { type ByteSource, subtask, type Task } from '../host';
 import { memorySource } from '../memory-file';
-import { pace } from '../pace';
 import { type LoadedPdf, loadPdf } from '../pdf/load-pdf';
-import { openDocument } from '../pdf/open-document';
-import { writePdf } from '../pdf/write-pdf';
-import { isSamePage } from './compare-pages';
+import { type WrittenFile, writePdf } from '../pdf/write-pdf';
+import { changedPages } from './compare-pages';
 import type { Edit } from './edit';
 import { shrinkFonts } from './fonts/shrink-fonts';
 import { type ImageEdit, isImage, type ListedImage, listImages, shrinkImages } from './images/shrink-images';
@@ -22,12 +20,12 @@ export class Draft {
   private imageEdits: ImageEdit[] = [];
   /** Only the part that is written to takes memory. */
   private readonly buffer: Uint8Array;
-  private writtenBytes = 0;
+  private written: WrittenFile = { size: 0, imageSpans: [] };
+  private original?: ByteSource;
 
   private constructor(
     readonly pdf: LoadedPdf,
     private readonly file: Uint8Array,
-    private readonly password: string,
     private images: ListedImage[],
     private otherEdits: Edit[],
   ) {
@@ -48,8 +46,7 @@ export class Draft {
       ...(await shrinkFonts(pdf, survey, task)),
     ];
     await repackStreams(pdf, (stream) => isImage(stream) || !originals.has(stream), task);
-    const opensWithout = pdf.lock === undefined;
-    return new Draft(pdf, file, opensWithout ? '' : password, listImages(pdf, survey), edits);
+    return new Draft(pdf, file, listImages(pdf, survey), edits);
   }
 
   /** Undefined quality changes no pixel. Returns the size that the file would have. */
@@ -61,7 +58,7 @@ export class Draft {
 
   /** The file as last written, which must have been smaller than the original. */
   get bytes(): Uint8Array {
-    return this.buffer.subarray(0, this.writtenBytes);
+    return this.buffer.subarray(0, this.written.size);
   }
 
   /**
@@ -70,13 +67,13 @@ export class Draft {
    */
   async verify(task: Task): Promise<number> {
     let pages = [...this.pdf.pages.keys()];
-    for (let round = task; this.writtenBytes < this.file.length; round = subtask(task, 1, 1)) {
+    for (let round = task; this.written.size < this.file.length; round = subtask(task, 1, 1)) {
       pages = await this.findChangedPages(pages, round);
       if (pages.length === 0) break;
       this.takeBack(pages);
       await this.write(task);
     }
-    return this.writtenBytes;
+    return this.written.size;
   }
 
   private async write({ signal }: Task): Promise<number> {
@@ -87,40 +84,34 @@ export class Draft {
       position += chunk.length;
     };
     // PDF/A-1 forbids object streams.
-    await writePdf(
-      pdf,
-      { write },
-      { signal, deflate, lock: pdf.lock, objectStreams: archivalPart(pdf) !== 1 },
-    );
-    this.writtenBytes = position;
-    return position;
+    const objectStreams = archivalPart(pdf) !== 1;
+    this.written = await writePdf(pdf, { write }, { signal, deflate, lock: pdf.lock, objectStreams });
+    return this.written.size;
   }
 
   private async findChangedPages(pages: number[], task: Task): Promise<number[]> {
-    const { name } = this.pdf;
-    const withNewImages = new Set(this.imageEdits.flatMap((edit) => [...edit.pages]));
-    const original = await openDocument(
-      withStandIns(name, this.file, this.imageEdits),
-      task.host,
-      this.password,
+    const { file, pdf } = this;
+    const spans = this.images.flatMap(
+      ({
+        image: {
+          stream: { contents },
+        },
+      }) => {
+        const start = contents.byteOffset - file.byteOffset;
+        return contents.buffer === file.buffer ? [[start, start + contents.length] as const] : [];
+      },
     );
-    try {
-      const result = await openDocument(memorySource(name, this.bytes), task.host, this.password);
-      try {
-        if (result.pageCount !== original.pageCount) throw this.refusal('Pages would be lost');
-        const changed: number[] = [];
-        for (const [done, index] of pages.entries()) {
-          await pace(task);
-          if (!isSamePage(original, result, index, withNewImages.has(index))) changed.push(index);
-          task.progress((done + 1) / pages.length);
-        }
-        return changed;
-      } finally {
-        result.close();
-      }
-    } finally {
-      original.close();
-    }
+    this.original ??= await withStandIns(pdf.name, file, spans, subtask(task, 0, 0.2));
+    const result = await withStandIns(pdf.name, this.bytes, this.written.imageSpans, subtask(task, 0.2, 0.3));
+    const withNewImages = new Set(this.imageEdits.flatMap((edit) => [...edit.pages]));
+    const comparison = {
+      original: this.original,
+      result,
+      password: pdf.lock?.password,
+      pages,
+      withNewImages,
+    };
+    return changedPages(comparison, subtask(task, 0.3, 1));
   }
 
   private takeBack(pages: number[]): void {
@@ -130,7 +121,13 @@ export class Draft {
       const suspects = this.imageEdits.some(isOnPage)
         ? this.imageEdits.filter(isOnPage)
         : this.otherEdits.filter(isOnPage);
-      if (suspects.length === 0) throw this.refusal(`Page ${page + 1} would change`);
+      if (suspects.length === 0) {
+        throw new EngineError(
+          'check-failed',
+          this.pdf.name,
+          `Page ${page + 1} would change, so this PDF was not compressed`,
+        );
+      }
       for (const edit of suspects) blamed.add(edit);
     }
     for (const edit of blamed) edit.undo();
@@ -138,9 +135,5 @@ export class Draft {
     this.images = this.images.filter(({ image }) => !kept.has(image.stream));
     this.imageEdits = this.imageEdits.filter((edit) => !blamed.has(edit));
     this.otherEdits = this.otherEdits.filter((edit) => !blamed.has(edit));
-  }
-
-  private refusal(reason: string): EngineError {
-    return new EngineError('check-failed', this.pdf.name, `${reason}, so this PDF was not compressed`);
   }
 }

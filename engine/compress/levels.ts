@@ -12,6 +12,9 @@ export const LEVELS = {
 
 export type CompressLevel = keyof typeof LEVELS;
 
+/** Black-and-white print turns ragged where a photograph would only soften, so it keeps far more pixels. */
+export const bilevelDpi = ({ dpi }: ImageQuality): number => (dpi >= LEVELS.low.dpi ? 600 : 300);
+
 const PRINT_QUALITY: ImageQuality = { dpi: 300, jpeg: 90 };
 
 function stepsBetween(from: ImageQuality, to: ImageQuality, count: number): ImageQuality[] {

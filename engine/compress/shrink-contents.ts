@@ -29,7 +29,7 @@ export async function shrinkContents(
     const parts = partsOf(dict);
     const content = parts[0] && pageContent(dict);
     if (!content) continue;
-    const joined = withPlainData(parts[0]!, minifyContent(content, numberAt(dict, 'UserUnit') ?? 1));
+    const joined = await withPlainData(parts[0]!, minifyContent(content, numberAt(dict, 'UserUnit') ?? 1));
     const ownShare = parts.reduce(
       (sum, part) => sum + (part.contents.length + STREAM_OVERHEAD_BYTES) / uses.get(part)!,
       0,
@@ -45,7 +45,10 @@ export async function shrinkContents(
     const content = placement && nameAt(form.dict, 'Subtype') !== 'Image' && plainData(form);
     if (!content) continue;
     await pace(task);
-    const smaller = withPlainData(form, minifyContent(content, Math.max(placement.width, placement.height)));
+    const smaller = await withPlainData(
+      form,
+      minifyContent(content, Math.max(placement.width, placement.height)),
+    );
     if (smaller.contents.length < form.contents.length)
       edits.push(replaceStream(ref, smaller, placement.pages));
   }

@@ -1,18 +1,11 @@
-import { type PDFContext, PDFDict, PDFName, PDFRawStream } from '@cantoo/pdf-lib';
+import type { PDFRawStream } from '@cantoo/pdf-lib';
 import type { Task } from '../host';
 import { pace } from '../pace';
 import { binaryText } from '../pdf/file/syntax-reader';
 import type { LoadedPdf } from '../pdf/load-pdf';
-import { dictAt, nameAt, setEntries, streamAt, valueAt } from '../pdf/objects';
+import { dictAt, nameAt, setEntries, streamAt } from '../pdf/objects';
 import { plainData, streamsOf, withPlainData } from './streams';
 import type { Survey } from './survey';
-
-export function dictionariesOf(context: PDFContext): PDFDict[] {
-  return context
-    .enumerateIndirectObjects()
-    .map(([, object]) => (object instanceof PDFRawStream ? object.dict : object))
-    .filter((object) => object instanceof PDFDict);
-}
 
 /** The part of PDF/A that the file claims to meet, or 0. */
 export function archivalPart({ catalog }: LoadedPdf): number {
@@ -23,7 +16,7 @@ export function archivalPart({ catalog }: LoadedPdf): number {
 
 /** Drops what no reader shows: stored thumbnails, design programs' private data and pictures' own metadata. */
 export function dropClutter({ context, catalog, pages }: LoadedPdf): void {
-  for (const dict of dictionariesOf(context)) {
+  for (const [, { dict }] of streamsOf(context)) {
     const isDrawn = /^(Image|Form)$/.test(nameAt(dict, 'Subtype') ?? '');
     if (isDrawn) setEntries(dict, { Metadata: undefined, PieceInfo: undefined, Alternates: undefined });
   }
@@ -32,9 +25,6 @@ export function dropClutter({ context, catalog, pages }: LoadedPdf): void {
   const permissions = dictAt(catalog, 'Perms');
   if (permissions) setEntries(permissions, { UR: undefined, UR3: undefined });
 }
-
-export const isSigned = ({ context }: LoadedPdf): boolean =>
-  dictionariesOf(context).some((dict) => valueAt(dictAt(dict, 'V'), 'ByteRange'));
 
 /** Pages that were cut from a longer document often still list all of its images and fonts. */
 export function dropUnusedResources({ usedNames, isComplete }: Survey): void {
@@ -51,12 +41,12 @@ export async function repackStreams(
   task: Task,
 ): Promise<void> {
   // PDF/A wants its metadata readable without a PDF parser.
-  const keptPlain = archivalPart(pdf) > 0 && pdf.catalog.lookup(PDFName.of('Metadata'));
+  const keptPlain = archivalPart(pdf) > 0 && streamAt(pdf.catalog, 'Metadata');
   for (const [ref, stream] of streamsOf(pdf.context)) {
     if (stream === keptPlain || rewritten(stream)) continue;
     await pace(task);
     const data = plainData(stream);
-    const repacked = data && withPlainData(stream, data);
+    const repacked = data && (await withPlainData(stream, data));
     if (repacked && repacked.contents.length < stream.contents.length) pdf.context.assign(ref, repacked);
   }
 }

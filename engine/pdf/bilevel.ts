@@ -7,13 +7,17 @@ export interface Bilevel {
   readonly data: Uint8Array;
 }
 
-/** Pixels whose first channel is 128 or more become white. */
-export function toBilevel({ width, height, channels, data }: Raster): Bilevel {
-  const rowBytes = (width + 7) >> 3;
-  const bits = new Uint8Array(rowBytes * height);
-  for (let y = 0, source = 0; y < height; y++) {
-    for (let x = 0; x < width; x++, source += channels) {
-      bits[y * rowBytes + (x >> 3)]! |= (data[source]! & 0x80) >> (x & 7);
+/** Pixels whose first channel is `leastWhite` or more become white. */
+export function toBilevel({ width, height, channels, data }: Raster, leastWhite = 128): Bilevel {
+  const bits = new Uint8Array(((width + 7) >> 3) * height);
+  for (let y = 0, source = 0, target = 0; y < height; y++) {
+    for (let left = width; left > 0; left -= 8) {
+      const count = Math.min(left, 8);
+      let byte = 0;
+      for (let bit = 0; bit < count; bit++, source += channels) {
+        byte = (byte << 1) | ((leastWhite - 1 - data[source]!) >>> 31);
+      }
+      bits[target++] = byte << (8 - count);
     }
   }
   return { width, height, data: bits };

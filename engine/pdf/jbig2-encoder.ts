@@ -57,6 +57,16 @@ class ArithmeticCoder {
     } while (!(this.interval & 0x8000));
   }
 
+  /** Codes eight white pixels amid white in one step, if that leaves the coder's state as it is. */
+  tryBlankByte(): boolean {
+    const entry = this.contexts[0]!;
+    const cost = 8 * ESTIMATE[entry >> 1]!;
+    if (entry & 1 || this.interval - cost < 0x8000) return false;
+    this.interval -= cost;
+    this.code += cost;
+    return true;
+  }
+
   finish(): Uint8Array {
     const top = this.code + this.interval;
     this.code |= 0xffff;
@@ -109,6 +119,8 @@ function encodePixels({ width, height, data }: Bilevel): Uint8Array {
       near = (near << 8) | above[column + 1]!;
       const byte = row[column]!;
       const lowestBit = Math.max(0, column * 8 + 8 - width);
+      const isBlank = ((far | near) & 0xfffe0) === 0 && (left | byte | lowestBit) === 0;
+      if (isBlank && coder.tryBlankByte()) continue;
       for (let bit = 7; bit >= lowestBit; bit--) {
         const pixel = (byte >> bit) & 1;
         coder.put((((far >> (bit + 6)) & 0x1f) << 11) | (((near >> (bit + 5)) & 0x7f) << 4) | left, pixel);

@@ -5,9 +5,6 @@ import type { ImageCodec, Raster } from '#engine/host';
 /** Loaded on first use: many documents have no image to touch, and libvips is slow to start. */
 const loadSharp = async () => (await import('sharp')).default;
 
-/** MozJPEG's savings, but with libjpeg's standard tables, so that a quality means what it does elsewhere. */
-const SMALLEST_JPEG = { trellisQuantisation: true, overshootDeringing: true, progressive: true };
-
 async function fromRaster({ data, width, height, channels }: Raster): Promise<Sharp> {
   const image = (await loadSharp())(data, { raw: { width, height, channels }, limitInputPixels: false });
   return channels === 1 ? image.toColourspace('b-w') : image;
@@ -31,9 +28,8 @@ export const sharpCodec: ImageCodec = {
     }
   },
 
-  async encodeJpeg(raster, quality, effort) {
-    const options = effort ? { ...SMALLEST_JPEG, quality } : { quality };
-    return (await fromRaster(raster)).flatten({ background: 'white' }).jpeg(options).toBuffer();
+  async encodeJpeg(raster, quality) {
+    return (await fromRaster(raster)).flatten({ background: 'white' }).jpeg({ quality }).toBuffer();
   },
 
   async encodePng(raster) {

@@ -2,11 +2,10 @@ import type { PDFDict, PDFRawStream } from '@cantoo/pdf-lib';
 import type { Task } from '../../host';
 import { pace } from '../../pace';
 import type { LoadedPdf } from '../../pdf/load-pdf';
-import { asDict, dictAt, type Entries, nameAt, streamAt, valueAt } from '../../pdf/objects';
+import { asDict, dictAt, type Entries, forEachDict, nameAt, streamAt, valueAt } from '../../pdf/objects';
 import { type Edit, replaceEntries } from '../edit';
 import { plainData, withPlainData } from '../streams';
 import type { Survey } from '../survey';
-import { dictionariesOf } from '../tidy';
 import { type FontUser, glyphFontOf, trueTypeNeeds } from './font-needs';
 import { readTables } from './sfnt';
 import { subsetTrueType } from './subset-truetype';
@@ -41,10 +40,11 @@ const descriptorOf = (font: PDFDict): PDFDict | undefined => dictAt(glyphFontOf(
 
 /** Every font, with undefined strings for those in which the user of a form may type anything. */
 function fontUsers({ context, catalog }: LoadedPdf, survey: Survey): FontUser[] {
-  const dicts = dictionariesOf(context);
+  const dicts: PDFDict[] = [];
+  forEachDict(context, (dict) => dicts.push(dict));
   const form = dictAt(catalog, 'AcroForm');
   const typedIn = new Set(
-    [form, ...dicts].flatMap((holder) => {
+    dicts.flatMap((holder) => {
       const list = dictAt(dictAt(holder, 'DR'), 'Font');
       return list?.keys().flatMap((name) => asDict(list.lookup(name)) ?? []) ?? [];
     }),
@@ -57,7 +57,11 @@ function fontUsers({ context, catalog }: LoadedPdf, survey: Survey): FontUser[] 
   }));
 }
 
-function rewritten(file: PDFRawStream, rewriter: Rewriter, users: FontUser[]): PDFRawStream | undefined {
+function rewritten(
+  file: PDFRawStream,
+  rewriter: Rewriter,
+  users: FontUser[],
+): Promise<PDFRawStream> | undefined {
   const program = plainData(file);
   try {
     const result = program && rewriter.rewrite(program, users);
@@ -80,7 +84,7 @@ export async function shrinkFonts(pdf: LoadedPdf, survey: Survey, task: Task): P
     }
     for (const [file, users] of usersByFile) {
       await pace(task);
-      const smaller = rewritten(file, rewriter, users);
+      const smaller = await rewritten(file, rewriter, users);
       if (!smaller || smaller.contents.length >= file.contents.length) continue;
       const entries = { [key]: undefined, [rewriter.key]: pdf.context.register(smaller) };
       const pages = new Set(users.flatMap(({ font }) => [...(survey.fonts.get(font)?.pages ?? [])]));

@@ -1,7 +1,8 @@
 import { PDFRawStream } from '@cantoo/pdf-lib';
 import { EngineError } from '../../errors';
 import type { Host, Raster } from '../../host';
-import { concatBytes, memoryOutput } from '../../memory-file';
+import { memoryOutput } from '../../memory-file';
+import { jpegImage } from '../../merge/images/jpeg';
 import { dictsAt, type Entries, rawAt, valueAt } from '../../pdf/objects';
 import { openDocument } from '../../pdf/open-document';
 import type { Pdfium } from '../../pdf/pdfium';
@@ -12,6 +13,9 @@ import type { StoredImage } from './stored-image';
 
 /** Bytes for each pixel, by PDFium's bitmap format. One with alpha is not handled. */
 const PIXEL_BYTES: Record<number, number> = { 1: 1, 2: 3, 3: 4 };
+
+/** What PDFium's heap holds with room to spare. Plain JPEGs do not pass through it. */
+const MAX_PDFIUM_PIXELS = 150e6;
 
 function copyBitmap({ calls, memory }: Pdfium, bitmap: number): Raster | undefined {
   const pixelBytes = bitmap && PIXEL_BYTES[calls.FPDFBitmap_GetFormat(bitmap)];
@@ -47,6 +51,7 @@ export async function decodeWithPdfium(
   colourEntries: Entries,
   host: Host,
 ): Promise<Raster | undefined> {
+  if (image.width * image.height > MAX_PDFIUM_PIXELS) return undefined;
   const { dict, contents } = image.stream;
   const { context } = dict;
   const bare = context.obj({
@@ -85,36 +90,17 @@ export async function decodeWithPdfium(
   }
 }
 
-const [START_OF_SCAN, FIRST_METADATA, LAST_METADATA, COMMENT] = [0xda, 0xe1, 0xed, 0xfe];
-const FRAME_MARKERS = [0xc0, 0xc1, 0xc2];
-
 /**
  * The JPEG of an image that any JPEG decoder reads just as a PDF reader does, less the orientation and
  * profile that a PDF reader ignores. Undefined for every other image.
  */
 export function plainJpeg({ stream, width, height, colours }: StoredImage): Uint8Array | undefined {
-  if (
-    !colours.isDirect ||
-    filtersOf(stream).join() !== 'DCTDecode' ||
-    valueAt(dictsAt(stream.dict, 'DecodeParms')[0], 'ColorTransform')
-  )
-    return undefined;
-  const bytes = stream.contents;
-  const uint16 = (at: number): number => (bytes[at]! << 8) | bytes[at + 1]!;
-  const kept = [bytes.subarray(0, 2)];
-  let matchesEntries = false;
-  for (let at = 2; bytes[at] === 0xff; at += 2 + uint16(at + 2)) {
-    const marker = bytes[at + 1]!;
-    if (marker === START_OF_SCAN)
-      return matchesEntries ? concatBytes([...kept, bytes.subarray(at)]) : undefined;
-    if (FRAME_MARKERS.includes(marker)) {
-      matchesEntries =
-        uint16(at + 5) === height && uint16(at + 7) === width && bytes[at + 9] === colours.stored;
-    }
-    const isMetadata = marker === COMMENT || (marker >= FIRST_METADATA && marker <= LAST_METADATA);
-    if (!isMetadata) kept.push(bytes.subarray(at, at + 2 + uint16(at + 2)));
-  }
-  return undefined;
+  const hasOwnTransform = valueAt(dictsAt(stream.dict, 'DecodeParms')[0], 'ColorTransform');
+  if (!colours.isDirect || filtersOf(stream).join() !== 'DCTDecode' || hasOwnTransform) return undefined;
+  const jpeg = jpegImage(stream.contents);
+  return jpeg?.width === width && jpeg.height === height && jpeg.channels === colours.stored
+    ? jpeg.data
+    : undefined;
 }
 
 /** Many times faster than PDFium, since it skips the detail that is not wanted. Undefined if the data is damaged. */

@@ -1,0 +1,3 @@
+export { CrashScreen as ErrorBoundary, RootLayout as default } from '@/features/shell/root-layout';
+
+export const unstable_settings = { anchor: '(tabs)' };

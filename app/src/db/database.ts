@@ -1,0 +1,66 @@
+import { drizzle } from 'drizzle-orm/sqlite-proxy';
+import { openDatabaseAsync, type SQLiteBindValue, type SQLiteDatabase } from 'expo-sqlite';
+import PQueue from 'p-queue';
+import { environment } from '@/platform/environment';
+import { guardSpace } from '@/platform/no-space';
+import { migrate } from './migrate';
+
+interface Query {
+  sql: string;
+  params: SQLiteBindValue[];
+  method: 'run' | 'all' | 'values' | 'get';
+}
+
+let opening: Promise<SQLiteDatabase> | undefined;
+
+async function open(): Promise<SQLiteDatabase> {
+  const sqlite = await openDatabaseAsync('library.db', undefined, environment.databaseFolder());
+  // Secure deletion, because the index holds the text of documents that the user may delete.
+  await sqlite.execAsync('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
+  await migrate(sqlite);
+  return sqlite;
+}
+
+/** There is one connection, so a query that ran during a batch would become part of it. */
+const turns = new PQueue({ concurrency: 1 });
+
+function inTurn<T>(use: (sqlite: SQLiteDatabase) => Promise<T>): Promise<T> {
+  const run = async (): Promise<T> => {
+    opening ??= open();
+    return use(await opening);
+  };
+  return turns.add(() => guardSpace(run), { throwOnTimeout: true });
+}
+
+async function execute(sqlite: SQLiteDatabase, { sql, params, method }: Query): Promise<{ rows: unknown[] }> {
+  const statement = await sqlite.prepareAsync(sql);
+  try {
+    const rows = await (await statement.executeForRawResultAsync(params)).getAllAsync();
+    return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
+  } finally {
+    await statement.finalizeAsync();
+  }
+}
+
+const builder = drizzle(
+  (sql, params, method) => inTurn((sqlite) => execute(sqlite, { sql, params, method })),
+  (queries) =>
+    inTurn(async (sqlite) => {
+      const results: { rows: unknown[] }[] = [];
+      await sqlite.withTransactionAsync(async () => {
+        for (const query of queries) results.push(await execute(sqlite, query));
+      });
+      return results;
+    }),
+  { casing: 'snake_case' },
+);
+
+/** Writes that must land together go through `db.batch`. */
+export const db: Omit<typeof builder, 'transaction'> = builder;
+
+export type Write = Parameters<typeof builder.batch>[0][number];
+
+/** Like `db.batch`, for a list that may be empty. */
+export async function writeTogether([first, ...rest]: Write[]): Promise<void> {
+  if (first) await db.batch([first, ...rest]);
+}

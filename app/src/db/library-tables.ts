@@ -1,0 +1,34 @@
+import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+export const settings = sqliteTable('settings', {
+  key: text().primaryKey(),
+  value: text({ mode: 'json' }).notNull(),
+});
+
+export const documents = sqliteTable('documents', {
+  id: text().primaryKey(),
+  uri: text().notNull(),
+  /** With its extension. */
+  name: text().notNull(),
+  /** For the filter box and for sorting, since SQLite knows only ASCII's case and order. */
+  foldedName: text().notNull(),
+  sortName: text().notNull(),
+  sizeBytes: integer().notNull(),
+  pageCount: integer(),
+  mimeType: text({ enum: ['application/pdf', 'image/jpeg', 'image/png', 'docx', 'xlsx', 'pptx'] }).notNull(),
+  source: text({ enum: ['device', 'scan', 'images', 'convert', 'compress', 'merge', 'edit'] }).notNull(),
+  favourite: integer({ mode: 'boolean' }).notNull().default(false),
+  modifiedAt: integer().notNull(),
+  lastOpenedAt: integer(),
+  /** Set while a deletion can still be undone. */
+  deletedAt: integer(),
+});
+export type Document = typeof documents.$inferSelect;
+
+export const viewStates = sqliteTable('view_states', {
+  documentId: text().primaryKey(),
+  mode: text({ enum: ['single', 'continuous'] }).notNull(),
+  page: integer().notNull(),
+  zoom: real().notNull(),
+});
+export type ViewState = typeof viewStates.$inferSelect;

@@ -1,0 +1,18 @@
+import type { SQLiteDatabase } from 'expo-sqlite';
+import { library } from './migrations/001-library';
+
+/** The database's `user_version` counts those that have run. A released one is never edited. */
+export const MIGRATIONS: string[] = [library];
+
+export async function migrate(sqlite: SQLiteDatabase, migrations = MIGRATIONS): Promise<void> {
+  const version =
+    (await sqlite.getFirstAsync<{ user_version: number }>('PRAGMA user_version'))?.user_version ?? 0;
+  if (version > migrations.length)
+    throw new Error('Your library was saved by a newer version. Update the app to open it.');
+  if (version === migrations.length) return;
+  await sqlite.withTransactionAsync(() =>
+    sqlite.execAsync(
+      [...migrations.slice(version), `PRAGMA user_version = ${migrations.length}`].join(';\n'),
+    ),
+  );
+}

@@ -1,0 +1,57 @@
+import { useQuery } from '@tanstack/react-query';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import FileText from 'lucide-react-native/icons/file-text';
+import FileX from 'lucide-react-native/icons/file-x';
+import Lock from 'lucide-react-native/icons/lock';
+import Presentation from 'lucide-react-native/icons/presentation';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Document } from '@/db/library-tables';
+import { FileImage } from '@/ui/file-image';
+import { type Glyph, Icon } from '@/ui/icon';
+import { radius, useColours } from '@/ui/theme';
+import { thumbnailOf } from './thumbnails';
+
+export const OFFICE_ICONS: Partial<Record<Document['mimeType'], Glyph>> = {
+  docx: FileText,
+  xlsx: FileSpreadsheet,
+  pptx: Presentation,
+};
+const STATE_ICONS = { locked: Lock, unreadable: FileX };
+
+/** A document's first page, made when it is first shown; a row that scrolls away cancels the work. */
+export function DocumentThumbnail({ document }: { document: Document }): ReactNode {
+  const colours = useColours();
+  const officeIcon = OFFICE_ICONS[document.mimeType];
+  const { data: thumbnail } = useQuery({
+    queryKey: ['thumbnail', document.id, document.sizeBytes, document.modifiedAt],
+    queryFn: ({ signal }) => thumbnailOf(document, signal),
+    enabled: !officeIcon,
+  });
+  const backgroundColor = officeIcon ? colours.accentSoft : colours.well;
+  return (
+    <View aria-hidden style={[styles.page, { backgroundColor, borderColor: colours.rule }]}>
+      {typeof thumbnail === 'object' ? (
+        <FileImage testID="thumbnail" uri={thumbnail.uri} style={styles.image} />
+      ) : (
+        <Icon
+          glyph={officeIcon ?? (thumbnail ? STATE_ICONS[thumbnail] : FileText)}
+          colour={officeIcon ? 'accent' : 'muted'}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: {
+    width: 46,
+    height: 62,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderRadius: radius.page,
+    overflow: 'hidden',
+  },
+  image: { width: '100%', height: '100%' },
+});

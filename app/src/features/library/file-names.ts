@@ -1,0 +1,73 @@
+import type { Document } from '@/db/library-tables';
+
+const MAX_NAME_LENGTH = 120;
+/** File systems take 255 bytes; this leaves room for a number and an extension. */
+const MAX_STEM_BYTES = 240;
+const FORBIDDEN = /[/\\:*?"<>|\p{Cc}]/u;
+
+export const FILE_KINDS: Record<
+  Document['mimeType'],
+  { extension: string; mediaType: string; label: string }
+> = {
+  'application/pdf': { extension: '.pdf', mediaType: 'application/pdf', label: 'PDF' },
+  'image/jpeg': { extension: '.jpg', mediaType: 'image/jpeg', label: 'JPEG' },
+  'image/png': { extension: '.png', mediaType: 'image/png', label: 'PNG' },
+  docx: {
+    extension: '.docx',
+    mediaType: 'application/vnd.openxmlformats-officedocument.wordprocessingml.document',
+    label: 'Word',
+  },
+  xlsx: {
+    extension: '.xlsx',
+    mediaType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+    label: 'Excel',
+  },
+  pptx: {
+    extension: '.pptx',
+    mediaType: 'application/vnd.openxmlformats-officedocument.presentationml.presentation',
+    label: 'PowerPoint',
+  },
+};
+
+export function kindOfName(name: string): Document['mimeType'] | undefined {
+  const kinds = Object.keys(FILE_KINDS) as Document['mimeType'][];
+  return kinds.find((kind) => name.toLowerCase().endsWith(FILE_KINDS[kind].extension));
+}
+
+/** A name without its extension, if it has one of ours. */
+export const stemOf = (name: string): string => name.replace(/\.(pdf|jpe?g|png|docx|xlsx|pptx)$/i, '');
+
+function isTooLong(stem: string): boolean {
+  return [...stem].length > MAX_NAME_LENGTH || new TextEncoder().encode(stem).length > MAX_STEM_BYTES;
+}
+
+/** What is wrong with a name that the user typed, if anything. */
+export function nameProblem(typed: string): string | null {
+  const stem = stemOf(typed.trim());
+  if (stem === '') return 'Enter a name';
+  if (FORBIDDEN.test(stem)) return 'A name can’t contain any of / \\ : * ? " < > |';
+  if (stem.startsWith('.')) return 'A name can’t start with a dot';
+  if ([...stem].length > MAX_NAME_LENGTH) return `A name can have at most ${MAX_NAME_LENGTH} characters`;
+  return isTooLong(stem) ? 'This name is too long to store' : null;
+}
+
+/** The nearest allowed stem, for a name that the user did not type. */
+export function safeStem(name: string): string {
+  const cleaned = stemOf(name.trim())
+    .normalize()
+    .split(FORBIDDEN)
+    .join('-')
+    .replace(/^[.\s]+/, '');
+  const characters = [...cleaned].slice(0, MAX_NAME_LENGTH);
+  while (isTooLong(characters.join(''))) characters.pop();
+  return characters.join('').trim() || 'Untitled';
+}
+
+/** Phones' shared storage ignores case, so names that differ only in case count as taken. */
+export function freeName(stem: string, extension: string, takenNames: string[]): string {
+  const key = (name: string): string => name.normalize().toLowerCase();
+  const taken = new Set(takenNames.map(key));
+  let name = `${stem}${extension}`;
+  for (let copy = 2; taken.has(key(name)); copy++) name = `${stem} (${copy})${extension}`;
+  return name;
+}

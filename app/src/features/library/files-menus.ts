@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import FolderPlus from 'lucide-react-native/icons/folder-plus';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import { deviceAccess } from '@/platform/device-access';
+import { showMenu } from '@/ui/dialogs';
+import { type Settings, saveSetting, useSettings } from '../settings/settings-store';
+import { grantFolder } from './device-index';
+import { pickAndImportPdfs } from './import-files';
+
+const SORTS: { sort: Settings['sort']; title: string; detail: string }[] = [
+  { sort: 'name', title: 'Name', detail: 'A to Z' },
+  { sort: 'date', title: 'Date', detail: 'Newest first' },
+  { sort: 'size', title: 'Size', detail: 'Largest first' },
+];
+
+export function showSortMenu(): Promise<void> {
+  const current = useSettings.getState().sort;
+  return showMenu(
+    { title: 'Sort by' },
+    SORTS.map(({ sort, ...row }) => ({
+      ...row,
+      chosen: sort === current,
+      onPress: () => saveSetting('sort', sort),
+    })),
+  );
+}
+
+export function showAddMenu(): Promise<void> {
+  return showMenu({ title: 'Add' }, [
+    { icon: FolderOpen, title: 'Pick files', detail: 'Keeps a copy in this app', onPress: pickAndImportPdfs },
+    { icon: ScanLine, title: 'Scan', detail: 'With the camera', onPress: () => router.push('/scanner') },
+    !!deviceAccess.pickFolder && {
+      icon: FolderPlus,
+      title: 'Add a folder',
+      detail: 'Lists its PDFs where they are',
+      onPress: grantFolder,
+    },
+  ]);
+}

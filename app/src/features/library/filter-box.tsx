@@ -1,0 +1,31 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { IconButton } from '@/ui/button';
+import { TextField } from '@/ui/text-field';
+
+interface FilterBoxProps {
+  placeholder: string;
+  value: string;
+  onChange(text: string): void;
+}
+
+export function FilterBox({ placeholder, value, onChange }: FilterBoxProps): ReactNode {
+  return (
+    <TextField
+      icon={Search}
+      label="Filter"
+      placeholder={placeholder}
+      value={value}
+      onChangeText={onChange}
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+      trailing={
+        value !== '' && (
+          <IconButton icon={X} label="Clear filter" colour="muted" onPress={() => onChange('')} />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,75 @@
+import { and, eq } from 'drizzle-orm';
+import { CodedError } from '#contract/errors';
+import { CHUNK_BYTES } from '#contract/file-access';
+import { db } from '@/db/database';
+import { type Document, documents } from '@/db/library-tables';
+import { files } from '@/platform/files';
+import { type IncomingFile, pickFiles } from '@/platform/pick-files';
+import { reportError } from '@/platform/report-error';
+import { newDraftUri } from '@/storage/drafts';
+import { countOf } from '@/ui/format';
+import { showError, showToast } from '@/ui/toast';
+import { notDeleted } from './documents';
+import { safeStem, stemOf } from './file-names';
+import { addDocument, infoOf } from './own-documents';
+
+const HEADER_WINDOW_BYTES = 1024;
+
+async function startsLikePdf(uri: string): Promise<boolean> {
+  return String.fromCharCode(...(await files.readBytes(uri, 0, HEADER_WINDOW_BYTES))).includes('%PDF-');
+}
+
+async function haveSameBytes(first: string, second: string, size: number): Promise<boolean> {
+  for (let position = 0; position < size; position += CHUNK_BYTES) {
+    const [a, b] = await Promise.all(
+      [first, second].map((uri) => files.readBase64(uri, position, CHUNK_BYTES)),
+    );
+    if (a !== b) return false;
+  }
+  return true;
+}
+
+/** The document that is this very file: the same bytes, under the same name or a numbered form of it. */
+async function findTwin(uri: string, name: string): Promise<Document | undefined> {
+  const { size } = await infoOf(uri);
+  const stem = safeStem(name);
+  for (const other of await db
+    .select()
+    .from(documents)
+    .where(and(eq(documents.sizeBytes, size), notDeleted))) {
+    const otherStem = stemOf(other.name);
+    if (otherStem !== stem && otherStem.replace(/ \(\d+\)$/, '') !== stem) continue;
+    // A file that can no longer be read is no use as a twin.
+    if (await haveSameBytes(uri, other.uri, size).catch(reportError)) return other;
+  }
+  return undefined;
+}
+
+/** Copies a PDF into the library, or returns the copy that is already there. */
+export async function importPdf({ uri, name }: IncomingFile): Promise<Document> {
+  // Copied first, since what another app hands over often cannot be read by ranges.
+  const draftUri = newDraftUri();
+  try {
+    await files.copy(uri, draftUri);
+    if (!/\.pdf$/i.test(name) && !(await startsLikePdf(draftUri))) {
+      throw new CodedError('not-pdf', `${name}: This file is not a PDF`);
+    }
+    const twin = await findTwin(draftUri, name);
+    return twin ?? (await addDocument(draftUri, { name, mimeType: 'application/pdf', source: 'device' }));
+  } finally {
+    await files.remove(draftUri);
+  }
+}
+
+/** One file that fails is shown, and does not stop the rest. */
+export async function importPdfs(incoming: IncomingFile[]): Promise<Document[]> {
+  const imported: Document[] = [];
+  for (const file of incoming) await importPdf(file).then((document) => imported.push(document), showError);
+  if (incoming.length > 1 && imported.length === incoming.length)
+    showToast(`Added ${countOf(imported.length, 'PDF')}`);
+  return imported;
+}
+
+export async function pickAndImportPdfs({ multiple = true } = {}): Promise<Document[]> {
+  return importPdfs(await pickFiles(['application/pdf'], { multiple }));
+}

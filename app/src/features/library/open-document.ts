@@ -1,0 +1,11 @@
+import { router } from 'expo-router';
+import type { Document } from '@/db/library-tables';
+import { openWith } from '../share/send-files';
+import { isPdf, updateDocument } from './documents';
+
+/** A PDF opens in the viewer, at a hit if one is given; anything else goes to another app. */
+export async function openDocument(document: Document, hit?: { page: number; query: string }): Promise<void> {
+  if (isPdf(document)) router.push({ pathname: '/viewer/[id]', params: { id: document.id, ...hit } });
+  else await openWith(document);
+  await updateDocument(document.id, { lastOpenedAt: Date.now() });
+}

@@ -1,0 +1,50 @@
+import { files } from '@/platform/files';
+import type { FileInfo, FolderEntry } from '@/platform/files.types';
+
+export interface FoundFile extends FileInfo {
+  uri: string;
+  name: string;
+}
+
+export interface Walk {
+  found: FoundFile[];
+  /** Folders and files that could not be read: nothing is known about what is in them. */
+  unread: string[];
+}
+
+/** Deeper than people file things, and an end to loops of links. */
+const MAX_DEPTH = 24;
+/** A phone lists folders on the JavaScript thread, so the walk rests to let the list scroll. */
+const BUSY_MS = 12;
+
+/** Hidden folders, the system's bin, and other apps' private storage. */
+function isPassedOver({ uri, name }: FolderEntry): boolean {
+  return name.startsWith('.') || name === 'node_modules' || /\/Android\/(data|obb)\/$/.test(uri);
+}
+
+export async function walkFolder(root: string, isWanted: (name: string) => boolean): Promise<Walk> {
+  const walk: Walk = { found: [], unread: [] };
+  let restedAt = Date.now();
+
+  async function visit(entry: FolderEntry, depth: number): Promise<void> {
+    if (Date.now() - restedAt > BUSY_MS) {
+      await new Promise((resolve) => setTimeout(resolve));
+      restedAt = Date.now();
+    }
+    try {
+      if (!entry.isFolder) {
+        const info = await files.stat(entry.uri);
+        if (info) walk.found.push({ uri: entry.uri, name: entry.name, ...info });
+      } else if (depth < MAX_DEPTH) {
+        for (const child of await files.list(entry.uri)) {
+          if (!isPassedOver(child) && (child.isFolder || isWanted(child.name))) await visit(child, depth + 1);
+        }
+      }
+    } catch {
+      walk.unread.push(entry.uri);
+    }
+  }
+
+  await visit({ uri: root, name: '', isFolder: true }, 0);
+  return walk;
+}

@@ -1,0 +1,8 @@
+import type { Option } from '@/ui/choice';
+import type { Settings } from './settings-store';
+
+export const PAGE_SIZE_OPTIONS: Option<Settings['defaultPageSize']>[] = [
+  { value: 'A4', label: 'A4' },
+  { value: 'Letter', label: 'Letter' },
+  { value: 'fit', label: 'Fit to image' },
+];

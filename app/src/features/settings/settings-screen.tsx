@@ -1,0 +1,71 @@
+import Server from 'lucide-react-native/icons/server';
+import type { ReactNode } from 'react';
+import { Choice } from '@/ui/choice';
+import { askForText } from '@/ui/dialogs';
+import { Row } from '@/ui/row';
+import { Screen } from '@/ui/screen';
+import { Section } from '@/ui/section';
+import { attempt } from '@/ui/toast';
+import { FoldersSection } from '../library/folders-section';
+import { PAGE_SIZE_OPTIONS } from './page-sizes';
+import { addressProblem, DEFAULT_SERVER_URL, tidyAddress, useServerUrl } from './server-address';
+import { saveSetting, useSettings } from './settings-store';
+
+function editServerAddress(): Promise<boolean> {
+  return askForText({
+    title: 'Server address',
+    message: DEFAULT_SERVER_URL
+      ? `Leave it empty to use ${DEFAULT_SERVER_URL}.`
+      : 'A server converts large files and hosts links. Everything else works without one.',
+    label: 'Address',
+    initial: useSettings.getState().serverUrl,
+    action: 'Save',
+    input: { inputMode: 'url', autoCapitalize: 'none', autoCorrect: false, placeholder: 'https://' },
+    problem: (typed) => (typed.trim() === '' ? null : addressProblem(tidyAddress(typed))),
+    submit: (typed) => saveSetting('serverUrl', tidyAddress(typed)),
+  });
+}
+
+export function SettingsScreen(): ReactNode {
+  const { defaultMode, defaultPageSize, theme } = useSettings();
+  const serverUrl = useServerUrl();
+  return (
+    <Screen tab title="Settings">
+      <Choice
+        label="Default reading mode"
+        options={[
+          { value: 'continuous', label: 'Continuous' },
+          { value: 'single', label: 'Single page' },
+        ]}
+        value={defaultMode}
+        onChange={(mode) => attempt(() => saveSetting('defaultMode', mode))}
+      />
+      <Choice
+        label="Default page size"
+        options={PAGE_SIZE_OPTIONS}
+        value={defaultPageSize}
+        onChange={(size) => attempt(() => saveSetting('defaultPageSize', size))}
+      />
+      <Choice
+        label="Theme"
+        options={[
+          { value: 'system', label: 'System' },
+          { value: 'light', label: 'Light' },
+          { value: 'dark', label: 'Dark' },
+        ]}
+        value={theme}
+        onChange={(chosen) => attempt(() => saveSetting('theme', chosen))}
+      />
+      <FoldersSection />
+      <Section title="Server" note="A file is uploaded only when you tap a button that says so.">
+        <Row
+          icon={Server}
+          title="Server address"
+          detail={serverUrl ?? 'None'}
+          leadsOn
+          onPress={editServerAddress}
+        />
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import * as v from 'valibot';
+import { create } from 'zustand';
+import { db } from '@/db/database';
+import { settings } from '@/db/library-tables';
+import { newId } from '@/storage/new-id';
+
+const Settings = v.object({
+  defaultMode: v.optional(v.picklist(['single', 'continuous']), 'continuous'),
+  defaultPageSize: v.optional(v.picklist(['A4', 'Letter', 'fit']), 'A4'),
+  theme: v.optional(v.picklist(['system', 'light', 'dark']), 'system'),
+  /** Empty for the address that the app was built with or came from. */
+  serverUrl: v.optional(v.string(), ''),
+  installId: v.optional(v.string(), ''),
+  sort: v.optional(v.picklist(['name', 'date', 'size']), 'date'),
+  grantedFolders: v.optional(v.array(v.string()), []),
+});
+export type Settings = v.InferOutput<typeof Settings>;
+
+export const useSettings = create<Settings>(() => v.parse(Settings, {}));
+
+export async function loadSettings(): Promise<void> {
+  const rows = await db.select().from(settings);
+  useSettings.setState(v.parse(Settings, Object.fromEntries(rows.map(({ key, value }) => [key, value]))));
+  if (!useSettings.getState().installId) await saveSetting('installId', newId());
+}
+
+export async function saveSetting<Key extends keyof Settings>(key: Key, value: Settings[Key]): Promise<void> {
+  await db
+    .insert(settings)
+    .values({ key, value })
+    .onConflictDoUpdate({ target: settings.key, set: { value } });
+  useSettings.setState({ [key]: value });
+}

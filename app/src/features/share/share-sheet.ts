@@ -1,0 +1,17 @@
+import Send from 'lucide-react-native/icons/send';
+import type { Document } from '@/db/library-tables';
+import { showMenu } from '@/ui/dialogs';
+import { countOf } from '@/ui/format';
+import { sendFiles } from './send-files';
+
+export async function showShareSheet(documents: Document[]): Promise<void> {
+  const only = documents.length === 1 ? documents[0] : undefined;
+  await showMenu({ title: 'Share', detail: only?.name ?? countOf(documents.length, 'file') }, [
+    {
+      icon: Send,
+      title: 'Send file',
+      detail: 'As an attachment, through another app',
+      onPress: () => sendFiles(documents),
+    },
+  ]);
+}

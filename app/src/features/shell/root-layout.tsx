@@ -1,0 +1,83 @@
+import titleFont from '@expo-google-fonts/zilla-slab/600SemiBold/ZillaSlab_600SemiBold.ttf';
+import { QueryClientProvider, useQuery } from '@tanstack/react-query';
+import { reloadAppAsync } from 'expo';
+import { loadAsync } from 'expo-font';
+import { type ErrorBoundaryProps, Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode, useEffect } from 'react';
+import { useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { queryClient } from '@/db/query-client';
+import { reportError } from '@/platform/report-error';
+import { OverlayHost } from '@/ui/overlays';
+import { PALETTES, type Scheme, SchemeContext, TITLE_FONT, useColours } from '@/ui/theme';
+import { ToastHost } from '@/ui/toast';
+import { WorkbenchHost } from '@/workbench/workbench-host';
+import { loadSettings, useSettings } from '../settings/settings-store';
+import { startBackgroundWork } from './background-work';
+import { FailureScreen } from './failure-screen';
+
+async function launch(): Promise<true> {
+  await Promise.all([loadSettings(), loadAsync({ [TITLE_FONT]: titleFont }).catch(reportError)]);
+  startBackgroundWork();
+  return true;
+}
+
+function useChosenScheme(): Scheme {
+  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const theme = useSettings((settings) => settings.theme);
+  return theme === 'system' ? system : theme;
+}
+
+function Screens(): ReactNode {
+  const { ground } = useColours();
+  const { data: isLaunched, error } = useQuery({ queryKey: ['launch'], queryFn: launch, gcTime: Infinity });
+  if (error) {
+    return (
+      <FailureScreen
+        title="Your library can’t be opened"
+        message={error.message}
+        action="Try again"
+        onAction={reloadAppAsync}
+      />
+    );
+  }
+  if (!isLaunched) return null;
+  return (
+    <>
+      <WorkbenchHost />
+      <OverlayHost>
+        <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: ground } }} />
+      </OverlayHost>
+      <ToastHost />
+    </>
+  );
+}
+
+export function RootLayout(): ReactNode {
+  const scheme = useChosenScheme();
+  return (
+    <SchemeContext value={scheme}>
+      <QueryClientProvider client={queryClient}>
+        <GestureHandlerRootView style={{ flex: 1, backgroundColor: PALETTES[scheme].ground }}>
+          <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+          <Screens />
+        </GestureHandlerRootView>
+      </QueryClientProvider>
+    </SchemeContext>
+  );
+}
+
+export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
+  useEffect(() => reportError(error), [error]);
+  return (
+    <SchemeContext value={useChosenScheme()}>
+      <FailureScreen
+        title="Something went wrong"
+        message="Your files are safe."
+        action="Try again"
+        onAction={retry}
+      />
+    </SchemeContext>
+  );
+}

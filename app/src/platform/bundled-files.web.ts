@@ -1,0 +1,31 @@
+import { toBase64 } from '@exodus/bytes/base64.js';
+import { Asset } from 'expo-asset';
+import type { BundledFiles } from './bundled-files.types';
+
+const loaded = new Map<number, Promise<Blob>>();
+
+async function download(asset: number): Promise<Blob> {
+  try {
+    const reply = await fetch(Asset.fromModule(asset).uri);
+    if (!reply.ok) throw new Error(`HTTP ${reply.status}`);
+    return await reply.blob();
+  } catch (cause) {
+    loaded.delete(asset);
+    throw new Error('Part of the app did not load. Check the connection and try again.', { cause });
+  }
+}
+
+function blobOf(asset: number): Promise<Blob> {
+  const blob = loaded.get(asset) ?? download(asset);
+  loaded.set(asset, blob);
+  return blob;
+}
+
+export const bundledFiles: BundledFiles = {
+  readText: async (asset) => (await blobOf(asset)).text(),
+
+  async readBase64(asset, position, length) {
+    const range = (await blobOf(asset)).slice(position, position + length);
+    return toBase64(new Uint8Array(await range.arrayBuffer()));
+  },
+};

@@ -1,0 +1,25 @@
+import { BackHandler, Platform } from 'react-native';
+import { ownUri } from '@/storage/own-uri';
+import type { Environment } from './environment.types';
+import { nativeUri } from './native-uri';
+
+export const environment: Environment = {
+  // On iOS the default is inside Documents, which the Files app shows.
+  databaseFolder: () =>
+    Platform.OS === 'ios'
+      ? decodeURIComponent(nativeUri(ownUri('private', 'database')).replace('file://', ''))
+      : undefined,
+  ownServerUrl: '',
+  textScale: 1,
+  keepStorage: async () => undefined,
+
+  onDismissRequest(dismiss) {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      dismiss();
+      return true;
+    });
+    return () => subscription.remove();
+  },
+
+  onFilesDropped: () => () => undefined,
+};

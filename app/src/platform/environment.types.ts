@@ -1,0 +1,17 @@
+import type { IncomingFile } from './pick-files';
+
+/** The small things that differ between a phone and a browser. */
+export interface Environment {
+  /** Where the database goes, when the library's default is not private. */
+  databaseFolder(): string | undefined;
+  /** The server that the app came from, if it came from one. */
+  ownServerUrl: string;
+  /** The user's text size, where the platform does not apply it by itself. */
+  textScale: number;
+  /** Asks the platform not to clear the app's files when it runs short of space. */
+  keepStorage(): Promise<void>;
+  /** Android's back button, or Escape. The latest listener is asked first. Returns how to stop. */
+  onDismissRequest(dismiss: () => void): () => void;
+  /** Files dropped on the window. Returns how to stop. */
+  onFilesDropped(receive: (files: IncomingFile[]) => void): () => void;
+}

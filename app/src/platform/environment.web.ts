@@ -1,0 +1,40 @@
+import type { Environment } from './environment.types';
+
+const DEFAULT_FONT_PIXELS = 16;
+
+let dismissers: (() => void)[] = [];
+// Captured, because a focused text field stops key events from bubbling.
+window.addEventListener('keydown', ({ key }) => key === 'Escape' && dismissers.at(-1)?.(), true);
+
+export const environment: Environment = {
+  databaseFolder: () => undefined,
+  ownServerUrl: window.location.origin,
+  textScale: Number.parseFloat(getComputedStyle(document.documentElement).fontSize) / DEFAULT_FONT_PIXELS,
+
+  async keepStorage() {
+    await navigator.storage.persist();
+  },
+
+  onDismissRequest(dismiss) {
+    dismissers.push(dismiss);
+    return () => {
+      dismissers = dismissers.filter((other) => other !== dismiss);
+    };
+  },
+
+  onFilesDropped(receive) {
+    const stop = new AbortController();
+    const onDrop = (event: DragEvent): void => {
+      event.preventDefault();
+      receive(
+        [...(event.dataTransfer?.files ?? [])].map((file) => ({
+          uri: URL.createObjectURL(file),
+          name: file.name,
+        })),
+      );
+    };
+    window.addEventListener('dragover', (event) => event.preventDefault(), stop);
+    window.addEventListener('drop', onDrop, stop);
+    return () => stop.abort();
+  },
+};

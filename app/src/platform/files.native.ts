@@ -1,0 +1,111 @@
+import { toBase64 } from '@exodus/bytes/base64.js';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { readAsStringAsync } from 'expo-file-system/legacy';
+import { CHUNK_BYTES } from '#contract/file-access';
+import { childUri, folderOf, isOwn } from '@/storage/own-uri';
+import type { Files } from './files.types';
+import { documentIdOf, grantedFolderOf, isGranted, nativeUri } from './native-uri';
+import { guardSpace } from './no-space';
+
+/** Android's natively encoding reader takes its position as a 32-bit integer. */
+const MAX_NATIVE_POSITION = 2 ** 31 - 1;
+
+const fileAt = (uri: string): File => new File(nativeUri(uri));
+
+function withFoldersMade(uri: string): File {
+  new Directory(nativeUri(folderOf(uri))).create({ intermediates: true, idempotent: true });
+  return fileAt(uri);
+}
+
+/** A handle on a granted file does not keep its descriptor alive, so none is held across a wait. */
+function withHandle<T>(file: File, mode: FileMode, use: (handle: ReturnType<File['open']>) => T): T {
+  const handle = file.open(mode);
+  try {
+    return use(handle);
+  } finally {
+    handle.close();
+  }
+}
+
+/** Android gives this library no way to rename a granted file, so it is copied and then deleted. */
+async function renameGranted(uri: string, name: string): Promise<string> {
+  const source = fileAt(uri);
+  const target = new Directory(grantedFolderOf(uri)).createFile(name, source.type);
+  try {
+    for (let position = 0; position < source.size; position += CHUNK_BYTES) {
+      const chunk = await files.readBytes(uri, position, CHUNK_BYTES);
+      await guardSpace(() => withHandle(target, FileMode.Append, (handle) => handle.writeBytes(chunk)));
+    }
+  } catch (error) {
+    target.delete();
+    throw error;
+  }
+  source.delete();
+  return target.uri;
+}
+
+export const files: Files = {
+  async stat(uri) {
+    const file = fileAt(uri);
+    return file.exists ? { size: file.size, modifiedAt: file.lastModified ?? 0 } : null;
+  },
+
+  async list(folderUri) {
+    const folder = new Directory(nativeUri(folderUri));
+    // Android lists a folder that it will not show as empty.
+    if (!folder.exists) {
+      if (isOwn(folderUri)) return [];
+      throw new Error('This folder cannot be read');
+    }
+    return folder.list().map((entry) => {
+      const isFolder = entry instanceof Directory;
+      if (isGranted(folderUri))
+        return { uri: entry.uri, name: documentIdOf(entry.uri).replace(/^.*[:/]/, ''), isFolder };
+      const name = Paths.basename(entry.uri);
+      return { uri: childUri(folderUri, name, isFolder), name, isFolder };
+    });
+  },
+
+  folderOf: (uri) => (isGranted(uri) ? grantedFolderOf(uri) : folderOf(uri)),
+
+  async readBytes(uri, position, length) {
+    return withHandle(fileAt(uri), FileMode.ReadOnly, (handle) => {
+      handle.offset = position;
+      return handle.readBytes(length);
+    });
+  },
+
+  async readBase64(uri, position, length) {
+    if (position > MAX_NATIVE_POSITION) return toBase64(await files.readBytes(uri, position, length));
+    return readAsStringAsync(nativeUri(uri), { encoding: 'base64', position, length });
+  },
+
+  // A handle, because the legacy append raises an uncatchable exception on iOS when the disk is full.
+  openWriter: (uri, { append = false } = {}) =>
+    guardSpace(() => {
+      const file = withFoldersMade(uri);
+      if (!file.exists) file.create();
+      const handle = file.open(append ? FileMode.Append : FileMode.Truncate);
+      return {
+        write: (bytes) => guardSpace(() => handle.writeBytes(bytes)),
+        close: async () => handle.close(),
+      };
+    }),
+
+  copy: (from, to) => guardSpace(() => fileAt(from).copy(withFoldersMade(to), { overwrite: true })),
+
+  move: (from, to) => guardSpace(() => fileAt(from).move(withFoldersMade(to), { overwrite: true })),
+
+  async rename(uri, name) {
+    if (isGranted(uri)) return renameGranted(uri, name);
+    fileAt(uri).rename(name);
+    return childUri(folderOf(uri), name);
+  },
+
+  async remove(uri) {
+    const entry = uri.endsWith('/') ? new Directory(nativeUri(uri)) : fileAt(uri);
+    if (entry.exists) entry.delete();
+  },
+
+  openUrl: async (uri) => ({ url: nativeUri(uri), release: () => undefined }),
+};

@@ -1,0 +1,13 @@
+import { getDocumentAsync } from 'expo-document-picker';
+
+/** A file from outside that can be read for now. Copy it in to keep it. */
+export interface IncomingFile {
+  uri: string;
+  name: string;
+}
+
+/** Empty when the user cancels. */
+export async function pickFiles(mimeTypes: string[], { multiple = true } = {}): Promise<IncomingFile[]> {
+  const { assets } = await getDocumentAsync({ type: mimeTypes, multiple, base64: false });
+  return (assets ?? []).map(({ uri, name }) => ({ uri, name }));
+}

@@ -1,0 +1,53 @@
+import { File } from 'expo-file-system';
+import { startActivityAsync } from 'expo-intent-launcher';
+import { Platform, Share } from 'react-native';
+import SystemShare from 'react-native-share';
+import { newDraftFolder } from '@/storage/drafts';
+import { childUri } from '@/storage/own-uri';
+import { files } from './files';
+import { nativeUri } from './native-uri';
+import type { OutgoingFile, Sharing } from './sharing.types';
+
+const GRANT_READ_URI_PERMISSION = 1;
+
+/**
+ * Another app may read long after the sheet closes, so it gets a copy that nothing will replace.
+ * Android's file providers also reach only the app's own folders.
+ */
+async function copyFor({ uri, name }: OutgoingFile): Promise<string> {
+  const copy = childUri(newDraftFolder('cache'), name);
+  await files.copy(uri, copy);
+  return nativeUri(copy);
+}
+
+export const sharing: Sharing = {
+  async sendFiles(outgoing) {
+    const urls: string[] = [];
+    for (const file of outgoing) urls.push(await copyFor(file));
+    const mediaTypes = [...new Set(outgoing.map((file) => file.mediaType))];
+    await SystemShare.open({
+      ...(urls.length === 1 ? { url: urls[0] } : { urls }),
+      type: mediaTypes.length === 1 ? mediaTypes[0] : '*/*',
+      failOnCancel: false,
+    });
+  },
+
+  async openWith(outgoing) {
+    if (Platform.OS === 'ios') return sharing.sendFiles([outgoing]);
+    const data = new File(await copyFor(outgoing)).contentUri;
+    try {
+      await startActivityAsync('android.intent.action.VIEW', {
+        data,
+        type: outgoing.mediaType,
+        flags: GRANT_READ_URI_PERMISSION,
+      });
+    } catch (cause) {
+      throw new Error('No app on this phone opens this kind of file', { cause });
+    }
+  },
+
+  async sendText(message) {
+    await Share.share({ message });
+    return 'shared';
+  },
+};

@@ -1,0 +1,33 @@
+const readers = new Map<string, number>();
+let waiting: (() => void)[] = [];
+
+/** Marks a file as being read, so that nothing swaps it. Returns how to let go. */
+export function holdFile(uri: string): () => void {
+  readers.set(uri, (readers.get(uri) ?? 0) + 1);
+  let isActive = true;
+  return () => {
+    if (!isActive) return;
+    isActive = false;
+    const left = (readers.get(uri) ?? 1) - 1;
+    if (left > 0) readers.set(uri, left);
+    else readers.delete(uri);
+    const woken = waiting;
+    waiting = [];
+    for (const wake of woken) wake();
+  };
+}
+
+export async function whileHolding<T>(uris: string[], read: () => Promise<T>): Promise<T> {
+  const releases = uris.map(holdFile);
+  try {
+    return await read();
+  } finally {
+    for (const release of releases) release();
+  }
+}
+
+export async function untilUnheld(uri: string): Promise<void> {
+  while (readers.has(uri)) await new Promise<void>((wake) => waiting.push(wake));
+}
+
+export const isHeld = (uri: string): boolean => readers.has(uri);

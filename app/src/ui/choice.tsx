@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Section } from './section';
+import { Text } from './text';
+import { radius, space, useColours } from './theme';
+import { Touchable } from './touchable';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+}
+
+interface ChoiceProps<Value> {
+  label: string;
+  note?: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange(value: Value): unknown;
+}
+
+/** One of a few short options, side by side. For longer ones use `Row` with `chosen`. */
+export function Choice<Value extends string>({
+  label,
+  note,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value>): ReactNode {
+  const colours = useColours();
+  return (
+    <Section title={label} note={note}>
+      <View role="radiogroup" aria-label={label} style={styles.group}>
+        {options.map((option) => {
+          const isChosen = option.value === value;
+          return (
+            <Touchable
+              key={option.value}
+              role="radio"
+              aria-checked={isChosen}
+              onPress={() => onChange(option.value)}
+              style={[
+                styles.option,
+                isChosen
+                  ? { backgroundColor: colours.accentSoft, borderColor: colours.accent }
+                  : { backgroundColor: colours.surface, borderColor: colours.rule },
+              ]}
+            >
+              <Text variant="label" colour={isChosen ? 'accent' : 'ink'} centred>
+                {option.label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
+  option: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingHorizontal: space.m,
+    borderWidth: 1.5,
+    borderRadius: radius.control,
+  },
+});

@@ -1,0 +1,110 @@
+import { type ReactNode, useState } from 'react';
+import { type TextInputProps, View } from 'react-native';
+import { messageOf } from '#contract/errors';
+import { Button } from './button';
+import { Row, type RowProps } from './row';
+import { openSheet } from './sheet';
+import { Text } from './text';
+import { TextField } from './text-field';
+
+interface Question {
+  title: string;
+  message?: string;
+  /** The verb on the main button. */
+  action: string;
+}
+
+export async function confirm({
+  title,
+  message,
+  action,
+  danger,
+}: Question & { danger?: boolean }): Promise<boolean> {
+  const answer = await openSheet<boolean>({ title }, (close) => (
+    <>
+      {message && <Text colour="muted">{message}</Text>}
+      <Button label={action} kind={danger ? 'danger' : 'primary'} onPress={() => close(true)} />
+      <Button label="Cancel" kind="plain" onPress={() => close(false)} />
+    </>
+  ));
+  return answer === true;
+}
+
+export interface MenuItem extends Omit<RowProps, 'onPress'> {
+  /** Runs once the menu has closed. */
+  onPress(): unknown;
+}
+
+export async function showMenu(
+  heading: { title: string; detail?: string },
+  items: (MenuItem | false)[],
+): Promise<void> {
+  const chosen = await openSheet<MenuItem>(heading, (close) => (
+    <View>{items.map((item) => item && <Row key={item.title} {...item} onPress={() => close(item)} />)}</View>
+  ));
+  await chosen?.onPress();
+}
+
+interface TextQuestion extends Question {
+  label: string;
+  initial?: string;
+  input?: TextInputProps;
+  problem?(text: string): string | null;
+  /** If it rejects, the sheet stays open with the error under the field. */
+  submit(text: string): Promise<unknown>;
+}
+
+function TextForm({
+  message,
+  action,
+  label,
+  initial = '',
+  input,
+  problem,
+  submit,
+  onDone,
+}: TextQuestion & { onDone(): void }): ReactNode {
+  const [text, setText] = useState(initial);
+  const [error, setError] = useState<string | null>(null);
+  const [busy, setBusy] = useState(false);
+
+  async function send(): Promise<void> {
+    const found = problem?.(text) ?? null;
+    setError(found);
+    if (found || busy) return;
+    setBusy(true);
+    try {
+      await submit(text);
+      onDone();
+    } catch (failure) {
+      setError(messageOf(failure));
+    } finally {
+      setBusy(false);
+    }
+  }
+
+  return (
+    <>
+      {message && <Text colour="muted">{message}</Text>}
+      <TextField
+        autoFocus
+        selectTextOnFocus
+        {...input}
+        label={label}
+        value={text}
+        error={error}
+        onChangeText={setText}
+        onSubmitEditing={send}
+      />
+      <Button label={action} busy={busy} onPress={send} />
+    </>
+  );
+}
+
+/** Asks for one line of text. True once `submit` has accepted it; false if the user gives up. */
+export async function askForText(question: TextQuestion): Promise<boolean> {
+  const done = await openSheet<boolean>({ title: question.title }, (close) => (
+    <TextForm {...question} onDone={() => close(true)} />
+  ));
+  return done === true;
+}

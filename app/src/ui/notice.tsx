@@ -1,0 +1,53 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { type Glyph, Icon } from './icon';
+import { Text } from './text';
+import { radius, space, useColours } from './theme';
+
+interface NoticeProps {
+  title: string;
+  detail?: string;
+  icon?: Glyph;
+  danger?: boolean;
+  /** Plain buttons. */
+  children?: ReactNode;
+}
+
+/** A banner that stays for as long as what it says is true. */
+export function Notice({ title, detail, icon, danger, children }: NoticeProps): ReactNode {
+  const colours = useColours();
+  return (
+    <View
+      role="status"
+      style={[styles.notice, { backgroundColor: danger ? colours.dangerSoft : colours.accentSoft }]}
+    >
+      <View style={styles.message}>
+        <Icon glyph={icon ?? (danger ? CircleAlert : Info)} colour={danger ? 'danger' : 'accent'} />
+        <View style={styles.texts}>
+          <Text variant="strong">{title}</Text>
+          {detail && (
+            <Text variant="detail" colour="muted">
+              {detail}
+            </Text>
+          )}
+        </View>
+      </View>
+      {children && <View style={styles.actions}>{children}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { borderRadius: radius.control },
+  message: { flexDirection: 'row', gap: space.m, padding: space.l },
+  texts: { flex: 1 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    marginTop: -space.m,
+    paddingBottom: space.xs,
+  },
+});

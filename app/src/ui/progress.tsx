@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { create } from 'zustand';
+import type { CallContext } from '#contract/channel';
+import { Button } from './button';
+import { openSheet } from './sheet';
+import { Text } from './text';
+import { radius, space, useColours } from './theme';
+
+/** `fraction` runs from 0 to 1. */
+export function ProgressBar({ label, fraction }: { label: string; fraction: number }): ReactNode {
+  const colours = useColours();
+  const percent = Math.round(Math.min(1, Math.max(0, fraction)) * 100);
+  return (
+    <View
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.row}
+    >
+      <View style={[styles.track, { backgroundColor: colours.rule }]}>
+        <View style={{ width: `${percent}%`, flex: 1, backgroundColor: colours.accent }} />
+      </View>
+      <Text variant="detail" colour="muted" style={styles.percent}>
+        {percent}%
+      </Text>
+    </View>
+  );
+}
+
+/** Runs `work` behind a sheet that shows its progress. Closing the sheet cancels it. */
+export async function withProgress<T>(title: string, work: (context: CallContext) => Promise<T>): Promise<T> {
+  const cancellation = new AbortController();
+  const useFraction = create<number>(() => 0);
+  const Bar = (): ReactNode => <ProgressBar label={title} fraction={useFraction()} />;
+  let finish: ((isDone: boolean) => void) | undefined;
+  void openSheet<boolean>({ title }, (close) => {
+    finish = close;
+    return (
+      <>
+        <Bar />
+        <Button label="Cancel" kind="secondary" onPress={() => close(false)} />
+      </>
+    );
+  }).then((isDone) => isDone || cancellation.abort());
+  try {
+    return await work({
+      signal: cancellation.signal,
+      progress: (fraction) => useFraction.setState(fraction, true),
+    });
+  } finally {
+    finish?.(true);
+  }
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.m },
+  track: { flex: 1, height: 6, borderRadius: radius.round, overflow: 'hidden' },
+  percent: { minWidth: 38, textAlign: 'right' },
+});

@@ -1,0 +1,89 @@
+import Check from 'lucide-react-native/icons/check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { type Glyph, Icon } from './icon';
+import { Text } from './text';
+import { space, useColours } from './theme';
+import { Touchable } from './touchable';
+
+export interface RowProps {
+  title: string;
+  detail?: string;
+  icon?: Glyph;
+  /** In the icon's place: a thumbnail. */
+  leading?: ReactNode;
+  /** Controls after the row's own tappable part. */
+  trailing?: ReactNode;
+  /** Shows a chevron. */
+  leadsOn?: boolean;
+  /** Makes the row one of several choices. */
+  chosen?: boolean;
+  danger?: boolean;
+  disabled?: boolean;
+  onPress?(): unknown;
+}
+
+/** A ruled line of a list, menu or settings section. */
+export function Row({
+  title,
+  detail,
+  icon,
+  leading,
+  trailing,
+  leadsOn,
+  chosen,
+  danger,
+  disabled,
+  onPress,
+}: RowProps): ReactNode {
+  const colours = useColours();
+  const content = (
+    <>
+      {leading ?? (icon && <Icon glyph={icon} colour={danger ? 'danger' : 'accent'} />)}
+      <View style={styles.texts}>
+        <Text colour={danger ? 'danger' : 'ink'} numberOfLines={3}>
+          {title}
+        </Text>
+        {detail && (
+          <Text variant="detail" colour="muted">
+            {detail}
+          </Text>
+        )}
+      </View>
+      {leadsOn && <Icon glyph={ChevronRight} colour="muted" size={18} />}
+      {chosen && <Icon glyph={Check} colour="accent" />}
+    </>
+  );
+  return (
+    <View style={[styles.row, { borderColor: colours.rule }]}>
+      {onPress ? (
+        <Touchable
+          role={chosen === undefined ? 'button' : 'radio'}
+          aria-checked={chosen}
+          disabled={disabled}
+          onPress={onPress}
+          style={styles.main}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.main}>{content}</View>
+      )}
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', borderBottomWidth: StyleSheet.hairlineWidth },
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.l,
+    minHeight: 56,
+    paddingVertical: space.s,
+  },
+  texts: { flex: 1 },
+});

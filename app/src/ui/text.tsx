@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+import { environment } from '@/platform/environment';
+import { type ColourName, TITLE_FONT, useColours } from './theme';
+
+function sized(fontSize: number, lineHeight: number, style?: TextStyle): TextStyle {
+  const scale = environment.textScale;
+  return { fontSize: fontSize * scale, lineHeight: lineHeight * scale, ...style };
+}
+
+export const TEXT_STYLES = {
+  display: sized(34, 40, { fontFamily: TITLE_FONT }),
+  title: sized(22, 28, { fontFamily: TITLE_FONT }),
+  body: sized(16, 22),
+  strong: sized(16, 22, { fontWeight: '600' }),
+  label: sized(14, 20, { fontWeight: '600' }),
+  detail: sized(14, 20, { fontVariant: ['tabular-nums'] }),
+  caption: sized(12, 16, { fontWeight: '600', fontVariant: ['tabular-nums'] }),
+};
+
+interface Props extends TextProps {
+  variant?: keyof typeof TEXT_STYLES;
+  colour?: ColourName;
+  centred?: boolean;
+}
+
+export function Text({ variant = 'body', colour = 'ink', centred, style, ...props }: Props): ReactNode {
+  const color = useColours()[colour];
+  return (
+    <NativeText
+      {...props}
+      style={[TEXT_STYLES[variant], { color }, centred && { textAlign: 'center' }, style]}
+    />
+  );
+}

@@ -1,0 +1,89 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { errorCodeOf, messageOf } from '#contract/errors';
+import { reportError } from '@/platform/report-error';
+import { Icon } from './icon';
+import { Text } from './text';
+import { radius, space, TOUCH_TARGET, useColours } from './theme';
+
+interface Notice {
+  message: string;
+  isError?: boolean;
+  action?: { label: string; onPress(): unknown };
+}
+
+/** Long enough to read a failure or to reach an action. */
+export const LONG_TOAST_MS = 6000;
+const SHORT_TOAST_MS = 3000;
+
+function show(notice: Notice): void {
+  const visibilityTime = notice.isError || notice.action ? LONG_TOAST_MS : SHORT_TOAST_MS;
+  Toast.show({ type: 'notice', props: notice, visibilityTime });
+}
+
+export const showToast = (message: string, action?: Notice['action']): void => show({ message, action });
+
+/** A cancellation is the user's own doing, so it shows nothing. */
+export function showError(error: unknown): void {
+  const code = errorCodeOf(error);
+  if (code === 'cancelled') return;
+  if (code === 'internal') reportError(error);
+  show({ message: messageOf(error), isError: true });
+}
+
+/** Starts something that the user asked for, and shows its failure. */
+export function attempt(action: () => unknown): void {
+  (async () => action())().catch(showError);
+}
+
+function NoticeView({ message, isError, action }: Notice): ReactNode {
+  const colours = useColours();
+  const act = (): void => {
+    Toast.hide();
+    if (action) attempt(action.onPress);
+  };
+  return (
+    <View role="alert" aria-live="polite" style={[styles.toast, { backgroundColor: colours.ink }]}>
+      <Icon glyph={isError ? CircleAlert : CircleCheck} colour="ground" />
+      <Text variant="label" colour="ground" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Pressable role="button" onPress={act} style={styles.action}>
+          <Text variant="strong" colour="accentSoft">
+            {action.label}
+          </Text>
+        </Pressable>
+      )}
+    </View>
+  );
+}
+
+const config: ToastConfig = { notice: ({ props, isVisible }) => isVisible && <NoticeView {...props} /> };
+
+/** Clears the tab bar, or a screen's main button. */
+const FOOT_CLEARANCE = 84;
+
+export function ToastHost(): ReactNode {
+  return (
+    <Toast config={config} position="bottom" bottomOffset={useSafeAreaInsets().bottom + FOOT_CLEARANCE} />
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    width: '90%',
+    maxWidth: 480,
+    paddingHorizontal: space.l,
+    borderRadius: radius.control,
+  },
+  message: { flex: 1, paddingVertical: space.l },
+  action: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center' },
+});

@@ -1,0 +1,97 @@
+import PQueue from 'p-queue';
+import { type Call, type CallContext, createChannel } from '#contract/channel';
+import { CodedError } from '#contract/errors';
+import { fileAccessMethods } from '#contract/file-access';
+import { engineMethods } from '#contract/workbench/engine-methods';
+import { LANE_FAILED, LANE_STOP, type Lane, onLane } from '#contract/workbench/lanes';
+import { pageMethods } from '#contract/workbench/pages';
+import { type ForegroundTimer, startForegroundTimer } from './foreground-timer';
+import { handlersOf, type Loan } from './lend-files';
+import { restartPage, untilPageReady, usePageLink } from './page-link';
+
+export const workbenchMethods = { ...engineMethods, ...pageMethods };
+export type WorkbenchCall = Call<typeof workbenchMethods>;
+
+/** Longer than the slowest step that reports nothing: reading one dense page on an old phone. */
+const STALL_MS = 120_000;
+/** WebAssembly memory never shrinks, so an idle worker is ended to give it back. */
+const IDLE_MS = 30_000;
+
+const lostError = (): CodedError =>
+  new CodedError(
+    'page-lost',
+    'The work stopped unexpectedly, perhaps for lack of memory. Nothing was changed; try again.',
+  );
+
+export interface WorkbenchLane {
+  /** Runs one call at a time. */
+  readonly queue: PQueue;
+  run(loan: Loan, method: string, params: unknown, context: Partial<CallContext>): Promise<unknown>;
+  receive(text: string): void;
+  /** The page has gone, and with it whatever this lane was doing. */
+  onPageLost(): void;
+}
+
+export function createLane(lane: Lane): WorkbenchLane {
+  let loan: Loan | null = null;
+  let watchdog: ForegroundTimer | undefined;
+  let idleTimer: ReturnType<typeof setTimeout> | undefined;
+  const send = (text: string): void => usePageLink.getState().send?.(onLane(lane, text));
+  const channel = createChannel({
+    local: fileAccessMethods,
+    remote: workbenchMethods,
+    handlers: handlersOf(() => loan),
+    send,
+  });
+
+  function stopWorker(): void {
+    if (lane !== 'pages') send(LANE_STOP);
+    channel.reset(lostError());
+  }
+
+  return {
+    queue: new PQueue({ concurrency: 1 }),
+
+    async run(callLoan, method, params, { signal, progress }) {
+      const cancellation = new AbortController();
+      const cancel = (): void => cancellation.abort();
+      let hasStalled = false;
+      if (signal?.aborted) throw new CodedError('cancelled', 'Cancelled');
+      signal?.addEventListener('abort', cancel);
+      clearTimeout(idleTimer);
+      loan = callLoan;
+      watchdog = startForegroundTimer(STALL_MS, () => {
+        hasStalled = true;
+        cancel();
+        restartPage();
+      });
+      try {
+        await untilPageReady(cancellation.signal);
+        const call = channel.call as (
+          method: string,
+          params: unknown,
+          context: Partial<CallContext>,
+        ) => Promise<unknown>;
+        return await call(method, params, { signal: cancellation.signal, progress });
+      } catch (error) {
+        // Busy code never sees a cancel, and a failure may have left WebAssembly in a bad state.
+        const keepsWorker = lane === 'pages' || (lane === 'quick' && cancellation.signal.aborted);
+        if (!keepsWorker) stopWorker();
+        throw hasStalled ? lostError() : error;
+      } finally {
+        signal?.removeEventListener('abort', cancel);
+        watchdog.stop();
+        loan = null;
+        if (lane !== 'pages') idleTimer = setTimeout(stopWorker, IDLE_MS);
+      }
+    },
+
+    receive(text) {
+      watchdog?.restart();
+      if (text === LANE_FAILED) stopWorker();
+      else channel.receive(text);
+    },
+
+    onPageLost: () => channel.reset(lostError()),
+  };
+}

@@ -1,0 +1,81 @@
+import type { CallContext } from '#contract/channel';
+import { CodedError } from '#contract/errors';
+import { type Lane, splitLane } from '#contract/workbench/lanes';
+import { pageMethods } from '#contract/workbench/pages';
+import { reportError } from '@/platform/report-error';
+import { createLane, type WorkbenchCall, type WorkbenchLane } from './lane';
+import { type Loan, startLoan } from './lend-files';
+import { usePageLink } from './page-link';
+
+/**
+ * - `quick`: the user is looking at the spot where the result will go: a preview, an inspection.
+ * - `work`: the user asked for it and sees its progress: merge, compress, convert, export.
+ * - `background`: nobody waits for it: OCR, indexing. Each call starts only when no other is due.
+ */
+export type Urgency = 'quick' | 'work' | 'background';
+
+export interface Workbench extends Pick<Loan, 'lend' | 'uriOf' | 'keep'> {
+  call: WorkbenchCall;
+}
+
+const PRIORITY: Record<Urgency, number> = { work: 2, quick: 1, background: 0 };
+
+const lanes: Record<Lane, WorkbenchLane> = {
+  pages: createLane('pages'),
+  quick: createLane('quick'),
+  work: createLane('work'),
+  background: createLane('background'),
+};
+
+usePageLink.subscribe((now, before) => {
+  if (before.send && now.send !== before.send) for (const lane of Object.values(lanes)) lane.onPageLost();
+});
+
+export function receiveFromWorkbench(message: string): void {
+  const [lane, text] = splitLane(message);
+  lanes[lane].receive(text);
+}
+
+/** Leaves the queue at once when cancelled, but once started keeps the lane until it has settled. */
+function enqueue<T>(
+  lane: WorkbenchLane,
+  urgency: Urgency,
+  signal: AbortSignal | undefined,
+  run: () => Promise<T>,
+): Promise<T> {
+  return new Promise((resolve, reject) => {
+    const leave = (): void => reject(new CodedError('cancelled', 'Cancelled'));
+    signal?.addEventListener('abort', leave);
+    const start = (): Promise<void> => {
+      signal?.removeEventListener('abort', leave);
+      return run().then(resolve, reject);
+    };
+    void lane.queue.add(start, { priority: PRIORITY[urgency] });
+  });
+}
+
+/**
+ * Runs `use` with the hidden workbench page. The files that it lends are held until it settles, and
+ * the drafts that it has not moved or kept by then are deleted. `options` apply to each call.
+ */
+export async function withWorkbench<T>(
+  { urgency, ...options }: { urgency: Urgency } & Partial<CallContext>,
+  use: (workbench: Workbench) => Promise<T>,
+): Promise<T> {
+  const loan = startLoan();
+  const call = async (
+    method: string,
+    params: unknown,
+    overrides?: Partial<CallContext>,
+  ): Promise<unknown> => {
+    const context = { ...options, ...overrides };
+    const lane = lanes[method in pageMethods ? 'pages' : urgency];
+    if (urgency === 'background') await Promise.all([lanes.quick.queue.onIdle(), lanes.work.queue.onIdle()]);
+    return enqueue(lane, urgency, context.signal, () => lane.run(loan, method, params, context));
+  };
+  try {
+    return await use({ lend: loan.lend, uriOf: loan.uriOf, keep: loan.keep, call: call as WorkbenchCall });
+  } finally {
+    await loan.end().catch(reportError);
+  }
+}

@@ -1,0 +1,6 @@
+import { imageMethods } from './images';
+
+/** What the engine's workers answer. */
+export const engineMethods = {
+  ...imageMethods,
+};

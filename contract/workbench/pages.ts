@@ -1,0 +1,18 @@
+import * as v from 'valibot';
+import { LentFile } from '../file-access';
+
+const pdf = { file: LentFile, password: v.optional(v.string()) };
+const pageCount = v.number();
+
+/** What PDF.js answers, reading by ranges, so these take a PDF of any size. Pages count from 1. */
+export const pageMethods = {
+  /** The largest JPEG of a page that fits in `width` by `height` pixels. */
+  renderPage: {
+    params: v.object({ ...pdf, page: v.number(), width: v.number(), height: v.number() }),
+    result: v.object({ image: LentFile, width: v.number(), height: v.number(), pageCount }),
+  },
+  readPageTexts: {
+    params: v.object({ ...pdf, firstPage: v.number(), count: v.number() }),
+    result: v.object({ texts: v.array(v.string()), pageCount }),
+  },
+};

@@ -1,0 +1,137 @@
+import { textPdf } from '#testing/text-pdf';
+import { grantDeviceFolder } from './support/device-folder';
+import { expect, test } from './support/test';
+
+const pages = (count) => textPdf(Array.from({ length: count }, (_, index) => `Page ${index + 1}`));
+
+test('acceptance check 1: empty start', async ({ app }) => {
+  await expect(app.text('No PDFs yet')).toBeVisible();
+  await expect(app.button('Pick files')).toBeVisible();
+  await expect(app.button('Scan')).toBeVisible();
+});
+
+test('picked PDFs get thumbnails, sort, filter and star, and survive a restart', async ({ app }) => {
+  await app.addPdfs({
+    'Note 10.pdf': await pages(1),
+    'Résumé.pdf': await pages(30),
+    'note 2.pdf': await pages(9),
+  });
+  await expect(app.page.getByTestId('thumbnail').locator('img')).toHaveCount(3);
+
+  await app.tap('Sort');
+  await app.choose(/^Size/);
+  await expect(app.names).toHaveText(['Résumé.pdf', 'note 2.pdf', 'Note 10.pdf']);
+  await app.tap('Sort');
+  await app.choose(/^Name/);
+  await expect(app.names).toHaveText(['note 2.pdf', 'Note 10.pdf', 'Résumé.pdf']);
+
+  await app.control('textbox', 'Filter').fill('RESUME');
+  await expect(app.names).toHaveText(['Résumé.pdf']);
+  await app.control('checkbox', 'Favourite Résumé.pdf').tap();
+  await expect(app.control('checkbox', 'Favourite Résumé.pdf')).toBeChecked();
+  await app.control('textbox', 'Filter').fill('%');
+  await expect(app.text('No matches')).toBeVisible();
+
+  await app.open();
+  await expect(app.names).toHaveText(['note 2.pdf', 'Note 10.pdf', 'Résumé.pdf']);
+  await app.tab('Favourites');
+  await expect(app.names).toHaveText(['Résumé.pdf']);
+  await app.tab('Outputs');
+  await expect(app.text('No outputs yet')).toBeVisible();
+});
+
+test('a rename follows the name rules and keeps the file and its star', async ({ app }) => {
+  const draft = await pages(2);
+  await app.addPdfs({ 'Lease.pdf': await pages(1), 'Draft.pdf': draft });
+  await app.control('checkbox', 'Favourite Draft.pdf').tap();
+  await app.menu('Draft.pdf', 'Rename');
+  await app.control('textbox', 'Name').fill('a/b');
+  await app.tap('Rename');
+  await expect(app.text(/can’t contain/)).toBeVisible();
+  await app.control('textbox', 'Name').fill('lease');
+  await app.tap('Rename');
+  await expect(app.control('checkbox', 'Favourite lease (2).pdf')).toBeChecked();
+  expect(await app.readBack('lease (2).pdf')).toEqual(Buffer.from(draft));
+});
+
+test('the same file is added once, and one that is not a PDF is refused by name', async ({ app }) => {
+  const lease = await pages(1);
+  await app.addPdfs({ 'Lease.pdf': lease });
+  await app.addPdfs({ 'Lease.pdf': lease });
+  await app.tap('Add');
+  await app.pick(/^Pick files/, { 'notes.txt': Buffer.from('hello'), 'Lease.pdf': await pages(2) });
+  await expect(app.text('notes.txt: This file is not a PDF')).toBeVisible();
+  await expect(app.names).toHaveText(['Lease (2).pdf', 'Lease.pdf']);
+});
+
+test('deleting several files asks first and can be undone', async ({ app }) => {
+  const first = await pages(1);
+  await app.addPdfs({ 'A.pdf': first, 'B.pdf': await pages(2), 'C.pdf': await pages(3) });
+  const deleteTwo = async () => {
+    await app.tap('Select');
+    await app.openFile('A.pdf');
+    await app.openFile('B.pdf');
+    await app.tap('Delete');
+    await expect(app.text('Delete 2 files?')).toBeVisible();
+    await app.tap('Delete');
+  };
+  await deleteTwo();
+  await app.tap('Undo');
+  await expect(app.names).toHaveCount(3);
+  expect(await app.readBack('A.pdf')).toEqual(Buffer.from(first));
+
+  await deleteTwo();
+  await expect(app.names).toHaveText(['C.pdf']);
+  await app.open();
+  await app.pullToRefresh();
+  await expect(app.names).toHaveText(['C.pdf']);
+});
+
+test('a granted folder is indexed, and a denied scan never counts as files gone', async ({ app }) => {
+  const folder = await grantDeviceFolder(app);
+  await folder.put('Tax/2026 [final].PDF', await pages(1));
+  await folder.put('Old.pdf', await pages(2));
+  await folder.put('photo.jpg', Buffer.from('not listed'));
+  await app.pullToRefresh();
+  await expect(app.names).toHaveText(['Old.pdf', '2026 [final].PDF']);
+  await app.control('checkbox', 'Favourite 2026 [final].PDF').tap();
+
+  await folder.remove('Old.pdf');
+  await folder.lapse();
+  await app.pullToRefresh();
+  await expect(app.text('Storage access is off')).toBeVisible();
+  await expect(app.names).toHaveCount(2);
+
+  await app.tap('Allow');
+  await expect(app.names).toHaveText(['2026 [final].PDF']);
+  await expect(app.text('Storage access is off')).toBeHidden();
+  await expect(app.control('checkbox', 'Favourite 2026 [final].PDF')).toBeChecked();
+});
+
+test('renaming or deleting a device file says that the original is affected', async ({ app }) => {
+  const folder = await grantDeviceFolder(app);
+  await folder.put('Old.pdf', await pages(1));
+  await app.pullToRefresh();
+  await app.menu('Old.pdf', 'Rename');
+  await expect(app.text(/renames the original file/)).toBeVisible();
+  await app.control('textbox', 'Name').fill('New');
+  await app.tap('Rename');
+  await expect.poll(folder.names).toEqual(['New.pdf']);
+
+  await app.menu('New.pdf', 'Delete');
+  await expect(app.text(/deletes the original file/)).toBeVisible();
+  await app.tap('Delete');
+  await expect.poll(folder.names).toEqual([]);
+});
+
+test('a PDF dropped on the window is added', async ({ app }) => {
+  await app.page.evaluate(
+    (bytes) => {
+      const dataTransfer = new DataTransfer();
+      dataTransfer.items.add(new File([new Uint8Array(bytes)], 'Dropped.pdf'));
+      window.dispatchEvent(new DragEvent('drop', { dataTransfer }));
+    },
+    [...(await pages(1))],
+  );
+  await expect(app.names).toHaveText(['Dropped.pdf']);
+});

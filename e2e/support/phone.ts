@@ -1,0 +1,33 @@
+import { join } from 'node:path';
+import { type BrowserContextOptions, chromium } from '@playwright/test';
+import { CHROMIUM_NAMES, findProgram } from '#testing/find-program';
+import { scratchFolder } from '#testing/scratch';
+
+export const LAUNCH_OPTIONS = {
+  executablePath: findProgram(...CHROMIUM_NAMES),
+  args: ['--disable-gpu', '--disable-quic', '--disable-sync'],
+};
+
+export const PHONE = {
+  viewport: { width: 390, height: 844 },
+  deviceScaleFactor: 2,
+  hasTouch: true,
+  isMobile: true,
+  locale: 'en-GB',
+  serviceWorkers: 'block',
+} satisfies BrowserContextOptions;
+
+/** For benchmarks: a profile on disk, since a private window keeps the app's files in memory. */
+export async function launchPhone({
+  args = [],
+  profile = join(scratchFolder(), 'profile'),
+  ...options
+}: BrowserContextOptions & { args?: string[]; profile?: string } = {}) {
+  const context = await chromium.launchPersistentContext(profile, {
+    ...LAUNCH_OPTIONS,
+    args: [...LAUNCH_OPTIONS.args, ...args],
+    ...PHONE,
+    ...options,
+  });
+  return { context, profile, page: context.pages()[0]! };
+}

@@ -1,0 +1,41 @@
+import type { LentFile } from '#contract/file-access';
+import type { ByteSource, OutputFile, Task } from '#engine/host';
+import { memorySource } from '#engine/memory-file';
+import { type CallApp, createDraft, readLentFile, writeDraft } from '../../bridge/app-files';
+
+/** What a workbench call gets, to turn the app's files into the engine's and back. */
+export interface EngineContext {
+  task: Task;
+  source(file: LentFile): ByteSource;
+  /** A draft to stream into; put what `finish` returns in the call's result. */
+  output(name: string): Promise<OutputFile & { finish(): Promise<LentFile> }>;
+  /** A draft written in one go. */
+  save(name: string, bytes: Uint8Array): Promise<LentFile>;
+}
+
+export function createEngineContext(callApp: CallApp, task: Task): EngineContext {
+  function source(file: LentFile): ByteSource {
+    // Weak, so that readers open at the same time share one copy and none is kept after them.
+    let whole: WeakRef<Uint8Array> | undefined;
+    const read: ByteSource['read'] = async (position = 0, length = file.size) => {
+      const loaded = whole?.deref();
+      if (loaded) return loaded.subarray(position, position + length);
+      const bytes = await readLentFile(callApp, file, position, length);
+      if (bytes.length === file.size) whole = new WeakRef(bytes);
+      return bytes;
+    };
+    const openSync: ByteSource['openSync'] = async () =>
+      memorySource(file.name, whole?.deref() ?? (await read())).openSync();
+    return { name: file.name, size: file.size, read, openSync };
+  }
+
+  return {
+    task,
+    source,
+    async output(name) {
+      const draft = await createDraft(callApp, name);
+      return { ...draft, reopen: async () => source(await draft.finish()) };
+    },
+    save: (name, bytes) => writeDraft(callApp, name, bytes),
+  };
+}

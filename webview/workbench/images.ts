@@ -1,0 +1,13 @@
+import type { Handlers } from '#contract/channel';
+import type { imageMethods } from '#contract/workbench/images';
+import type { EngineContext } from './host/engine-context';
+
+const PREVIEW_QUALITY = 80;
+
+export const imageHandlers: Handlers<typeof imageMethods, EngineContext> = {
+  async shrinkImage({ file, maxEdge }, { task, source, save }) {
+    const { codec } = task.host;
+    const raster = await codec.decode({ name: file.name, bytes: await source(file).read() }, maxEdge);
+    return save('preview.jpg', await codec.encodeJpeg(raster, PREVIEW_QUALITY));
+  },
+};

@@ -96,8 +96,8 @@ test('a granted folder is indexed, and a denied scan never counts as files gone'
   await expect(app.names).toHaveText(['Old.pdf', '2026 [final].PDF']);
   await app.control('checkbox', 'Favourite 2026 [final].PDF').tap();
 
-  await folder.remove('Old.pdf');
   await folder.lapse();
+  await folder.remove('Old.pdf');
   await app.pullToRefresh();
   await expect(app.text('Storage access is off')).toBeVisible();
   await expect(app.names).toHaveCount(2);

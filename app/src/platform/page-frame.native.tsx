@@ -37,6 +37,9 @@ export const PageFrame: PageFrameComponent = ({ ref, html, title, onMessage, onG
       bounces={false}
       overScrollMode="never"
       textZoom={100}
+      minimumFontSize={1}
+      contentInsetAdjustmentBehavior="never"
+      decelerationRate="normal"
     />
   );
 };

@@ -5,8 +5,8 @@ import { clusters } from './sorted';
 export interface Fence {
   at: number;
   rules: Rule[];
-  /** The stretch over which the text shows a boundary that no rule draws. */
-  implied?: { from: number; to: number };
+  /** The stretches over which the text shows a boundary that no rule draws. */
+  implied?: { from: number; to: number }[];
 }
 
 /** In ems: no text fits between lines this close, so they are a double rule or cell spacing. */
@@ -29,7 +29,7 @@ export const isDrawn = (fence: Fence, from: number, to: number): boolean =>
   coverage(fence.rules, from, to) > 0.55;
 
 export const isImplied = ({ implied }: Fence, from: number, to: number): boolean =>
-  !!implied && implied.from < (from + to) / 2 && implied.to > (from + to) / 2;
+  !!implied?.some((stretch) => stretch.from < (from + to) / 2 && stretch.to > (from + to) / 2);
 
 export const edgesOf = (fences: Fence[]): number[] => fences.map((fence) => fence.at);
 

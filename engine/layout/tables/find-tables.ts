@@ -4,6 +4,7 @@ import { type DrawingOrder, drawingOrderOf } from './drawing-order';
 import { dressGrid } from './dress-grid';
 import { type Lattice, latticesOf } from './lattices';
 import { type OpenTable, openGridOf, openTableOf } from './open-grid';
+import { partingOf } from './parting';
 import { isOpenTable, isRuledTable } from './plausibility';
 import { growRegion, seedsOf } from './regions';
 import { ruledGridOf } from './ruled-grid';
@@ -12,7 +13,7 @@ import { withoutRunningText } from './running-text';
 import { shadingOf } from './shading';
 import { countOf } from './shares';
 import { slotAt } from './sorted';
-import { keepPhrases, phrasesOf, type Strip, stripsOf } from './strips';
+import { keepPhrases, type Strip, stripsOf } from './strips';
 import { boxOfGrid, type Grid, type Table } from './table';
 
 export interface TableOptions {
@@ -46,7 +47,7 @@ export function findTables(page: PageContent, { rowPerRecord = false }: TableOpt
     const words = free.filter((word) => holdsCentreOf(lattice, word));
     if (words.length < 2) continue;
     const grid = ruledGridOf(lattice, cut(words), words, sheet.order, !rowPerRecord);
-    if (!grid || !isRuledTable(grid, page)) continue;
+    if (!grid || !isRuledTable(grid, lattice, page)) continue;
     if (isFragment(grid, lattice, free)) fragments.push(grid);
     else {
       ruled.push(grid);
@@ -139,7 +140,7 @@ function openTablesIn(all: Strip[], obstacles: Box[], sheet: Sheet): OpenTable[]
     for (const strip of region) tried.add(strip);
     const table = region.length > 1 ? openTableOf(region, rules, order) : null;
     if (!table) continue;
-    const parting = partingOf(table, rules);
+    const parting = partingOf(table, rules.rails, order);
     if (parting !== undefined) {
       for (const side of [-1, 1]) {
         const half = keepPhrases(region, (phrase) => side * (centreX(phrase) - parting) > 0);
@@ -149,31 +150,4 @@ function openTablesIn(all: Strip[], obstacles: Box[], sheet: Sheet): OpenTable[]
       tables.push(table);
   }
   return tables;
-}
-
-/** Where two tables stand side by side: each has its own rules, and none crosses between them. */
-function partingOf(table: OpenTable, { rails }: Rules): number | undefined {
-  const { columns, rows, header } = table;
-  const { size } = rows[0]![0]!;
-  const near = rulesBetween(rails, table.top - size, table.bottom + size);
-  const isRailed = (from: number, to: number) =>
-    near.some((rail) => rail.from < from + size && rail.to > to - size);
-  for (let index = 2; index < columns.length - 1; index++) {
-    const [before, after] = [columns[index - 1]!, columns[index]!];
-    const middle = (before.right + after.left) / 2;
-    if (
-      after.left - before.right < 2 * size ||
-      near.some((rail) => rail.from < before.right && rail.to > after.left)
-    )
-      continue;
-    if (
-      phrasesOf([...header, ...rows.flat()]).some((phrase) => phrase.left < middle && phrase.right > middle)
-    )
-      continue;
-    const opensWithLabels =
-      countOf(after.phrases, (phrase) => phrase.kind === 'text') > after.phrases.length / 2;
-    if (opensWithLabels && (isRailed(table.left, before.right) || isRailed(after.left, table.right)))
-      return middle;
-  }
-  return undefined;
 }

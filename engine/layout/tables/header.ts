@@ -71,7 +71,10 @@ export function headerCells(
 ): { cells: GridCell[]; tops: number[] } {
   const headings: Heading[] = [];
   strips.forEach((strip, index) => {
-    const ranges = strip.phrases.map((phrase) => rangeOf(columns, phrase));
+    const namesEach = strip.phrases.length === columns.length;
+    const ranges = strip.phrases.map((phrase, place): [number, number] =>
+      namesEach ? [place, place] : rangeOf(columns, phrase),
+    );
     strip.phrases.forEach((phrase, place) => {
       const free: [number, number] = [
         (ranges[place - 1]?.[1] ?? -1) + 1,

@@ -8,7 +8,7 @@ import { slotAt } from './sorted';
 import { isValue, keepPhrases, type Phrase, phrasesOf, type Strip } from './strips';
 import { isListLabel, startsInLowerCase } from './text-kinds';
 
-const EVERYWHERE = { from: -Infinity, to: Infinity };
+const EVERYWHERE = [{ from: -Infinity, to: Infinity }];
 
 /** Adds the columns that a partly ruled table shows only by alignment, or rules only in its header. */
 export function withImpliedColumns(columns: Fence[], rows: Fence[], strips: Strip[]): Fence[] {
@@ -35,7 +35,8 @@ export function withImpliedColumns(columns: Fence[], rows: Fence[], strips: Stri
     );
     if (parted.length < 2 || parted.length < inside.length / 2) return [];
     const header = inside.filter((strip) => strip.baseline < rows[1]!.at);
-    const found = columnsOf(parted);
+    const records = parted.filter(({ phrases }) => phrases.some(isValue));
+    const found = columnsOf(records.length > parted.length / 2 ? records : parted);
     const isNamed = header.some((strip) => strip.phrases.length >= found.length);
     return found.slice(1).flatMap((column, place): Fence[] => {
       const previous = found[place]!;
@@ -93,7 +94,25 @@ export function withImpliedRows(
           }),
         ),
   );
-  return withFences(rows, added);
+  return withFences(rows, [...added, ...(parted[0]!.length === 1 ? tiersOf(bands[0]!, columnFences) : [])]);
+}
+
+/** Parts a heading over several columns from the headings of those columns in the same box. */
+function tiersOf(header: Strip[], columns: Fence[]): Fence[] {
+  return header.slice(1).flatMap((lower, index): Fence[] => {
+    const upper = header[index]!;
+    const walls = edgesOf(columns.filter((fence) => isDrawn(fence, upper.top, upper.bottom)));
+    const implied = upper.phrases.flatMap((heading) => {
+      const slot = slotAt(walls, centreX(heading));
+      const [from = 0, to = 0] = walls.slice(slot);
+      const isInBox = (phrase: Phrase) => phrase.left > from - 1 && phrase.right < to + 1;
+      const spansColumns = columns.some((fence) => fence.implied && fence.at > from && fence.at < to);
+      return spansColumns && countOf(upper.phrases, isInBox) === 1 && countOf(lower.phrases, isInBox) > 1
+        ? [{ from, to }]
+        : [];
+    });
+    return implied.length > 0 ? [{ at: (upper.bottom + lower.top) / 2, rules: [], implied }] : [];
+  });
 }
 
 const hasOwnLabel =

@@ -2,21 +2,26 @@ import { areaOf, type Box, heightOf, holdsCentreOf, intersectionOf, isEmpty, wid
 import type { PageContent } from '../../pdf/page-content';
 import { quantile, sumOf } from '../statistics';
 import { type Column, holdsValues, linesUp } from './columns';
+import type { Lattice } from './lattices';
 import type { OpenTable } from './open-grid';
 import { FULL_RAIL } from './regions';
 import { coverage, type Rule, rulesBetween } from './rules';
 import { readsAsProse } from './running-text';
+import { PAPER } from './shading';
 import { countOf, shareOf } from './shares';
 import { clusters } from './sorted';
-import { phrasesOf } from './strips';
+import { type Phrase, phrasesOf } from './strips';
 import { boxOfGrid, type Grid } from './table';
 import { isBullet, isListLabel } from './text-kinds';
 
 /** In ems: artwork larger than this is no tick, icon or bullet. */
 const ICON_SIZE = 2.5;
+const MIN_BARS = 4;
+const NOTATION = /^[=+*/&|[\]]$|[=;{}∑∫√∂≈⎛-⎭︸︷\ue000-\uf8ff].|[=;{}]$|^\/\/|\w\(.*[,)]/;
+const MATHS_FONT = /math|^cm(?:mi|sy|ex)|symbol/i;
 
 /** Whether the cells of a lattice hold a table, rather than a chart, a diagram or a page's frame. */
-export function isRuledTable(grid: Grid, page: PageContent): boolean {
+export function isRuledTable(grid: Grid, lattice: Lattice, page: PageContent): boolean {
   const { cells, rowEdges, columnEdges } = grid;
   const filled = cells.filter((cell) => cell.words.length > 0);
   if (filled.length < 2 || columnEdges.length < 3) return false;
@@ -37,6 +42,16 @@ export function isRuledTable(grid: Grid, page: PageContent): boolean {
   };
   if (shareOf(filled, spills) > 0.25) return false;
 
+  const isRow = (row: number) => countOf(filled, (cell) => cell.row === row) > 1;
+  const isDrawn = lattice.posts.some((post) => post.border) && lattice.rails.some((rail) => rail.border);
+  const bleeds =
+    lattice.left < 1 || lattice.top < 1 || lattice.right > page.width - 1 || lattice.bottom > page.height - 1;
+  if (!isDrawn && countOf(rowEdges, (_, row) => isRow(row)) < (bleeds ? 3 : Math.min(2, rowEdges.length - 1)))
+    return false;
+  const { size } = words[0]!.style;
+  if (shareOf(cells, (cell) => cell.rowSpan * cell.columnSpan > 1) > 0.3 && hasBars(box, page, size))
+    return false;
+
   const isLabelled = (line: typeof cells) =>
     line.length > 1 && shareOf(line, (cell) => cell.words.length > 0) >= 0.6;
   const isBlankForm =
@@ -45,7 +60,6 @@ export function isRuledTable(grid: Grid, page: PageContent): boolean {
   const filledArea = sumOf(filled, (cell) => areaOf(boxOf(cell))) / areaOf(box);
   const isSparse = filled.length < cells.length / 2;
   if (!isBlankForm && (filled.length < cells.length / 3 || filledArea < 0.3)) return false;
-  const { size } = words[0]!.style;
   const curves = artworkIn(box, page, size).filter(
     (art) => !cells.some((cell) => isInside(art, boxOf(cell))),
   );
@@ -83,6 +97,8 @@ export function isOpenTable(table: OpenTable, page: PageContent, rails: Rule[]):
   );
   const railCount = countOf(lines, (line) => coverage(line, table.left, table.right) > FULL_RAIL);
 
+  if (railCount < 2 && !standsWithoutRules(table)) return false;
+
   const isList = shareOf(columns[0]!.phrases, ({ text }) => isListLabel(text) || isBullet(text[0]!)) > 0.7;
   const content = isList && !holdsValues(columns[1]!) ? columns.slice(1) : columns;
   const solid = content.filter(
@@ -103,7 +119,7 @@ export function isOpenTable(table: OpenTable, page: PageContent, rails: Rule[]):
   if (railCount >= 3 && railCount > records.length / 2) return true;
   if (solid.every(isProse) || (railCount < 2 && countOf(solid, isProse) > 0 && header.length === 0))
     return false;
-  if (header.length > 0 && railCount >= 2) return true;
+  if (header.length > 0 && railCount + Math.min(solid.length - 2, records.length - 2, 1) >= 2) return true;
   const isFull =
     countOf(records, (row) => phrasesOf(row).length >= solid.length) >= Math.max(3, 0.7 * rows.length);
   const isTerse =
@@ -113,6 +129,33 @@ export function isOpenTable(table: OpenTable, page: PageContent, rails: Rule[]):
     ) <= 3;
   return solid.length >= 3 && isFull && isTerse && (header.length > 0 || records.length >= 5);
 }
+
+/** With no rules to vouch for it, a table must be regular, and not be code, mathematics or a dated list. */
+function standsWithoutRules({ header, rows, columns }: OpenTable): boolean {
+  const strips = rows.flat();
+  const phrases = phrasesOf([...header, ...strips]);
+  const isNotation = ({ text, words, style }: Phrase) =>
+    (NOTATION.test(text) && (style.monospace || text.length < 4)) ||
+    words.some((word) => MATHS_FONT.test(word.style.font) && !isBullet(word.text));
+  if (shareOf(phrases, isNotation) > 0.15) return false;
+  const records = strips.filter((strip) => strip.phrases.length > 1);
+  if (sumOf(columns, (column) => column.phrases.length) < 0.8 * phrasesOf(records).length) return false;
+  const hasAmounts = columns.slice(1).some((column) => shareOf(column.phrases, isAmount) > 0.5);
+  return (
+    hasAmounts ||
+    (records.length > 0.6 * strips.length &&
+      (header.length > 0 || records.length > 3) &&
+      columns.every((column) => !isCounting(column) || header.length > 0))
+  );
+}
+
+const isAmount = ({ kind, text }: Phrase): boolean =>
+  kind === 'value' && !/(?:19|20)\d\d\W?$/.test(text.replace(/^[\d,.]{5,}$/, ''));
+
+/** Numbered lines, as in a transcript or a listing. */
+const isCounting = ({ phrases }: Column): boolean =>
+  phrases.length > 2 &&
+  shareOf(phrases.slice(1), ({ text }, index) => +text === +phrases[index]!.text + 1) > 0.7;
 
 const isLabels = ({ phrases }: Column): boolean =>
   shareOf(phrases, ({ text }) => /^\(\d+(\.\d+)?\)$|^\d+\.$/.test(text) && text.length < 5) > 0.8;
@@ -159,26 +202,32 @@ function isChart(table: OpenTable, page: PageContent): boolean {
   const phrases = phrasesOf(rows.flat());
   const isFull =
     phrases.length > 0.75 * rows.length * columns.length && columns.length > 2 && table.header.length > 0;
-  const bars = page.shapes.filter(
-    (shape) =>
-      shape.kind === 'rectangle' &&
-      shape.fill !== 'FFFFFF' &&
-      holdsCentreOf(table, shape) &&
-      Math.min(widthOf(shape), heightOf(shape)) > size / 3 &&
-      Math.max(widthOf(shape), heightOf(shape)) > ICON_SIZE * size &&
-      widthOf(shape) < 0.9 * widthOf(table),
-  );
-  const lengths = new Set(bars.map((bar) => `${Math.round(widthOf(bar))} ${Math.round(heightOf(bar))}`));
-  const hasBars = lengths.size > 2 && lengths.size > bars.length / 2;
   const hasPicture = page.images.some(
     (image) =>
       holdsCentreOf(table, image) && heightOf(image) > heightOf(table) / 2 && !isInside(table, image),
   );
-  const hasArt = artworkIn(table, page, size).length > 0 || hasBars || hasPicture;
+  const hasArt = artworkIn(table, page, size).length > 0 || hasBars(table, page, size) || hasPicture;
   return (
     (hasArt && !isFull) ||
     (isAxis(columns[0]!) && (isAxis(columns.at(-1)!) || phrases.length < 0.6 * rows.length * columns.length))
   );
+}
+
+/** Filled rectangles of one thickness that rise from one line to several different lengths. */
+function hasBars(box: Box, page: PageContent, size: number): boolean {
+  const lengths = new Map<string, Set<number>>();
+  const file = (base: string, thickness: number, length: number) => {
+    const key = `${base} ${Math.round(thickness / 2)}`;
+    if (thickness > size / 3)
+      lengths.set(key, (lengths.get(key) ?? new Set<number>()).add(Math.round(length / 2)));
+  };
+  for (const shape of page.shapes) {
+    if (shape.kind !== 'rectangle' || !shape.fill || shape.fill === PAPER || !holdsCentreOf(box, shape))
+      continue;
+    file(`left ${Math.round(shape.left)}`, heightOf(shape), widthOf(shape));
+    file(`bottom ${Math.round(shape.bottom)}`, widthOf(shape), heightOf(shape));
+  }
+  return [...lengths.values()].some((set) => set.size >= MIN_BARS);
 }
 
 function isAxis({ phrases }: Column): boolean {

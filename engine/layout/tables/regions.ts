@@ -42,7 +42,8 @@ export function seedsOf(strips: Strip[]): Strip[] {
     for (const other of others) {
       if (other.phrases === phrases || other.phrases.length < 2) continue;
       const aligned = phrases.filter((a) => other.phrases.some((b) => linesUp(b, a, ALIGNED * size)));
-      if (aligned.length >= 2) best = Math.max(best, aligned.length + countOf(aligned, isAmount));
+      if (aligned.length >= 2)
+        best = Math.max(best, 2 * aligned.length + Math.min(1.5, countOf(aligned, isAmount)));
     }
     return best;
   };
@@ -91,6 +92,7 @@ function absorb({ columns }: Growth, strip: Strip): void {
 function fitOf({ columns }: Growth, { phrases, size }: Strip) {
   const fit = { aligned: 0, crossing: 0, amounts: 0, headings: 0 };
   const hit = new Set<Column>();
+  const tolerance = columns.slice(1).some(holdsValues) ? size : size / 2;
   for (const phrase of phrases) {
     const under = columns.filter((column) => meets(column, phrase));
     const column = under[0];
@@ -100,7 +102,7 @@ function fitOf({ columns }: Growth, { phrases, size }: Strip) {
     if (under.length > 1) fit.crossing++;
     else if (hit.has(column)) continue;
     else if (overValues && isValue(phrase)) [fit.amounts, fit.aligned] = [fit.amounts + 1, fit.aligned + 1];
-    else if (linesUp(column, phrase, size) || linesUp(column.phrases.at(-1)!, phrase, ALIGNED * size))
+    else if (linesUp(column, phrase, tolerance) || linesUp(column.phrases.at(-1)!, phrase, ALIGNED * size))
       fit.aligned++;
     hit.add(column);
   }
@@ -117,7 +119,7 @@ function isBlocked(growth: Growth, a: Strip, b: Strip): boolean {
   const { top, bottom } = unionOf([a, b]);
   const extent = extentOf(growth);
   return growth.obstacles.some(
-    (box) => box.top < bottom && box.bottom > top && overlapX(box, extent) > a.size,
+    (box) => box.top < bottom - a.size / 2 && box.bottom > top + a.size / 2 && overlapX(box, extent) > a.size,
   );
 }
 
@@ -146,6 +148,7 @@ function walk(growth: Growth, start: number, step: 1 | -1): number {
       break;
     if (isHeading && step < 0 && !isAmidRecords(growth, index))
       return isHeader(growth, strip, index) ? index : reached;
+    if (step < 0 && amounts === 0 && aligned > 1 && isEmphasised(strip, growth)) return index;
     if (isHeading && step > 0 && startsAnotherTable(growth, index, reached, usual)) break;
 
     const isRow =
@@ -176,6 +179,10 @@ function isAmidRecords(growth: Growth, index: number): boolean {
     above.left <= strip.left + strip.size;
   return isPlain && amounts > headings && crossing === 0 && above.phrases.length > growth.columns.length / 2;
 }
+
+const isEmphasised = ({ phrases }: Strip, { columns }: Growth): boolean =>
+  phrases.every((phrase) => phrase.style.bold) &&
+  !columns.at(-1)!.phrases.some((phrase) => phrase.style.bold);
 
 function isHeader(growth: Growth, strip: Strip, index: number): boolean {
   const extent = extentOf(growth);
@@ -258,7 +265,8 @@ function extendsHeader(growth: Growth, index: number): boolean {
   const wrapsOnto = below.phrases.some(
     (other) => other.style === phrase.style && linesUp(other, phrase, ALIGNED * size),
   );
-  if (clearsLabels) return wrapsOnto || below.phrases.at(-1)!.style.size === size;
+  if (clearsLabels)
+    return wrapsOnto || (below.phrases.at(-1)!.style.size === size && !phrase.text.startsWith('('));
   return (
     isBoxedIn ||
     pitch < 0.9 ||

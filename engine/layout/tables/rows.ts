@@ -14,17 +14,22 @@ interface Entry {
   values: number[];
   /** It has what each row has once: an amount, or in a table of words a first cell and another. */
   isRecord: boolean;
+  /** It is a subheading set over the columns of amounts. */
+  isBanner: boolean;
+  /** The earliest place in drawing order from this line down, and the latest from this line up. */
+  firstDrawn: number;
+  lastDrawn: number;
 }
 
 /** What is usual in one table. */
 interface Habits {
   columns: Column[];
-  order: DrawingOrder;
   /** In ems, between lines that are surely in different rows. */
   rowPitch: number;
   /** A wrapped row has its amounts on its last line, as on many bank statements. */
   amountsLast: boolean;
-  drawnByColumn: boolean;
+  /** Wrapped cells are drawn whole, a row at a time, so the drawing order shows where rows end. */
+  drawnByCell: boolean;
   lowerCaseLabels: boolean;
 }
 
@@ -35,6 +40,8 @@ const MAX_LEADING = 1.9;
 const CLOSER = 0.15;
 /** The evidence that it takes to put a line in the row above. */
 const CONVINCING = 2;
+/** How many lines up and down the drawing order is compared. */
+const DRAWING_REACH = 6;
 
 /** Groups a body's strips into rows. `isRuled` says whether a rule parts two neighbouring strips. */
 export function rowsOf(
@@ -43,8 +50,8 @@ export function rowsOf(
   order: DrawingOrder,
   isRuled: (upper: Strip, lower: Strip) => boolean,
 ): Strip[][] {
-  const entries = entriesOf(strips, columns);
-  const habits = habitsOf(entries, columns, order);
+  const entries = entriesOf(strips, columns, order);
+  const habits = habitsOf(entries, columns);
   const bands: Entry[][] = [];
   entries.forEach((entry, index) => {
     if (index === 0 || isRuled(strips[index - 1]!, entry.strip)) bands.push([entry]);
@@ -61,12 +68,16 @@ export function rowsOf(
     .map((row) => row.map((entry) => entry.strip));
 }
 
-function entriesOf(strips: Strip[], columns: Column[]): Entry[] {
+function entriesOf(strips: Strip[], columns: Column[], order: DrawingOrder): Entry[] {
   const ofValues = columns.map(holdsValues);
   const firstText = ofValues.indexOf(false);
   // Dates and numbers ahead of the description label a row; amounts come after it.
   const firstAmount = ofValues.indexOf(true, firstText + 1);
-  return strips.map((strip) => {
+  const firsts = strips.map(({ phrases }) => Math.min(...phrases.map(order.first)));
+  const lasts = strips.map(({ phrases }) => Math.max(...phrases.map(order.last)));
+  return strips.map((strip, index) => {
+    const firstDrawn = Math.min(...firsts.slice(index, index + DRAWING_REACH));
+    const lastDrawn = Math.max(...lasts.slice(Math.max(0, index + 1 - DRAWING_REACH), index + 1));
     const cells = new Map(strip.phrases.toReversed().map((phrase) => [rangeOf(columns, phrase)[0], phrase]));
     const values = [...cells].flatMap(([column, phrase]) =>
       ofValues[column] && isValue(phrase) ? [column] : [],
@@ -77,14 +88,26 @@ function entriesOf(strips: Strip[], columns: Column[]): Entry[] {
           (cells.has(0) &&
             countOf([...cells.keys()], (column) => column >= firstAmount && ofValues[column]) > 1)
         : cells.has(0) && cells.size > 1 && !strip.phrases.every((phrase) => startsInLowerCase(phrase.text));
-    return { strip, cells, values, isRecord };
+    const [first, last] = rangeOf(columns, strip.phrases[0]!);
+    const isBanner =
+      cells.size === 1 &&
+      values.length === 0 &&
+      first > 0 &&
+      (first < last ? ofValues[last]! : ofValues[first]! && strip.phrases[0]!.words.length > 2);
+    return { strip, cells, values, isRecord, isBanner, firstDrawn, lastDrawn };
   });
 }
 
-function habitsOf(entries: Entry[], columns: Column[], order: DrawingOrder): Habits {
+function habitsOf(entries: Entry[], columns: Column[]): Habits {
   const pairs = entries.slice(1).map((lower, index) => ({ upper: entries[index]!, lower }));
   const pitches = (list: typeof pairs) => list.map(({ upper, lower }) => pitchOf(upper.strip, lower.strip));
   const ofRecords = pairs.filter(({ upper, lower }) => upper.isRecord && lower.isRecord);
+  const within = pairs.filter(({ upper, lower }) => isDrawnWithin(upper, lower));
+  const isSurelyApart = (upper: Entry, lower: Entry) =>
+    pitchOf(upper.strip, lower.strip) > MAX_LEADING ||
+    (upper.isRecord &&
+      countOf(lower.values, (column) => upper.values.includes(column)) > lower.cells.size / 2 - 0.5 &&
+      lower.cells.size > 1);
   const keyed = entries.filter((entry) => entry.cells.has(0) && entry.cells.size > 1);
   const opensEarly = countOf(
     pairs,
@@ -97,10 +120,12 @@ function habitsOf(entries: Entry[], columns: Column[], order: DrawingOrder): Hab
   );
   return {
     columns,
-    order,
     rowPitch: ofRecords.length > 0 ? quantile(pitches(ofRecords), 0.4) : quantile(pitches(pairs), 0.85),
     amountsLast: opensEarly > closesLate,
-    drawnByColumn: shareOf(ofRecords, ({ upper, lower }) => isDrawnWithin(upper, lower, order)) > 0.5,
+    drawnByCell:
+      within.length > 0 &&
+      within.length < pairs.length &&
+      !within.some(({ upper, lower }) => isSurelyApart(upper, lower)),
     lowerCaseLabels: shareOf(keyed, (entry) => startsInLowerCase(entry.cells.get(0)!.text)) > 0.6,
   };
 }
@@ -135,36 +160,35 @@ function partBand(band: Entry[], habits: Habits): Entry[][] {
   return [...new Set(rowOf)];
 }
 
-function clash(upper: Entry, lower: Entry, { rowPitch }: Habits): boolean {
+function clash(upper: Entry, lower: Entry, { rowPitch, drawnByCell }: Habits): boolean {
+  if (drawnByCell && isDrawnWithin(upper, lower)) return false;
   const pitch = pitchOf(upper.strip, lower.strip);
   const sharesColumn = upper.values.some((column) => lower.values.includes(column));
   if (upper.isRecord && lower.isRecord) {
     if (pitch < SIDE_BY_SIDE) return sharesColumn;
-    return upper.values.length + lower.values.length > 0 || pitch > rowPitch - CLOSER;
+    if (drawnByCell) return true;
+    const isScrap = 3 * lower.cells.size <= upper.cells.size && !lower.cells.has(0);
+    return (
+      (upper.values.length + lower.values.length > 0 && !isScrap) ||
+      pitch > rowPitch - (isScrap ? 2 : 1) * CLOSER
+    );
   }
   return sharesColumn && (lower.isRecord || pitch > rowPitch - CLOSER);
 }
 
-/** Whether a cell of the upper line runs on into the lower one before the rest of its row is drawn. */
-function isDrawnWithin(upper: Entry, lower: Entry, order: DrawingOrder): boolean {
-  const lastDrawn = Math.max(...upper.strip.phrases.map(order.last));
-  const firstOfLower = Math.min(...lower.strip.phrases.map(order.first));
-  return (
-    firstOfLower < lastDrawn &&
-    [...lower.cells].some(
-      ([column, phrase]) => upper.cells.has(column) && order.follows(upper.cells.get(column)!, phrase),
-    )
-  );
-}
+/** Whether the page had begun the lower line before it finished the lines above. */
+const isDrawnWithin = (upper: Entry, lower: Entry): boolean => lower.firstDrawn < upper.lastDrawn;
 
 function evidenceOfWrap(upper: Entry, lower: Entry, next: Entry | undefined, habits: Habits): number {
   const pitch = pitchOf(upper.strip, lower.strip);
   if (pitch < SIDE_BY_SIDE) return 3 * CONVINCING;
-  if (pitch > MAX_LEADING) return 0;
+  if (pitch > MAX_LEADING || upper.isBanner || lower.isBanner) return 0;
+  if (habits.drawnByCell && isDrawnWithin(upper, lower)) return 2 * CONVINCING;
   let evidence = 0;
-  if (pitch < habits.rowPitch - CLOSER) evidence += 2.5;
-  else if (pitch > habits.rowPitch + 2 * CLOSER) evidence -= 2;
-  if (!habits.drawnByColumn && isDrawnWithin(upper, lower, habits.order)) evidence += 3;
+  if (habits.drawnByCell && Math.min(...lower.cells.keys()) < Math.max(...upper.cells.keys()))
+    evidence -= 1.5;
+  else if (pitch < habits.rowPitch - CLOSER) evidence += 2.5;
+  if (pitch > habits.rowPitch + 2 * CLOSER) evidence -= 2;
   if (isBold(upper) !== isBold(lower) && lower.cells.has(0) && (isBold(lower) || !upper.isRecord))
     evidence -= 2;
 
@@ -177,13 +201,22 @@ function evidenceOfWrap(upper: Entry, lower: Entry, next: Entry | undefined, hab
   const column = [...lower.cells.keys()].findLast((key) => upper.cells.has(key));
   if (column === undefined) return evidence;
   const [above, below] = [upper.cells.get(column)!, lower.cells.get(column)!];
-  if (above.text.endsWith(':')) evidence -= 2;
+  if (above.text.endsWith(':')) evidence -= upper.isRecord ? 2 : 4;
+  const nextBelow = next?.cells.get(column);
+  const opensGroup =
+    column === 0 &&
+    !upper.isRecord &&
+    lower.isRecord &&
+    isIndented(below, above) &&
+    nextBelow &&
+    !isIndented(below, nextBelow);
+  if (opensGroup) evidence -= 1;
   if (endsOpenly(above.text)) evidence += 2;
   if (startsInLowerCase(below.text) && !habits.lowerCaseLabels) evidence += 2;
   else if (/^\(\D/.test(below.text) || isBullet(below.text[0]!))
     evidence += upper.isRecord === lower.isRecord ? 1 : 2;
   if (upper.isRecord && !lower.isRecord && isSubdued(below, above)) evidence += 2;
-  return evidence + evidenceOfFit(above, below, next?.cells.get(column), habits.columns[column]!);
+  return evidence + evidenceOfFit(above, below, nextBelow, habits.columns[column]!);
 }
 
 /** Smaller or paler, as the details under an item on an invoice are. */
@@ -192,9 +225,9 @@ const isSubdued = ({ style }: Phrase, { style: main }: Phrase): boolean =>
 
 /** A line wraps only when the next word would not fit, and what follows often hangs. */
 function evidenceOfFit(above: Phrase, below: Phrase, next: Phrase | undefined, column: Column): number {
-  const { size } = above.style;
   if (above.hasLeader) return -2;
   if (above.right + widthOf(below.words[0]!) < column.right || above.words.length < 2) return 0;
-  const hangs = below.left > above.left + size / 3 && !(next && next.left > below.left - size / 3);
-  return hangs ? 2 : 1;
+  return isIndented(below, above) && (!next || isIndented(below, next)) ? 2 : 1;
 }
+
+const isIndented = (phrase: Phrase, from: Phrase): boolean => phrase.left > from.left + from.style.size / 3;

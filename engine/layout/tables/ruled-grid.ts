@@ -77,7 +77,9 @@ function enclose(columns: Fence[], rows: Fence[], strips: Strip[]) {
     return open > 0.7 * (height - 1) && open > 2 && shareOf(texts, (_, row) => isInStep(row)) > 0.6;
   };
   const isFloored = (edge: number, column: number): boolean =>
-    isDrawn(rows[edge]!, xs[column]!, xs[column + 1]!) || !!rows[edge]!.implied || keepsStep(edge, column);
+    isDrawn(rows[edge]!, xs[column]!, xs[column + 1]!) ||
+    isImplied(rows[edge]!, xs[column]!, xs[column + 1]!) ||
+    keepsStep(edge, column);
 
   const owners = texts.map(() => new Array<GridCell>(width));
   const cells: GridCell[] = [];

@@ -2,13 +2,14 @@ import { type Box, overlapX, overlapY, unionOf, widthOf } from '../../geometry';
 import { UNSPACED } from '../scripts';
 import { quantile } from '../statistics';
 import type { DrawingOrder } from './drawing-order';
-import { shareOf } from './shares';
+import { countOf, shareOf } from './shares';
 import { keepPhrases, type Phrase, phrasesOf, type Strip } from './strips';
 import { startsInLowerCase } from './text-kinds';
 
 /** In ems: the narrowest column of prose, and the widest spacing of its lines. */
 const MIN_MEASURE = 9;
 const MAX_LEADING = 2.3;
+const MAX_INDENT = 5;
 const MIN_LINES = 3;
 /** A cell of a table without rules seldom holds more lines. */
 const MAX_CELL_LINES = 10;
@@ -19,24 +20,46 @@ const MAX_PARAGRAPH_GAP = 3;
 export function withoutRunningText(strips: Strip[], order: DrawingOrder): { strips: Strip[]; prose: Box[] } {
   const drawn = phrasesOf(strips).sort((a, b) => order.first(a) - order.first(b));
   const taken = new Set<Phrase>();
-  const prose: Box[] = [];
+  const paragraphs: Box[] = [];
   for (let start = 0, end = 1; start < drawn.length; start = end++) {
     while (end < drawn.length && wrapsTo(drawn[end - 1]!, drawn[end]!)) end++;
+    if (end - start > 1 && opensNextBlock(drawn, end - 1)) end--;
     if (end - start < MIN_LINES) continue;
     const lines = drawn.slice(start, end);
     const box = unionOf(lines);
     const isCell =
       lines.length <= MAX_CELL_LINES &&
+      countOf(strips, (strip) => isRowBeside(box, strip)) < MIN_LINES &&
       [drawn[start - 1], drawn[end]].some((other) => other && isBeside(box, other));
     if (isCell || !readsAsProse(lines)) continue;
     for (const line of lines) taken.add(line);
-    prose.push(box);
+    paragraphs.push(box);
   }
-  for (const box of prose) takeRestOfColumn(box, strips, taken);
+  const prose = [...taken];
+  for (const box of paragraphs) takeRestOfColumn(box, strips, taken);
   return { strips: keepPhrases(strips, (phrase) => !taken.has(phrase)), prose };
 }
 
 const isBeside = (a: Box, b: Box): boolean => overlapY(a, b) > 0 && overlapX(a, b) < 0;
+
+const isRowBeside = (box: Box, strip: Strip): boolean =>
+  overlapY(box, strip) > 0 &&
+  [(phrase: Phrase) => phrase.right < box.left, (phrase: Phrase) => phrase.left > box.right].some(
+    (isOnSide) => countOf(strip.phrases, isOnSide) > 1,
+  );
+
+/** A table's first cell may sit where a paragraph's next line would, but lower or with a neighbour. */
+function opensNextBlock(drawn: Phrase[], index: number): boolean {
+  const [before, upper, phrase, next] = [
+    drawn[index - 2],
+    drawn[index - 1]!,
+    drawn[index]!,
+    drawn[index + 1],
+  ];
+  const step = phrase.baseline - upper.baseline;
+  const isLower = !!before && step > 1.2 * (upper.baseline - before.baseline);
+  return isLower || (!!next && isBeside(phrase, next) && next.left < upper.right);
+}
 
 function wrapsTo(upper: Phrase, lower: Phrase): boolean {
   const { size } = upper.style;
@@ -46,7 +69,8 @@ function wrapsTo(upper: Phrase, lower: Phrase): boolean {
     leading > 0.8 &&
     leading < MAX_LEADING &&
     Math.abs(lower.style.size - size) < 0.1 * size &&
-    overlapX(upper, lower) > 0
+    overlapX(upper, lower) > 0 &&
+    Math.abs(upper.left - lower.left) < MAX_INDENT * size
   );
 }
 
@@ -62,11 +86,10 @@ export function readsAsProse(lines: Phrase[]): boolean {
       shareOf(widths, (width) => width > 0.95 * measure) > 0.7
     );
   }
-  return (
-    shareOf(widths, (width) => width > 0.75 * measure) > 0.6 &&
-    shareOf(lines.slice(1), (line) => startsInLowerCase(line.text)) >= 0.4 &&
-    shareOf(lines, (line) => line.words.length > 2) > 0.6
-  );
+  const runOn = shareOf(lines.slice(1), (line) => startsInLowerCase(line.text));
+  // Text that flows around a table or a picture has two measures.
+  const isFull = runOn > 0.7 || shareOf(widths, (width) => width > 0.75 * measure) > 0.6;
+  return isFull && runOn >= 0.4 && shareOf(lines, (line) => line.words.length > 2) > 0.6;
 }
 
 /** Where a paragraph has something beside it, the headings and short lines of its column go too. */

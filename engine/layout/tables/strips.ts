@@ -1,9 +1,10 @@
-import { type Box, unionOf } from '../../geometry';
+import { type Box, unionOf, widthOf } from '../../geometry';
 import type { TextStyle, Word } from '../../pdf/page-content';
 import { groupLines, mainStyleOf } from '../lines';
 import type { Line } from '../model';
 import { lineText } from '../text';
 import { type Rule, rulesBetween } from './rules';
+import { countOf } from './shares';
 import { isBullet, isCurrency, isDots, isTypedRule, kindOf, type TextKind } from './text-kinds';
 
 /** Words on one line that are too close together to be in different cells. */
@@ -27,11 +28,15 @@ export interface Strip extends Box {
 /** In ems: wider than a space, in ordinary type and in a typewriter's. */
 const PHRASE_GAP = 0.62;
 const TYPEWRITER_GAP = 0.95;
+/** In ems: on a line whose spaces are drawn, a gap without one parts cells sooner. */
+const UNDRAWN_GAP = 0.45;
 /** In ems: a drawn space, stretched to justify or doubled after a full stop. */
 const STRETCHED_SPACE = 1.1;
 /** In ems: how far a bullet, a sign or a unit may stand from what it belongs to. */
 const BULLET_GAP = 3;
 const SUFFIX_GAP = 1.3;
+const JUSTIFIED_GAP = 5;
+const BLANK_WIDTH = 5;
 const LEADER_DOTS = 4;
 
 const PLAIN_NUMBER = /^[-−+$£€]?\d[\d.,]*%?$/;
@@ -81,6 +86,7 @@ export function stripsOf(words: Word[], posts: Rule[], ornaments: Set<Word>): St
 
 function phrasesIn({ words }: Line, posts: Rule[], ornaments: Set<Word>): Phrase[] {
   const phrases: Phrase[] = [];
+  const drawsSpaces = words.some((word) => word.spaceAfter);
   let run: Word[] = [];
   const close = () => {
     if (run.length > 0) phrases.push(...partNumbers(run).map(phraseOf));
@@ -89,6 +95,11 @@ function phrasesIn({ words }: Line, posts: Rule[], ornaments: Set<Word>): Phrase
   for (let index = 0; index < words.length; index++) {
     const word = words[index]!;
     const leader = leaderAt(words, index);
+    if (leader.length === 1 && isDottedBlank(word, words[index - 1])) {
+      close();
+      phrases.push(phraseOf(leader));
+      continue;
+    }
     if (leader.length > 0 || (isTypedRule(word.text) && !word.text.startsWith('_'))) {
       close();
       for (const ornament of [word, ...leader]) ornaments.add(ornament);
@@ -96,7 +107,11 @@ function phrasesIn({ words }: Line, posts: Rule[], ornaments: Set<Word>): Phrase
       index += Math.max(0, leader.length - 1);
       continue;
     }
-    if (run.length > 0 && (isFenced(run.at(-1)!, word, posts) || !carriesOn(run, word, words[index + 1])))
+    if (
+      run.length > 0 &&
+      (isFenced(run.at(-1)!, word, posts) ||
+        !(carriesOn(run, word, words[index + 1], drawsSpaces) || isJustified(words, index)))
+    )
       close();
     run.push(word);
   }
@@ -115,19 +130,49 @@ function leaderAt(words: Word[], start: number): Word[] {
   return dots >= LEADER_DOTS || end - start > 1 ? words.slice(start, end) : [];
 }
 
+/** A short row of dots after an amount or a leader leads nowhere: it stands for a missing amount. */
+const isDottedBlank = (dots: Word, previous: Word | undefined): boolean =>
+  !!previous &&
+  widthOf(dots) < BLANK_WIDTH * dots.style.size &&
+  dots.left - previous.right > PHRASE_GAP * dots.style.size &&
+  (kindOf(previous.text) !== 'text' || isDots(previous.text));
+
+/** Words that justification has pushed apart have drawn spaces and equal gaps, but unequal widths. */
+function isJustified(words: Word[], index: number): boolean {
+  const gapBefore = (at: number) => {
+    const [before, word] = [words[at - 1], words[at]];
+    return before?.spaceAfter && word ? word.left - before.right : Number.NaN;
+  };
+  const [word, gap] = [words[index]!, gapBefore(index)];
+  if (!(gap < JUSTIFIED_GAP * word.style.size) || word.style.monospace) return false;
+  return [index - 1, index + 1].some((other) => {
+    if (!(Math.abs(gapBefore(other) - gap) < word.style.size / 50)) return false;
+    const three = words.slice(Math.min(index, other) - 1, Math.max(index, other) + 1);
+    return (
+      countOf(three, ({ text }) => kindOf(text) === 'text') > 1 &&
+      new Set(three.map((each) => Math.round(widthOf(each)))).size === 3
+    );
+  });
+}
+
 function isFenced(word: Word, next: Word, posts: Rule[]): boolean {
   if (posts.length === 0) return false;
   const middle = word.baseline - word.style.size / 3;
   return rulesBetween(posts, word.right - 1, next.left + 1).some(
     (post) =>
-      post.from < middle && post.to > middle && (post.border || next.left - word.right > word.style.size / 3),
+      post.from < middle && post.to > middle && (post.border || next.left - word.right > word.style.size / 2),
   );
 }
 
-function carriesOn(run: Word[], word: Word, next: Word | undefined): boolean {
+function carriesOn(run: Word[], word: Word, next: Word | undefined, drawsSpaces: boolean): boolean {
   const last = run.at(-1)!;
   const gap = (word.left - last.right) / Math.max(word.style.size, last.style.size);
-  if (gap <= (last.style.monospace ? TYPEWRITER_GAP : PHRASE_GAP)) return true;
+  const spaceGap = last.style.monospace
+    ? TYPEWRITER_GAP
+    : drawsSpaces && !last.spaceAfter
+      ? UNDRAWN_GAP
+      : PHRASE_GAP;
+  if (gap <= spaceGap) return true;
   // Accounts set the currency at the far left of its amount's cell.
   if (run.length === 1 && isCurrency(last.text) && last.text.length < 3) return kindOf(word.text) !== 'text';
   if (run.length === 1 && isBullet(last.text)) return gap < BULLET_GAP && !isBullet(word.text);

@@ -8,7 +8,7 @@ export const CURRENCY =
   '(?:[A-Z]{0,2}\\$|[€£¥￥₹₩₽₺₪₫฿₱₦₴円元원]|USD|EUR|GBP|CHF|INR|JPY|CNY|RMB|SGD|AUD|CAD|NZD|HKD|SEK|NOK|DKK|PLN|CZK|HUF|RON|ZAR|AED|SAR|BRL|MXN|TRY|TL|RUB|KRW|MYR|IDR|THB|PHP|RM|Rp\\.?|Rs\\.?|Fr\\.|kr\\.?|zł|Kč|Ft|lei|руб\\.?)';
 
 const CURRENCY_ALONE = new RegExp(`^[-(]?${CURRENCY}$`);
-const FILLER = /^(?:[-–—―−‐.…*†‡#x×]{1,5}|\(?(?:n[./]?a\.?|nil|[XDSZ])\)?)$/i;
+const FILLER = /^(?:[-–—―−‐…*†‡x×]{1,5}|\.{2,}|\(?(?:n[./]?a\.?|nil|[XDSZ])\)?)$/i;
 const LONGEST_VALUE = 28;
 const LETTERS = /\p{L}+/gu;
 
@@ -21,7 +21,7 @@ export const isListLabel = (text: string): boolean =>
 export const isYear = (text: string): boolean =>
   /^(?:FY ?)?(?:19|20)\d\d(?:[-–/]\d{2,4})?\W?[a-z\d]?\W?$/.test(text);
 export const isCaption = (text: string): boolean =>
-  /^(?:(?:table|tab\.|tabelle|tableau|tabla|tabella|tabela|tabel|exhibit|figure|fig\.|chart|schedule|таблица)[ :]*[A-Z]{0,3}[-.]?[\dIVX]|[表표図图] ?\d)/i.test(
+  /^(?:(?:table|tab\.|tabelle|tableau|tabla|tabella|tabela|tabel|exhibit|figure|fig\.|chart|schedule|таблица)[ :]*[A-Z]{0,3}[-–.]?(?:\d|[IVX]+\b)|[表표図图] ?\d)/i.test(
     text,
   );
 export const isNote = (text: string): boolean =>
@@ -31,11 +31,12 @@ export const isNote = (text: string): boolean =>
 export function kindOf(text: string): TextKind {
   if (text.length > LONGEST_VALUE) return 'text';
   if (!/\d/.test(text)) return FILLER.test(text) ? 'filler' : 'text';
+  const rest = text.replace(/[A-Z]{1,2}\$/, '');
   let letters = 0;
-  for (const word of text.match(LETTERS) ?? []) {
+  for (const word of rest.match(LETTERS) ?? []) {
     if (!monthNumber(word) && !isCurrency(word)) letters += word.length;
   }
-  return letters <= (/^\p{L}/u.test(text) ? 0 : 3) ? 'value' : 'text';
+  return letters <= (/^\p{L}/u.test(rest) ? 0 : 3) ? 'value' : 'text';
 }
 
 export const startsInLowerCase = (text: string): boolean => /^\p{Ll}/u.test(text);

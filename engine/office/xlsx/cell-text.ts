@@ -14,8 +14,10 @@ const textOfRun = ({ text, script }: Run): string =>
   script === 'super' ? text.replace(/[\d+\-()]/g, (character) => RAISED[PLAIN.indexOf(character)]!) : text;
 
 /** Wrapped lines are joined. Bullets, and numbers that would run together, start a new line. */
-export function cellText(words: Word[]): string {
-  if (words.length === 1) return words[0]!.text;
+export const cellText = (words: Word[]): string =>
+  (words.length === 1 ? words[0]!.text : joinWords(words)).replace(/\p{Zs}+/gu, ' ').trim();
+
+function joinWords(words: Word[]): string {
   const lines = groupLines(words.filter((word) => word.angle === 0));
   const tabbed = new Set<Word>();
   let last: Word | undefined;
@@ -30,5 +32,5 @@ export function cellText(words: Word[]): string {
   }
   const upright = runsOf(lines, { tabbed }).map(textOfRun).join('').replaceAll('\t', '\n');
   const turned = words.filter((word) => word.angle !== 0).map((word) => word.text);
-  return [upright, ...turned].join(' ').trim();
+  return [upright, ...turned].join(' ');
 }

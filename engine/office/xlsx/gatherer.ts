@@ -47,6 +47,7 @@ export class Gatherer {
       tables.flatMap((table) => table.cells.flatMap((cell) => cell.words).concat(table.ornaments)),
     );
     const rest = page.words.filter((word) => !taken.has(word));
+    this.#conventions.learnLanguage(page.words);
     for (const word of rest) this.#conventions.learnWord(word.text);
     const lines = groupLines(rest.filter((word) => word.angle === 0));
     this.#addText(page.index + 1, lines, cellText(rest.filter((word) => word.angle !== 0)));

@@ -3,9 +3,14 @@ import { type DecimalMark, type Numeral, numeralOf } from './numbers';
 
 /** A convention holds when this share of the evidence is for it. */
 const AGREEMENT = 0.9;
-/** Text with this many of these words is in a language that groups thousands with commas. */
-const COMMA_GROUPING_WORDS = /^(?:the|and|with|from)$|[\u3040-\u30ff\u4e00-\u9fff\uac00-\ud7af]/;
-const ENOUGH_WORDS = 8;
+/** Common words of the languages that group thousands with commas, and of those that do not. */
+const COMMA_GROUPING_WORD =
+  /^(?:the|and|of|for|to|with|from|by|amount|year)$|[\u3040-\u30ff\u4e00-\u9fff\uac00-\ud7af]/i;
+const OTHER_WORD =
+  /^(?:der|die|das|und|für|von|de|la|le|les|et|des|du|el|los|del|di|il|per|da|em|van|het|en|og|och|på|na|się|ve|dan)$|[\u0400-\u04ff]/;
+const MIN_WORDS = 2;
+/** A document's language is plain from its first words. */
+const WORDS_SAMPLED = 4000;
 
 export class Votes<Choice> {
   readonly #counts = new Map<Choice, number>();
@@ -28,10 +33,18 @@ export class Conventions {
   readonly marks = new Votes<DecimalMark>();
   readonly #orders = new Map<string, Votes<DayOrder>>();
   bracketsNegatives = false;
-  #commaGroupingWords = 0;
+  readonly #words = { all: 0, commaGrouping: 0, other: 0 };
 
   get suggestsCommaGroups(): boolean {
-    return this.#commaGroupingWords >= ENOUGH_WORDS;
+    return this.#words.commaGrouping >= MIN_WORDS + 3 * this.#words.other;
+  }
+
+  learnLanguage(words: readonly { text: string }[]): void {
+    for (const { text } of words) {
+      if (this.#words.all++ > WORDS_SAMPLED) return;
+      if (COMMA_GROUPING_WORD.test(text)) this.#words.commaGrouping++;
+      else if (OTHER_WORD.test(text)) this.#words.other++;
+    }
   }
 
   /** Dates written with different separators may come from different hands, so each has its own votes. */
@@ -52,10 +65,7 @@ export class Conventions {
 
   /** Learns from a word outside the tables. A bare `3.4` there may be a section, so it tells nothing. */
   learnWord(text: string): void {
-    if (!/\d/.test(text)) {
-      if (!this.suggestsCommaGroups && COMMA_GROUPING_WORDS.test(text)) this.#commaGroupingWords++;
-      return;
-    }
+    if (!/\d/.test(text)) return;
     const word = text.replace(/^\(|[.,;:)]+$/g, '');
     const date = printedDateOf(word);
     if (date) {

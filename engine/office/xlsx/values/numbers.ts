@@ -41,6 +41,8 @@ const INDIAN_GROUPS = /,\d\d,/;
 export function numeralOf(text: string): Numeral | null {
   const [, before = '', digits, after = ''] = NUMERAL.exec(text) ?? [];
   if (!digits || digits.replace(/\D/g, '').length > MAX_DIGITS) return null;
+  // `80+` is an age group, while `80,00+` is a credit.
+  if (after.includes('+') && !/[.,]\d\d$/.test(digits)) return null;
   const affixes = before + after;
   if (before.includes('(') !== after.includes(')') || /\).*\)/.test(after)) return null;
   const signs = (

@@ -5,8 +5,8 @@ import { openDocument, type PdfDocument } from '../pdf/open-document';
 import { pageSize } from '../pdf/render-page';
 import type { WrittenFile } from '../pdf/write-pdf';
 
-/** The text of some pages, by index. */
-export type TextSamples = Map<number, string>;
+/** The letters on some pages, by index. */
+export type TextSamples = Map<number, Uint32Array>;
 
 /** Pages are copied by one rule, so a few spread through each input show a fault as well as all would. */
 const SAMPLES_PER_INPUT = 6;
@@ -68,14 +68,15 @@ export async function checkOutput(
     for (let index = 0; index < document.pageCount; index++) {
       if (!(pageSize(document, index).width > 0)) throw failure();
     }
-    for (const [index, text] of expected.samples) if (lettersOf(document, index) !== text) throw failure();
+    for (const [index, text] of expected.samples)
+      if (!includesAll(lettersOf(document, index), text)) throw failure();
   } finally {
     document.close();
   }
 }
 
 /** Sorted and without spaces, since turning a page changes the order in which PDFium reads it. */
-function lettersOf(document: PdfDocument, index: number): string {
+function lettersOf(document: PdfDocument, index: number): Uint32Array {
   const { calls } = document.pdfium;
   return document.withPage(index, (page) => {
     const text = calls.FPDFText_LoadPage(page);
@@ -83,11 +84,15 @@ function lettersOf(document: PdfDocument, index: number): string {
       calls.FPDFText_GetUnicode(text, at),
     );
     calls.FPDFText_ClosePage(text);
-    return codes
-      .filter((code) => code > 0x20 && code !== 0x2d)
-      .sort()
-      .join();
+    return codes.filter((code) => code > 0x20 && code !== 0x2d).sort();
   });
+}
+
+/** Filling in a form adds letters, but nothing may take any away. */
+function includesAll(present: Uint32Array, wanted: Uint32Array): boolean {
+  let found = 0;
+  for (const code of present) if (code === wanted[found]) found++;
+  return found === wanted.length;
 }
 
 /** The file with large images read as zeros. A phone could not hold a hundred photos to check them. */

@@ -34,3 +34,20 @@ export function invert([a, b, c, d, e, f]: Matrix): Matrix {
   const area = a * d - b * c;
   return [d / area, -b / area, -c / area, a / area, (c * f - d * e) / area, (b * e - a * f) / area];
 }
+
+/** From a page's own space to the page as it is shown, given its box and its clockwise quarter turns. */
+export function turnToShown(
+  left: number,
+  bottom: number,
+  right: number,
+  top: number,
+  quarters: number,
+): Matrix {
+  const byRotation: Matrix[] = [
+    [1, 0, 0, -1, -left, top],
+    [0, 1, 1, 0, -bottom, -left],
+    [-1, 0, 0, 1, right, -bottom],
+    [0, -1, -1, 0, top, right],
+  ];
+  return byRotation[quarters & 3]!;
+}

@@ -1,7 +1,7 @@
 import { type Box, intersectionOf } from '../geometry';
 import type { Turn } from '../raster';
 import { colourOf } from './colour';
-import { invert, type Matrix, mapRectangle, multiply } from './matrix';
+import { invert, type Matrix, mapRectangle, multiply, turnToShown } from './matrix';
 import { boxAround, isRectangle, readOutlines } from './outline';
 import type { Paint, Tag } from './page-content';
 import { floatOut, intOut, type Pdfium } from './pdfium';
@@ -52,21 +52,10 @@ export function frameOf(pdfium: Pdfium, page: number, turn: Turn = 0): PageFrame
     number,
     number,
   ];
-  const byRotation: Matrix[] = [
-    [1, 0, 0, -1, -left, top],
-    [0, 1, 1, 0, -bottom, -left],
-    [-1, 0, 0, 1, right, -bottom],
-    [0, -1, -1, 0, top, right],
-  ];
+  const turned = (quarters: number): Matrix =>
+    turnToShown(left, bottom, right, top, calls.FPDFPage_GetRotation(page) + quarters);
   const unit = Math.max(right - left, top - bottom) < MIN_PAGE_POINTS ? 72 : 1;
-  const toShown = multiply(byRotation[(calls.FPDFPage_GetRotation(page) + turn / 90) & 3]!, [
-    unit,
-    0,
-    0,
-    unit,
-    0,
-    0,
-  ]);
+  const toShown = multiply(turned(turn / 90), [unit, 0, 0, unit, 0, 0]);
   const shown = mapRectangle(toShown, left, bottom, right, top);
   return {
     pdfium,
@@ -74,7 +63,7 @@ export function frameOf(pdfium: Pdfium, page: number, turn: Turn = 0): PageFrame
     width: shown.right,
     height: shown.bottom,
     toShown,
-    fromDrawn: multiply(invert(byRotation[calls.FPDFPage_GetRotation(page) & 3]!), toShown),
+    fromDrawn: multiply(invert(turned(0)), toShown),
   };
 }
 

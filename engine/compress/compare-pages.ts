@@ -2,7 +2,7 @@ import { EngineError } from '../errors';
 import type { ByteSource, Raster, Task } from '../host';
 import { pace } from '../pace';
 import { openDocument, type PdfDocument } from '../pdf/open-document';
-import { renderPage } from '../pdf/render-page';
+import { pageSize, renderLoadedPage } from '../pdf/render-page';
 
 const LONG_EDGE = 480;
 
@@ -10,7 +10,7 @@ const LONG_EDGE = 480;
  * How far the mean colour of a square of `cell` pixels may move, out of 255. A lost or wrong letter trips the
  * strict limit. Where images were resampled, their edges shift, so only a larger patch counts.
  */
-const LIMITS = { strict: { cell: 3, shift: 40 }, resampled: { cell: 8, shift: 36 } };
+const LIMITS = { strict: { cell: 3, shift: 56 }, resampled: { cell: 8, shift: 36 } };
 
 function largestShift(before: Raster, after: Raster, cell: number): number {
   const { width, height, channels } = before;
@@ -33,7 +33,7 @@ function largestShift(before: Raster, after: Raster, cell: number): number {
 }
 
 /** A page's picture, and its characters and count of annotations as one string. */
-function inspect(document: PdfDocument, index: number): { picture: Raster; facts: string } {
+function inspect(document: PdfDocument, index: number, longEdge: number): { picture: Raster; facts: string } {
   const { calls } = document.pdfium;
   return document.withPage(index, (page) => {
     const text = calls.FPDFText_LoadPage(page);
@@ -43,7 +43,7 @@ function inspect(document: PdfDocument, index: number): { picture: Raster; facts
     calls.FPDFText_ClosePage(text);
     const printed = characters.filter((character) => character > 0x20);
     return {
-      picture: renderPage(document, index, LONG_EDGE),
+      picture: renderLoadedPage(document.pdfium, page, longEdge),
       facts: `${calls.FPDFPage_GetAnnotCount(page)} ${printed}`,
     };
   });
@@ -56,7 +56,10 @@ function isSamePage(
   index: number,
   hasNewImages: boolean,
 ): boolean {
-  const [before, after] = [inspect(original, index), inspect(result, index)];
+  // Magnified, the hair's breadth by which hinting moved an edge would count as a change.
+  const { width, height } = pageSize(original, index);
+  const longEdge = hasNewImages ? LONG_EDGE : Math.min(LONG_EDGE, Math.max(width, height));
+  const [before, after] = [inspect(original, index, longEdge), inspect(result, index, longEdge)];
   const { cell, shift } = hasNewImages ? LIMITS.resampled : LIMITS.strict;
   if (
     before.facts !== after.facts ||

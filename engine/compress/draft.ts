@@ -4,6 +4,7 @@ import { memorySource } from '../memory-file';
 import { type LoadedPdf, loadPdf } from '../pdf/load-pdf';
 import { type WrittenFile, writePdf } from '../pdf/write-pdf';
 import { changedPages } from './compare-pages';
+import { dropPressProfiles } from './drop-press-profiles';
 import type { Edit } from './edit';
 import { shrinkFonts } from './fonts/shrink-fonts';
 import { type ImageEdit, isImage, type ListedImage, listImages, shrinkImages } from './images/shrink-images';
@@ -27,7 +28,8 @@ export class Draft {
     readonly pdf: LoadedPdf,
     private readonly file: Uint8Array,
     private images: ListedImage[],
-    private otherEdits: Edit[],
+    /** In the order in which they are suspected. */
+    private otherEdits: Edit[][],
   ) {
     this.buffer = new Uint8Array(file.length);
   }
@@ -41,12 +43,12 @@ export class Draft {
     const survey = await surveyPdf(pdf, subtask(task, 0, 0.3));
     dropUnusedResources(survey);
     const originals = new Set(streamsOf(pdf.context).map(([, stream]) => stream));
-    const edits = [
-      ...(await shrinkContents(pdf, survey, subtask(task, 0.3, 0.8))),
-      ...(await shrinkFonts(pdf, survey, task)),
-    ];
+    const contents = await shrinkContents(pdf, survey, subtask(task, 0.3, 0.8));
+    const fonts = await shrinkFonts(pdf, survey, task);
+    // PDF/A depends on its profiles.
+    const profiles = archivalPart(pdf) > 0 ? [] : dropPressProfiles(pdf);
     await repackStreams(pdf, (stream) => isImage(stream) || !originals.has(stream), task);
-    return new Draft(pdf, file, listImages(pdf, survey), edits);
+    return new Draft(pdf, file, listImages(pdf, survey), [profiles, fonts, contents]);
   }
 
   /** Undefined quality changes no pixel. Returns the size that the file would have. */
@@ -62,8 +64,8 @@ export class Draft {
   }
 
   /**
-   * Compares every page with the original. On a page that differs it takes back the new images, and then
-   * the fonts and content, for good. Returns the size that is left.
+   * Compares every page with the original. On a page that differs it takes back, for good, one kind of
+   * edit after another until the page is right. Returns the size that is left.
    */
   async verify(task: Task): Promise<number> {
     let pages = [...this.pdf.pages.keys()];
@@ -117,11 +119,11 @@ export class Draft {
   private takeBack(pages: number[]): void {
     const blamed = new Set<Edit>();
     for (const page of pages) {
-      const isOnPage = (edit: Edit): boolean => edit.pages.has(page);
-      const suspects = this.imageEdits.some(isOnPage)
-        ? this.imageEdits.filter(isOnPage)
-        : this.otherEdits.filter(isOnPage);
-      if (suspects.length === 0) {
+      const kinds = [this.imageEdits, ...this.otherEdits];
+      const suspects = kinds
+        .map((edits) => edits.filter((edit) => edit.pages.has(page)))
+        .find((edits) => edits.length > 0);
+      if (!suspects) {
         throw new EngineError(
           'check-failed',
           this.pdf.name,
@@ -134,6 +136,6 @@ export class Draft {
     const kept = new Set(this.imageEdits.filter((edit) => blamed.has(edit)).map((edit) => edit.original));
     this.images = this.images.filter(({ image }) => !kept.has(image.stream));
     this.imageEdits = this.imageEdits.filter((edit) => !blamed.has(edit));
-    this.otherEdits = this.otherEdits.filter((edit) => !blamed.has(edit));
+    this.otherEdits = this.otherEdits.map((edits) => edits.filter((edit) => !blamed.has(edit)));
   }
 }

@@ -2,14 +2,21 @@ import { typedArrayFor } from '@cantoo/pdf-lib';
 import { concatBytes } from '../../memory-file';
 import { binaryText } from '../../pdf/file/syntax-reader';
 
-/** A TrueType font's tables by tag. */
+/** A TrueType or OpenType font's tables by tag. */
 export type Tables = Map<string, Uint8Array>;
 
 const HEADER_BYTES = 12;
 const ENTRY_BYTES = 16;
 const TRUETYPE_VERSION = 0x00010000;
+const OPENTYPE_VERSION = 0x4f54544f;
 const FILE_CHECKSUM = 0xb1b0afba;
 const HEAD_CHECKSUM_AT = 8;
+
+/** A PDF places each glyph itself, so layout, kerning, bitmap and signature tables are never read. */
+const DRAWING_TABLES = ['head', 'hhea', 'hmtx', 'maxp', 'OS/2', 'name', 'post'];
+
+export const drawingTables = (tables: Tables, others: string[]): Tables =>
+  new Map([...tables].filter(([tag]) => DRAWING_TABLES.includes(tag) || others.includes(tag)));
 
 /** Reading past the end throws a RangeError, which is how a malformed font is noticed. */
 export const viewOf = (bytes: Uint8Array): DataView =>
@@ -18,7 +25,8 @@ export const viewOf = (bytes: Uint8Array): DataView =>
 export function readTables(font: Uint8Array): Tables {
   const view = viewOf(font);
   const tables: Tables = new Map();
-  if (view.getUint32(0) !== TRUETYPE_VERSION && binaryText(font.subarray(0, 4)) !== 'true') return tables;
+  if (view.getUint32(0) !== TRUETYPE_VERSION && !/true|OTTO/.test(binaryText(font.subarray(0, 4))))
+    return tables;
   for (let index = 0; index < view.getUint16(4); index++) {
     const entry = HEADER_BYTES + index * ENTRY_BYTES;
     const start = view.getUint32(entry + 8);
@@ -42,7 +50,7 @@ export function writeTables(tables: Tables): Uint8Array {
   const directory = new Uint8Array(HEADER_BYTES + tags.length * ENTRY_BYTES);
   const view = viewOf(directory);
   const searchDepth = Math.floor(Math.log2(tags.length));
-  view.setUint32(0, TRUETYPE_VERSION);
+  view.setUint32(0, tables.has('CFF ') ? OPENTYPE_VERSION : TRUETYPE_VERSION);
   view.setUint16(4, tags.length);
   view.setUint16(6, ENTRY_BYTES << searchDepth);
   view.setUint16(8, searchDepth);

@@ -6,8 +6,9 @@ import { asDict, dictAt, type Entries, forEachDict, nameAt, streamAt, valueAt } 
 import { type Edit, replaceEntries } from '../edit';
 import { plainData, withPlainData } from '../streams';
 import type { Survey } from '../survey';
-import { type FontUser, glyphFontOf, trueTypeNeeds } from './font-needs';
-import { readTables } from './sfnt';
+import { type FontUser, glyphFontOf, shownIdentifiers, trueTypeNeeds } from './font-needs';
+import { drawingTables, readTables, writeTables } from './sfnt';
+import { subsetCff } from './subset-cff';
 import { subsetTrueType } from './subset-truetype';
 import { type1ToCff } from './type1-to-cff';
 
@@ -19,6 +20,20 @@ interface Rewriter {
 }
 
 const REWRITERS: Record<string, Rewriter> = {
+  FontFile3: {
+    key: 'FontFile3',
+    rewrite(program, users) {
+      const identifiers = users.flatMap((user) => shownIdentifiers(user) ?? NaN);
+      if (identifiers.includes(NaN)) throw new RangeError('The glyphs in use are not known');
+      const tables = readTables(program);
+      const wrapped = tables.get('CFF ');
+      const cff = subsetCff(wrapped ?? program, identifiers);
+      return {
+        data: wrapped ? writeTables(drawingTables(tables, ['cmap']).set('CFF ', cff)) : cff,
+        entries: {},
+      };
+    },
+  },
   FontFile: {
     key: 'FontFile3',
     rewrite: (program) => ({

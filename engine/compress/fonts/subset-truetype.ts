@@ -1,6 +1,6 @@
 import { concatBytes } from '../../memory-file';
 import { binaryText } from '../../pdf/file/syntax-reader';
-import { type Tables, viewOf, writeTables } from './sfnt';
+import { drawingTables, type Tables, viewOf, writeTables } from './sfnt';
 
 export interface TrueTypeNeeds {
   /** Undefined keeps every glyph. */
@@ -10,8 +10,6 @@ export interface TrueTypeNeeds {
   glyphNames: boolean;
 }
 
-/** A PDF places each glyph itself, so layout, kerning, bitmap and signature tables are never read. */
-const DRAWING_TABLES = ['head', 'hhea', 'hmtx', 'maxp', 'OS/2', 'name', 'post'];
 const HINTING_TABLES = ['cvt ', 'fpgm', 'prep'];
 
 /** Some Chinese and Japanese fonts use their hinting to put strokes in place, and fall apart without it. */
@@ -109,11 +107,13 @@ function keptNames(table: Uint8Array): Uint8Array {
   return concatBytes([header, ...strings]);
 }
 
-/** Such fonts often come without a name, but most of their glyphs are assembled from strokes. */
+/** Such fonts often come without a name, but most of their glyphs are assembled from strokes and then moved. */
 function isBuiltByHints(tables: Tables, glyphs: Uint8Array[]): boolean {
   const names = binaryText(tables.get('name') ?? new Uint8Array()).replaceAll('\0', '');
+  const isAssembled = (glyph: Uint8Array): boolean =>
+    isComposite(glyph) && withoutHints(glyph).length + 4 < glyph.length;
   const drawn = glyphs.filter((glyph) => glyph.length > 0);
-  return BUILT_BY_HINTS.test(names) || drawn.filter(isComposite).length > drawn.length / 8;
+  return BUILT_BY_HINTS.test(names) || drawn.filter(isAssembled).length > drawn.length / 2;
 }
 
 /**
@@ -131,12 +131,10 @@ export function subsetTrueType(tables: Tables, needs: TrueTypeNeeds): Uint8Array
     glyphs.filter((_, id) => kept.has(id)),
   );
 
-  const tags = [
-    ...DRAWING_TABLES,
+  const subset = drawingTables(tables, [
     ...(keepHints ? HINTING_TABLES : []),
     ...(needs.characterMap ? ['cmap'] : []),
-  ];
-  const subset: Tables = new Map([...tables].filter(([tag]) => tags.includes(tag)));
+  ]);
   const outlines: Uint8Array[] = [];
   const offsets = [0];
   glyphs.forEach((glyph, id) => {

@@ -1,3 +1,4 @@
+import { twoByteInteger } from './cff-structures';
 import type { Type1Font } from './read-type1';
 import { standardName } from './standard-encoding';
 
@@ -54,8 +55,7 @@ class GlyphInterpreter {
       if (byte === RETURN) break;
       if (byte === 255) {
         this.stack.push((code[at++]! << 24) | (code[at++]! << 16) | (code[at++]! << 8) | code[at++]!);
-      } else if (byte >= 251) this.stack.push(-(byte - 251) * 256 - code[at++]! - 108);
-      else if (byte >= 247) this.stack.push((byte - 247) * 256 + code[at++]! + 108);
+      } else if (byte >= 247) this.stack.push(twoByteInteger(byte, code[at++]!));
       else if (byte >= 32) this.stack.push(byte - 139);
       else this.operate(byte === ESCAPE ? 100 + code[at++]! : byte);
     }

@@ -1,3 +1,4 @@
+import { shortInteger } from './cff-structures';
 import type { Outline, Stem } from './type1-outline';
 
 const [HSTEM, VSTEM, VMOVE, LINE, HLINE, VLINE, CURVE, END] = [1, 3, 4, 5, 6, 7, 8, 14] as const;
@@ -12,14 +13,6 @@ interface Command {
   operator: number;
   operands: number[];
   mask?: number[];
-}
-
-/** The short forms of a whole number, which CFF's dictionaries share with its glyphs. */
-export function shortInteger(value: number): number[] {
-  const rest = Math.abs(value) - 108;
-  if (rest < 0) return [value + 139];
-  if (rest < 1024) return [(value > 0 ? 247 : 251) + (rest >> 8), rest & 0xff];
-  return [28, (value >> 8) & 0xff, value & 0xff];
 }
 
 function encodeNumber(value: number): number[] {

@@ -21,5 +21,6 @@ export const CompressionReport = v.object({
   originalBytes: v.number(),
   resultBytes: v.number(),
   breaksSignature: v.boolean(),
+  mostChangedPage: v.optional(v.number()),
 });
 export type CompressionReport = v.InferOutput<typeof CompressionReport>;

@@ -61,8 +61,11 @@ export interface ImageCodec {
    * Rejects with an `unsupported-image` error when this platform cannot read the file.
    */
   decode(file: { name: string; bytes: Uint8Array }, maxEdge?: number): Promise<Raster>;
-  /** `quality` is on libjpeg's scale of 1 to 100. Alpha is flattened onto white, and grey stays one channel. */
-  encodeJpeg(raster: Raster, quality: number): Promise<Uint8Array>;
+  /**
+   * `quality` runs from 1 to 100. Alpha is flattened onto white. With `exact`, which takes no alpha and may
+   * be slower, the scale is libjpeg's on every platform and grey stays one channel.
+   */
+  encodeJpeg(raster: Raster, quality: number, options?: { exact: boolean }): Promise<Uint8Array>;
   encodePng(raster: Raster): Promise<Uint8Array>;
   /** Keeps the number of channels. */
   resize(raster: Raster, width: number, height: number): Promise<Raster>;

@@ -25,6 +25,17 @@ export function toGrey(raster: Raster): Raster {
   return grey;
 }
 
+/** Leaves the colours as they are, whatever their opacity was. */
+export function withoutAlpha(raster: Raster): Raster {
+  if (raster.channels !== 4) return raster;
+  const opaque = blankRaster(raster.width, raster.height, 3);
+  const [source, target] = [raster.data, opaque.data];
+  for (let from = 0, to = 0; to < target.length; from += 4) {
+    for (let channel = 0; channel < 3; channel++) target[to++] = source[from + channel]!;
+  }
+  return opaque;
+}
+
 /** `box` is in whole pixels and lies inside the raster. */
 export function cropRaster({ width, channels, data }: Raster, box: Box): Raster {
   const part = blankRaster(box.right - box.left, box.bottom - box.top, channels);

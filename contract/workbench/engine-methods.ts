@@ -1,6 +1,8 @@
+import { compressMethods } from './compress';
 import { imageMethods } from './images';
 
 /** What the engine's workers answer. */
 export const engineMethods = {
+  ...compressMethods,
   ...imageMethods,
 };

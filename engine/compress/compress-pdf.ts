@@ -22,6 +22,8 @@ export interface CompressReport {
   resultBytes: number;
   /** The source has a digital signature, which does not hold for the result. */
   breaksSignature: boolean;
+  /** The page, counted from 1, on which the most was saved, and so the one to look at. */
+  mostChangedPage?: number;
 }
 
 async function atLevel(draft: Draft, level: CompressLevel, task: Task): Promise<number> {
@@ -81,6 +83,7 @@ export async function compressPdf(
     originalBytes: source.size,
     resultBytes: size,
     breaksSignature: isSigned(draft.pdf),
+    mostChangedPage: draft.mostChangedPage + 1,
   };
 }
 

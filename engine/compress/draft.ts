@@ -63,6 +63,14 @@ export class Draft {
     return this.buffer.subarray(0, this.written.size);
   }
 
+  /** The index of the page whose own images shrank most. */
+  get mostChangedPage(): number {
+    const saved = this.pdf.pages.map(() => 0);
+    for (const { pages, savedBytes } of this.imageEdits)
+      for (const page of pages) saved[page]! += savedBytes / pages.size;
+    return saved.reduce((best, bytes, page) => (bytes > saved[best]! ? page : best), 0);
+  }
+
   /**
    * Compares every page with the original. On a page that differs it takes back, for good, one kind of
    * edit after another until the page is right. Returns the size that is left.

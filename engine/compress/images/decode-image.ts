@@ -7,7 +7,7 @@ import { dictsAt, type Entries, rawAt, valueAt } from '../../pdf/objects';
 import { openDocument } from '../../pdf/open-document';
 import type { Pdfium } from '../../pdf/pdfium';
 import { PdfWriter } from '../../pdf/write-pdf';
-import { blankRaster, toGrey } from '../../raster';
+import { blankRaster, toGrey, withoutAlpha } from '../../raster';
 import { filtersOf } from '../streams';
 import type { StoredImage } from './stored-image';
 
@@ -112,7 +112,7 @@ export async function decodeJpeg(
 ): Promise<Raster | undefined> {
   try {
     const raster = await host.codec.decode({ name: 'image', bytes }, maxEdge);
-    return channels === 1 ? toGrey(raster) : raster;
+    return channels === 1 ? toGrey(raster) : withoutAlpha(raster);
   } catch (error) {
     if (error instanceof EngineError) return undefined;
     throw error;

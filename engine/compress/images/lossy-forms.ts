@@ -95,7 +95,7 @@ export async function lossyForms(job: ImageJob, quality: ImageQuality, host: Hos
   };
 
   if (Math.max(width, height) <= MAX_JPEG_SIDE) {
-    const data = await host.codec.encodeJpeg(raster, quality.jpeg);
+    const data = await host.codec.encodeJpeg(raster, quality.jpeg, { exact: true });
     const penalty =
       isMask && !wasLossy(image)
         ? PENALTY.maskJpeg

@@ -1,5 +1,5 @@
 import type { ImageCodec, Raster } from '../../host';
-import { blankRaster } from '../../raster';
+import { blankRaster, withoutAlpha } from '../../raster';
 
 /** Below this opacity a pixel's colour is mostly rounding error. */
 const LEAST_VISIBLE = 8;
@@ -56,13 +56,7 @@ export async function resizeMasked(
       joined.data[4 * pixel + channel] = colours.data[3 * pixel + channel]!;
     joined.data[4 * pixel + 3] = mask.data[pixel]!;
   }
-  const { data } = spreadIntoHidden(
-    width < joined.width ? await codec.resize(joined, width, height) : joined,
+  return withoutAlpha(
+    spreadIntoHidden(width < joined.width ? await codec.resize(joined, width, height) : joined),
   );
-  const result = blankRaster(width, height, 3);
-  for (let pixel = 0; pixel < width * height; pixel++) {
-    for (let channel = 0; channel < 3; channel++)
-      result.data[3 * pixel + channel] = data[4 * pixel + channel]!;
-  }
-  return result;
 }

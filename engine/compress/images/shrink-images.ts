@@ -13,6 +13,7 @@ import { describeImage } from './stored-image';
 
 export interface ImageEdit extends Edit {
   readonly original: PDFRawStream;
+  readonly savedBytes: number;
 }
 
 export type ListedImage = ImageJob & { ref: PDFRef };
@@ -39,8 +40,10 @@ export async function shrinkImages(
   const edits: ImageEdit[] = [];
   await inParallel(images, task, async (listed) => {
     const stream = await shrinkImage(listed, quality, task.host);
-    const pages = listed.placement?.pages ?? new Set();
-    if (stream) edits.push({ ...replaceStream(listed.ref, stream, pages), original: listed.image.stream });
+    if (!stream) return;
+    const original = listed.image.stream;
+    const edit = replaceStream(listed.ref, stream, listed.placement?.pages ?? new Set());
+    edits.push({ ...edit, original, savedBytes: original.contents.length - stream.contents.length });
   });
   return edits;
 }

@@ -1,5 +1,6 @@
 import { EngineError } from '#engine/errors';
 import type { ImageCodec, Raster } from '#engine/host';
+import { encodeExactJpeg } from '#engine/jpeg/jpeg-encoder';
 
 function contextOf(width: number, height: number): OffscreenCanvasRenderingContext2D {
   const context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
@@ -81,8 +82,10 @@ export const canvasCodec: ImageCodec = {
     }
   },
 
-  encodeJpeg: (raster, quality) =>
-    encoded(drawn(raster, true), { type: 'image/jpeg', quality: quality / 100 }),
+  async encodeJpeg(raster, quality, options) {
+    if (options?.exact) return encodeExactJpeg(raster, quality);
+    return encoded(drawn(raster, true), { type: 'image/jpeg', quality: quality / 100 });
+  },
 
   encodePng: (raster) => encoded(drawn(raster), { type: 'image/png' }),
 

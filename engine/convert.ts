@@ -6,7 +6,7 @@ import { PictureStore } from './office/pictures';
 import { TextCheck } from './office/text-check';
 import { openDocument, type PdfDocument } from './pdf/open-document';
 import type { PageContent } from './pdf/page-content';
-import { readPages } from './pdf/read-pages';
+import { readPages, usualPageSize } from './pdf/read-pages';
 
 export type ConversionTarget = 'docx' | 'xlsx' | 'pptx';
 
@@ -27,7 +27,8 @@ export interface ConversionReport {
   notices: Notice[];
 }
 
-const WRITERS: Partial<Record<ConversionTarget, () => Promise<Writer>>> = {
+const WRITERS: Record<ConversionTarget, () => Promise<Writer>> = {
+  pptx: async () => (await import('./office/pptx/write-pptx')).writePptx,
   docx: async () => (await import('./office/docx/write-docx')).writeDocx,
   xlsx: async () => (await import('./office/xlsx/write-xlsx')).writeXlsx,
 };
@@ -80,10 +81,11 @@ async function convertDocument(
     }
   }
 
-  const write = await WRITERS[target]!();
+  const write = await WRITERS[target]();
   await write({
     pages: pages(),
     pageCount,
+    usualPageSize: usualPageSize(document),
     office,
     pictures,
     markDoubtful: (index) => doubtful.add(index),

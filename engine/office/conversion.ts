@@ -1,4 +1,5 @@
 import type { PageContent } from '../pdf/page-content';
+import type { PageSize } from '../pdf/render-page';
 import type { OfficePackage } from './ooxml/office-package';
 import type { PictureStore } from './pictures';
 
@@ -9,6 +10,8 @@ export interface Conversion {
   /** Read on demand, once. Progress, cancellation and OCR happen behind it. */
   readonly pages: AsyncIterable<PageContent>;
   readonly pageCount: number;
+  /** The size that most pages have. */
+  readonly usualPageSize: PageSize;
   readonly office: OfficePackage;
   readonly pictures: PictureStore;
   /** Tells the user to check this page. */

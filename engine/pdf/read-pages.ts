@@ -1,8 +1,20 @@
 import type { Task } from '../host';
+import { commonest } from '../layout/statistics';
 import { pace } from '../pace';
 import type { PdfDocument } from './open-document';
 import type { PageContent } from './page-content';
 import { readPage } from './read-page';
+import { type PageSize, pageSize } from './render-page';
+
+const SIZE_SAMPLES = 25;
+
+export function usualPageSize(document: PdfDocument): PageSize {
+  const count = Math.min(document.pageCount, SIZE_SAMPLES);
+  const sizes = Array.from({ length: count }, (_, index) => pageSize(document, index));
+  const shapeOf = ({ width, height }: PageSize): string => (width / height).toFixed(2);
+  const usual = commonest(sizes, shapeOf);
+  return sizes.find((size) => shapeOf(size) === usual)!;
+}
 
 export interface ReadingOptions {
   /** Turns a page whose text is mostly sideways. */

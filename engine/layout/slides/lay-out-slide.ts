@@ -1,0 +1,61 @@
+import type { PageContent } from '../../pdf/page-content';
+import { clustersOf } from '../figures/clusters';
+import { figureOf } from '../figures/figure';
+import { markWords } from '../marks';
+import type { MarkedWord } from '../model';
+import { findTables } from '../tables/find-tables';
+import type { Table } from '../tables/table';
+import { artworkOf } from './artwork';
+import type { Slide, SlideItem } from './slide';
+import { findTextBoxes } from './text-boxes';
+
+/** Fonts of icons and of the pieces of tall brackets. No other font has their glyphs. */
+const PICTORIAL_FONT = /^(CMEX|LMMath ?Extension|Font ?Awesome|Material (Icons|Symbols))/;
+
+export function layOutSlide(content: PageContent): Slide {
+  const page = markWords(content);
+  const glyphs = page.words.filter(({ style }) => PICTORIAL_FONT.test(style.font));
+  const taken = new Set<object>(glyphs);
+  const free = <Part extends object>(parts: Part[]): Part[] => parts.filter((part) => !taken.has(part));
+
+  const tables = findTables({ ...page, words: free(page.words) }).filter(suitsSlide);
+  for (const table of tables)
+    for (const part of [...table.shapes, ...table.ornaments, ...wordsOf(table)]) taken.add(part);
+  const rest = { ...page, words: free(page.words), shapes: free(page.shapes) };
+
+  const { background, items } = artworkOf(rest);
+  const linked = new Set(page.words.map((word) => word.marks?.link));
+  const others: SlideItem[] = [
+    ...findTextBoxes(rest),
+    ...tables.map((table) => ({ kind: 'table' as const, table, z: wordsOf(table)[0]!.z })),
+    ...clustersOf(glyphs, 1)
+      .map((words) => figureOf({ words: words.map(withRoomForInk) }))
+      .map((figure) => ({ kind: 'picture' as const, figure, z: figure.z })),
+    ...page.links
+      .filter(({ target }) => !linked.has(target))
+      .map((link) => ({ kind: 'link' as const, link, z: Number.MAX_SAFE_INTEGER })),
+  ];
+  return { background, items: [...items, ...others].sort((a, b) => a.z - b.z) };
+}
+
+const wordsOf = (table: Table): MarkedWord[] => table.cells.flatMap((cell) => cell.words);
+
+/** On a slide, text that merely lines up is more often cards, labels or code than a table. */
+function suitsSlide(table: Table): boolean {
+  const words = wordsOf(table);
+  if (
+    words.length === 0 ||
+    words.some(({ angle }) => angle !== 0) ||
+    words.every(({ style }) => style.monospace)
+  )
+    return false;
+  const [rows, columns] = [table.rowEdges.length - 1, table.columnEdges.length - 1];
+  const isDrawn = table.shapes.length >= rows - 1 && !table.shapes.some((shape) => shape.cornerRadius);
+  return isDrawn || (rows >= 4 && columns >= 3 && words.length > 0.8 * rows * columns);
+}
+
+/** A tall bracket hangs up to three ems below its baseline. */
+const withRoomForInk = (word: MarkedWord): MarkedWord => ({
+  ...word,
+  bottom: word.baseline + 3 * word.style.size,
+});

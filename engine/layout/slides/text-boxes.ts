@@ -1,0 +1,141 @@
+import { type Box, centreX, centreY, heightOf, overlapY, unionOf, widthOf } from '../../geometry';
+import { ASCENT, DESCENT, type PageContent } from '../../pdf/page-content';
+import { splitMarker } from '../list-markers';
+import type { Alignment, Frame, Line, MarkedWord, Paragraph } from '../model';
+import { findParagraphs, paragraphOf } from '../paragraphs';
+import { isRightToLeft, UNSPACED } from '../scripts';
+import { spreadOf } from '../statistics';
+import { lineText } from '../text';
+import { findRoles, findTitle } from './roles';
+import type { SlideItem, TextRole } from './slide';
+import { findStacks, isCode, joinStacks, type Stack } from './stacks';
+
+/** In ems: edges this close are aligned. */
+const ALIGNED = 0.2;
+/** Lines that do not wrap get this share more room, in case the font turns out wider. */
+const SPARE_WIDTH = 0.12;
+
+/** One text box for each block of the page's words. */
+export function findTextBoxes(page: PageContent): SlideItem[] {
+  return [...new Set(page.words.map(({ angle }) => angle))].flatMap((angle) => {
+    const words = page.words.filter((word) => word.angle === angle).map(levelled);
+    const drawn = words.toSorted((a, b) => a.z - b.z);
+    const around = {
+      shapes: angle === 0 ? page.shapes : [],
+      order: new Map(drawn.map((word, at) => [word, at])),
+    };
+    const stacks = findStacks(words, around);
+    const title = angle === 0 ? findTitle(stacks, page) : undefined;
+    const others = joinStacks(
+      stacks.filter((stack) => stack !== title),
+      around,
+    );
+    const roles = angle === 0 ? findRoles(title, others, page) : new Map<Stack, TextRole>();
+    const boxes = title ? [title, ...others] : others;
+
+    return boxes.map((stack) => {
+      const role = roles.get(stack);
+      const wrapsAnyway = role === 'title' && stack.lines.length > 1;
+      const room = angle === 0 && !wrapsAnyway ? roomOf(stack, boxes, page) : stack;
+      const own = stack.lines.flatMap((line) => line.words);
+      const box = { ...setText(stack.lines, room), role, angle, vertical: own.some((word) => word.upright) };
+      return { kind: 'text', box, z: own.reduce((top, word) => Math.max(top, word.z), 0) };
+    });
+  });
+}
+
+/** The word as it lies once the page is turned about its origin so that the word runs level. */
+function levelled(word: MarkedWord): MarkedWord {
+  if (word.angle === 0) return word;
+  const [cos, sin] = [Math.cos((word.angle * Math.PI) / 180), Math.sin((word.angle * Math.PI) / 180)];
+  const height = (ASCENT + DESCENT) * word.style.size;
+  const length = (widthOf(word) + heightOf(word)) / (Math.abs(cos) + Math.abs(sin)) - height;
+  const left = centreX(word) * cos + centreY(word) * sin - length / 2;
+  const top = centreY(word) * cos - centreX(word) * sin - height / 2;
+  return {
+    ...word,
+    left,
+    top,
+    right: left + length,
+    bottom: top + height,
+    baseline: top + ASCENT * word.style.size,
+    angle: 0,
+  };
+}
+
+/** How far the text could have run before meeting its shape's edge, a neighbour or the slide's margin. */
+function roomOf(stack: Stack, boxes: Stack[], page: PageContent): Frame {
+  const margin = stack.holder ? stack.lines[0]!.size : 0.07 * page.width;
+  const outer = stack.holder ?? { left: 0, right: page.width };
+  let [left, right] = [outer.left + margin, outer.right - margin];
+  for (const other of [...boxes, ...page.images]) {
+    if (overlapY(other, stack) <= 0) continue;
+    if (other.left >= stack.right) right = Math.min(right, other.left - margin);
+    if (other.right <= stack.left) left = Math.max(left, other.right + margin);
+  }
+  return { left: Math.min(left, stack.left), right: Math.max(right, stack.right) };
+}
+
+function alignmentOf(lines: Line[], room: Frame): Exclude<Alignment, 'justify'> {
+  const tolerance = ALIGNED * lines[0]!.size;
+  const natural = isRightToLeft(lines.flatMap(({ words }) => words)) ? 'right' : 'left';
+  const agree = (edge: (line: Line) => number): boolean => spreadOf(lines.map(edge)) <= tolerance;
+  if (lines.some((line) => isCode(line) || splitMarker(line)?.marker.readings.length === 0)) return natural;
+  const isCentred = agree(centreX);
+  if (isCentred && !agree((line) => line.left)) return 'centre';
+  if (isCentred) {
+    const isInMiddle = Math.abs(centreX(lines[0]!) - (room.left + room.right) / 2) <= 2 * tolerance;
+    if (isInMiddle && lines[0]!.left > room.left) return 'centre';
+    // Figures at the right of a cell, or a page number in the corner.
+    const [before, after] = [lines[0]!.left - room.left, room.right - lines[0]!.right];
+    return after < lines[0]!.size && before > 2 * after + tolerance ? 'right' : natural;
+  }
+  return agree((line) => line.right) && !agree((line) => line.left) ? 'right' : natural;
+}
+
+/** Sets lines as paragraphs in a box that is just wide enough to wrap them as they are printed. */
+export function setText(lines: Line[], room: Frame): Box & { paragraphs: Paragraph[] } {
+  const text = unionOf(lines);
+  const align = alignmentOf(lines, room);
+  const widened = (extra: number): Frame => {
+    const share = { left: 0, centre: 0.5, right: 1 }[align];
+    return { left: text.left - share * extra, right: text.right + (1 - share) * extra };
+  };
+  const [before, after] = [text.left - room.left, room.right - text.right];
+  const available = { left: after, centre: 2 * Math.min(before, after), right: before }[align];
+  const paragraphs =
+    lines.every(isCode) && !lines.some((line) => splitMarker(line))
+      ? lines.map((line) => paragraphOf([line], text, { keepMarker: true }))
+      : findParagraphs(lines, widened(showsWrapping(lines) ? 0 : Math.max(0, available)));
+  for (const paragraph of paragraphs) {
+    const isJustified = paragraph.align === 'justify' && paragraph.lines.length > 2;
+    if (!isJustified) paragraph.align = align;
+  }
+  return { ...text, ...widened(spareWidth(paragraphs, text)), paragraphs };
+}
+
+/** A sentence that runs on to the next line shows that the box is no wider than its text. */
+const showsWrapping = (lines: Line[]): boolean =>
+  lines.some(
+    (line, at) =>
+      at > 0 &&
+      !splitMarker(line) &&
+      /^\p{Ll}/u.test(lineText(line)) &&
+      !/^\p{Ll}/u.test(lineText(lines[0]!)),
+  );
+
+/** Half of what would let a line take the next one's first word. */
+function spareWidth(paragraphs: Paragraph[], text: Box): number {
+  const { size } = paragraphs[0]!.style;
+  let spare = SPARE_WIDTH * widthOf(text) + size;
+  for (const { lines, align } of paragraphs) {
+    if (align === 'justify') return 0.1 * size;
+    for (let at = 1; at < lines.length; at++) {
+      const [line, next] = [lines[at - 1]!, lines[at]!.words[0]!];
+      const used = align === 'left' ? line.right - text.left : widthOf(line);
+      const needed = UNSPACED.test(next.text) ? next.style.size : widthOf(next) + 0.25 * line.size;
+      spare = Math.min(spare, Math.max(0.3 * size, (used + needed - widthOf(text)) / 2));
+    }
+  }
+  return spare;
+}

@@ -1,0 +1,68 @@
+import { eastAsianFont, eastAsianLanguageOf } from '../../layout/fonts/families';
+import type { Paragraph, Run } from '../../layout/model';
+import { HANGUL, RIGHT_TO_LEFT, UNSPACED } from '../../layout/scripts';
+import type { TextStyle } from '../../pdf/page-content';
+import { escapeXml } from '../ooxml/xml';
+import { type Canvas, solidXml } from './canvas';
+
+/** PowerPoint prints a super- or subscript at about this share of its nominal size. */
+const SCRIPT_SCALE = 0.66;
+const SCRIPT_SHIFT = { super: 30_000, sub: -25_000 };
+/** In ems: an average letter's width, by which a font's misfit becomes letter spacing. */
+const LETTER_WIDTH = { proportional: 0.47, monospace: 0.6 };
+/** Letters that are pulled closer than this share of their width touch, so the font is made smaller instead. */
+const MIN_SQUEEZE = 0.92;
+const SLIDE_NUMBER_FIELD = '{B6F15528-21DE-4FAA-801E-634DDDAF4B2B}';
+
+/** PowerPoint cannot narrow or widen a font, so a stand-in gets its printed width from size and letter spacing. */
+export function fitOf(
+  style: TextStyle,
+  { fonts }: Canvas,
+): { family: string; size: number; spacing: number } {
+  const face = fonts.faceOf(style);
+  const stretch = face.scale / 100;
+  const size = face.size * Math.min(1, stretch / MIN_SQUEEZE);
+  const letter = style.monospace ? LETTER_WIDTH.monospace : LETTER_WIDTH.proportional;
+  return { family: face.family, size, spacing: (stretch * face.size - size) * letter };
+}
+
+/** Hundredths of a point, to the nearest tenth of a point that PowerPoint allows. */
+export const fontSize = (size: number, canvas: Canvas): number =>
+  Math.min(400_000, Math.max(100, 10 * Math.round(size * canvas.scale * 10)));
+
+export function runXml(run: Run, paragraph: Paragraph, canvas: Canvas, isSlideNumber = false): string {
+  const content = `${propertiesXml(run, paragraph, canvas)}<a:t>${escapeXml(run.text)}</a:t>`;
+  return isSlideNumber
+    ? `<a:fld id="${SLIDE_NUMBER_FIELD}" type="slidenum">${content}</a:fld>`
+    : `<a:r>${content}</a:r>`;
+}
+
+function propertiesXml(run: Run, paragraph: Paragraph, canvas: Canvas): string {
+  const { style, text } = run;
+  const fit = fitOf(style, canvas);
+  const size = run.script ? Math.min(fit.size / SCRIPT_SCALE, fitOf(paragraph.style, canvas).size) : fit.size;
+  const eastAsian = UNSPACED.test(text) || HANGUL.test(text) ? eastAsianLanguageOf(text) : undefined;
+  const complex = RIGHT_TO_LEFT.test(text) && (/[\u0590-\u05ff]/.test(text) ? 'he-IL' : 'ar-SA');
+  const language = eastAsian ?? complex;
+  const spacing = language ? 0 : Math.round(fit.spacing * canvas.scale * 100);
+  const attributes = [
+    language && `lang="${language}"`,
+    `sz="${fontSize(size, canvas)}"`,
+    style.bold && 'b="1"',
+    style.italic && 'i="1"',
+    run.underline && 'u="sng"',
+    run.strike && 'strike="sngStrike"',
+    spacing !== 0 && `spc="${spacing}"`,
+    run.script && `baseline="${SCRIPT_SHIFT[run.script]}"`,
+  ];
+  const family = escapeXml(fit.family);
+  const children = [
+    solidXml(style.colour),
+    run.highlight && `<a:highlight><a:srgbClr val="${run.highlight}"/></a:highlight>`,
+    `<a:latin typeface="${family}"/>`,
+    eastAsian && `<a:ea typeface="${eastAsianFont(style, eastAsian)}"/>`,
+    complex && `<a:cs typeface="${family}"/>`,
+    run.link && canvas.linkXml(run.link),
+  ];
+  return `<a:rPr ${attributes.filter(Boolean).join(' ')}>${children.filter(Boolean).join('')}</a:rPr>`;
+}

@@ -2,7 +2,7 @@ import { centreX, unionOf, widthOf } from '../../geometry';
 import { countOf } from './shares';
 import { slotAt } from './sorted';
 import type { Table, TableCell } from './table';
-import { kindOf } from './text-kinds';
+import { kindOf, startsInLowerCase } from './text-kinds';
 
 export interface Continuation {
   /** How many rows at the top only repeat the header. */
@@ -75,4 +75,23 @@ function repeatedRowsOf(previous: Table, next: Table): number {
     count < Math.min(previous.headerRows, next.headerRows)
     ? 0
     : count;
+}
+
+/** Whether the page break has cut a row in two: the last of `previous`, and row `row` of `next`. */
+export function cutsRow(previous: Table, next: Table, row: number): boolean {
+  const filled = ({ cells }: Table, at: number) =>
+    cells.filter((cell) => cell.row === at && cell.words.length > 0);
+  const [head, rest] = [filled(previous, previous.rowEdges.length - 2), filled(next, row)];
+  if (rest.length === 0 || next.cells.some((cell) => cell.row === row && cell.rowSpan * cell.columnSpan > 1))
+    return false;
+  const hasAmount = (cells: TableCell[]) =>
+    cells.some((cell) => cell.column > 0 && kindOf(textOf(cell)) === 'value');
+  if (hasAmount(head) && hasAmount(rest)) return false;
+  if (rest[0]!.column === 0) return !hasAmount(rest) && rest.every((cell) => startsInLowerCase(textOf(cell)));
+  const firstCells = previous.cells.filter((cell) => cell.column === 0);
+  return (
+    hasAmount(head) ||
+    hasAmount(rest) ||
+    firstCells.every((cell) => cell.words.length > 0 && cell.rowSpan === 1)
+  );
 }

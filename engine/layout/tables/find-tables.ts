@@ -2,9 +2,9 @@ import { areaOf, type Box, centreX, holdsCentreOf, overlapX, overlapY, unionOf }
 import type { PageContent, Word } from '../../pdf/page-content';
 import { type DrawingOrder, drawingOrderOf } from './drawing-order';
 import { dressGrid } from './dress-grid';
-import { type Lattice, latticesOf } from './lattices';
+import { joinedSideways, type Lattice, latticesOf } from './lattices';
 import { type OpenTable, openGridOf, openTableOf } from './open-grid';
-import { partingOf } from './parting';
+import { asBlocks, partingOf } from './parting';
 import { isOpenTable, isRuledTable } from './plausibility';
 import { growRegion, seedsOf } from './regions';
 import { ruledGridOf } from './ruled-grid';
@@ -13,12 +13,15 @@ import { withoutRunningText } from './running-text';
 import { shadingOf } from './shading';
 import { countOf } from './shares';
 import { slotAt } from './sorted';
-import { keepPhrases, type Strip, stripsOf } from './strips';
+import { isValue, keepPhrases, type Strip, stripsOf } from './strips';
 import { boxOfGrid, type Grid, type Table } from './table';
+import { taggedTablesOf } from './tagged';
 
 export interface TableOptions {
   /** Gives every record a row, even where the author typed several into one ruled cell. */
   rowPerRecord?: boolean;
+  /** The table that ended the page before. A lone row that carries it on could not be told from text otherwise. */
+  previous?: Table;
 }
 
 interface Sheet {
@@ -33,7 +36,10 @@ interface Sheet {
  * Rules that touch each other enclose the cells of ruled tables. What text remains, paragraphs
  * aside, is searched for runs of lines that share their columns.
  */
-export function findTables(page: PageContent, { rowPerRecord = false }: TableOptions = {}): Table[] {
+export function findTables(
+  page: PageContent,
+  { rowPerRecord = false, previous }: TableOptions = {},
+): Table[] {
   const shading = shadingOf(page);
   const rules = rulesOf(page, shading);
   const sheet = { page, rules, order: drawingOrderOf(page.words) };
@@ -43,7 +49,8 @@ export function findTables(page: PageContent, { rowPerRecord = false }: TableOpt
   const ruled: Grid[] = [];
   const fragments: Grid[] = [];
   let free = page.words;
-  for (const lattice of latticesOf(rules).sort((a, b) => areaOf(b) - areaOf(a))) {
+  const lattices = rowPerRecord ? latticesOf(rules) : joinedSideways(latticesOf(rules));
+  for (const lattice of lattices.sort((a, b) => areaOf(b) - areaOf(a))) {
     const words = free.filter((word) => holdsCentreOf(lattice, word));
     if (words.length < 2) continue;
     const grid = ruledGridOf(lattice, cut(words), words, sheet.order, !rowPerRecord);
@@ -55,11 +62,17 @@ export function findTables(page: PageContent, { rowPerRecord = false }: TableOpt
     }
   }
 
-  const { strips, prose } = withoutRunningText(cut(free), sheet.order);
-  const open = openTablesIn(strips, [...prose, ...ruled.map(boxOfGrid)], sheet).map((table) =>
-    openGridOf(table, rules),
+  const tagged = taggedTablesOf(free, rules.rails).filter(
+    (table) =>
+      !ruled.some((grid) => overlaps(boxOfGrid(grid), table)) &&
+      !free.some((word) => !word.tag?.cell && holdsCentreOf(table, word)),
   );
-  const grids = [...ruled, ...open];
+  free = free.filter((word) => !tagged.some((table) => holdsCentreOf(table, word)));
+  const { strips, prose } = withoutRunningText(cut(free), sheet.order);
+  const obstacles = [...prose, ...ruled.map(boxOfGrid), ...tagged];
+  const open = openTablesIn(strips, obstacles, sheet);
+  if (previous) open.push(...loneRowOf(previous, strips, [...obstacles, ...open], sheet));
+  const grids = [...ruled, ...[...tagged, ...open].map((table) => openGridOf(table, rules))];
   for (const fragment of fragments) {
     const isClear = !grids.some((grid) => overlaps(boxOfGrid(grid), boxOfGrid(fragment)));
     if (isClear && standsAlone(fragment, rules, rowPerRecord)) grids.push(fragment);
@@ -91,12 +104,7 @@ function isFragment(grid: Grid, lattice: Lattice, words: Word[]): boolean {
       [],
       new Set(),
     );
-  const keepsColumns = ({ phrases }: Strip) =>
-    phrases.length > Math.max(1, (columnEdges.length - 1) / 2) &&
-    phrases.every(
-      (phrase) => slotAt(columnEdges, phrase.left + 1) === slotAt(columnEdges, phrase.right - 1),
-    ) &&
-    new Set(phrases.map((phrase) => slotAt(columnEdges, centreX(phrase)))).size === phrases.length;
+  const keepsColumns = (strip: Strip) => keepsTo(columnEdges, strip);
   const below = near({ ...lattice, top: lattice.bottom, bottom: lattice.bottom + 4 * size });
   if (height <= 3 && below.some(keepsColumns) && grid.headerRows >= height - 1) return true;
   const above = near({ ...lattice, top: lattice.top - 2.5 * size, bottom: lattice.top });
@@ -127,6 +135,30 @@ function standsAlone(grid: Grid, { posts }: Rules, rowPerRecord: boolean): boole
   return !rowPerRecord && grid.columnEdges.every(isDrawn);
 }
 
+/** The most lines of running header above a table that goes on from the page before. */
+const MAX_LINES_ABOVE = 6;
+
+function loneRowOf(previous: Table, strips: Strip[], obstacles: Box[], { rules, order }: Sheet): OpenTable[] {
+  const seed = strips
+    .slice(0, MAX_LINES_ABOVE)
+    .find(
+      (strip) =>
+        strip.phrases.length > 2 && isValue(strip.phrases.at(-1)!) && keepsTo(previous.columnEdges, strip),
+    );
+  if (!seed || obstacles.some((box) => box.top < seed.bottom)) return [];
+  const table = openTableOf(growRegion({ strips, rails: rules.rails, obstacles }, seed), rules, order);
+  return table ? [table] : [];
+}
+
+/** Whether a strip fills most of these columns, with one phrase inside each. */
+function keepsTo(edges: number[], { phrases }: Strip): boolean {
+  return (
+    phrases.length > Math.max(1, (edges.length - 1) / 2) &&
+    phrases.every((phrase) => slotAt(edges, phrase.left + 1) === slotAt(edges, phrase.right - 1)) &&
+    new Set(phrases.map((phrase) => slotAt(edges, centreX(phrase)))).size === phrases.length
+  );
+}
+
 function openTablesIn(all: Strip[], obstacles: Box[], sheet: Sheet): OpenTable[] {
   const { page, rules, order } = sheet;
   const tables: OpenTable[] = [];
@@ -147,7 +179,7 @@ function openTablesIn(all: Strip[], obstacles: Box[], sheet: Sheet): OpenTable[]
         tables.push(...openTablesIn(half, obstacles, sheet));
       }
     } else if (isOpenTable(table, page, rules.rails) && !tables.some((other) => overlaps(other, table)))
-      tables.push(table);
+      tables.push(asBlocks(table, order) ?? table);
   }
   return tables;
 }

@@ -35,6 +35,30 @@ export function latticesOf({ rails, posts }: Rules): Lattice[] {
     .map(latticeOf);
 }
 
+/** Points: the widest gap that an unruled spacer column leaves between two parts of one table. */
+const MAX_SPACER = 40;
+
+/** Joins neighbours that are ruled on the same lines, as two signature blocks are. */
+export function joinedSideways(lattices: Lattice[]): Lattice[] {
+  const joined: Lattice[] = [];
+  for (const lattice of lattices.toSorted((a, b) => a.left - b.left)) {
+    const index = joined.findIndex(
+      (other) =>
+        Math.abs(lattice.left - other.right) < MAX_SPACER &&
+        Math.abs(lattice.top - other.top) + Math.abs(lattice.bottom - other.bottom) < 1 &&
+        [lattice, other].every(({ rails, posts }) => rails.length > 2 && posts.some((post) => post.border)),
+    );
+    const other = joined[index];
+    if (!other) joined.push(lattice);
+    else
+      joined[index] = latticeOf({
+        rails: [...other.rails, ...lattice.rails].sort((a, b) => a.at - b.at),
+        posts: [...other.posts, ...lattice.posts],
+      });
+  }
+  return joined;
+}
+
 function latticeOf({ rails, posts }: Rules): Lattice {
   return {
     rails,

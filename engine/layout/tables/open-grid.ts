@@ -65,9 +65,9 @@ export function openGridOf(table: OpenTable, rules: Rules): Grid {
   const above = longest(railsIn(table.top - RULE_REACH * size, table.top + size / 3).toReversed());
   const below = longest(railsIn(table.bottom - size / 5, table.bottom + RULE_REACH * size));
   const between = blocks.slice(1).map((block, index) => {
-    const [upper, lower] = [blocks[index]!.at(-1)!, block[0]!];
+    const [upper, lower] = [unionOf(blocks[index]!), unionOf(block)];
     return (
-      longest(railsIn(upper.baseline, lower.baseline - lower.size / 2))?.at ?? (upper.bottom + lower.top) / 2
+      longest(railsIn(upper.bottom - size / 3, lower.top + size / 2))?.at ?? (upper.bottom + lower.top) / 2
     );
   });
   const rowEdges = ascending([

@@ -2,10 +2,11 @@ import { type Column, holdsValues } from './columns';
 import type { DrawingOrder } from './drawing-order';
 import type { OpenTable } from './open-grid';
 import { type Rule, rulesBetween } from './rules';
-import { phrasesOf } from './strips';
+import { type Phrase, phraseOf, phrasesOf, stripOf } from './strips';
 
 /** In ems: the least gap between two things that only happen to stand side by side. */
 const MIN_GAP = 2;
+const MAX_BLOCK_LINES = 10;
 
 /** Where a supposed table is really two, or one with an address beside it. */
 export function partingOf(table: OpenTable, rails: Rule[], order: DrawingOrder): number | undefined {
@@ -33,8 +34,45 @@ export function partingOf(table: OpenTable, rails: Rule[], order: DrawingOrder):
 function isAside(block: Column[], pairs: Column[], order: DrawingOrder): boolean {
   if (block.length !== 1 || pairs.length !== 2 || holdsValues(block[0]!) || holdsValues(pairs[0]!))
     return false;
-  const [aside, labels, values] = [...block, ...pairs].map(({ phrases }) => phrases.map(order.first));
-  const mingle = (a: number[] = [], b: number[] = []) =>
-    Math.min(...a) < Math.max(...b) && Math.min(...b) < Math.max(...a);
-  return mingle(labels, values) && !mingle(aside, labels) && aside!.length > 1;
+
+  const [aside, labels, values] = [block[0]!, pairs[0]!, pairs[1]!];
+  return mingle(labels, values, order) && !mingle(aside, labels, order) && aside.phrases.length > 1;
+}
+
+function mingle(one: Column, other: Column, order: DrawingOrder): boolean {
+  const [a, b] = [one.phrases.map(order.first), other.phrases.map(order.first)];
+  return Math.min(...a) < Math.max(...b) && Math.min(...b) < Math.max(...a);
+}
+
+/** Blocks of unequal length that are drawn one after another, as in a letterhead, are one row of cells. */
+export function asBlocks(table: OpenTable, order: DrawingOrder): OpenTable | undefined {
+  const { columns, header, rows } = table;
+  const strips = [...header, ...rows.flat()];
+  const starts = columns.filter(
+    (column, index) => index === 0 || !mingle(columns[index - 1]!, column, order),
+  );
+  if (starts.length < 2 || strips.length > MAX_BLOCK_LINES || starts.some(holdsValues)) return undefined;
+  const blocks = starts.map((): Phrase[] => []);
+  for (const phrase of phrasesOf(strips)) {
+    blocks[
+      Math.max(
+        0,
+        starts.findLastIndex((start) => start.left < phrase.right),
+      )
+    ]!.push(phrase);
+  }
+  if (
+    blocks.some((block) => block.length === 0) ||
+    new Set(starts.map((start) => start.phrases.length)).size +
+      new Set(blocks.map((block) => block.length)).size ===
+      2
+  )
+    return undefined;
+  const row = stripOf(blocks.map((block) => phraseOf(block.flatMap((phrase) => phrase.words))));
+  return {
+    ...table,
+    header: [],
+    rows: [[row]],
+    columns: row.phrases.map((phrase) => ({ left: phrase.left, right: phrase.right, phrases: [phrase] })),
+  };
 }

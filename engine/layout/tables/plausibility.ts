@@ -1,5 +1,5 @@
 import { areaOf, type Box, heightOf, holdsCentreOf, intersectionOf, isEmpty, widthOf } from '../../geometry';
-import type { PageContent } from '../../pdf/page-content';
+import type { PageContent, Shape } from '../../pdf/page-content';
 import { quantile, sumOf } from '../statistics';
 import { type Column, holdsValues, linesUp } from './columns';
 import type { Lattice } from './lattices';
@@ -60,6 +60,9 @@ export function isRuledTable(grid: Grid, lattice: Lattice, page: PageContent): b
   const filledArea = sumOf(filled, (cell) => areaOf(boxOf(cell))) / areaOf(box);
   const isSparse = filled.length < cells.length / 2;
   if (!isBlankForm && (filled.length < cells.length / 3 || filledArea < 0.3)) return false;
+  const touches = (shape: Shape) =>
+    shape.kind === 'path' && !isEmpty(intersectionOf(shape, box)) && !isInside(box, shape);
+  if (filled.length < 4 && page.shapes.some(touches)) return false;
   const curves = artworkIn(box, page, size).filter(
     (art) => !cells.some((cell) => isInside(art, boxOf(cell))),
   );

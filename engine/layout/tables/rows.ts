@@ -93,7 +93,7 @@ function entriesOf(strips: Strip[], columns: Column[], order: DrawingOrder): Ent
       cells.size === 1 &&
       values.length === 0 &&
       first > 0 &&
-      (first < last ? ofValues[last]! : ofValues[first]! && strip.phrases[0]!.words.length > 2);
+      (first < last ? ofValues[last]! : ofValues[first]! && /^\p{Lu}.{7}/u.test(strip.phrases[0]!.text));
     return { strip, cells, values, isRecord, isBanner, firstDrawn, lastDrawn };
   });
 }
@@ -132,13 +132,10 @@ function habitsOf(entries: Entry[], columns: Column[]): Habits {
 
 const isBold = ({ strip }: Entry): boolean => strip.phrases[0]!.style.bold;
 
-const opensWithHeading = ([first, second]: Entry[]): boolean =>
-  !!second &&
-  first!.cells.size === 1 &&
-  second.isRecord &&
-  second.cells.has(0) &&
-  isBold(first!) &&
-  !isBold(second);
+function opensWithHeading([first, second]: Entry[]): boolean {
+  if (!first || !second?.isRecord || !second.cells.has(0)) return false;
+  return first.isBanner || (first.cells.size === 1 && isBold(first) && !isBold(second));
+}
 
 /** Joins lines where the evidence is strongest first, and never two records. */
 function partBand(band: Entry[], habits: Habits): Entry[][] {

@@ -5,10 +5,12 @@ import type { DrawingOrder } from './drawing-order';
 import { edgesOf, type Fence, fencesOf, isDrawn, isImplied } from './fences';
 import { crosses, withImpliedColumns, withImpliedRows } from './implied-fences';
 import type { Lattice } from './lattices';
+import { readsAsProse } from './running-text';
 import { countOf, shareOf } from './shares';
 import { slotAt } from './sorted';
 import { isValue, type Phrase, phrasesOf, type Strip } from './strips';
 import type { Grid, GridCell } from './table';
+import { withTaggedFences } from './tagged';
 import { isYear, kindOf, startsInLowerCase } from './text-kinds';
 
 /** More slots than a page of print can hold: graph paper or a barcode. */
@@ -34,14 +36,20 @@ export function ruledGridOf(
   const columns = withImpliedColumns(drawnColumns, drawnRows, strips);
   const rows = withImpliedRows(drawnRows, columns, strips, order, keepDrawnCells);
 
-  const [xs, ys] = [edgesOf(columns), edgesOf(rows)];
-  const { cells, owners } = enclose(columns, rows, strips);
-  const place = (word: Word, x: number, y: number) => owners[slotAt(ys, y)]![slotAt(xs, x)]!.words.push(word);
-  for (const phrase of phrasesOf(strips)) {
-    for (const word of phrase.words) place(word, centreX(word), phrase.baseline - phrase.style.size / 3);
-  }
-  for (const word of words) if (word.angle !== 0) place(word, centreX(word), centreY(word));
-  const grid = withoutIdleEdges({ columnEdges: xs, rowEdges: ys, cells, headerRows: 0 });
+  const fill = (across: Fence[], down: Fence[]): Grid => {
+    const [xs, ys] = [edgesOf(across), edgesOf(down)];
+    const { cells, owners } = enclose(across, down, strips);
+    const place = (word: Word, y: number) =>
+      owners[slotAt(ys, y)]![slotAt(xs, centreX(word))]!.words.push(word);
+    for (const phrase of phrasesOf(strips)) {
+      for (const word of phrase.words) place(word, phrase.baseline - phrase.style.size / 3);
+    }
+    for (const word of words) if (word.angle !== 0) place(word, centreY(word));
+    return { columnEdges: xs, rowEdges: ys, cells, headerRows: 0 };
+  };
+  const drawn = fill(columns, rows);
+  const tagged = withTaggedFences(drawn, columns, rows);
+  const grid = withoutIdleEdges(tagged ? fill(tagged.columns, tagged.rows) : drawn);
   return { ...grid, headerRows: headerRowsOf(grid) };
 }
 
@@ -50,8 +58,14 @@ function enclose(columns: Fence[], rows: Fence[], strips: Strip[]) {
   const [width, height] = [xs.length - 1, ys.length - 1];
   const texts = ys.slice(1).map((): Phrase[] => []);
   for (const phrase of phrasesOf(strips)) texts[slotAt(ys, centreY(phrase))]!.push(phrase);
-  const textAt = (row: number, column: number) =>
-    texts[row]!.filter((phrase) => slotAt(xs, centreX(phrase)) === column);
+  const slotTexts = new Map<number, Phrase[]>();
+  texts.forEach((phrases, row) => {
+    for (const phrase of phrases) {
+      const slot = row * width + slotAt(xs, centreX(phrase));
+      slotTexts.set(slot, [...(slotTexts.get(slot) ?? []), phrase]);
+    }
+  });
+  const textAt = (row: number, column: number) => slotTexts.get(row * width + column) ?? [];
 
   const isWalled = (row: number, edge: number): boolean => {
     const [fence, top, bottom] = [columns[edge]!, ys[row]!, ys[row + 1]!];
@@ -62,24 +76,33 @@ function enclose(columns: Fence[], rows: Fence[], strips: Strip[]) {
       !texts[row]!.some((phrase) => crosses(phrase, fence.at))
     );
   };
-  /** A column without rules still has a cell in each row if its lines keep step with their rows. */
-  const keepsStep = (edge: number, column: number): boolean => {
-    const isInStep = (row: number) => {
-      const [first] = row >= 0 && row < height ? textAt(row, column) : [];
-      const isLevel = (other: Phrase) =>
-        other !== first && Math.abs(other.baseline - first!.baseline) < first!.style.size / 4;
-      return first && !startsInLowerCase(first.text) && texts[row]!.some(isLevel) ? first : undefined;
-    };
-    const [upper, lower] = [isInStep(edge - 1), isInStep(edge)];
-    if (!lower) return false;
-    if (upper && isValue(upper) && isValue(lower)) return true;
-    const open = countOf(rows.slice(1, -1), (fence) => !isDrawn(fence, xs[column]!, xs[column + 1]!));
-    return open > 0.7 * (height - 1) && open > 2 && shareOf(texts, (_, row) => isInStep(row)) > 0.6;
+  const lineInStep = (row: number, column: number): Phrase | undefined => {
+    const [first] = textAt(row, column);
+    const isLevel = (other: Phrase) =>
+      other !== first && Math.abs(other.baseline - first!.baseline) < other.style.size / 4;
+    return first && texts[row]!.some(isLevel) ? first : undefined;
+  };
+  /** A column without rules still has a cell in each row if its lines keep step with the rows. */
+  const keepsStep = xs.slice(1).map((right, column) => {
+    const open = countOf(rows.slice(1, -1), (fence) => !isDrawn(fence, xs[column]!, right));
+    if (open < 3 || open < 0.7 * (height - 1)) return false;
+    const lines = texts.flatMap((_, row) => lineInStep(row, column) ?? []);
+    const isAllInStep =
+      lines.length > 3 && lines.length === countOf(texts, (_, row) => textAt(row, column).length);
+    return (
+      (lines.length > 0.6 * height || (isAllInStep && open >= height - 2)) &&
+      !readsAsProse(lines) &&
+      (open >= height - 2 || !lines.some(({ text }) => startsInLowerCase(text)))
+    );
+  });
+  const isParted = (edge: number, column: number): boolean => {
+    const [upper, lower] = [lineInStep(edge - 1, column), lineInStep(edge, column)];
+    return keepsStep[column]! || (!!upper && !!lower && isValue(upper) && isValue(lower));
   };
   const isFloored = (edge: number, column: number): boolean =>
     isDrawn(rows[edge]!, xs[column]!, xs[column + 1]!) ||
     isImplied(rows[edge]!, xs[column]!, xs[column + 1]!) ||
-    keepsStep(edge, column);
+    isParted(edge, column);
 
   const owners = texts.map(() => new Array<GridCell>(width));
   const cells: GridCell[] = [];

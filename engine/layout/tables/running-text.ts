@@ -19,11 +19,14 @@ const MAX_PARAGRAPH_GAP = 3;
 /** Takes paragraphs out of the strips, so that a table beside or between them stands alone. */
 export function withoutRunningText(strips: Strip[], order: DrawingOrder): { strips: Strip[]; prose: Box[] } {
   const drawn = phrasesOf(strips).sort((a, b) => order.first(a) - order.first(b));
+  const neighbours = new Map(
+    strips.flatMap(({ phrases }) => phrases.slice(1).map((next, index) => [phrases[index]!, next] as const)),
+  );
   const taken = new Set<Phrase>();
   const paragraphs: Box[] = [];
   for (let start = 0, end = 1; start < drawn.length; start = end++) {
     while (end < drawn.length && wrapsTo(drawn[end - 1]!, drawn[end]!)) end++;
-    if (end - start > 1 && opensNextBlock(drawn, end - 1)) end--;
+    if (end - start > 1 && opensNextBlock(drawn, end - 1, neighbours)) end--;
     if (end - start < MIN_LINES) continue;
     const lines = drawn.slice(start, end);
     const box = unionOf(lines);
@@ -49,16 +52,10 @@ const isRowBeside = (box: Box, strip: Strip): boolean =>
   );
 
 /** A table's first cell may sit where a paragraph's next line would, but lower or with a neighbour. */
-function opensNextBlock(drawn: Phrase[], index: number): boolean {
-  const [before, upper, phrase, next] = [
-    drawn[index - 2],
-    drawn[index - 1]!,
-    drawn[index]!,
-    drawn[index + 1],
-  ];
-  const step = phrase.baseline - upper.baseline;
-  const isLower = !!before && step > 1.2 * (upper.baseline - before.baseline);
-  return isLower || (!!next && isBeside(phrase, next) && next.left < upper.right);
+function opensNextBlock(drawn: Phrase[], index: number, neighbours: Map<Phrase, Phrase>): boolean {
+  const [before, upper, phrase] = [drawn[index - 2], drawn[index - 1]!, drawn[index]!];
+  const isLower = !!before && phrase.baseline - upper.baseline > 1.2 * (upper.baseline - before.baseline);
+  return isLower || (neighbours.get(phrase)?.left ?? Infinity) < upper.right;
 }
 
 function wrapsTo(upper: Phrase, lower: Phrase): boolean {

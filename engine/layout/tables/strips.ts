@@ -5,7 +5,15 @@ import type { Line } from '../model';
 import { lineText } from '../text';
 import { type Rule, rulesBetween } from './rules';
 import { countOf } from './shares';
-import { isBullet, isCurrency, isDots, isTypedRule, kindOf, type TextKind } from './text-kinds';
+import {
+  isBullet,
+  isCurrency,
+  isDots,
+  isTypedRule,
+  kindOf,
+  startsInLowerCase,
+  type TextKind,
+} from './text-kinds';
 
 /** Words on one line that are too close together to be in different cells. */
 export interface Phrase extends Box {
@@ -137,21 +145,22 @@ const isDottedBlank = (dots: Word, previous: Word | undefined): boolean =>
   dots.left - previous.right > PHRASE_GAP * dots.style.size &&
   (kindOf(previous.text) !== 'text' || isDots(previous.text));
 
-/** Words that justification has pushed apart have drawn spaces and equal gaps, but unequal widths. */
+/** Words that justification has pushed apart have equal gaps but unequal widths. */
 function isJustified(words: Word[], index: number): boolean {
   const gapBefore = (at: number) => {
     const [before, word] = [words[at - 1], words[at]];
-    return before?.spaceAfter && word ? word.left - before.right : Number.NaN;
+    return before && word ? word.left - before.right : Number.NaN;
   };
   const [word, gap] = [words[index]!, gapBefore(index)];
   if (!(gap < JUSTIFIED_GAP * word.style.size) || word.style.monospace) return false;
   return [index - 1, index + 1].some((other) => {
-    if (!(Math.abs(gapBefore(other) - gap) < word.style.size / 50)) return false;
+    if (!(Math.abs(gapBefore(other) - gap) < word.style.size / 20)) return false;
     const three = words.slice(Math.min(index, other) - 1, Math.max(index, other) + 1);
-    return (
-      countOf(three, ({ text }) => kindOf(text) === 'text') > 1 &&
-      new Set(three.map((each) => Math.round(widthOf(each)))).size === 3
+    const isSentence = three.some(
+      ({ text, spaceAfter }) => (spaceAfter && kindOf(text) === 'text') || startsInLowerCase(text),
     );
+    const hasWords = countOf(three, ({ text }) => kindOf(text) === 'text') > 1;
+    return isSentence && hasWords && new Set(three.map((each) => Math.round(widthOf(each)))).size === 3;
   });
 }
 
@@ -169,7 +178,7 @@ function carriesOn(run: Word[], word: Word, next: Word | undefined, drawsSpaces:
   const gap = (word.left - last.right) / Math.max(word.style.size, last.style.size);
   const spaceGap = last.style.monospace
     ? TYPEWRITER_GAP
-    : drawsSpaces && !last.spaceAfter
+    : drawsSpaces && !last.spaceAfter && !startsInLowerCase(word.text)
       ? UNDRAWN_GAP
       : PHRASE_GAP;
   if (gap <= spaceGap) return true;
@@ -183,11 +192,10 @@ function carriesOn(run: Word[], word: Word, next: Word | undefined, drawsSpaces:
       (word.text === '€' && (!next || next.left - word.right > word.left - last.right))
     );
   }
-  return (
-    last.spaceAfter &&
-    gap < STRETCHED_SPACE &&
-    (/^\p{Ll}/u.test(word.text) || /\p{L}[.,:;]$/u.test(last.text))
-  );
+  if (gap > STRETCHED_SPACE) return false;
+  return startsInLowerCase(word.text)
+    ? /\p{L}\W?$/u.test(last.text)
+    : last.spaceAfter && /\p{L}[.,:;]$/u.test(last.text);
 }
 
 /** Parts numbers in columns so narrow that only a space lies between them, but not `1 234,50`. */

@@ -1,10 +1,10 @@
 import { groupLines, splitAtGaps } from '../../layout/lines';
 import type { Line } from '../../layout/model';
-import { looseContinuationOf } from '../../layout/tables/continuation';
+import { cutsRow, looseContinuationOf } from '../../layout/tables/continuation';
 import { findTables } from '../../layout/tables/find-tables';
 import { countOf } from '../../layout/tables/shares';
 import type { Table } from '../../layout/tables/table';
-import { isCaption, kindOf } from '../../layout/tables/text-kinds';
+import { isCaption } from '../../layout/tables/text-kinds';
 import type { PageContent } from '../../pdf/page-content';
 import { Block } from './block';
 import { cellText } from './cell-text';
@@ -27,6 +27,7 @@ interface Unfinished {
   block: Block;
   /** Its first part, which has the header. */
   first: Table;
+  last: Table;
   title: string;
   linesBelow: number;
 }
@@ -41,7 +42,9 @@ export class Gatherer {
   constructor(readonly styles: Styles) {}
 
   addPage(page: PageContent): void {
-    const found = findTables(page, { rowPerRecord: true }).filter(fitsExcel);
+    const found = findTables(page, { rowPerRecord: true, previous: this.#unfinished?.last }).filter(
+      fitsExcel,
+    );
     const tables = found.map(withoutCaptions);
     const taken = new Set(
       tables.flatMap((table) => table.cells.flatMap((cell) => cell.words).concat(table.ornaments)),
@@ -65,7 +68,11 @@ export class Gatherer {
           countOf(lines, (line) => line.baseline < table.top),
         );
       const linesBelow = countOf(lines, (line) => line.baseline > table.bottom);
-      this.#unfinished = { ...(carried ?? this.#start(table, title, page.index + 1)), linesBelow };
+      this.#unfinished = {
+        ...(carried ?? this.#start(table, title, page.index + 1)),
+        last: table,
+        linesBelow,
+      };
       before = undefined;
     }
   }
@@ -75,7 +82,7 @@ export class Gatherer {
     this.texts.at(-1)?.pack();
   }
 
-  #start(table: Table, title: string, pageNumber: number): Omit<Unfinished, 'linesBelow'> {
+  #start(table: Table, title: string, pageNumber: number): Omit<Unfinished, 'last' | 'linesBelow'> {
     this.tables.at(-1)?.pack();
     const { rows, headerRows } = rowsOf(table, this.styles);
     const block = new Block(
@@ -102,7 +109,7 @@ export class Gatherer {
       continuation.columns,
     );
     const last = before.block.lastRow;
-    if (last && rows[0] && isRestOf(last, rows[0])) finishRow(last, rows.shift()!);
+    if (last && cutsRow(before.last, table, continuation.repeatedRows)) finishRow(last, rows.shift()!);
     before.block.append(rows);
     return before;
   }
@@ -135,25 +142,9 @@ const fitsExcel = ({ cells }: Table): boolean =>
     ({ words }) => words.reduce((length, word) => length + word.text.length + 1, 0) < MAX_CELL_LENGTH / 2,
   );
 
-/** Whether a page break has cut one row in two: the second part has no first cell, and one part no amount. */
-function isRestOf(last: Row, next: Row): boolean {
-  const hasAmount = (row: Row) => row.some(([column, text]) => column > 0 && kindOf(text) === 'value');
-  const isPlain = (row: Row) => row.every(([, , , columnSpan, rowSpan]) => columnSpan * rowSpan === 1);
-  const fits = next.every(
-    ([column, text]) =>
-      !text || last.some((cell) => cell[0] === column && cell[1].length + text.length < MAX_CELL_LENGTH),
-  );
-  return (
-    !next.some(([column, text]) => column === 0 && text) &&
-    hasAmount(last) !== hasAmount(next) &&
-    fits &&
-    isPlain(next)
-  );
-}
-
 function finishRow(last: Row, rest: Row): void {
   for (const [column, text] of rest) {
-    const cell = last.find((each) => each[0] === column);
+    const cell = last.findLast((each) => each[0] <= column) ?? last[0];
     if (cell && text) cell[1] = `${cell[1]} ${text}`.trim();
   }
 }

@@ -83,8 +83,8 @@ export const viewerMethods = {
   close: { params: nothing, result: nothing },
   setMode: { params: ReadingMode, result: nothing },
   goTo: { params: Destination, result: nothing },
-  /** Reports through `searchChanged` until it is done or cancelled. An empty query clears the hits. */
-  search: { params: v.string(), result: nothing },
+  /** Reports through `searchChanged`. An empty query only gathers the text for the next; null stops that too. */
+  search: { params: v.nullable(v.string()), result: nothing },
   showHit: { params: count, result: nothing },
   listHits: { params: count, result: v.array(Hit) },
   outline: { params: nothing, result: v.array(OutlineEntry) },

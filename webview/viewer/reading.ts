@@ -1,5 +1,5 @@
 import type { Call } from '#contract/channel';
-import type { Appearance, Place, ReadingMode, viewerHostMethods } from '#contract/viewer';
+import type { Appearance, Place, ReadingMode, SearchStatus, viewerHostMethods } from '#contract/viewer';
 import type { LinkTarget } from '../pdfjs/annotation-types';
 import type { Size } from '../pdfjs/page-geometry';
 import type { RangedDocument } from '../pdfjs/ranged-document';
@@ -66,19 +66,16 @@ export class Reading {
     this.#moved('layout');
   }
 
-  async find(query: string): Promise<void> {
+  async find(query: string | null): Promise<void> {
+    const { document, viewport } = this;
+    const report = (status: SearchStatus): void => void this.call('searchChanged', status);
     this.search?.end();
-    this.search = undefined;
-    if (!query) return this.#text.stop();
-    this.search = new Search(query, {
-      document: this.document,
-      text: this.#text,
-      viewport: this.viewport,
-      pages: this.#pages,
-      report: (status) => void this.call('searchChanged', status),
-    });
-    this.search.begin();
-    await this.#text.load(this.viewport.page);
+    this.search = query
+      ? new Search(query, { document, viewport, text: this.#text, pages: this.#pages, report })
+      : undefined;
+    this.search?.begin();
+    if (query === null) this.#text.stop();
+    else await this.#text.load(viewport.page);
   }
 
   destroy(): void {

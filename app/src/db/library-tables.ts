@@ -29,6 +29,8 @@ export const viewStates = sqliteTable('view_states', {
   documentId: text().primaryKey(),
   mode: text({ enum: ['single', 'continuous'] }).notNull(),
   page: integer().notNull(),
+  /** How far down the page the top of the view was, as a fraction of its height. */
+  pageOffset: real().notNull().default(0),
   zoom: real().notNull(),
 });
 export type ViewState = typeof viewStates.$inferSelect;

@@ -1,8 +1,9 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
 import { library } from './migrations/001-library';
+import { reader } from './migrations/002-reader';
 
 /** The database's `user_version` counts those that have run. A released one is never edited. */
-export const MIGRATIONS: string[] = [library];
+export const MIGRATIONS: string[] = [library, reader];
 
 export async function migrate(sqlite: SQLiteDatabase, migrations = MIGRATIONS): Promise<void> {
   const version =

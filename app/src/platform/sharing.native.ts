@@ -1,5 +1,6 @@
 import { File } from 'expo-file-system';
 import { startActivityAsync } from 'expo-intent-launcher';
+import { printAsync } from 'expo-print';
 import { Platform, Share } from 'react-native';
 import SystemShare from 'react-native-share';
 import { newDraftFolder } from '@/storage/drafts';
@@ -43,6 +44,15 @@ export const sharing: Sharing = {
       });
     } catch (cause) {
       throw new Error('No app on this phone opens this kind of file', { cause });
+    }
+  },
+
+  async print(pdf) {
+    try {
+      await printAsync({ uri: await copyFor(pdf) });
+    } catch (error) {
+      // iOS rejects when the user closes its print sheet.
+      if ((error as { code?: string }).code !== 'ERR_PRINT_INCOMPLETE') throw error;
     }
   },
 

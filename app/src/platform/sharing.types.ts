@@ -9,6 +9,7 @@ export interface OutgoingFile {
 export interface Sharing {
   sendFiles(outgoing: OutgoingFile[]): Promise<void>;
   openWith(outgoing: OutgoingFile): Promise<void>;
+  print(pdf: OutgoingFile): Promise<void>;
   /** Says `copied` where there is no share sheet and the text went to the clipboard. */
   sendText(text: string): Promise<'shared' | 'copied'>;
 }

@@ -22,6 +22,9 @@ async function share(data: ShareData): Promise<void> {
   }
 }
 
+/** Kept until the next printing, since nothing says when the dialog has closed. */
+let printFrame: HTMLIFrameElement | undefined;
+
 export const sharing: Sharing = {
   async sendFiles(outgoing) {
     const files = await Promise.all(outgoing.map(fileOf));
@@ -30,6 +33,20 @@ export const sharing: Sharing = {
   },
 
   openWith: async (outgoing) => download(await fileOf(outgoing)),
+
+  async print(pdf) {
+    const file = await fileOf(pdf);
+    // A phone's browser has no viewer of its own to print from.
+    if (!navigator.pdfViewerEnabled) return download(file);
+    if (printFrame) URL.revokeObjectURL(printFrame.src);
+    printFrame?.remove();
+    const frame = Object.assign(document.createElement('iframe'), {
+      src: URL.createObjectURL(file),
+      hidden: true,
+    });
+    frame.onload = () => frame.contentWindow?.print();
+    printFrame = document.body.appendChild(frame);
+  },
 
   async sendText(text) {
     if (navigator.canShare?.({ text })) {

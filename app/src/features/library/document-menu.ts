@@ -4,7 +4,7 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import type { Document } from '@/db/library-tables';
-import { showMenu } from '@/ui/dialogs';
+import { type MenuItem, showMenu } from '@/ui/dialogs';
 import { formatDate, formatSize } from '@/ui/format';
 import { openWith } from '../share/send-files';
 import { showShareSheet } from '../share/share-sheet';
@@ -16,16 +16,21 @@ import { askToRename } from './rename-document';
 export const describeDocument = ({ sizeBytes, modifiedAt }: Document): string =>
   `${formatSize(sizeBytes)} · ${formatDate(modifiedAt)}`;
 
-export function showDocumentMenu(document: Document): Promise<void> {
+/** The tools that can be started on a document. */
+export function toolItems(document: Document): MenuItem[] {
   const tools = isPdf(document) ? TOOLS.filter((tool) => tool.takesDocument) : [];
+  return tools.map(({ icon, title, route }) => ({
+    icon,
+    title,
+    onPress: () => router.push({ pathname: route, params: { id: document.id } }),
+  }));
+}
+
+export function showDocumentMenu(document: Document): Promise<void> {
   return showMenu({ title: document.name, detail: describeDocument(document) }, [
     { icon: Share, title: 'Share', onPress: () => showShareSheet([document]) },
     { icon: ExternalLink, title: 'Open with', onPress: () => openWith(document) },
-    ...tools.map(({ icon, title, route }) => ({
-      icon,
-      title,
-      onPress: () => router.push({ pathname: route, params: { id: document.id } }),
-    })),
+    ...toolItems(document),
     { icon: PencilLine, title: 'Rename', onPress: () => askToRename(document) },
     { icon: Trash, title: 'Delete', danger: true, onPress: () => askToDelete([document]) },
   ]);

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { create } from 'zustand';
+import { Ink } from '#contract/markup';
 import { db } from '@/db/database';
 import { settings } from '@/db/library-tables';
 import { newId } from '@/storage/new-id';
@@ -12,6 +13,9 @@ const Settings = v.object({
   serverUrl: v.optional(v.string(), ''),
   installId: v.optional(v.string(), ''),
   sort: v.optional(v.picklist(['name', 'date', 'size']), 'date'),
+  nightMode: v.optional(v.boolean(), false),
+  /** No strokes until the user has drawn one. */
+  signature: v.optional(Ink, { strokes: [], lineWidth: 0 }),
   grantedFolders: v.optional(v.array(v.string()), []),
 });
 export type Settings = v.InferOutput<typeof Settings>;

@@ -18,3 +18,7 @@ export function sendFiles(documents: Document[]): Promise<void> {
 export function openWith(document: Document): Promise<void> {
   return whileHolding([document.uri], () => sharing.openWith(outgoing(document)));
 }
+
+export function printDocument(document: Document): Promise<void> {
+  return whileHolding([document.uri], () => sharing.print(outgoing(document)));
+}

@@ -13,6 +13,7 @@ import { OverlayHost } from '@/ui/overlays';
 import { PALETTES, type Scheme, SchemeContext, TITLE_FONT, useColours } from '@/ui/theme';
 import { ToastHost } from '@/ui/toast';
 import { WorkbenchHost } from '@/workbench/workbench-host';
+import { ReaderHost } from '../reader/reader-host';
 import { loadSettings, useSettings } from '../settings/settings-store';
 import { startBackgroundWork } from './background-work';
 import { FailureScreen } from './failure-screen';
@@ -48,6 +49,7 @@ function Screens(): ReactNode {
       <WorkbenchHost />
       <OverlayHost>
         <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: ground } }} />
+        <ReaderHost />
       </OverlayHost>
       <ToastHost />
     </>

@@ -1,0 +1,1 @@
+export { ViewerRoute as default } from '@/features/reader/viewer-route';

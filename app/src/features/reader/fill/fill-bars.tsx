@@ -1,0 +1,82 @@
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Document } from '@/db/library-tables';
+import { Button, IconButton } from '@/ui/button';
+import { confirm } from '@/ui/dialogs';
+import { Text } from '@/ui/text';
+import { space, TOUCH_TARGET, useColours } from '@/ui/theme';
+import { attempt } from '@/ui/toast';
+import { Bar, BarButton, BarTitle } from '../bar';
+import { PageIndicator } from '../page-indicator';
+import { useDismiss } from '../use-dismiss';
+import { callViewer } from '../viewer-link';
+import { finishFilling, isEmpty, type ToolName, undo, useFill } from './fill-state';
+import { FILL_TOOLS } from './fill-tools';
+import { editSignature, hasSignature } from './signature-pad';
+
+async function askToLeave(): Promise<void> {
+  const { markup } = useFill.getState();
+  const question = {
+    title: 'Discard your changes?',
+    message: 'They have not been saved as a copy.',
+    action: 'Discard',
+  };
+  if (!markup || isEmpty(markup) || (await confirm({ ...question, danger: true }))) finishFilling();
+}
+
+async function drawSignature(): Promise<void> {
+  useFill.setState({ tool: null });
+  await editSignature();
+  if (hasSignature()) useFill.setState({ tool: 'signature' });
+}
+
+async function choose(name: ToolName): Promise<void> {
+  if (name === 'signature' && !hasSignature()) await drawSignature();
+  else useFill.setState(({ tool }) => ({ tool: tool === name ? null : name }));
+}
+
+export function FillBars(_: { document: Document }): ReactNode {
+  const { accentSoft } = useColours();
+  const tool = useFill((state) => FILL_TOOLS.find(({ name }) => name === state.tool));
+  const canUndo = useFill(({ history }) => history.length > 0);
+  useDismiss(askToLeave);
+  useEffect(() => attempt(() => callViewer('setTool', tool?.inPage() ?? null)), [tool]);
+
+  const hint = tool && (
+    <View style={[styles.hint, { backgroundColor: accentSoft }]}>
+      <Text role="status" variant="label" style={styles.words}>
+        {tool.hint}
+      </Text>
+      {tool.name === 'signature' && <Button label="Redraw" kind="plain" onPress={drawSignature} />}
+    </View>
+  );
+  return (
+    <>
+      <Bar edge="top">
+        <IconButton icon={X} label="Close fill and sign" onPress={askToLeave} />
+        <BarTitle>Fill & sign</BarTitle>
+        <IconButton icon={Undo2} label="Undo" disabled={!canUndo} onPress={undo} />
+        <Button label="Save copy" style={styles.save} />
+      </Bar>
+      <Bar edge="bottom" above={hint ?? <PageIndicator />}>
+        {FILL_TOOLS.map(({ name, icon, label }) => (
+          <BarButton
+            key={name}
+            icon={icon}
+            label={label}
+            chosen={name === tool?.name}
+            onPress={() => choose(name)}
+          />
+        ))}
+      </Bar>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  save: { minHeight: TOUCH_TARGET, marginHorizontal: space.xs },
+  hint: { flexDirection: 'row', alignItems: 'center', minHeight: TOUCH_TARGET, paddingLeft: space.margin },
+  words: { flex: 1 },
+});

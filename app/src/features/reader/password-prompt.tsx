@@ -1,0 +1,46 @@
+import Lock from 'lucide-react-native/icons/lock';
+import { type ReactNode, useState } from 'react';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { TextField } from '@/ui/text-field';
+import { useReader } from './reader-state';
+import { showDocument } from './visit';
+
+export function PasswordPrompt(): ReactNode {
+  const problem = useReader((state) => state.problem);
+  const [password, setPassword] = useState('');
+  const [isTrying, setTrying] = useState(false);
+
+  async function submit(): Promise<void> {
+    if (!password || isTrying) return;
+    setTrying(true);
+    useReader.setState({ problem: null });
+    await showDocument(password);
+    setTrying(false);
+  }
+
+  return (
+    <EmptyState
+      icon={Lock}
+      title="This file is locked"
+      message="The password stays on this device and is not saved."
+    >
+      <TextField
+        label="Password"
+        value={password}
+        error={problem}
+        onChangeText={setPassword}
+        onSubmitEditing={submit}
+        submitBehavior="submit"
+        secureTextEntry
+        selectTextOnFocus
+        autoFocus
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="go"
+      />
+      <Button label="Open" busy={isTrying} disabled={!password} onPress={submit} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,71 @@
+import { StatusBar } from 'expo-status-bar';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import FileX from 'lucide-react-native/icons/file-x';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Button, IconButton } from '@/ui/button';
+import { EmptyState, Loading } from '@/ui/empty-state';
+import { goBack } from '@/ui/screen';
+import { useColours, useScheme } from '@/ui/theme';
+import { BAR_HEIGHT, Bar, BarTitle } from './bar';
+import { FillBars } from './fill/fill-bars';
+import { useFill } from './fill/fill-state';
+import { PasswordPrompt } from './password-prompt';
+import { useReader } from './reader-state';
+import { ReadingBars } from './reading-bars';
+import { SearchBars } from './search-bars';
+import { useViewerLink } from './viewer-link';
+
+function Obstacle(): ReactNode {
+  const phase = useReader((state) => state.phase);
+  const problem = useReader((state) => state.problem);
+  const unavailable = useViewerLink((link) => link.unavailable);
+  if (phase === 'locked') return <PasswordPrompt />;
+  if (phase !== 'failed' && !unavailable) return <Loading label="Opening" />;
+  const explanation = unavailable
+    ? { icon: RefreshCw, title: 'An update is needed', message: unavailable.message }
+    : { icon: FileX, title: "This file can't be opened", message: problem ?? undefined };
+  return (
+    <EmptyState danger {...explanation}>
+      <Button label="Go back" onPress={goBack} />
+    </EmptyState>
+  );
+}
+
+/** Stands in front of the page until it has a document to show. */
+function Cover({ title }: { title: string }): ReactNode {
+  return (
+    <View style={[StyleSheet.absoluteFill, { backgroundColor: useColours().well }]}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.cover}>
+        <Obstacle />
+      </ScrollView>
+      <Bar edge="top">
+        <IconButton icon={ArrowLeft} label="Back" onPress={goBack} />
+        <BarTitle>{title}</BarTitle>
+      </Bar>
+    </View>
+  );
+}
+
+function Controls(): ReactNode {
+  const document = useReader((state) => state.document);
+  const isReading = useReader(({ phase }) => phase === 'reading');
+  const isSearching = useReader(({ query }) => query !== null);
+  const isFilling = useFill(({ markup }) => markup !== null);
+  if (!document || !isReading) return <Cover title={document?.name ?? ''} />;
+  if (isFilling) return <FillBars document={document} />;
+  return isSearching ? <SearchBars /> : <ReadingBars document={document} />;
+}
+
+/** Everything that the app draws over the viewer page. */
+export function ReaderScreen(): ReactNode {
+  return (
+    <>
+      <StatusBar style={useScheme() === 'dark' ? 'light' : 'dark'} />
+      <Controls />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ cover: { flexGrow: 1, paddingTop: BAR_HEIGHT } });

@@ -1,0 +1,45 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import File from 'lucide-react-native/icons/file';
+import GalleryVertical from 'lucide-react-native/icons/gallery-vertical';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import List from 'lucide-react-native/icons/list';
+import Search from 'lucide-react-native/icons/search';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactNode } from 'react';
+import type { Document } from '@/db/library-tables';
+import { IconButton } from '@/ui/button';
+import { goBack } from '@/ui/screen';
+import { showShareSheet } from '../share/share-sheet';
+import { Bar, BarButton, BarTitle } from './bar';
+import { PageIndicator } from './page-indicator';
+import { openSearch, toggleMode } from './reader-actions';
+import { useReader } from './reader-state';
+import { showContents } from './sheets/contents';
+import { showPageGrid } from './sheets/page-grid';
+import { showReaderMenu } from './sheets/reader-menu';
+
+export function ReadingBars({ document }: { document: Document }): ReactNode {
+  const isAway = useReader(({ barsShown }) => !barsShown);
+  const isSingle = useReader(({ mode }) => mode === 'single');
+  return (
+    <>
+      <Bar edge="top" isAway={isAway}>
+        <IconButton icon={ArrowLeft} label="Back" onPress={goBack} />
+        <BarTitle>{document.name}</BarTitle>
+        <IconButton icon={Search} label="Search" onPress={openSearch} />
+        <IconButton icon={Share} label="Share" onPress={() => showShareSheet([document])} />
+        <IconButton icon={EllipsisVertical} label="More" onPress={() => showReaderMenu(document)} />
+      </Bar>
+      <Bar edge="bottom" isAway={isAway} above={<PageIndicator barsAway={isAway} />}>
+        <BarButton icon={LayoutGrid} label="Pages" onPress={showPageGrid} />
+        <BarButton icon={List} label="Contents" onPress={showContents} />
+        <BarButton
+          icon={isSingle ? GalleryVertical : File}
+          label={isSingle ? 'Continuous' : 'Single page'}
+          onPress={toggleMode}
+        />
+      </Bar>
+    </>
+  );
+}

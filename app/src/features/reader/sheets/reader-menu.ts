@@ -1,0 +1,38 @@
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import Hash from 'lucide-react-native/icons/hash';
+import Info from 'lucide-react-native/icons/info';
+import Moon from 'lucide-react-native/icons/moon';
+import Printer from 'lucide-react-native/icons/printer';
+import Sun from 'lucide-react-native/icons/sun';
+import type { Document } from '@/db/library-tables';
+import { showMenu } from '@/ui/dialogs';
+import { toolItems } from '../../library/document-menu';
+import { saveSetting, useSettings } from '../../settings/settings-store';
+import { openWith, printDocument } from '../../share/send-files';
+import { useReader } from '../reader-state';
+import { showDetails } from './details';
+import { askForPage } from './go-to-page';
+
+export function showReaderMenu(document: Document): Promise<void> {
+  const { nightMode } = useSettings.getState();
+  // The system's print service is handed the file as it is, and is not given the password.
+  const isLocked = useReader.getState().password !== undefined;
+  return showMenu({ title: document.name }, [
+    {
+      icon: nightMode ? Sun : Moon,
+      title: nightMode ? 'Turn off night mode' : 'Night mode',
+      onPress: () => saveSetting('nightMode', !nightMode),
+    },
+    { icon: Hash, title: 'Go to page', onPress: askForPage },
+    {
+      icon: Printer,
+      title: 'Print',
+      disabled: isLocked,
+      detail: isLocked ? 'A locked file can’t be printed' : undefined,
+      onPress: () => printDocument(document),
+    },
+    { icon: ExternalLink, title: 'Open with', onPress: () => openWith(document) },
+    ...toolItems(document),
+    { icon: Info, title: 'Details', onPress: () => showDetails(document) },
+  ]);
+}

@@ -1,0 +1,17 @@
+import { useQuery } from '@tanstack/react-query';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { type ReactNode, useId } from 'react';
+import { EmptyState, Loading } from '@/ui/empty-state';
+
+interface ViewerAnswerProps<Answer> {
+  ask(): Promise<Answer>;
+  children(answer: Answer): ReactNode;
+}
+
+/** Asks the viewer page once, for as long as a sheet is open. Nothing of the document is cached after it. */
+export function ViewerAnswer<Answer>({ ask, children }: ViewerAnswerProps<Answer>): ReactNode {
+  const { data, error } = useQuery({ queryKey: ['viewer', useId()], queryFn: ask, gcTime: 0 });
+  if (error)
+    return <EmptyState danger icon={CircleAlert} title="This can't be read" message={error.message} />;
+  return data === undefined ? <Loading label="Loading" /> : children(data);
+}

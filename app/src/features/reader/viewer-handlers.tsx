@@ -1,0 +1,36 @@
+import type { Handlers } from '#contract/channel';
+import type { viewerHostMethods } from '#contract/viewer';
+import { openSheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+import { attempt } from '@/ui/toast';
+import { handlersOf } from '@/workbench/lend-files';
+import { recordChange } from './fill/fill-state';
+import { offerAddress, rememberPlace } from './reader-actions';
+import { useReader } from './reader-state';
+import { currentLoan } from './visit';
+
+/** The app's answers to the viewer page. */
+export const viewerHandlers: Handlers<typeof viewerHostMethods> = {
+  ...handlersOf(currentLoan),
+
+  placeChanged(place) {
+    const { phase, place: old } = useReader.getState();
+    const isNew = place.page !== old.page || place.offset !== old.offset || place.zoom !== old.zoom;
+    if (phase === 'reading' && isNew) useReader.setState({ place });
+  },
+
+  touched(how) {
+    useReader.setState(({ barsShown }) => ({ barsShown: how === 'tap' && !barsShown }));
+  },
+
+  jumped: rememberPlace,
+  linkTapped: (url) => attempt(() => offerAddress(url)),
+  noteTapped: (text) => void openSheet({ title: 'Note' }, () => <Text selectable>{text}</Text>),
+
+  searchChanged(found) {
+    if (found.query === useReader.getState().query?.trim()) useReader.setState({ found });
+  },
+
+  markupChanged: ({ markup, step }) => recordChange(markup, step),
+  indexedTexts: () => null,
+};

@@ -1,0 +1,96 @@
+// One stay in a document: from the route coming to the front until it leaves.
+import { errorCodeOf, messageOf } from '#contract/errors';
+import type { Document } from '@/db/library-tables';
+import { reportError } from '@/platform/report-error';
+import { attempt } from '@/ui/toast';
+import { type Loan, startLoan } from '@/workbench/lend-files';
+import { getDocument, updateDocument } from '../library/documents';
+import { leaveFilling, resumeFilling } from './fill/fill-state';
+import { latestWriter } from './latest-write';
+import { CLOSED, type ReaderRequest, useReader } from './reader-state';
+import { loadView, saveView } from './view-state';
+import { callViewer, useViewerLink } from './viewer-link';
+
+/** A page that the system ends this often within a minute is taken to be ended by the document. */
+const LOSSES_TOLERATED = 2;
+const LOSS_MEMORY_MS = 60_000;
+
+interface Visit {
+  loan: Loan;
+  lostAt: number[];
+}
+
+let visit: Visit | null = null;
+
+export const currentLoan = (): Loan | null => visit?.loan ?? null;
+
+const fail = (problem: string): void => useReader.setState({ phase: 'failed', problem });
+
+async function openInPage(here: Visit, document: Document, password?: string): Promise<void> {
+  const { mode, place } = useReader.getState();
+  const file = await here.loan.lend(document);
+  if (visit !== here) return;
+  const { pageCount } = await callViewer('open', { file, password, mode, place });
+  if (visit !== here) return;
+  const page = Math.min(place.page, pageCount);
+  useReader.setState({ phase: 'reading', problem: null, password, pageCount, place: { ...place, page } });
+  attempt(() => resumeFilling(document.id));
+  if (document.pageCount !== pageCount) updateDocument(document.id, { pageCount }).catch(reportError);
+}
+
+/** Opens the document in the page once both are there: at first, with a password, or after the page was lost. */
+export async function showDocument(password = useReader.getState().password): Promise<void> {
+  const here = visit;
+  const { document, phase } = useReader.getState();
+  if (!here || !document || phase === 'failed' || !useViewerLink.getState().channel) return;
+  try {
+    await openInPage(here, document, password);
+  } catch (error) {
+    const code = errorCodeOf(error);
+    if (visit !== here || code === 'cancelled') return;
+    if (code === 'password-required') useReader.setState({ phase: 'locked' });
+    else if (code === 'wrong-password') useReader.setState({ problem: 'Wrong password. Try again.' });
+    else fail(`${messageOf(error)}.`);
+  }
+}
+
+export function notePageLost(): void {
+  if (!visit || useReader.getState().phase === 'failed') return;
+  visit.lostAt = [...visit.lostAt.filter((time) => Date.now() - time < LOSS_MEMORY_MS), Date.now()];
+  if (visit.lostAt.length > LOSSES_TOLERATED) fail('It needs more memory than this device has free.');
+  else useReader.setState({ phase: 'opening' });
+}
+
+async function load(here: Visit, { id, hit }: ReaderRequest): Promise<void> {
+  const [document, view] = await Promise.all([getDocument(id), loadView(id)]);
+  if (visit !== here) return;
+  if (!document) throw new Error('It is no longer in your library.');
+  const place = hit ? { ...view.place, page: hit.page, offset: 0 } : view.place;
+  useReader.setState({ document, mode: view.mode, place, query: hit?.query ?? null });
+  await showDocument();
+}
+
+/** Returns how to end the visit. */
+export function startVisit(request: ReaderRequest): () => void {
+  const here: Visit = { loan: startLoan(), lostAt: [] };
+  visit = here;
+  leaveFilling();
+  useReader.setState({ ...CLOSED, request });
+  load(here, request).catch((error) => visit === here && fail(messageOf(error)));
+
+  const write = latestWriter(reportError);
+  const stopSaving = useReader.subscribe(({ phase, mode, place }, before) => {
+    if (visit === here && phase === 'reading' && (mode !== before.mode || place !== before.place))
+      write(() => saveView(request.id, { mode, place }));
+  });
+
+  return () => {
+    stopSaving();
+    here.loan.end().catch(reportError);
+    if (visit !== here) return;
+    visit = null;
+    leaveFilling();
+    useReader.setState(CLOSED);
+    attempt(() => callViewer('close', undefined));
+  };
+}

@@ -1,0 +1,136 @@
+import { linkedPdf, numberedPdf } from '#testing/reader-pdfs';
+import { textPdf } from '#testing/text-pdf';
+import { Reader } from './support/reader';
+import { expect, test } from './support/test';
+
+const widthOf = async (reader: Reader, page: number) => (await reader.sheet(page).boundingBox())!.width;
+
+test('acceptance check 3: search', async ({ app }) => {
+  const pages = ['Your invoice is enclosed.', 'Nothing here.', 'Pay this INVOICE soon.', 'Keep the in-\nvoice.'];
+  const reader = await Reader.open(app, 'Bill.pdf', await textPdf(pages));
+  await reader.search('Invoice');
+  for (const [index, page] of [1, 3, 4, 1].entries()) {
+    await expect(app.text(`${(index % 3) + 1} of 3 matches`)).toBeVisible();
+    await expect(reader.sheet(page).locator('mark.current').first()).toBeInViewport();
+    await app.tap('Next match');
+  }
+  await app.tap('Previous match');
+  await expect(app.text('1 of 3 matches')).toBeVisible();
+
+  await app.tap('List matches');
+  await app.tap(/^Pay this INVOICE soon/);
+  await expect(app.text('2 of 3 matches')).toBeVisible();
+  await app.control('textbox', 'Search in document').fill('receipt');
+  await expect(app.text('No matches')).toBeVisible();
+  await expect(reader.frame.locator('mark')).toHaveCount(0);
+});
+
+test('acceptance check 4: reading mode is remembered', async ({ app }) => {
+  const reader = await Reader.open(app, 'Book.pdf', await numberedPdf(12));
+  await reader.goTo(3);
+  await expect(reader.sheet(4)).toBeInViewport();
+  await app.tap('Single page');
+  await expect(reader.sheet(4)).not.toBeInViewport();
+  await reader.drag({ x: 320, y: 400 }, { x: 60, y: 400 });
+  await expect(reader.indicator).toHaveText('4 / 12');
+  await app.tap('Back');
+
+  await app.openFile('Book.pdf');
+  await reader.expectSharp(4);
+  await expect(reader.indicator).toHaveText('4 / 12');
+  await expect(app.button('Continuous')).toBeVisible();
+  await expect(reader.sheet(5)).not.toBeInViewport();
+});
+
+test('zoom and place outlast turning the phone, losing the page and restarting the app', async ({ app }) => {
+  const reader = await Reader.open(app, 'Book.pdf', await numberedPdf(30));
+  await reader.goTo(20);
+  await reader.expectSharp(20);
+  const fit = await widthOf(reader, 20);
+  const expectZoom = (zoom: number) => expect.poll(async () => (await widthOf(reader, 20)) / fit).toBeCloseTo(zoom, 1);
+  for (const zoom of [2.5, 1]) {
+    await app.page.touchscreen.tap(200, 300);
+    await app.page.touchscreen.tap(200, 300);
+    await expectZoom(zoom);
+  }
+  await reader.pinch({ x: 195, y: 300 }, 100, 200);
+  await expectZoom(2);
+
+  await app.page.setViewportSize({ width: 844, height: 390 });
+  await expectZoom((2 * (844 - 16)) / fit);
+  await reader.expectSharp(20);
+  await app.page.setViewportSize({ width: 390, height: 844 });
+  await expectZoom(2);
+
+  await app.page.locator('iframe[title="Document"]').evaluate((frame) => {
+    frame.setAttribute('srcdoc', `${frame.getAttribute('srcdoc')} `);
+    return new Promise((loaded) => frame.addEventListener('load', loaded));
+  });
+  await reader.expectSharp(20);
+  await app.page.reload();
+  await reader.expectSharp(20);
+  await expectZoom(2);
+  await expect(reader.indicator).toHaveText('20 / 30');
+});
+
+test('links, contents, thumbnails and the fast scroller lead through a document and back', async ({ app }) => {
+  const reader = await Reader.open(app, 'Terms.pdf', await linkedPdf());
+  await reader.frame.getByLabel('Link to https://example.com/terms').tap();
+  await expect(app.text('https://example.com/terms')).toBeVisible();
+  await app.tap('Cancel');
+  await reader.frame.getByLabel('Link to page 9').tap();
+  await expect(reader.indicator).toHaveText('9 / 12');
+  await app.tap('Back to page 1');
+  await expect(reader.indicator).toHaveText('1 / 12');
+
+  await app.tap('Contents');
+  await app.tap(/^Middle/);
+  await expect(reader.indicator).toHaveText('5 / 12');
+  await app.tap('Pages');
+  await expect(app.button('Page 7').locator('img')).toBeAttached();
+  await app.tap('Page 7');
+  await reader.expectSharp(7);
+
+  await app.tap('More');
+  await app.tap('Details');
+  await expect(app.text('Terms of sale')).toBeVisible();
+  await expect(app.text('A4, 210 × 297 mm')).toBeVisible();
+  await app.tap('Close');
+
+  await reader.drag({ x: 200, y: 600 }, { x: 200, y: 300 });
+  await expect(app.text('Contents')).not.toBeInViewport();
+  const thumb = (await reader.frame.locator('.fast-scroller').boundingBox())!;
+  await reader.drag({ x: 375, y: thumb.y + 24 }, { x: 375, y: 830 });
+  await expect(reader.indicator).toHaveText('12 / 12');
+  await app.page.touchscreen.tap(150, 400);
+  await expect(app.text('Contents')).toBeInViewport();
+});
+
+test('locked, damaged and textless files each say so', async ({ app }) => {
+  await app.addPdfs({ 'Broken.pdf': (await numberedPdf(3)).slice(0, 40), 'Blank.pdf': await textPdf(['']) });
+  const reader = await Reader.open(app, 'Locked.pdf', await textPdf(['Secret'], { password: 'sésame' }));
+  const password = app.page.getByLabel('Password', { exact: true });
+  await password.fill('guess');
+  await app.tap('Open');
+  await expect(app.text('Wrong password. Try again.')).toBeVisible();
+  await password.fill('sésame');
+  await app.tap('Open');
+  await expect(reader.sheet(1)).toContainText('Secret');
+  await app.tap('Back');
+
+  await app.openFile('Broken.pdf');
+  await expect(app.text("This file can't be opened")).toBeVisible();
+  await app.tap('Go back');
+
+  await app.openFile('Blank.pdf');
+  await reader.search('word');
+  await expect(app.text('No searchable text')).toBeVisible();
+});
+
+test('a WebView that is too old says what to update', async ({ app }) => {
+  await app.addPdfs({ 'Letter.pdf': await numberedPdf(1) });
+  await app.page.addInitScript('if (window !== top) delete window.OffscreenCanvas');
+  await app.open();
+  await app.openFile('Letter.pdf');
+  await expect(app.text(/too old\. Update it/)).toBeVisible();
+});

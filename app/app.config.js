@@ -3,25 +3,106 @@ const APP_ID = 'app.pdfreaderconverter';
 /** Google Play may refuse all-files access; `PDFRC_ALL_FILES=0` builds without it. */
 const allFilesAccess = process.env.PDFRC_ALL_FILES !== '0';
 
+const ICONS = './assets/generated';
+const RECEIVED_TYPES = ['application/pdf', 'image/*'];
+
+/** Apple's codes for why the app and its libraries use these system calls. */
+const REQUIRED_REASONS = {
+  FileTimestamp: ['C617.1', 'DDA9.1'],
+  DiskSpace: ['E174.1'],
+  UserDefaults: ['CA92.1', '1C8F.1'],
+  SystemBootTime: ['35F9.1'],
+};
+
 module.exports = {
   name: 'PDF Reader Converter',
   slug: 'pdf-reader-converter',
   scheme: 'pdfrc',
   version: require('./package.json').version,
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  icon: `${ICONS}/icon.png`,
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      CFBundleDocumentTypes: [
+        { CFBundleTypeName: 'PDF', LSItemContentTypes: ['com.adobe.pdf'], LSHandlerRank: 'Alternate' },
+        { CFBundleTypeName: 'Image', LSItemContentTypes: ['public.image'], LSHandlerRank: 'Alternate' },
+      ],
+      // A file opened in place can be read only through the system's own URL object, which no
+      // library passes on to us. With this off, iOS hands over a copy.
+      LSSupportsOpeningDocumentsInPlace: false,
+    },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyTrackingDomains: [],
+      NSPrivacyCollectedDataTypes: [
+        {
+          NSPrivacyCollectedDataType: 'NSPrivacyCollectedDataTypeCrashData',
+          NSPrivacyCollectedDataTypeLinked: false,
+          NSPrivacyCollectedDataTypeTracking: false,
+          NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+        },
+      ],
+      NSPrivacyAccessedAPITypes: Object.entries(REQUIRED_REASONS).map(([category, reasons]) => ({
+        NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+        NSPrivacyAccessedAPITypeReasons: reasons,
+      })),
+    },
+  },
   android: {
     package: APP_ID,
     allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: `${ICONS}/adaptive-icon.png`,
+      monochromeImage: `${ICONS}/adaptive-icon.png`,
+      backgroundColor: '#0B6841',
+    },
+    intentFilters: [
+      {
+        action: 'VIEW',
+        category: ['DEFAULT'],
+        data: [
+          { scheme: 'content' },
+          { scheme: 'file' },
+          ...RECEIVED_TYPES.map((mimeType) => ({ mimeType })),
+        ],
+      },
+    ],
     permissions: allFilesAccess ? ['android.permission.MANAGE_EXTERNAL_STORAGE'] : [],
     blockedPermissions: ['android.permission.RECORD_AUDIO', 'android.permission.SYSTEM_ALERT_WINDOW'],
   },
-  web: { output: 'single' },
+  web: { output: 'single', favicon: `${ICONS}/web-icon.png` },
   extra: { allFilesAccess, serverUrl: process.env.PDFRC_SERVER_URL ?? '' },
   plugins: [
     'expo-router',
     'expo-sqlite',
-    ['expo-file-system', { enableFileSharing: true, supportsOpeningDocumentsInPlace: true }],
+    ['expo-file-system', { enableFileSharing: true }],
+    [
+      'expo-splash-screen',
+      {
+        image: `${ICONS}/web-icon.png`,
+        imageWidth: 120,
+        backgroundColor: '#F7F9F5',
+        dark: { backgroundColor: '#0E1512' },
+      },
+    ],
+    [
+      'expo-sharing',
+      {
+        android: {
+          enabled: true,
+          singleShareMimeTypes: RECEIVED_TYPES,
+          multipleShareMimeTypes: RECEIVED_TYPES,
+        },
+        ios: {
+          enabled: true,
+          appGroupId: `group.${APP_ID}`,
+          activationRule: { supportsFileWithMaxCount: 100, supportsImageWithMaxCount: 100 },
+        },
+      },
+    ],
     [
       'expo-camera',
       {

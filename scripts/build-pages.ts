@@ -1,6 +1,8 @@
 import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { bundlePage } from './bundle-page';
+import { bundledFiles, bundlePage } from './bundle-page';
+import { collectLicences } from './collect-licences';
+import { drawIcons } from './draw-icons';
 import { ASSET_PACKS } from './page-assets';
 
 const OUTPUT = 'app/assets/generated';
@@ -22,12 +24,20 @@ for (const [pack, assets] of Object.entries(ASSET_PACKS)) {
   writeFileSync(join(OUTPUT, `${pack}.bin`), Buffer.concat(contents));
 }
 
+const assetFiles = Object.values(ASSET_PACKS).flatMap((pack) => Object.values(pack));
+writeFileSync(
+  join(OUTPUT, 'licences.bin'),
+  JSON.stringify(collectLicences([...bundledFiles, ...assetFiles])),
+);
+await drawIcons(OUTPUT);
+
 const requires = (names: string[], extension: string): string =>
   names.map((name) => `'${name}': require('./${name}.${extension}')`).join(', ');
 writeFileSync(
   join(OUTPUT, 'index.js'),
   `exports.pages = { ${requires(pages, 'html')} };
 exports.packs = { ${requires(Object.keys(ASSET_PACKS), 'bin')} };
+exports.licences = require('./licences.bin');
 exports.places = ${JSON.stringify(places)};
 `,
 );

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
-import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { copyFileSync, existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { gzipSync } from 'node:zlib';
+import { build } from 'esbuild';
 import { runExpo } from './expo';
 import { filesUnder } from './files-under';
 
@@ -13,8 +14,23 @@ const INPUTS = [
   'app/app.config.js',
   'app/package-lock.json',
   'contract',
+  'webview/service-worker.ts',
   import.meta.filename,
 ];
+
+async function buildServiceWorker(): Promise<void> {
+  const entries = filesUnder(OUTPUT).map((file) => ({
+    url: file.slice(OUTPUT.length),
+    revision: createHash('sha256').update(readFileSync(file)).digest('hex'),
+  }));
+  await build({
+    entryPoints: ['webview/service-worker.ts'],
+    outdir: OUTPUT,
+    bundle: true,
+    minify: true,
+    define: { APP_FILES: JSON.stringify(entries) },
+  });
+}
 
 const hash = createHash('sha256');
 for (const file of INPUTS.flatMap(filesUnder))
@@ -24,6 +40,8 @@ const inputs = hash.digest('hex');
 if (!existsSync(STAMP) || !existsSync(OUTPUT) || readFileSync(STAMP, 'utf8') !== inputs) {
   console.error('Building the app for the browser; the first time takes a minute or two…');
   runExpo(['export', '--platform', 'web', '--output-dir', `../${OUTPUT}`]);
+  copyFileSync('app/assets/generated/web-icon.png', `${OUTPUT}/icon.png`);
+  await buildServiceWorker();
   for (const file of filesUnder(OUTPUT).filter((path) => /\.(js|html|wasm|bin|ttf)$/.test(path))) {
     writeFileSync(`${file}.gz`, gzipSync(readFileSync(file)));
   }

@@ -23,8 +23,11 @@ const inlineWorkers: Plugin = {
   },
 };
 
+/** Every file that has gone into a page, for the list of licences. */
+export const bundledFiles = new Set<string>();
+
 async function bundle(entry: string, options?: BuildOptions): Promise<string> {
-  const { outputFiles } = await build({
+  const { outputFiles, metafile } = await build({
     entryPoints: [entry],
     bundle: true,
     minify: true,
@@ -39,7 +42,9 @@ async function bundle(entry: string, options?: BuildOptions): Promise<string> {
     logLevel: 'error',
     ...options,
     write: false,
+    metafile: true,
   });
+  for (const file of Object.keys(metafile.inputs)) bundledFiles.add(file);
   return outputFiles.map((file) => file.text).join('');
 }
 

@@ -11,8 +11,13 @@ export const pageMethods = {
     params: v.object({ ...pdf, page: v.number(), width: v.number(), height: v.number() }),
     result: v.object({ image: LentFile, width: v.number(), height: v.number(), pageCount }),
   },
-  readPageTexts: {
+  /** The text of up to `count` pages, and each of their terms with the first page that has it. */
+  indexPages: {
     params: v.object({ ...pdf, firstPage: v.number(), count: v.number() }),
-    result: v.object({ texts: v.array(v.string()), pageCount }),
+    result: v.object({
+      pages: v.array(v.object({ page: v.number(), text: v.string(), folded: v.string() })),
+      terms: v.array(v.tuple([v.string(), v.number()])),
+      pageCount,
+    }),
   },
 };

@@ -1,4 +1,6 @@
 import type { Handlers } from '#contract/channel';
+import { foldText } from '#contract/text-search';
+import { termsOf } from '#contract/text-terms';
 import type { pageMethods } from '#contract/workbench/pages';
 import { type CallApp, writeDraft } from '../bridge/app-files';
 import { readPageTexts, renderPageJpeg } from '../pdfjs/page-previews';
@@ -9,6 +11,18 @@ export function createPageHandlers(callApp: CallApp): Handlers<typeof pageMethod
       const { bytes, ...page } = await renderPageJpeg(callApp, params, signal);
       return { ...page, image: await writeDraft(callApp, 'page.jpg', bytes) };
     },
-    readPageTexts: (params, { signal }) => readPageTexts(callApp, params, signal),
+
+    async indexPages(params, { signal }) {
+      const { texts, pageCount } = await readPageTexts(callApp, params, signal);
+      const pages = texts.map((text, index) => ({
+        page: params.firstPage + index,
+        text,
+        folded: foldText(text),
+      }));
+      const firstPages = new Map<string, number>();
+      for (const { page, folded } of pages.toReversed())
+        for (const term of termsOf(folded)) firstPages.set(term, page);
+      return { pages, terms: [...firstPages], pageCount };
+    },
   };
 }

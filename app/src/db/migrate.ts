@@ -1,9 +1,10 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
 import { library } from './migrations/001-library';
 import { reader } from './migrations/002-reader';
+import { textIndex } from './migrations/003-text-index';
 
 /** The database's `user_version` counts those that have run. A released one is never edited. */
-export const MIGRATIONS: string[] = [library, reader];
+export const MIGRATIONS: string[] = [library, reader, textIndex];
 
 export async function migrate(sqlite: SQLiteDatabase, migrations = MIGRATIONS): Promise<void> {
   const version =

@@ -4,7 +4,7 @@ import type { Environment } from './environment.types';
 import { nativeUri } from './native-uri';
 
 export const environment: Environment = {
-  // On iOS the default is inside Documents, which the Files app shows.
+  // On iOS the default is inside Documents, which file sharing shows.
   databaseFolder: () =>
     Platform.OS === 'ios'
       ? decodeURIComponent(nativeUri(ownUri('private', 'database')).replace('file://', ''))
@@ -21,5 +21,5 @@ export const environment: Environment = {
     return () => subscription.remove();
   },
 
-  onFilesDropped: () => () => undefined,
+  keepAppOffline: async () => undefined,
 };

@@ -1,5 +1,3 @@
-import type { IncomingFile } from './pick-files';
-
 /** The small things that differ between a phone and a browser. */
 export interface Environment {
   /** Where the database goes, when the library's default is not private. */
@@ -12,6 +10,6 @@ export interface Environment {
   keepStorage(): Promise<void>;
   /** Android's back button, or Escape. The latest listener is asked first. Returns how to stop. */
   onDismissRequest(dismiss: () => void): () => void;
-  /** Files dropped on the window. Returns how to stop. */
-  onFilesDropped(receive: (files: IncomingFile[]) => void): () => void;
+  /** Stores the app itself, where it came over the network. */
+  keepAppOffline(): Promise<void>;
 }

@@ -22,19 +22,7 @@ export const environment: Environment = {
     };
   },
 
-  onFilesDropped(receive) {
-    const stop = new AbortController();
-    const onDrop = (event: DragEvent): void => {
-      event.preventDefault();
-      receive(
-        [...(event.dataTransfer?.files ?? [])].map((file) => ({
-          uri: URL.createObjectURL(file),
-          name: file.name,
-        })),
-      );
-    };
-    window.addEventListener('dragover', (event) => event.preventDefault(), stop);
-    window.addEventListener('drop', onDrop, stop);
-    return () => stop.abort();
+  async keepAppOffline() {
+    if (!__DEV__) await navigator.serviceWorker.register('/service-worker.js');
   },
 };

@@ -26,8 +26,9 @@ export async function whileHolding<T>(uris: string[], read: () => Promise<T>): P
   }
 }
 
-export async function untilUnheld(uri: string): Promise<void> {
-  while (readers.has(uri)) await new Promise<void>((wake) => waiting.push(wake));
+/** Without a file, waits until no file at all is being read: until the user has nothing under way. */
+export async function untilUnheld(uri?: string): Promise<void> {
+  while (uri ? readers.has(uri) : readers.size > 0) await new Promise<void>((wake) => waiting.push(wake));
 }
 
 export const isHeld = (uri: string): boolean => readers.has(uri);

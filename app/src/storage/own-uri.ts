@@ -1,5 +1,5 @@
 /**
- * - `documents`: imports and outputs, under their own names. iOS shows this folder in the Files app.
+ * - `documents`: imports and outputs, under their own names. On iOS this is the shared Documents folder.
  * - `private`: durable, and hidden from the user: scans in progress, unfinished downloads.
  * - `cache`: the system may empty it.
  */

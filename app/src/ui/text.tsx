@@ -8,9 +8,11 @@ function sized(fontSize: number, lineHeight: number, style?: TextStyle): TextSty
   return { fontSize: fontSize * scale, lineHeight: lineHeight * scale, ...style };
 }
 
+const SLAB: TextStyle = { fontFamily: TITLE_FONT, fontVariant: ['lining-nums'] };
+
 export const TEXT_STYLES = {
-  display: sized(34, 40, { fontFamily: TITLE_FONT }),
-  title: sized(22, 28, { fontFamily: TITLE_FONT }),
+  display: sized(34, 40, SLAB),
+  title: sized(22, 28, SLAB),
   body: sized(16, 22),
   strong: sized(16, 22, { fontWeight: '600' }),
   label: sized(14, 20, { fontWeight: '600' }),

@@ -32,6 +32,8 @@ export interface WorkbenchLane {
   onPageLost(): void;
 }
 
+let lastHeardFrom: Lane | null = null;
+
 export function createLane(lane: Lane): WorkbenchLane {
   let loan: Loan | null = null;
   let watchdog: ForegroundTimer | undefined;
@@ -60,10 +62,12 @@ export function createLane(lane: Lane): WorkbenchLane {
       signal?.addEventListener('abort', cancel);
       clearTimeout(idleTimer);
       loan = callLoan;
+      lastHeardFrom = null;
       watchdog = startForegroundTimer(STALL_MS, () => {
         hasStalled = true;
         cancel();
-        restartPage();
+        // A page that other lanes still hear from is alive, and their work must not be lost with this.
+        if (lastHeardFrom === lane || lastHeardFrom === null) restartPage();
       });
       try {
         await untilPageReady(cancellation.signal);
@@ -87,6 +91,7 @@ export function createLane(lane: Lane): WorkbenchLane {
     },
 
     receive(text) {
+      lastHeardFrom = lane;
       watchdog?.restart();
       if (text === LANE_FAILED) stopWorker();
       else channel.receive(text);

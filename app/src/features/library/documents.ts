@@ -11,6 +11,13 @@ import { newId } from '@/storage/new-id';
 /** Every query over documents has a key that starts with this. */
 export const DOCUMENTS_KEY = 'documents';
 
+const listeners = new Set<() => void>();
+
+/** For as long as the app runs, hears of each file that is added, replaced or removed. */
+export function onLibraryChanged(listener: () => void): void {
+  listeners.add(listener);
+}
+
 export const documentsChanged = (): Promise<void> =>
   queryClient.invalidateQueries({ queryKey: [DOCUMENTS_KEY] });
 
@@ -22,7 +29,10 @@ const changes = new PQueue({ concurrency: 1 });
 
 /** A file and its row change in two steps; this keeps the index from seeing one without the other. */
 export function changeLibrary<T>(change: () => Promise<T>): Promise<T> {
-  return changes.add(change, { throwOnTimeout: true }).finally(documentsChanged);
+  return changes.add(change, { throwOnTimeout: true }).finally(() => {
+    for (const listener of listeners) listener();
+    return documentsChanged();
+  });
 }
 
 const SORT_DIGITS = 12;

@@ -11,6 +11,8 @@ import { EmptyState } from '@/ui/empty-state';
 import { Screen } from '@/ui/screen';
 import { radius, space, useColours } from '@/ui/theme';
 import { showError } from '@/ui/toast';
+import { ContentHits } from '../content-search/content-hits';
+import { useContentHits } from '../content-search/find-in-documents';
 import { useSettings } from '../settings/settings-store';
 import { AccessBanner } from './access-banner';
 import { refreshDeviceIndex } from './device-index';
@@ -31,6 +33,7 @@ export function FilesScreen(): ReactNode {
   const [isRefreshing, setRefreshing] = useState(false);
   const sort = useSettings((settings) => settings.sort);
   const { rows, error, showMore } = useDocumentList({ shelf, sort, filter });
+  const { hits, unreadCount } = useContentHits(filter, shelf);
   const selection = useSelection();
   const [askedToSelect, setAskedToSelect] = useState(false);
   const isSelecting = askedToSelect || selection.chosen.length > 0;
@@ -77,7 +80,7 @@ export function FilesScreen(): ReactNode {
         windowSize={5}
         onEndReached={showMore}
         onEndReachedThreshold={2}
-        contentContainerStyle={[styles.list, hasRows && styles.clearOfButton]}
+        contentContainerStyle={hasRows || hits.length > 0 ? styles.clearOfButton : styles.list}
         refreshControl={
           <PullToRefresh
             refreshing={isRefreshing}
@@ -102,11 +105,12 @@ export function FilesScreen(): ReactNode {
             onLongPress={selection.toggle}
           />
         )}
+        ListFooterComponent={isSelecting ? null : <ContentHits hits={hits} unreadCount={unreadCount} />}
         ListEmptyComponent={
           error ? (
             <EmptyState danger icon={CircleAlert} title="The list can’t be shown" message={error.message} />
           ) : (
-            rows && <EmptyShelf shelf={shelf} filter={filter} />
+            rows && hits.length === 0 && <EmptyShelf shelf={shelf} filter={filter} />
           )
         }
       />

@@ -15,7 +15,7 @@ import { addDocument, infoOf } from './own-documents';
 
 const HEADER_WINDOW_BYTES = 1024;
 
-async function startsLikePdf(uri: string): Promise<boolean> {
+export async function startsLikePdf(uri: string): Promise<boolean> {
   return String.fromCharCode(...(await files.readBytes(uri, 0, HEADER_WINDOW_BYTES))).includes('%PDF-');
 }
 

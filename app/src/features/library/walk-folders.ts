@@ -1,6 +1,10 @@
 import { files } from '@/platform/files';
 import type { FileInfo, FolderEntry } from '@/platform/files.types';
 
+import { ownFolder } from '@/storage/own-uri';
+
+const IOS_INBOX = ownFolder('documents', 'Inbox');
+
 export interface FoundFile extends FileInfo {
   uri: string;
   name: string;
@@ -17,9 +21,14 @@ const MAX_DEPTH = 24;
 /** A phone lists folders on the JavaScript thread, so the walk rests to let the list scroll. */
 const BUSY_MS = 12;
 
-/** Hidden folders, the system's bin, and other apps' private storage. */
+/** Hidden folders, the system's bin, other apps' private storage, and where iOS leaves files for us to copy in. */
 function isPassedOver({ uri, name }: FolderEntry): boolean {
-  return name.startsWith('.') || name === 'node_modules' || /\/Android\/(data|obb)\/$/.test(uri);
+  return (
+    name.startsWith('.') ||
+    name === 'node_modules' ||
+    uri === IOS_INBOX ||
+    /\/Android\/(data|obb)\/$/.test(uri)
+  );
 }
 
 export async function walkFolder(root: string, isWanted: (name: string) => boolean): Promise<Walk> {

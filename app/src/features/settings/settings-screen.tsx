@@ -1,3 +1,6 @@
+import Constants from 'expo-constants';
+import { router } from 'expo-router';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Server from 'lucide-react-native/icons/server';
 import type { ReactNode } from 'react';
 import { Choice } from '@/ui/choice';
@@ -64,6 +67,14 @@ export function SettingsScreen(): ReactNode {
           detail={serverUrl ?? 'None'}
           leadsOn
           onPress={editServerAddress}
+        />
+      </Section>
+      <Section title="About" note={`PDF Reader Converter ${Constants.expoConfig?.version ?? ''}`}>
+        <Row
+          icon={ScrollText}
+          title="Third-party licences"
+          leadsOn
+          onPress={() => router.push('/licences')}
         />
       </Section>
     </Screen>

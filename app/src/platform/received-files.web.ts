@@ -1,0 +1,24 @@
+import type { IncomingFile } from './pick-files';
+import type { OnFilesReceived } from './received-files.types';
+
+declare global {
+  interface Window {
+    /** Files that the system opened with the installed app. */
+    launchQueue?: { setConsumer(consume: (launch: { files: FileSystemFileHandle[] }) => void): void };
+  }
+}
+
+const incoming = (file: File): IncomingFile => ({ uri: URL.createObjectURL(file), name: file.name });
+
+export const onFilesReceived: OnFilesReceived = (receive) => {
+  window.addEventListener('dragover', (event) => event.preventDefault());
+  window.addEventListener('drop', (event) => {
+    event.preventDefault();
+    const dropped = [...(event.dataTransfer?.files ?? [])].map(incoming);
+    if (dropped.length > 0) receive(async () => dropped);
+  });
+  window.launchQueue?.setConsumer(({ files }) => {
+    if (files.length > 0)
+      receive(() => Promise.all(files.map(async (handle) => incoming(await handle.getFile()))));
+  });
+};

@@ -1,0 +1,29 @@
+import { textPdf } from '#testing/text-pdf';
+import { expect, test } from './support/test';
+
+test('the filter box finds text inside documents, but not in locked or deleted ones', async ({ app }) => {
+  const filler = Array.from({ length: 30 }, (_, index) => `Deposit clause ${index + 1}`);
+  await app.addPdfs({
+    'Locked.pdf': await textPdf(['The security deposit is secret'], { password: 'open' }),
+    'Menu.pdf': await textPdf(['Crème brûlée', 'A deposit holds the table', 'Ask security']),
+    'Lease.pdf': await textPdf([...filler, 'The tenant pays a Security\nDeposit of 900 euros']),
+  });
+  const hits = app.page.getByTestId('content-hits').getByTestId('document-row');
+  const filter = app.control('textbox', 'Filter');
+
+  await filter.fill('security depos');
+  await expect(hits).toHaveText([
+    /^Lease.pdfPage 31 · The tenant pays a Security Deposit of 900/,
+    /^Menu.pdfPage 3 · Ask security/,
+  ]);
+  await expect(app.text(/^Still reading/)).toBeHidden();
+  await expect(hits).toHaveCount(2);
+  await filter.fill('CREME');
+  await expect(hits).toHaveText([/^Menu.pdfPage 1/]);
+
+  await filter.fill('');
+  await app.menu('Menu.pdf', 'Delete');
+  await app.tap('Delete');
+  await filter.fill('creme');
+  await expect(app.text('No matches')).toBeVisible();
+});

@@ -109,9 +109,9 @@ export function FilesScreen(): ReactNode {
         ListEmptyComponent={
           error ? (
             <EmptyState danger icon={CircleAlert} title="The list can’t be shown" message={error.message} />
-          ) : (
-            rows && hits.length === 0 && <EmptyShelf shelf={shelf} filter={filter} />
-          )
+          ) : rows && hits.length === 0 ? (
+            <EmptyShelf shelf={shelf} filter={filter} />
+          ) : null
         }
       />
       {hasRows && !isSelecting && (

@@ -6,7 +6,12 @@ import { expect, test } from './support/test';
 const widthOf = async (reader: Reader, page: number) => (await reader.sheet(page).boundingBox())!.width;
 
 test('acceptance check 3: search', async ({ app }) => {
-  const pages = ['Your invoice is enclosed.', 'Nothing here.', 'Pay this INVOICE soon.', 'Keep the in-\nvoice.'];
+  const pages = [
+    'Your invoice is enclosed.',
+    'Nothing here.',
+    'Pay this INVOICE soon.',
+    'Keep the in-\nvoice.',
+  ];
   const reader = await Reader.open(app, 'Bill.pdf', await textPdf(pages));
   await reader.search('Invoice');
   for (const [index, page] of [1, 3, 4, 1].entries()) {
@@ -47,7 +52,8 @@ test('zoom and place outlast turning the phone, losing the page and restarting t
   await reader.goTo(20);
   await reader.expectSharp(20);
   const fit = await widthOf(reader, 20);
-  const expectZoom = (zoom: number) => expect.poll(async () => (await widthOf(reader, 20)) / fit).toBeCloseTo(zoom, 1);
+  const expectZoom = (zoom: number) =>
+    expect.poll(async () => (await widthOf(reader, 20)) / fit).toBeCloseTo(zoom, 1);
   for (const zoom of [2.5, 1]) {
     await app.page.touchscreen.tap(200, 300);
     await app.page.touchscreen.tap(200, 300);
@@ -73,7 +79,9 @@ test('zoom and place outlast turning the phone, losing the page and restarting t
   await expect(reader.indicator).toHaveText('20 / 30');
 });
 
-test('links, contents, thumbnails and the fast scroller lead through a document and back', async ({ app }) => {
+test('links, contents, thumbnails and the fast scroller lead through a document and back', async ({
+  app,
+}) => {
   const reader = await Reader.open(app, 'Terms.pdf', await linkedPdf());
   await reader.frame.getByLabel('Link to https://example.com/terms').tap();
   await expect(app.text('https://example.com/terms')).toBeVisible();

@@ -1,8 +1,10 @@
+import { assembleMethods } from './assemble';
 import { compressMethods } from './compress';
 import { imageMethods } from './images';
 
 /** What the engine's workers answer. */
 export const engineMethods = {
+  ...assembleMethods,
   ...compressMethods,
   ...imageMethods,
 };

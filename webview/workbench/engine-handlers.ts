@@ -1,10 +1,12 @@
 import type { Handlers } from '#contract/channel';
 import type { engineMethods } from '#contract/workbench/engine-methods';
+import { assembleHandlers } from './assemble';
 import { compressHandlers } from './compress';
 import type { EngineContext } from './host/engine-context';
 import { imageHandlers } from './images';
 
 export const engineHandlers: Handlers<typeof engineMethods, EngineContext> = {
+  ...assembleHandlers,
   ...compressHandlers,
   ...imageHandlers,
 };

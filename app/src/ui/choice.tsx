@@ -15,7 +15,7 @@ interface ChoiceProps<Value> {
   note?: string;
   options: readonly Option<Value>[];
   value: Value;
-  onChange(value: Value): unknown;
+  onChange(value: NoInfer<Value>): unknown;
 }
 
 /** One of a few short options, side by side. For longer ones use `Row` with `chosen`. */

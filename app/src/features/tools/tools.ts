@@ -1,3 +1,6 @@
+import Combine from 'lucide-react-native/icons/combine';
+import Images from 'lucide-react-native/icons/images';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import type { Glyph } from '@/ui/icon';
 
 export interface Tool {
@@ -9,4 +12,14 @@ export interface Tool {
   takesDocument?: boolean;
 }
 
-export const TOOLS: Tool[] = [];
+export const TOOLS: Tool[] = [
+  { title: 'Images to PDF', detail: 'Photos become pages', icon: Images, route: '/images-to-pdf' },
+  { title: 'Merge', detail: 'Join PDFs and images', icon: Combine, route: '/merge', takesDocument: true },
+  {
+    title: 'Organise pages',
+    detail: 'Reorder, rotate, delete, extract',
+    icon: LayoutGrid,
+    route: '/organise',
+    takesDocument: true,
+  },
+];

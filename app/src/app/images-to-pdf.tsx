@@ -1,0 +1,1 @@
+export { ImagesToPdfScreen as default } from '@/features/images-to-pdf/images-to-pdf-screen';

@@ -1,0 +1,1 @@
+export { OrganiseScreen as default } from '@/features/organise/organise-screen';

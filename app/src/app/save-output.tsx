@@ -1,0 +1,1 @@
+export { SaveOutputScreen as default } from '@/features/save/save-output-screen';

@@ -1,0 +1,130 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Trash from 'lucide-react-native/icons/trash';
+import Undo from 'lucide-react-native/icons/undo-2';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Turn } from '#contract/workbench/assemble';
+import { Button, IconButton } from '@/ui/button';
+import { askForText } from '@/ui/dialogs';
+import { type Glyph, Icon } from '@/ui/icon';
+import { moveItemsTo, stepItems } from '@/ui/reorder';
+import { Text } from '@/ui/text';
+import { space, TOUCH_TARGET } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
+import type { EditablePage, PageEditor } from './use-page-editor';
+
+interface EditorProps<Page> {
+  editor: PageEditor<Page>;
+}
+
+export interface PageTool {
+  label: string;
+  icon: Glyph;
+  onPress(): unknown;
+}
+
+/** For a screen's header. */
+export function UndoAndSelectAll<Page>({ editor }: EditorProps<Page>): ReactNode {
+  const { pages, chosen } = editor;
+  const hasAll = chosen.length === pages.length;
+  return (
+    <>
+      <IconButton icon={Undo} label="Undo" disabled={!editor.canUndo} onPress={editor.undo} />
+      {pages.length > 0 && (
+        <IconButton
+          icon={ListChecks}
+          label={hasAll ? 'Select none' : 'Select all'}
+          colour={hasAll ? 'accent' : 'ink'}
+          onPress={() => editor.choose(hasAll ? [] : pages)}
+        />
+      )}
+    </>
+  );
+}
+
+/** Above the grid: how to use it, or what is selected. */
+export function SelectionLine<Page>({ editor }: EditorProps<Page>): ReactNode {
+  const { pages, chosen } = editor;
+  const askWhere = (): Promise<boolean> =>
+    askForText({
+      title: 'Move to',
+      label: `Position, from 1 to ${pages.length}`,
+      action: 'Move',
+      input: { inputMode: 'numeric' },
+      problem: (text) =>
+        /^\d+$/.test(text.trim()) && Number(text) >= 1 && Number(text) <= pages.length
+          ? null
+          : `Enter a number from 1 to ${pages.length}`,
+      submit: async (text) =>
+        editor.change((before) => moveItemsTo(before, editor.isChosen, Number(text) - 1)),
+    });
+  return (
+    <View style={styles.line}>
+      <Text variant="detail" colour="muted" style={styles.fill}>
+        {chosen.length > 0 ? `${chosen.length} selected` : 'Tap to select. Hold and drag to reorder.'}
+      </Text>
+      {chosen.length > 0 && <Button label="Move to…" kind="plain" onPress={askWhere} />}
+      {chosen.length > 0 && <Button label="Clear" kind="plain" onPress={() => editor.choose([])} />}
+    </View>
+  );
+}
+
+/** What can be done to the selected pages. */
+export function PageTools<Page extends EditablePage>({
+  editor,
+  removeLabel,
+  more = [],
+}: EditorProps<Page> & { removeLabel: string; more?: PageTool[] }): ReactNode {
+  const { change, isChosen } = editor;
+  const turned = (page: Page): Page =>
+    isChosen(page) ? { ...page, turn: ((page.turn + 90) % 360) as Turn } : page;
+  const remove = (): void => {
+    change((pages) => pages.filter((page) => !isChosen(page)));
+    editor.choose([]);
+  };
+  const tools: PageTool[] = [
+    { label: 'Move up', icon: ArrowUp, onPress: () => change((pages) => stepItems(pages, isChosen, -1)) },
+    { label: 'Move down', icon: ArrowDown, onPress: () => change((pages) => stepItems(pages, isChosen, 1)) },
+    { label: 'Rotate', icon: RotateCw, onPress: () => change((pages) => pages.map(turned)) },
+    ...more,
+    { label: removeLabel, icon: Trash, onPress: remove },
+  ];
+  return (
+    <View role="toolbar" style={styles.tools}>
+      {tools.map(({ label, icon, onPress }) => (
+        <Touchable
+          key={label}
+          aria-label={label}
+          disabled={editor.chosen.length === 0}
+          onPress={onPress}
+          style={styles.tool}
+        >
+          <Icon glyph={icon} colour={icon === Trash ? 'danger' : 'accent'} />
+          <Text variant="caption">{label}</Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flexGrow: 1, flexShrink: 1 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    minHeight: TOUCH_TARGET,
+    marginVertical: -space.s,
+  },
+  tools: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -space.s },
+  tool: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs / 2,
+    paddingHorizontal: space.xs,
+  },
+});

@@ -1,0 +1,34 @@
+import { CodedError, errorCodeOf } from '#contract/errors';
+import { askForText } from '@/ui/dialogs';
+
+/**
+ * Runs `open`, and again with each password that the user types for as long as the file refuses it.
+ * Rejects as cancelled if they give up.
+ */
+export async function withPassword<Opened>(
+  {
+    name,
+    message = 'The password is not stored.',
+    action = 'Unlock',
+  }: { name: string; message?: string; action?: string },
+  open: (password?: string) => Promise<Opened>,
+): Promise<Opened> {
+  try {
+    return await open();
+  } catch (error) {
+    if (errorCodeOf(error) !== 'password-required') throw error;
+  }
+  let outcome: { opened: Opened } | undefined;
+  await askForText({
+    title: `${name} is locked`,
+    label: 'Password',
+    message,
+    action,
+    input: { secureTextEntry: true, autoCapitalize: 'none', autoCorrect: false },
+    async submit(password) {
+      outcome = { opened: await open(password) };
+    },
+  });
+  if (!outcome) throw new CodedError('cancelled', 'Cancelled');
+  return outcome.opened;
+}

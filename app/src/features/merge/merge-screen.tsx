@@ -1,0 +1,179 @@
+import { useLocalSearchParams } from 'expo-router';
+import Combine from 'lucide-react-native/icons/combine';
+import Files from 'lucide-react-native/icons/files';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import Images from 'lucide-react-native/icons/images';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import Plus from 'lucide-react-native/icons/plus';
+import Signature from 'lucide-react-native/icons/signature';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { photos } from '@/platform/photos';
+import { pickFiles } from '@/platform/pick-files';
+import { Button } from '@/ui/button';
+import { Choice } from '@/ui/choice';
+import { showMenu } from '@/ui/dialogs';
+import { EmptyState } from '@/ui/empty-state';
+import { countOf, formatSize } from '@/ui/format';
+import { Notice } from '@/ui/notice';
+import { moveMenuItems } from '@/ui/reorder';
+import { Screen } from '@/ui/screen';
+import { SortableList } from '@/ui/sortable-list';
+import { Text } from '@/ui/text';
+import { attempt } from '@/ui/toast';
+import { useLeaveGuard } from '@/ui/use-leave-guard';
+import { SIGNATURE_WARNING, SIZE_LIMIT } from '../assemble/inspect-file';
+import { usePickedFiles } from '../assemble/use-picked-files';
+import { choosePdfs } from '../library/choose-documents';
+import { getDocument } from '../library/documents';
+import { nameProblem } from '../library/file-names';
+import { NameField } from '../save/name-field';
+import { datedName, PAPERS, saveFiles } from '../save/save-files';
+import { leaveWithSaved } from '../save/saved-sheet';
+import { PAGE_SIZE_OPTIONS } from '../settings/page-sizes';
+import { useSettings } from '../settings/settings-store';
+import { MergeRow } from './merge-row';
+import { type MergeInput, totalSize, useMergeInputs } from './use-merge-inputs';
+
+const MIN_INPUTS = 2;
+
+const namesOf = (inputs: MergeInput[]): string => inputs.map(({ name }) => name).join(', ');
+
+function Warnings({ inputs }: { inputs: MergeInput[] }): ReactNode {
+  const locked = inputs.filter((input) => input.locked);
+  const signed = inputs.filter((input) => input.signed);
+  return (
+    <>
+      {locked.length > 0 && (
+        <Notice
+          icon={LockOpen}
+          title="The merged PDF will be unlocked"
+          detail={`Anyone who has it can read the pages of ${namesOf(locked)}.`}
+        />
+      )}
+      {signed.length > 0 && (
+        <Notice
+          icon={Signature}
+          title={SIGNATURE_WARNING.title}
+          detail={`${namesOf(signed)}: ${SIGNATURE_WARNING.message}`}
+        />
+      )}
+    </>
+  );
+}
+
+export function MergeScreen(): ReactNode {
+  const { id, ids = id } = useLocalSearchParams<{ id?: string; ids?: string }>();
+  const { inputs, adding, add, setInputs } = useMergeInputs();
+  const adopt = usePickedFiles();
+  const [name, setName] = useState(() => datedName('Merged'));
+  const [pageSize, setPageSize] = useState(useSettings.getState().defaultPageSize);
+  useLeaveGuard(inputs.length >= MIN_INPUTS, 'These files have not been merged yet.');
+
+  const addFromRoute = useEffectEvent(async () => {
+    const documents = await Promise.all((ids?.split(',') ?? []).map(getDocument));
+    await add(documents.filter((document) => document !== null));
+  });
+  useEffect(() => attempt(addFromRoute), []);
+
+  const askWhatToAdd = (): Promise<void> =>
+    showMenu({ title: 'Add files' }, [
+      { icon: Files, title: 'Your PDFs', onPress: async () => add(await choosePdfs({ multiple: true })) },
+      { icon: Images, title: 'Photos', onPress: async () => add(await photos.pick(), adopt) },
+      {
+        icon: FolderOpen,
+        title: 'Pick files',
+        onPress: async () => add(await pickFiles(['application/pdf', 'image/*']), adopt),
+      },
+    ]);
+
+  const showMenuFor = (input: MergeInput): Promise<void> =>
+    showMenu({ title: input.name }, [
+      ...moveMenuItems(inputs, input, setInputs),
+      {
+        icon: Trash,
+        title: 'Remove',
+        danger: true,
+        onPress: () => setInputs(inputs.filter((other) => other !== input)),
+      },
+    ]);
+
+  async function merge(): Promise<void> {
+    const saved = await saveFiles({ title: 'Merging', name, source: 'merge' }, async ({ call, lend }) =>
+      call('mergeFiles', {
+        inputs: await Promise.all(inputs.map(async (input) => ({ file: await lend(input) }))),
+        passwords: inputs.flatMap(({ password }) => password ?? []),
+        paper: PAPERS[pageSize],
+      }),
+    );
+    leaveWithSaved(saved);
+  }
+
+  const isEmpty = inputs.length === 0 && !adding;
+  const pageCount = inputs.reduce((sum, input) => sum + input.pageCount, 0);
+  const summary =
+    inputs.length < MIN_INPUTS
+      ? 'Add at least 2 files'
+      : `${countOf(pageCount, 'page')} · ${formatSize(totalSize(inputs))}`;
+  const footer = !isEmpty && (
+    <>
+      <Text variant="detail" colour="muted" centred numberOfLines={1}>
+        {adding ? `Reading ${adding}` : summary}
+      </Text>
+      <Button
+        label="Merge"
+        disabled={inputs.length < MIN_INPUTS || adding !== null || nameProblem(name) !== null}
+        onPress={merge}
+      />
+    </>
+  );
+  return (
+    <Screen title="Merge" scrolls={isEmpty} footer={footer}>
+      {isEmpty ? (
+        <EmptyState
+          icon={Combine}
+          title="Nothing to merge yet"
+          message={`Add two or more PDF, JPEG or PNG files, up to ${SIZE_LIMIT} in all.`}
+        >
+          <Button label="Add files" icon={Plus} onPress={askWhatToAdd} />
+        </EmptyState>
+      ) : (
+        <SortableList
+          items={inputs}
+          onReorder={setInputs}
+          renderItem={(input, index) => (
+            <MergeRow input={input} number={index + 1} onMenu={() => showMenuFor(input)} />
+          )}
+          header={
+            <>
+              <NameField name={name} onChange={setName} />
+              <Warnings inputs={inputs} />
+              <Text variant="detail" colour="muted">
+                Hold and drag to reorder.
+              </Text>
+            </>
+          }
+          footer={
+            <>
+              <Button
+                label="Add files"
+                kind="secondary"
+                icon={Plus}
+                busy={adding !== null}
+                onPress={askWhatToAdd}
+              />
+              {inputs.some(({ kind }) => kind === 'image') && (
+                <Choice
+                  label="Page size for images"
+                  options={PAGE_SIZE_OPTIONS}
+                  value={pageSize}
+                  onChange={setPageSize}
+                />
+              )}
+            </>
+          }
+        />
+      )}
+    </Screen>
+  );
+}

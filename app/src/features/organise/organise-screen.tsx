@@ -1,0 +1,61 @@
+import { useQuery } from '@tanstack/react-query';
+import { router, useLocalSearchParams } from 'expo-router';
+import FilePlus from 'lucide-react-native/icons/file-plus';
+import FileX from 'lucide-react-native/icons/file-x';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import type { ReactNode } from 'react';
+import { errorCodeOf } from '#contract/errors';
+import { Button } from '@/ui/button';
+import { EmptyState, Loading } from '@/ui/empty-state';
+import { Screen } from '@/ui/screen';
+import { assertFitsOnPhone, type InspectedFile, inspectFile } from '../assemble/inspect-file';
+import { choosePdfs } from '../library/choose-documents';
+import { getDocument } from '../library/documents';
+import { ORGANISE_TITLE, Organiser } from './organiser';
+
+async function open(id: string | undefined, signal: AbortSignal): Promise<InspectedFile | null> {
+  const document = id && (await getDocument(id));
+  if (!document) return null;
+  assertFitsOnPhone(document.name, document.sizeBytes);
+  return inspectFile(document, signal);
+}
+
+export function OrganiseScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  // Not cached, since the result holds the password.
+  const {
+    data: pdf,
+    error,
+    isFetching,
+    refetch,
+  } = useQuery({ queryKey: ['organise', id], queryFn: ({ signal }) => open(id, signal), gcTime: 0 });
+  if (pdf) return <Organiser key={id} pdf={pdf} />;
+
+  async function choose(): Promise<void> {
+    const [chosen] = await choosePdfs();
+    if (chosen && chosen.id === id) await refetch();
+    else if (chosen) router.setParams({ id: chosen.id });
+  }
+
+  const button = <Button label="Choose a PDF" icon={FilePlus} onPress={choose} />;
+  const hasFailed = error && errorCodeOf(error) !== 'cancelled';
+  return (
+    <Screen title={ORGANISE_TITLE}>
+      {isFetching && id ? (
+        <Loading label="Opening the PDF" />
+      ) : hasFailed ? (
+        <EmptyState danger icon={FileX} title="This file can’t be opened" message={error.message}>
+          {button}
+        </EmptyState>
+      ) : (
+        <EmptyState
+          icon={LayoutGrid}
+          title="No PDF chosen"
+          message="Reorder, rotate, delete or extract pages. The original is never changed."
+        >
+          {button}
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,99 @@
+import { useQuery } from '@tanstack/react-query';
+import { Redirect, router } from 'expo-router';
+import { type ReactNode, useEffect, useState } from 'react';
+import { create } from 'zustand';
+import type { Document } from '@/db/library-tables';
+import { newId } from '@/storage/new-id';
+import { Button } from '@/ui/button';
+import { Choice, type Option } from '@/ui/choice';
+import { countOf, formatSize } from '@/ui/format';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import type { Workbench } from '@/workbench/workbench';
+import { nameProblem } from '../library/file-names';
+import { PAGE_SIZE_OPTIONS } from '../settings/page-sizes';
+import { useSettings } from '../settings/settings-store';
+import { NameField } from './name-field';
+import { type PageSize, saveFiles, type Written } from './save-files';
+import { leaveWithSaved } from './saved-sheet';
+
+export type Format = 'pdf' | 'jpeg';
+
+export interface SaveRequest {
+  name: string;
+  source: Document['source'];
+  pageCount: number;
+  /** In bytes. Shown once it is known. */
+  expectedSize?(format: Format, signal: AbortSignal): Promise<number>;
+  write(choices: { format: Format; pageSize: PageSize }, workbench: Workbench): Promise<Written>;
+  /** Runs once the files are in the library, before the success sheet. */
+  onSaved?(saved: Document[]): unknown;
+}
+
+const FORMATS: Option<Format>[] = [
+  { value: 'pdf', label: 'PDF' },
+  { value: 'jpeg', label: 'JPEG' },
+];
+
+const useRequest = create<(SaveRequest & { id: string }) | null>(() => null);
+
+export function openSaveOutput(request: SaveRequest): void {
+  useRequest.setState({ ...request, id: newId() }, true);
+  router.push('/save-output');
+}
+
+export function SaveOutputScreen(): ReactNode {
+  const request = useRequest();
+  return request ? <SaveForm key={request.id} request={request} /> : <Redirect href="/" />;
+}
+
+function SaveForm({ request }: { request: SaveRequest & { id: string } }): ReactNode {
+  const { id, source, pageCount, expectedSize } = request;
+  const [name, setName] = useState(request.name);
+  const [format, setFormat] = useState<Format>('pdf');
+  const [pageSize, setPageSize] = useState(useSettings.getState().defaultPageSize);
+  const { data: bytes } = useQuery({
+    queryKey: ['expected-size', id, format],
+    queryFn: ({ signal }) => expectedSize?.(format, signal) ?? null,
+  });
+  // A browser's Forward button must not save the same pages again.
+  useEffect(() => () => useRequest.setState((current) => (current?.id === id ? null : current), true), [id]);
+
+  async function save(): Promise<void> {
+    const saved = await saveFiles({ title: 'Saving', name, source }, (workbench) =>
+      request.write({ format, pageSize }, workbench),
+    );
+    try {
+      await request.onSaved?.(saved);
+    } finally {
+      leaveWithSaved(saved);
+    }
+  }
+
+  const extent = countOf(pageCount, format === 'pdf' ? 'page' : 'file');
+  return (
+    <Screen
+      title="Save"
+      footer={
+        <>
+          <Text variant="detail" colour="muted" centred>
+            {bytes ? `${extent} · about ${formatSize(bytes)}` : extent}
+          </Text>
+          <Button label="Save" disabled={nameProblem(name) !== null} onPress={save} />
+        </>
+      }
+    >
+      <NameField name={name} onChange={setName} />
+      <Choice
+        label="Format"
+        options={FORMATS}
+        value={format}
+        onChange={setFormat}
+        note={format === 'jpeg' ? 'One file for each page.' : undefined}
+      />
+      {format === 'pdf' && (
+        <Choice label="Page size" options={PAGE_SIZE_OPTIONS} value={pageSize} onChange={setPageSize} />
+      )}
+    </Screen>
+  );
+}

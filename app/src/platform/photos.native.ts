@@ -1,0 +1,49 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import { CodedError } from '#contract/errors';
+import { files } from './files';
+import { nativeUri } from './native-uri';
+import type { Photos } from './photos.types';
+
+const JPEG_QUALITY = 0.92;
+const HEIF_MARK = { position: 4, text: 'ftyp' };
+
+async function saveAsJpeg(uri: string): Promise<string> {
+  const context = ImageManipulator.manipulate(uri);
+  const image = await context.renderAsync().finally(() => context.release());
+  // Released by hand: the collector cannot see how large a decoded photo is.
+  const saved = await image
+    .saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })
+    .finally(() => image.release());
+  return saved.uri;
+}
+
+export const photos: Photos = {
+  async pick() {
+    // At full quality both platforms copy the original into the app's cache instead of encoding it again.
+    const { assets } = await launchImageLibraryAsync({
+      mediaTypes: ['images'],
+      allowsMultipleSelection: true,
+      orderedSelection: true,
+      quality: 1,
+    });
+    return (assets ?? []).map(({ uri, fileName }, index) => ({
+      uri,
+      name: fileName ?? `Photo ${index + 1}`,
+    }));
+  },
+
+  async makeReadable(file) {
+    const mark = await files.readBytes(file.uri, HEIF_MARK.position, HEIF_MARK.text.length);
+    if (String.fromCharCode(...mark) !== HEIF_MARK.text) return file;
+    try {
+      return { ...file, uri: await saveAsJpeg(nativeUri(file.uri)) };
+    } catch (cause) {
+      throw new CodedError('unsupported-image', `${file.name}: This image cannot be read on this phone`, {
+        cause,
+      });
+    }
+  },
+
+  release: ({ uri }) => files.remove(uri),
+};

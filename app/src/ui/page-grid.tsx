@@ -1,0 +1,148 @@
+import Check from 'lucide-react-native/icons/check';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { IconButton } from './button';
+import { Icon } from './icon';
+import { HOLD_IS_NO_TAP, SortableList } from './sortable-list';
+import { Text } from './text';
+import { column, radius, space, useColours } from './theme';
+import { Touchable } from './touchable';
+
+const MIN_TILE_WIDTH = 112;
+/** Every tile that can be dragged is mounted, so a long book is shown a part at a time. */
+const TILES_AT_ONCE = 120;
+
+interface PageGridProps<Page> {
+  pages: Page[];
+  /** Fills a square. */
+  renderPicture(page: Page): ReactNode;
+  /** Read aloud after the page's number. */
+  describe?(page: Page): string;
+  onReorder(pages: Page[]): unknown;
+  onPress(page: Page): unknown;
+  /** Makes each tile a tick box. */
+  isChosen?(page: Page): boolean;
+  /** Gives each tile a menu button. */
+  onMenu?(page: Page): unknown;
+  header?: ReactNode;
+  footer?: ReactNode;
+}
+
+/** Numbered pages that are reordered by holding and dragging. */
+export function PageGrid<Page extends { id: string }>(props: PageGridProps<Page>): ReactNode {
+  const { pages, onReorder, header, footer } = props;
+  const width = Math.min(useWindowDimensions().width, column.maxWidth) - 2 * space.margin;
+  const [wantedPart, setPart] = useState(0);
+  const parts = Math.ceil(pages.length / TILES_AT_ONCE);
+  const part = Math.max(0, Math.min(wantedPart, parts - 1));
+  const start = part * TILES_AT_ONCE;
+  const end = Math.min(pages.length, start + TILES_AT_ONCE);
+
+  const pager = parts > 1 && (
+    <View style={styles.pager}>
+      <IconButton
+        icon={ChevronLeft}
+        label="Earlier pages"
+        disabled={part === 0}
+        onPress={() => setPart(part - 1)}
+      />
+      <Text variant="label">{`${start + 1}–${end} of ${pages.length}`}</Text>
+      <IconButton
+        icon={ChevronRight}
+        label="Later pages"
+        disabled={end === pages.length}
+        onPress={() => setPart(part + 1)}
+      />
+    </View>
+  );
+  return (
+    <SortableList
+      key={part}
+      items={pages.slice(start, end)}
+      columns={Math.max(2, Math.floor(width / MIN_TILE_WIDTH))}
+      onReorder={(shown) => onReorder([...pages.slice(0, start), ...shown, ...pages.slice(end)])}
+      renderItem={(page, index) => <Tile {...props} page={page} number={start + index + 1} />}
+      header={
+        <>
+          {header}
+          {pager}
+        </>
+      }
+      footer={
+        <>
+          {pager}
+          {footer}
+        </>
+      }
+    />
+  );
+}
+
+function Tile<Page>({
+  page,
+  number,
+  renderPicture,
+  describe,
+  isChosen,
+  onPress,
+  onMenu,
+}: PageGridProps<Page> & { page: Page; number: number }): ReactNode {
+  const colours = useColours();
+  const chosen = isChosen?.(page);
+  return (
+    <View testID="page-tile">
+      <Touchable
+        {...HOLD_IS_NO_TAP}
+        role={isChosen ? 'checkbox' : 'button'}
+        aria-checked={chosen}
+        aria-label={[`Page ${number}`, describe?.(page)].filter(Boolean).join(', ')}
+        onPress={() => onPress(page)}
+        style={[
+          styles.tile,
+          {
+            backgroundColor: chosen ? colours.accentSoft : colours.well,
+            borderColor: chosen ? colours.accent : colours.rule,
+          },
+        ]}
+      >
+        <View aria-hidden style={styles.picture}>
+          {renderPicture(page)}
+        </View>
+        <View style={styles.caption}>
+          {chosen && <Icon glyph={Check} colour="accent" size={16} />}
+          <Text variant="label" colour={chosen ? 'accent' : 'ink'}>
+            {number}
+          </Text>
+        </View>
+      </Touchable>
+      {onMenu && (
+        <IconButton
+          {...HOLD_IS_NO_TAP}
+          icon={EllipsisVertical}
+          label={`More for page ${number}`}
+          colour="muted"
+          onPress={() => onMenu(page)}
+          style={styles.menu}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pager: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  tile: { padding: space.xs, paddingBottom: 0, borderWidth: 1.5, borderRadius: radius.control },
+  // A browser would otherwise start its own drag of the image.
+  picture: { aspectRatio: 1, marginTop: space.xs, pointerEvents: 'none' },
+  caption: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    minHeight: 36,
+  },
+  menu: { position: 'absolute', right: -space.xs, bottom: -space.xs },
+});

@@ -1,0 +1,14 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { confirm } from './dialogs';
+
+/** Asks before going back from a screen that holds unsaved work. Leaving for Files after a save does not ask. */
+export function useLeaveGuard(hasWork: boolean, message: string): void {
+  const navigation = useNavigation();
+  usePreventRemove(hasWork, async ({ data: { action } }) => {
+    const mayLeave =
+      action.type === 'POP_TO' ||
+      (await confirm({ title: 'Leave without saving?', message, action: 'Leave', danger: true }));
+    if (mayLeave) navigation.dispatch(action);
+  });
+}

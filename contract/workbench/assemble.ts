@@ -1,0 +1,42 @@
+import * as v from 'valibot';
+import { LentFile } from '../file-access';
+import { Markup } from '../markup';
+
+/** The most that the phone merges at once, or edits as one PDF. Each PDF is held whole while it is copied. */
+export const MAX_ASSEMBLED_BYTES = 300_000_000;
+
+export const Turn = v.picklist([0, 90, 180, 270]);
+export type Turn = v.InferOutput<typeof Turn>;
+
+export const InputFacts = v.object({
+  kind: v.picklist(['pdf', 'image']),
+  pageCount: v.number(),
+  /** It opens only with a password. */
+  locked: v.boolean(),
+  signed: v.boolean(),
+});
+export type InputFacts = v.InferOutput<typeof InputFacts>;
+
+const pdf = { file: LentFile, password: v.optional(v.string()) };
+const inputs = v.pipe(v.array(v.object({ file: LentFile, turn: v.optional(Turn) })), v.minLength(1));
+/** Indices count from 0. */
+const pages = v.pipe(v.array(v.object({ index: v.number(), turn: Turn })), v.minLength(1));
+const NewPdf = v.object({ file: LentFile, pageCount: v.number() });
+
+export const assembleMethods = {
+  inspectInput: { params: v.object(pdf), result: InputFacts },
+  /** Images alone are merged too. */
+  mergeFiles: {
+    params: v.object({
+      inputs,
+      passwords: v.optional(v.array(v.string())),
+      paper: v.picklist(['a4', 'letter', 'fit']),
+    }),
+    result: NewPdf,
+  },
+  imagesToJpeg: { params: v.object({ inputs }), result: v.array(LentFile) },
+  organisePages: { params: v.object({ ...pdf, pages }), result: NewPdf },
+  pagesToJpeg: { params: v.object({ ...pdf, pages }), result: v.array(LentFile) },
+  unlockPdf: { params: v.object(pdf), result: LentFile },
+  saveMarkup: { params: v.object({ ...pdf, markup: Markup }), result: NewPdf },
+};

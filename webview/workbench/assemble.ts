@@ -1,0 +1,79 @@
+import type { Handlers } from '#contract/channel';
+import type { LentFile } from '#contract/file-access';
+import { HIGHLIGHT_COLOUR, INK_COLOUR, MARK_FIRST_BASELINE, MARK_LINE_HEIGHT } from '#contract/markup';
+import type { assembleMethods } from '#contract/workbench/assemble';
+import { saveMarkup } from '#engine/fill/save-markup';
+import type { OutputFile } from '#engine/host';
+import { unlockPdf } from '#engine/merge/edit-copy';
+import { imageAsJpeg } from '#engine/merge/images/read-image';
+import { inspectInput } from '#engine/merge/inspect-input';
+import { mergeFiles } from '#engine/merge/merge-files';
+import { organisePages } from '#engine/merge/organise-pages';
+import { pagesToJpeg } from '#engine/merge/pages-to-jpeg';
+import { createTextPainter } from './host/canvas-text';
+import type { EngineContext } from './host/engine-context';
+
+const MARK_STYLE = {
+  inkColour: INK_COLOUR,
+  highlightColour: HIGHLIGHT_COLOUR,
+  lineHeight: MARK_LINE_HEIGHT,
+  firstBaseline: MARK_FIRST_BASELINE,
+};
+
+async function newPdf(
+  context: EngineContext,
+  name: string,
+  write: (output: OutputFile) => Promise<{ pageCount: number }>,
+): Promise<{ file: LentFile; pageCount: number }> {
+  const output = await context.output(name);
+  const { pageCount } = await write(output);
+  return { file: await output.finish(), pageCount };
+}
+
+export const assembleHandlers: Handlers<typeof assembleMethods, EngineContext> = {
+  inspectInput: ({ file, password }, { source }) => inspectInput(source(file), password),
+
+  mergeFiles(request, context) {
+    const inputs = request.inputs.map(({ file, turn }) => ({ source: context.source(file), turn }));
+    return newPdf(context, 'Merged.pdf', (output) =>
+      mergeFiles({ ...request, inputs }, output, context.task),
+    );
+  },
+
+  async imagesToJpeg({ inputs }, { task, source, save }) {
+    const saved: LentFile[] = [];
+    for (const { file, turn } of inputs) {
+      saved.push(await save(file.name, await imageAsJpeg({ source: source(file), turn }, task.host.codec)));
+      task.progress(saved.length / inputs.length);
+    }
+    return saved;
+  },
+
+  organisePages: ({ file, password, pages }, context) =>
+    newPdf(context, file.name, (output) =>
+      organisePages({ source: context.source(file), password }, pages, output, context.task),
+    ),
+
+  async pagesToJpeg({ file, password, pages }, { task, source, save }) {
+    const saved: LentFile[] = [];
+    for await (const jpeg of pagesToJpeg({ source: source(file), password }, pages, task))
+      saved.push(await save('page.jpg', jpeg));
+    return saved;
+  },
+
+  async unlockPdf({ file, password }, context) {
+    const input = { source: context.source(file), password };
+    return (await newPdf(context, file.name, (output) => unlockPdf(input, output, context.task))).file;
+  },
+
+  saveMarkup({ file, password, markup }, context) {
+    const request = {
+      source: context.source(file),
+      password,
+      markup,
+      style: MARK_STYLE,
+      painter: createTextPainter(),
+    };
+    return newPdf(context, file.name, (output) => saveMarkup(request, output, context.task));
+  },
+};

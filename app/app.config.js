@@ -74,7 +74,11 @@ module.exports = {
     blockedPermissions: ['android.permission.RECORD_AUDIO', 'android.permission.SYSTEM_ALERT_WINDOW'],
   },
   web: { output: 'single', favicon: `${ICONS}/web-icon.png` },
-  extra: { allFilesAccess, serverUrl: process.env.PDFRC_SERVER_URL ?? '' },
+  extra: {
+    allFilesAccess,
+    serverUrl: process.env.PDFRC_SERVER_URL ?? '',
+    sentryDsn: process.env.PDFRC_SENTRY_DSN ?? '',
+  },
   plugins: [
     'expo-router',
     'expo-sqlite',

@@ -2,7 +2,7 @@
 FROM node:20-bookworm AS build
 WORKDIR /src
 COPY . .
-RUN npm ci && npm --prefix app ci && npm run build:web && npm prune --omit=dev --ignore-scripts
+RUN npm ci && npm run build:all && npm prune --omit=dev --ignore-scripts
 
 FROM node:20-bookworm-slim
 WORKDIR /opt/pdfrc

@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { deflateSync } from 'node:zlib';
 import { PDFDocument, PDFName, StandardFonts } from '@cantoo/pdf-lib';
 
@@ -24,3 +25,11 @@ export const slowPdf = () => paddedPdf(3000, 20 * 2 ** 20);
 
 /** Needs over 256 MB to read its one page. */
 export const greedyPdf = () => paddedPdf(1, 256 * 2 ** 20);
+
+/** Quick to convert but slow to send: one line of text, and `bytes` of noise that nothing draws. */
+export async function heavyPdf(bytes: number) {
+  const document = await PDFDocument.create();
+  document.addPage().drawText('A heavy file', { x: 72, y: 700, size: 12 });
+  document.context.register(document.context.stream(randomBytes(bytes)));
+  return document.save();
+}

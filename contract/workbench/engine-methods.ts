@@ -1,5 +1,6 @@
 import { assembleMethods } from './assemble';
 import { compressMethods } from './compress';
+import { convertMethods } from './convert';
 import { imageMethods } from './images';
 
 /** What the engine's workers answer. */
@@ -7,4 +8,5 @@ export const engineMethods = {
   ...assembleMethods,
   ...compressMethods,
   ...imageMethods,
+  ...convertMethods,
 };

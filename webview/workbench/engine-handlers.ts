@@ -2,6 +2,7 @@ import type { Handlers } from '#contract/channel';
 import type { engineMethods } from '#contract/workbench/engine-methods';
 import { assembleHandlers } from './assemble';
 import { compressHandlers } from './compress';
+import { convertHandlers } from './convert';
 import type { EngineContext } from './host/engine-context';
 import { imageHandlers } from './images';
 
@@ -9,4 +10,5 @@ export const engineHandlers: Handlers<typeof engineMethods, EngineContext> = {
   ...assembleHandlers,
   ...compressHandlers,
   ...imageHandlers,
+  ...convertHandlers,
 };

@@ -2,9 +2,10 @@ import type { SQLiteDatabase } from 'expo-sqlite';
 import { library } from './migrations/001-library';
 import { reader } from './migrations/002-reader';
 import { textIndex } from './migrations/003-text-index';
+import { jobs } from './migrations/004-jobs';
 
 /** The database's `user_version` counts those that have run. A released one is never edited. */
-export const MIGRATIONS: string[] = [library, reader, textIndex];
+export const MIGRATIONS: string[] = [library, reader, textIndex, jobs];
 
 export async function migrate(sqlite: SQLiteDatabase, migrations = MIGRATIONS): Promise<void> {
   const version =

@@ -3,6 +3,10 @@ import * as v from 'valibot';
 
 /** Set when the app is built; see `app.config.js`. */
 export const buildSettings = v.parse(
-  v.object({ allFilesAccess: v.optional(v.boolean(), true), serverUrl: v.optional(v.string(), '') }),
+  v.object({
+    allFilesAccess: v.optional(v.boolean(), true),
+    serverUrl: v.optional(v.string(), ''),
+    sentryDsn: v.optional(v.string(), ''),
+  }),
   Constants.expoConfig?.extra ?? {},
 );

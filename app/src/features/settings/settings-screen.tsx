@@ -10,6 +10,7 @@ import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { attempt } from '@/ui/toast';
 import { FoldersSection } from '../library/folders-section';
+import { PrivacySection } from '../privacy/privacy-section';
 import { PAGE_SIZE_OPTIONS } from './page-sizes';
 import { addressProblem, DEFAULT_SERVER_URL, tidyAddress, useServerUrl } from './server-address';
 import { saveSetting, useSettings } from './settings-store';
@@ -69,6 +70,7 @@ export function SettingsScreen(): ReactNode {
           onPress={editServerAddress}
         />
       </Section>
+      <PrivacySection />
       <Section title="About" note={`PDF Reader Converter ${Constants.expoConfig?.version ?? ''}`}>
         <Row
           icon={ScrollText}

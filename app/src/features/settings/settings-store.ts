@@ -12,6 +12,7 @@ const Settings = v.object({
   /** Empty for the address that the app was built with or came from. */
   serverUrl: v.optional(v.string(), ''),
   installId: v.optional(v.string(), ''),
+  crashReports: v.optional(v.boolean(), false),
   sort: v.optional(v.picklist(['name', 'date', 'size']), 'date'),
   nightMode: v.optional(v.boolean(), false),
   /** No strokes until the user has drawn one. */

@@ -1,7 +1,9 @@
+import Link from 'lucide-react-native/icons/link';
 import Send from 'lucide-react-native/icons/send';
 import type { Document } from '@/db/library-tables';
 import { showMenu } from '@/ui/dialogs';
 import { countOf } from '@/ui/format';
+import { sendLinks } from '../links/send-links';
 import { sendFiles } from './send-files';
 
 export async function showShareSheet(documents: Document[]): Promise<void> {
@@ -12,6 +14,12 @@ export async function showShareSheet(documents: Document[]): Promise<void> {
       title: 'Send file',
       detail: 'As an attachment, through another app',
       onPress: () => sendFiles(documents),
+    },
+    {
+      icon: Link,
+      title: 'Send link',
+      detail: `Uploads the ${only ? 'file' : 'files'}; a link lasts 7 days`,
+      onPress: () => sendLinks(documents),
     },
   ]);
 }

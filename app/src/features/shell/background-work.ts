@@ -1,15 +1,21 @@
 import { environment } from '@/platform/environment';
 import { onFilesReceived } from '@/platform/received-files';
 import { reportError } from '@/platform/report-error';
+import { keepUploadsSettled } from '@/remote/uploads';
 import { removeOldDrafts } from '@/storage/drafts';
 import { attempt } from '@/ui/toast';
 import { keepTextIndexed } from '../content-search/indexer';
+import { resumeJobs } from '../jobs/job-runner';
 import { finishDeletions } from '../library/delete-documents';
 import { refreshDeviceIndex } from '../library/device-index';
 import { receiveFiles } from '../library/receive-files';
+import { startCrashReports } from '../privacy/crash-reports';
 
 /** Started once at launch, after the database has opened. None of it holds up the first screen. */
 export function startBackgroundWork(): void {
+  startCrashReports();
+  resumeJobs().catch(reportError);
+  keepUploadsSettled();
   removeOldDrafts().catch(reportError);
   finishDeletions().then(refreshDeviceIndex).catch(reportError);
   keepTextIndexed();

@@ -1,4 +1,5 @@
 import Combine from 'lucide-react-native/icons/combine';
+import FileOutput from 'lucide-react-native/icons/file-output';
 import Images from 'lucide-react-native/icons/images';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import type { Glyph } from '@/ui/icon';
@@ -14,6 +15,13 @@ export interface Tool {
 
 export const TOOLS: Tool[] = [
   { title: 'Images to PDF', detail: 'Photos become pages', icon: Images, route: '/images-to-pdf' },
+  {
+    title: 'Convert',
+    detail: 'To Word, Excel or PowerPoint',
+    icon: FileOutput,
+    route: '/convert',
+    takesDocument: true,
+  },
   { title: 'Merge', detail: 'Join PDFs and images', icon: Combine, route: '/merge', takesDocument: true },
   {
     title: 'Organise pages',

@@ -1,0 +1,1 @@
+export { SentFilesScreen as default } from '@/features/privacy/sent-files-screen';

@@ -1,0 +1,101 @@
+import { router } from 'expo-router';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import FileText from 'lucide-react-native/icons/file-text';
+import Presentation from 'lucide-react-native/icons/presentation';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { Target } from '#contract/jobs';
+import { hostOf, useIsOffline } from '@/remote/network';
+import { Button } from '@/ui/button';
+import type { Glyph } from '@/ui/icon';
+import { Notice } from '@/ui/notice';
+import { Row } from '@/ui/row';
+import { Screen } from '@/ui/screen';
+import { Section } from '@/ui/section';
+import { Text } from '@/ui/text';
+import { useDocument } from '../library/documents';
+import { FILE_KINDS } from '../library/file-names';
+import { PdfField } from '../library/pdf-field';
+import { useServerUrl } from '../settings/server-address';
+import { fitsPhone, PHONE_LIMIT, startConversion } from './start-conversion';
+
+const TARGETS: Record<Target, { icon: Glyph; detail: string }> = {
+  docx: { icon: FileText, detail: 'Text that you can edit' },
+  xlsx: { icon: FileSpreadsheet, detail: 'Tables, with numbers that add up' },
+  pptx: { icon: Presentation, detail: 'A slide for each page' },
+};
+
+export function ConvertForm({ documentId }: { documentId?: string }): ReactNode {
+  const document = useDocument(documentId);
+  const serverUrl = useServerUrl();
+  const isOffline = useIsOffline();
+  const [target, setTarget] = useState<Target>('docx');
+  const [starting, setStarting] = useState<'phone' | 'server'>();
+  const isTooLargeForPhone = Boolean(document && !fitsPhone(document));
+
+  const startProps = (place: 'phone' | 'server', isBarred: boolean) => ({
+    busy: starting === place,
+    disabled: !document || isBarred || starting !== undefined,
+    async onPress() {
+      if (!document) return;
+      setStarting(place);
+      await startConversion(document, target, place).finally(() => setStarting(undefined));
+    },
+  });
+
+  return (
+    <Screen
+      title="Convert"
+      footer={
+        <>
+          {serverUrl && (
+            <Button label="Upload and convert" icon={CloudUpload} {...startProps('server', isOffline)} />
+          )}
+          <Button
+            label="Convert on this phone"
+            icon={Smartphone}
+            kind={serverUrl ? 'secondary' : 'primary'}
+            {...startProps('phone', isTooLargeForPhone)}
+          />
+        </>
+      }
+    >
+      {serverUrl && isOffline && (
+        <Notice
+          icon={WifiOff}
+          title="Conversion needs internet"
+          detail={isTooLargeForPhone ? undefined : 'Or convert on this phone, with no upload.'}
+        />
+      )}
+      {!serverUrl && isTooLargeForPhone && (
+        <Notice
+          title="This PDF needs a server"
+          detail={`This phone converts up to ${PHONE_LIMIT}. A server has no such limit.`}
+        >
+          <Button label="Open Settings" kind="plain" onPress={() => router.navigate('/settings')} />
+        </Notice>
+      )}
+      <PdfField document={document} onChange={({ id }) => router.setParams({ id })} />
+      <Section title="Convert to">
+        <View role="radiogroup" aria-label="Convert to">
+          {Target.options.map((option) => (
+            <Row
+              key={option}
+              {...TARGETS[option]}
+              title={`${FILE_KINDS[option].label} (.${option})`}
+              chosen={option === target}
+              onPress={() => setTarget(option)}
+            />
+          ))}
+        </View>
+      </Section>
+      <Text variant="detail" colour="muted">
+        {serverUrl && `An upload goes to ${hostOf(serverUrl)} and is deleted as soon as the result is back. `}
+        Converting on this phone sends nothing, and takes PDFs of up to {PHONE_LIMIT}.
+      </Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,34 @@
+import { CodedError } from '#contract/errors';
+import type { Job } from '@/db/job-tables';
+import type { Document } from '@/db/library-tables';
+import { files } from '@/platform/files';
+import { getDocument } from '../library/documents';
+import { addDocument } from '../library/own-documents';
+import { openLockedPdf } from './ask-password';
+import { getJob, resultUriOf, updateJob } from './job-records';
+import { hasPassword, restartJob } from './job-runner';
+
+/** Resolves to the fresh job's id. Asks again for a password that a restart has lost. */
+export async function retryJob(id: string): Promise<string> {
+  const job = await getJob(id);
+  const input = job && (await getDocument(job.inputDocumentId));
+  if (!job || !input) throw new CodedError('not-found', 'The PDF is no longer on this device');
+  if (hasPassword(job)) return restartJob(job);
+  return restartJob(job, (await openLockedPdf(input, job.serverUrl ? 'server' : 'phone')).password);
+}
+
+/** Puts a compressed file in the library. */
+export async function keepResult(job: Job, name: string): Promise<Document> {
+  const output = await addDocument(resultUriOf(job), {
+    name,
+    mimeType: 'application/pdf',
+    source: 'compress',
+  });
+  await updateJob(job.id, { resultUri: null, outputDocumentId: output.id });
+  return output;
+}
+
+export async function discardResult(job: Job): Promise<void> {
+  await updateJob(job.id, { resultUri: null });
+  await files.remove(resultUriOf(job));
+}

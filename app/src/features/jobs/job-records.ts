@@ -1,0 +1,60 @@
+import { useQuery } from '@tanstack/react-query';
+import { and, desc, eq, inArray } from 'drizzle-orm';
+import { useEffect } from 'react';
+import { db } from '@/db/database';
+import { type Job, jobs } from '@/db/job-tables';
+import { queryClient } from '@/db/query-client';
+import { ownUri } from '@/storage/own-uri';
+
+const JOBS_KEY = 'jobs';
+const ACTIVE_STATES: Job['state'][] = ['queued', 'uploading', 'processing', 'downloading'];
+
+export const isActive = ({ state }: Job): boolean => ACTIVE_STATES.includes(state);
+export const stillActive = inArray(jobs.state, ACTIVE_STATES);
+
+/** Where a job's result waits, whole or in part, until it enters the library. */
+export const resultUriOf = ({ id }: Job): string => ownUri('private', 'results', id);
+
+export const jobsChanged = (): Promise<void> => queryClient.invalidateQueries({ queryKey: [JOBS_KEY] });
+
+export async function getJob(id: string): Promise<Job | null> {
+  return (await db.select().from(jobs).where(eq(jobs.id, id)))[0] ?? null;
+}
+
+export async function updateJob(id: string, values: Partial<Job>): Promise<void> {
+  await db.update(jobs).set(values).where(eq(jobs.id, id));
+  await jobsChanged();
+}
+
+/** Changes a job unless it has ended, so that late progress never undoes a cancel. False if it has. */
+export async function advanceJob(id: string, values: Partial<Job>): Promise<boolean> {
+  const changed = await db
+    .update(jobs)
+    .set(values)
+    .where(and(eq(jobs.id, id), stillActive))
+    .returning({ id: jobs.id });
+  await jobsChanged();
+  return changed.length > 0;
+}
+
+export function useJobs(): Job[] | undefined {
+  return useQuery({
+    queryKey: [JOBS_KEY],
+    queryFn: () => db.select().from(jobs).orderBy(desc(jobs.createdAt)),
+    throwOnError: true,
+  }).data;
+}
+
+/** Jobs that a screen is showing, and that therefore need no toast when they end. */
+export const jobsOnScreen = new Set<string>();
+
+/** Undefined while it loads, and null if there is no such job. */
+export function useJob(id: string | undefined): Job | null | undefined {
+  useEffect(() => {
+    if (!id) return;
+    jobsOnScreen.add(id);
+    return () => void jobsOnScreen.delete(id);
+  }, [id]);
+  return useQuery({ queryKey: [JOBS_KEY, id], queryFn: () => (id ? getJob(id) : null), throwOnError: true })
+    .data;
+}

@@ -1,0 +1,31 @@
+import type { Job } from '@/db/job-tables';
+import type { Document } from '@/db/library-tables';
+import { reportError } from '@/platform/report-error';
+import { advanceJob } from './job-records';
+
+/** One go at a job, on the phone or through a server. */
+export interface JobRun {
+  job: Job;
+  signal: AbortSignal;
+  /** Held in memory only, so a job that is resumed after a restart has none. */
+  password?: string;
+  /** Rejects if the PDF has left the library. */
+  input(): Promise<Document>;
+  report(state: Job['state'], fraction: number): void;
+}
+
+/** `hasFile` says whether there is a result at `resultUriOf(job)`. */
+export interface JobResult extends Partial<Pick<Job, 'conversion' | 'compression'>> {
+  hasFile: boolean;
+}
+
+/** Writes to the database only when what the user sees would change. */
+export function progressReporter(id: string): JobRun['report'] {
+  let last = '';
+  return (state, fraction) => {
+    const progress = Math.round(fraction * 100);
+    if (last === `${state} ${progress}`) return;
+    last = `${state} ${progress}`;
+    advanceJob(id, { state, progress }).catch(reportError);
+  };
+}

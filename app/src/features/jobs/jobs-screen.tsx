@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import type { ReactNode } from 'react';
+import { FlatList } from 'react-native';
+import { Button } from '@/ui/button';
+import { EmptyState, Loading } from '@/ui/empty-state';
+import { Screen } from '@/ui/screen';
+import { isActive, useJobs } from './job-records';
+import { JobRow } from './job-row';
+import { removeJob } from './job-runner';
+
+function NoJobs(): ReactNode {
+  return (
+    <EmptyState
+      icon={ListChecks}
+      title="No jobs yet"
+      message="Conversions and compressions show here, and carry on while you do other things."
+    >
+      <Button label="Convert a PDF" onPress={() => router.push('/convert')} />
+    </EmptyState>
+  );
+}
+
+export function JobsScreen(): ReactNode {
+  const jobs = useJobs();
+  // A result that is still to be kept or discarded would be lost with its job.
+  const finished = jobs?.filter((job) => !isActive(job) && !job.resultUri) ?? [];
+  return (
+    <Screen
+      tab
+      title="Jobs"
+      scrolls={false}
+      actions={
+        finished.length > 0 && (
+          <Button label="Clear finished" kind="plain" onPress={() => Promise.all(finished.map(removeJob))} />
+        )
+      }
+    >
+      <FlatList
+        role="list"
+        data={jobs}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <JobRow job={item} />}
+        contentContainerStyle={{ flexGrow: 1 }}
+        ListEmptyComponent={jobs ? <NoJobs /> : <Loading label="Loading jobs" />}
+      />
+    </Screen>
+  );
+}

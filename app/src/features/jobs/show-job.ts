@@ -1,0 +1,20 @@
+import { router } from 'expo-router';
+import { CodedError } from '#contract/errors';
+import type { Job } from '@/db/job-tables';
+import { showError, showToast } from '@/ui/toast';
+import { jobsOnScreen } from './job-records';
+
+export function showJob({ id, kind }: Job): void {
+  router.push({ pathname: kind === 'convert' ? '/convert' : '/compress/result', params: { job: id } });
+}
+
+/** Tells the user that a job has ended, unless they are watching it. */
+export function announce(job: Job): void {
+  if (jobsOnScreen.has(job.id)) return;
+  if (job.error) showError(new CodedError('check-failed', `${job.inputName}: ${job.error}`));
+  else
+    showToast(`Finished ${job.kind === 'convert' ? 'converting' : 'compressing'} ${job.inputName}`, {
+      label: 'View',
+      onPress: () => showJob(job),
+    });
+}

@@ -1,0 +1,150 @@
+import * as v from 'valibot';
+import { CodedError, ErrorCode, errorCodeOf } from '#contract/errors';
+import { INSTALL_ID_HEADER } from '#contract/http';
+import { useSettings } from '@/features/settings/settings-store';
+import { startForegroundTimer } from '@/workbench/foreground-timer';
+
+/** A server, and how the work that talks to it is cancelled. */
+export interface Connection {
+  serverUrl: string;
+  signal: AbortSignal;
+}
+
+export interface Call {
+  method: 'GET' | 'HEAD' | 'POST' | 'PATCH' | 'DELETE';
+  path: string;
+  headers?: Record<string, string>;
+  body?: string | Uint8Array;
+}
+
+export interface Reply {
+  headers: Headers;
+  body: Uint8Array;
+}
+
+const SLOW_REPLY_MS = 15_000;
+const RETRY_DELAYS_MS = [2000, 4000, 8000];
+const INSUFFICIENT_STORAGE = 507;
+
+/** Replies to HEAD have no body to say why, and a proxy's have none of ours. */
+const CODES: Record<number, ErrorCode> = {
+  404: 'not-found',
+  409: 'conflict',
+  413: 'too-large',
+  429: 'rate-limited',
+};
+const Refusal = v.pipe(
+  v.string(),
+  v.parseJson(),
+  v.object({ error: v.string(), code: v.optional(v.unknown()) }),
+);
+
+const unreachable = (cause?: unknown): CodedError =>
+  new CodedError('unreachable', 'Server unreachable, retry', { cause });
+const cancelled = (): CodedError => new CodedError('cancelled', 'Cancelled');
+
+export const strangeReply = (): CodedError =>
+  new CodedError('bad-request', 'The server’s reply makes no sense. Check its address in Settings.');
+
+function refusal(status: number, body: Uint8Array): CodedError {
+  if (status >= 500 && status !== INSUFFICIENT_STORAGE) return unreachable();
+  const said = v.safeParse(Refusal, new TextDecoder().decode(body));
+  const { error, code } = said.success
+    ? said.output
+    : { error: `The server refused this (${status})`, code: null };
+  return new CodedError(v.is(ErrorCode, code) ? code : (CODES[status] ?? 'bad-request'), error);
+}
+
+/** One try, which gives up after 15 seconds in the foreground. */
+export async function sendOnce(
+  { serverUrl, signal }: Connection,
+  { method, path, headers, body }: Call,
+): Promise<Reply> {
+  if (signal.aborted) throw cancelled();
+  const attempt = new AbortController();
+  let giveUp = (): void => attempt.abort();
+  // Raced, because on Android an abort does not settle a body that is still being read.
+  const abandoned = new Promise<never>((_resolve, reject) => {
+    giveUp = () => {
+      attempt.abort();
+      reject(new Error('The request was abandoned'));
+    };
+  });
+  const exchange = async (): Promise<[Response, ArrayBuffer]> => {
+    const response = await fetch(serverUrl + path, {
+      method,
+      headers: { [INSTALL_ID_HEADER]: useSettings.getState().installId, ...headers },
+      body: body as BodyInit | undefined,
+      signal: attempt.signal,
+      credentials: 'omit',
+      // A redirect could lead a file to another server, or off HTTPS.
+      redirect: 'error',
+    });
+    return [response, await response.arrayBuffer()];
+  };
+
+  const timer = startForegroundTimer(SLOW_REPLY_MS, giveUp);
+  signal.addEventListener('abort', giveUp);
+  const [response, bytes] = await Promise.race([exchange(), abandoned])
+    .catch((cause) => Promise.reject(signal.aborted ? cancelled() : unreachable(cause)))
+    .finally(() => {
+      timer.stop();
+      signal.removeEventListener('abort', giveUp);
+    });
+  if (!response.ok) throw refusal(response.status, new Uint8Array(bytes));
+  return { headers: response.headers, body: new Uint8Array(bytes) };
+}
+
+/** Waits on the timer that `start` sets, or rejects as soon as the work is cancelled. */
+export function pause(signal: AbortSignal, start: (resume: () => void) => { stop(): void }): Promise<void> {
+  return new Promise((resolve, reject) => {
+    if (signal.aborted) return reject(cancelled());
+    const cancel = (): void => {
+      timer.stop();
+      reject(cancelled());
+    };
+    const timer = start(() => {
+      signal.removeEventListener('abort', cancel);
+      resolve();
+    });
+    signal.addEventListener('abort', cancel);
+  });
+}
+
+/** Tries again after 2, 4 and 8 seconds while the server is slow, down or out of reach. */
+export async function withRetries<T>(
+  signal: AbortSignal,
+  attempt: (isRetry: boolean) => Promise<T>,
+): Promise<T> {
+  for (let retries = 0; ; retries++) {
+    try {
+      return await attempt(retries > 0);
+    } catch (error) {
+      const delay = RETRY_DELAYS_MS[retries];
+      if (delay === undefined || errorCodeOf(error) !== 'unreachable') throw error;
+      await pause(signal, (resume) => startForegroundTimer(delay, resume));
+    }
+  }
+}
+
+export const send = (connection: Connection, call: Call): Promise<Reply> =>
+  withRetries(connection.signal, () => sendOnce(connection, call));
+
+export async function askJson<Schema extends v.GenericSchema>(
+  connection: Connection,
+  { json, ...call }: Omit<Call, 'body'> & { json?: object },
+  schema: Schema,
+): Promise<v.InferOutput<Schema>> {
+  const withBody = json && {
+    body: JSON.stringify(json),
+    headers: { 'Content-Type': 'application/json', ...call.headers },
+  };
+  const { body } = await send(connection, { ...call, ...withBody });
+  const parsed = v.safeParse(v.pipe(v.string(), v.parseJson(), schema), new TextDecoder().decode(body));
+  if (!parsed.success) throw strangeReply();
+  return parsed.output;
+}
+
+/** Resolves to nothing where the server no longer has the thing. */
+export const unlessGone = <T>(request: Promise<T>): Promise<T | undefined> =>
+  request.catch((error) => (errorCodeOf(error) === 'not-found' ? undefined : Promise.reject(error)));

@@ -66,8 +66,14 @@ function guttersOf(phrases: Phrase[]): number[] {
 
 /** A heading with nothing under it is a column all the same, unless its neighbour lacks a heading. */
 function withEmptyColumns(columns: Column[], headings: Phrase[]): Column[] {
-  if (headings.length <= columns.length) return columns;
-  const isNamed = (column?: Column) => !column || headings.some((heading) => meets(column, heading));
+  if (headings.length < columns.length) return columns;
+  const isNamed = (column?: Column) =>
+    !column ||
+    (column === columns[0] &&
+      !holdsValues(column) &&
+      holdsValues(columns[1] ?? column) &&
+      headings[0]!.left > column.right + 1) ||
+    headings.some((heading) => meets(column, heading));
   const empty = headings.filter(
     (heading) =>
       !columns.some((column) => meets(column, heading)) &&

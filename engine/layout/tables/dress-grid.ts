@@ -1,4 +1,4 @@
-import { areaOf, type Box, centreX, centreY, heightOf, widthOf } from '../../geometry';
+import { areaOf, type Box, centreX, centreY, heightOf, holdsCentreOf, widthOf } from '../../geometry';
 import type { PageContent, Word } from '../../pdf/page-content';
 import { type Rule, type Rules, rulesBetween, SNAP } from './rules';
 import { PAPER, type Shading } from './shading';
@@ -48,6 +48,7 @@ export function dressGrid(
     };
   });
 
+  const held = new Set(ornaments.length > 0 ? cells.flatMap((cell) => cell.words) : []);
   const isOnEdge = (edges: number[], at: number) => edges.some((edge) => Math.abs(edge - at) <= SNAP);
   const shapes = page.shapes.filter((shape) => {
     if (shape.kind === 'path' || !isWithin(shape)) return false;
@@ -56,7 +57,15 @@ export function dressGrid(
     const isTickBox = Math.max(widthOf(shape), heightOf(shape)) < 5 * SNAP && !onRow && !onColumn;
     return !isTickBox;
   });
-  return { ...box, columnEdges, rowEdges, cells, headerRows, shapes, ornaments };
+  return {
+    ...box,
+    columnEdges,
+    rowEdges,
+    cells,
+    headerRows,
+    shapes,
+    ornaments: ornaments.filter((word) => holdsCentreOf(box, word) && !held.has(word)),
+  };
 }
 
 function withEmptyCells({ cells, columnEdges, rowEdges }: Grid): GridCell[] {

@@ -5,14 +5,14 @@ import { dressGrid } from './dress-grid';
 import { joinedSideways, type Lattice, latticesOf } from './lattices';
 import { type OpenTable, openGridOf, openTableOf } from './open-grid';
 import { asBlocks, partingOf } from './parting';
-import { isOpenTable, isRuledTable } from './plausibility';
+import { isDiagram, isOpenTable, isRuledTable } from './plausibility';
 import { growRegion, seedsOf } from './regions';
 import { ruledGridOf } from './ruled-grid';
-import { coverage, type Rules, rulesBetween, rulesOf } from './rules';
+import { coverage, placeOf, type Rules, rulesBetween, rulesOf, SNAP } from './rules';
 import { withoutRunningText } from './running-text';
 import { shadingOf } from './shading';
 import { countOf } from './shares';
-import { slotAt } from './sorted';
+import { clusters, slotAt } from './sorted';
 import { isValue, keepPhrases, type Strip, stripsOf } from './strips';
 import { boxOfGrid, type Grid, type Table } from './table';
 import { taggedTablesOf } from './tagged';
@@ -48,13 +48,20 @@ export function findTables(
 
   const ruled: Grid[] = [];
   const fragments: Grid[] = [];
+  const diagrams: Box[] = [];
   let free = page.words;
   const lattices = rowPerRecord ? latticesOf(rules) : joinedSideways(latticesOf(rules));
   for (const lattice of lattices.sort((a, b) => areaOf(b) - areaOf(a))) {
     const words = free.filter((word) => holdsCentreOf(lattice, word));
     if (words.length < 2) continue;
     const grid = ruledGridOf(lattice, cut(words), words, sheet.order, !rowPerRecord);
-    if (!grid || !isRuledTable(grid, lattice, page)) continue;
+    if (grid && isDiagram(grid, lattice, page)) diagrams.push(lattice);
+    if (
+      !grid ||
+      diagrams.some((diagram) => holdsCentreOf(diagram, lattice)) ||
+      !isRuledTable(grid, lattice, page)
+    )
+      continue;
     if (isFragment(grid, lattice, free)) fragments.push(grid);
     else {
       ruled.push(grid);
@@ -69,7 +76,7 @@ export function findTables(
   );
   free = free.filter((word) => !tagged.some((table) => holdsCentreOf(table, word)));
   const { strips, prose } = withoutRunningText(cut(free), sheet.order);
-  const obstacles = [...prose, ...ruled.map(boxOfGrid), ...tagged];
+  const obstacles = [...prose, ...diagrams, ...ruled.map(boxOfGrid), ...tagged];
   const open = openTablesIn(strips, obstacles, sheet);
   if (previous) open.push(...loneRowOf(previous, strips, [...obstacles, ...open], sheet));
   const grids = [...ruled, ...[...tagged, ...open].map((table) => openGridOf(table, rules))];
@@ -78,15 +85,7 @@ export function findTables(
     if (isClear && standsAlone(fragment, rules, rowPerRecord)) grids.push(fragment);
   }
   return grids
-    .map((grid) =>
-      dressGrid(
-        grid,
-        page,
-        rules,
-        shading,
-        [...ornaments].filter((word) => holdsCentreOf(boxOfGrid(grid), word)),
-      ),
-    )
+    .map((grid) => dressGrid(grid, page, rules, shading, [...ornaments]))
     .sort((a, b) => a.top - b.top || a.left - b.left);
 }
 
@@ -96,7 +95,10 @@ const overlaps = (a: Box, b: Box): boolean => overlapX(a, b) > 1 && overlapY(a, 
 function isFragment(grid: Grid, lattice: Lattice, words: Word[]): boolean {
   const { rowEdges, columnEdges, cells } = grid;
   const height = rowEdges.length - 1;
-  if (height === 1) return true;
+  const posts = clusters(lattice.posts, placeOf, SNAP).filter(
+    ([post]) => post!.at > lattice.left + SNAP && post!.at < lattice.right - SNAP,
+  );
+  if (height === 1 || (posts.length === 1 && columnEdges.length > 4)) return true;
   const { size } = cells.find((cell) => cell.words.length > 0)!.words[0]!.style;
   const near = (box: Box) =>
     stripsOf(

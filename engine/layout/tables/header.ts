@@ -71,7 +71,7 @@ export function headerCells(
 ): { cells: GridCell[]; tops: number[] } {
   const headings: Heading[] = [];
   strips.forEach((strip, index) => {
-    const namesEach = strip.phrases.length === columns.length;
+    const namesEach = strip.phrases.length === columns.length && rangeOf(columns, strip.phrases[0]!)[0] === 0;
     const ranges = strip.phrases.map((phrase, place): [number, number] =>
       namesEach ? [place, place] : rangeOf(columns, phrase),
     );
@@ -81,7 +81,10 @@ export function headerCells(
         (ranges[place + 1]?.[0] ?? columns.length) - 1,
       ];
       const beneath = strips.slice(index + 1);
-      if (beneath.length > 0)
+      const isAmidOthers = [strips[index - 1], beneath[0]].some(
+        (other) => other && pitchOf(other, strip) < 0.8 && other.left > columns[0]!.right,
+      );
+      if (beneath.length > 0 && !isAmidOthers)
         ranges[place] = widen(phrase, ranges[place]!, free, { strip, beneath, columns, rules });
       const [first, last] = ranges[place]!;
       addHeading(headings, { first, last, phrases: [phrase], tier: 0 }, rules.rails);

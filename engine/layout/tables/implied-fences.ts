@@ -84,7 +84,7 @@ export function withImpliedRows(
   const isMostlyRuled = filled > 4 && countOf(parted, (band) => band.length > 1) < filled / 3;
   const isStacked = (band: Strip[][]) => band.length === 2 && !band.every(hasOwnLabel(xs));
   const added = parted.flatMap((band) =>
-    (isMostlyRuled && band.length < 3) || isStacked(band)
+    (isMostlyRuled && band.length < 3 && isDrawnByCell(columnsIn(band.flat(), xs), order)) || isStacked(band)
       ? []
       : band.slice(1).map(
           (row, index): Fence => ({

@@ -4,7 +4,7 @@ import type { DrawingOrder } from './drawing-order';
 import { headerCells, headerLength } from './header';
 import { FULL_RAIL } from './regions';
 import { rowsOf } from './rows';
-import { coverage, type Rule, type Rules, rulesBetween } from './rules';
+import { coverage, type Rule, type Rules, rulesBetween, SNAP } from './rules';
 import { isValue, type Phrase, phrasesOf, railsBetween, type Strip } from './strips';
 import type { Grid, GridCell } from './table';
 
@@ -78,16 +78,21 @@ export function openGridOf(table: OpenTable, rules: Rules): Grid {
   ]);
 
   const rails = railsIn(rowEdges[0]! - 1, rowEdges.at(-1)! + 1);
-  const reach = SIDE_REACH * size;
+  const isSide = (x: number, textEdge: number) =>
+    Math.abs(x - textEdge) < SIDE_REACH * size ||
+    rulesBetween(rules.posts, x - SNAP, x + SNAP).some(
+      (post) =>
+        post.from > rowEdges[0]! - size && post.to < rowEdges.at(-1)! + 3 * size && post.to > table.top,
+    );
   const columnEdges = ascending([
     Math.min(
       table.left - MARGIN * size,
-      ...rails.map((rail) => rail.from).filter((x) => x > table.left - reach),
+      ...rails.map((rail) => rail.from).filter((x) => isSide(x, table.left)),
     ),
     ...columns.slice(1).map((_, index) => edgeAfter(index, table, rules.posts)),
     Math.max(
       table.right + MARGIN * size,
-      ...rails.map((rail) => rail.to).filter((x) => x < table.right + reach),
+      ...rails.map((rail) => rail.to).filter((x) => isSide(x, table.right)),
     ),
   ]);
   return { columnEdges, rowEdges, cells, headerRows };

@@ -2,6 +2,7 @@ import { type Column, holdsValues } from './columns';
 import type { DrawingOrder } from './drawing-order';
 import type { OpenTable } from './open-grid';
 import { type Rule, rulesBetween } from './rules';
+import { readsAsProse } from './running-text';
 import { type Phrase, phraseOf, phrasesOf, stripOf } from './strips';
 
 /** In ems: the least gap between two things that only happen to stand side by side. */
@@ -20,14 +21,29 @@ export function partingOf(table: OpenTable, rails: Rule[], order: DrawingOrder):
   for (let index = 1; index < columns.length; index++) {
     const [before, after] = [columns[index - 1]!, columns[index]!];
     const middle = (before.right + after.left) / 2;
-    if (after.left - before.right < MIN_GAP * size || holdsValues(after) || isRailed(before, after, 0))
-      continue;
+    if (after.left - before.right < size || isRailed(before, after, 0)) continue;
     if (phrases.some((phrase) => phrase.left < middle && phrase.right > middle)) continue;
     const [left, right] = [columns.slice(0, index), columns.slice(index)];
+    if (areIndependent(left, right, order)) return middle;
+    if (after.left - before.right < MIN_GAP * size || holdsValues(after)) continue;
     const hasOwnRails = right.length > 1 && (isRailed(left.at(-2), before) || isRailed(after, right[1]));
     if (hasOwnRails || isAside(left, right, order) || isAside(right, left, order)) return middle;
   }
   return undefined;
+}
+
+/** Two columns of a page: one is drawn whole before the other, and each is prose or has rows of its own. */
+function areIndependent(left: Column[], right: Column[], order: DrawingOrder): boolean {
+  const whole = (side: Column[]) => ({ ...side[0]!, phrases: side.flatMap((column) => column.phrases) });
+  const isProse = ({ phrases }: Column) => phrases.length > 2 && readsAsProse(phrases);
+  const hasRows = (side: Column[]) =>
+    side.length > 1 && side.slice(1).every((column, index) => mingle(side[index]!, column, order));
+  if (mingle(whole(left), whole(right), order)) return false;
+  return (
+    left.some(isProse) ||
+    right.some(isProse) ||
+    (hasRows(left) && hasRows(right) && !right.every(holdsValues))
+  );
 }
 
 /** A block of text that is drawn in one go, beside labels and values that are drawn row by row. */

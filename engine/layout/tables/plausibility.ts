@@ -5,7 +5,7 @@ import { type Column, holdsValues, linesUp } from './columns';
 import type { Lattice } from './lattices';
 import type { OpenTable } from './open-grid';
 import { FULL_RAIL } from './regions';
-import { coverage, type Rule, rulesBetween } from './rules';
+import { coverage, type Rule, rulesBetween, SNAP } from './rules';
 import { readsAsProse } from './running-text';
 import { PAPER } from './shading';
 import { countOf, shareOf } from './shares';
@@ -69,6 +69,23 @@ export function isRuledTable(grid: Grid, lattice: Lattice, page: PageContent): b
   return curves.length === 0 || (!isSparse && filled.length > 4 * curves.length + 4);
 }
 
+/** Boxes and connectors: their lines make an irregular grid, with arrowheads or without an outline. */
+export function isDiagram(
+  { cells, columnEdges, rowEdges }: Grid,
+  lattice: Lattice,
+  page: PageContent,
+): boolean {
+  const isIrregular = (columnEdges.length - 1) * (rowEdges.length - 1) > 2 * cells.length;
+  if (!isIrregular) return false;
+  const { left, top, right, bottom, rails, posts } = lattice;
+  const sides = [
+    ...[top, bottom].map((y) => coverage(rulesBetween(rails, y - SNAP, y + SNAP), left, right)),
+    ...[left, right].map((x) => coverage(rulesBetween(posts, x - SNAP, x + SNAP), top, bottom)),
+  ];
+  const arrowheads = countOf(page.shapes, (shape) => shape.kind === 'path' && holdsCentreOf(lattice, shape));
+  return arrowheads >= 3 || countOf(sides, (side) => side > FULL_RAIL) < 2;
+}
+
 const isInside = (inner: Box, outer: Box): boolean => {
   const shared = intersectionOf(inner, outer);
   return !isEmpty(shared) && areaOf(shared) > 0.9 * areaOf(inner);
@@ -114,7 +131,9 @@ export function isOpenTable(table: OpenTable, page: PageContent, rails: Rule[]):
   if (solid.length < 2) return isList && header.length > 0 && railCount >= 3;
   if (records.length === 1) return header.length > 0 && solid.length >= 3 && amounts >= 2 && railCount > 0;
   if (amounts > 0) {
-    if (records.length < rows.length / 3) return false;
+    const isDatedList =
+      columns.length === 2 && !columns[1]!.phrases.some(isAmount) && records.length < rows.flat().length / 2;
+    if (isDatedList || records.length < rows.length / 3) return false;
     return records.length >= 3 || header.length > 0 || amounts >= 2 || railCount > 1;
   }
 

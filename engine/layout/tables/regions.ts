@@ -4,7 +4,7 @@ import { type Column, holdsValues, linesUp, meets } from './columns';
 import { coverage, type Rule, rulesBetween } from './rules';
 import { countOf } from './shares';
 import { isValue, type Phrase, pitchOf, railsBetween, type Strip } from './strips';
-import { isCaption, isListLabel, isNote, isYear, startsInLowerCase } from './text-kinds';
+import { endsOpenly, isCaption, isListLabel, isNote, isYear, startsInLowerCase } from './text-kinds';
 
 /** The page as the search for tables without a grid sees it. */
 export interface Field {
@@ -211,10 +211,10 @@ function withTail(growth: Growth, last: number): number {
     const { text, left, style } = strip.phrases[0]!;
     const fits =
       fitOf(growth, strip).crossing === 0 && strip.phrases.every((p) => columns.some((c) => meets(c, p)));
-    if (!fits || pitchOf(above, strip) > MAX_LEADING || isNote(text) || isCaption(text)) break;
+    if (!fits || pitchOf(above, strip) > MAX_LEADING + 0.15 || isNote(text) || isCaption(text)) break;
     if (isRailed(growth, above, strip) || isBlocked(growth, above, strip)) break;
     const isCloser = pitchOf(above, strip) < quantile(growth.pitches, 0.75) - 0.15;
-    const runsOn = startsInLowerCase(text) || left > above.left + style.size / 2;
+    const runsOn = startsInLowerCase(text) || left > Math.min(above.left + style.size / 2, columns[0]!.right);
     if (!isCloser && !runsOn && !hasRail(growth, strip.baseline, strip.baseline + 2.5 * strip.size)) break;
   }
   return end;
@@ -243,7 +243,10 @@ function extendsHeader(growth: Growth, index: number): boolean {
   if (phrases.some((phrase) => overlapX(phrase, extent) < -2 * size)) return false;
 
   const clearsLabels = strip.left > columns[0]!.right;
-  const isBoxedIn = hasRail(growth, strip.baseline - 3.5 * size, strip.baseline - size / 2);
+  const overhead = rulesBetween(growth.rails, strip.baseline - 3.5 * size, strip.baseline - size / 2);
+  const isBoxedIn =
+    coverage(overhead, clearsLabels ? Math.min(strip.left, extent.right - size) : extent.left, extent.right) >
+    FULL_RAIL;
   if (isRailed(growth, strip, below)) {
     const { crossing, aligned } = fitOf(growth, strip);
     const namesColumns = phrases.length > 1 && crossing === 0 && aligned > columns.length / 2;
@@ -270,6 +273,6 @@ function extendsHeader(growth: Growth, index: number): boolean {
   return (
     isBoxedIn ||
     pitch < 0.9 ||
-    (wrapsOnto && pitch < MAX_LEADING && fitOf(growth, below).amounts === 0 && phrase.style.bold)
+    (wrapsOnto && (endsOpenly(phrase.text) || startsInLowerCase(below.phrases[0]!.text)))
   );
 }

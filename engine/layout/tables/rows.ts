@@ -6,6 +6,11 @@ import { countOf, shareOf } from './shares';
 import { isValue, type Phrase, pitchOf, type Strip } from './strips';
 import { endsOpenly, isBullet, startsInLowerCase } from './text-kinds';
 
+interface Drawn {
+  place: number;
+  column: number;
+}
+
 /** A strip with its phrases filed by column. */
 interface Entry {
   strip: Strip;
@@ -17,8 +22,8 @@ interface Entry {
   /** It is a subheading set over the columns of amounts. */
   isBanner: boolean;
   /** The earliest place in drawing order from this line down, and the latest from this line up. */
-  firstDrawn: number;
-  lastDrawn: number;
+  firstDrawn: Drawn;
+  lastDrawn: Drawn;
 }
 
 /** What is usual in one table. */
@@ -59,7 +64,9 @@ export function rowsOf(
   });
   const hasValues = entries.some((entry) => entry.values.length > 0);
   const isOneRow = (band: Entry[]) =>
-    hasValues ? countOf(band, (entry) => entry.isRecord) <= 1 : band.length <= 0.6 * entries.length;
+    hasValues
+      ? countOf(band, (entry) => entry.isRecord) <= 1 || isStacked(band)
+      : band.length <= 0.6 * entries.length;
   const rulesEveryRow = bands.length >= 3 && shareOf(bands, isOneRow) >= 0.7;
   return bands
     .flatMap((band) =>
@@ -68,17 +75,24 @@ export function rowsOf(
     .map((row) => row.map((entry) => entry.strip));
 }
 
+/** Two lines that were drawn a cell at a time, such as figures with their errors beneath. */
+const isStacked = ([upper, lower, third]: Entry[]): boolean => !third && isDrawnWithin(upper!, lower!);
+
 function entriesOf(strips: Strip[], columns: Column[], order: DrawingOrder): Entry[] {
   const ofValues = columns.map(holdsValues);
   const firstText = ofValues.indexOf(false);
   // Dates and numbers ahead of the description label a row; amounts come after it.
   const firstAmount = ofValues.indexOf(true, firstText + 1);
-  const firsts = strips.map(({ phrases }) => Math.min(...phrases.map(order.first)));
-  const lasts = strips.map(({ phrases }) => Math.max(...phrases.map(order.last)));
+  const filed = strips.map(({ phrases }) =>
+    phrases.map((phrase) => ({ phrase, column: rangeOf(columns, phrase)[0], place: order.first(phrase) })),
+  );
+  const earliest = (list: Drawn[]) => list.reduce((a, b) => (b.place < a.place ? b : a));
+  const latest = (list: Drawn[]) => list.reduce((a, b) => (b.place > a.place ? b : a));
+  const [firsts, lasts] = [filed.map(earliest), filed.map(latest)];
   return strips.map((strip, index) => {
-    const firstDrawn = Math.min(...firsts.slice(index, index + DRAWING_REACH));
-    const lastDrawn = Math.max(...lasts.slice(Math.max(0, index + 1 - DRAWING_REACH), index + 1));
-    const cells = new Map(strip.phrases.toReversed().map((phrase) => [rangeOf(columns, phrase)[0], phrase]));
+    const firstDrawn = earliest(firsts.slice(index, index + DRAWING_REACH));
+    const lastDrawn = latest(lasts.slice(Math.max(0, index + 1 - DRAWING_REACH), index + 1));
+    const cells = new Map(filed[index]!.toReversed().map(({ column, phrase }) => [column, phrase]));
     const values = [...cells].flatMap(([column, phrase]) =>
       ofValues[column] && isValue(phrase) ? [column] : [],
     );
@@ -174,7 +188,7 @@ function clash(upper: Entry, lower: Entry, { rowPitch, drawnByCell }: Habits): b
 }
 
 /** Whether the page had begun the lower line before it finished the lines above. */
-const isDrawnWithin = (upper: Entry, lower: Entry): boolean => lower.firstDrawn < upper.lastDrawn;
+const isDrawnWithin = (upper: Entry, lower: Entry): boolean => lower.firstDrawn.place < upper.lastDrawn.place;
 
 function evidenceOfWrap(upper: Entry, lower: Entry, next: Entry | undefined, habits: Habits): number {
   const pitch = pitchOf(upper.strip, lower.strip);
@@ -182,8 +196,7 @@ function evidenceOfWrap(upper: Entry, lower: Entry, next: Entry | undefined, hab
   if (pitch > MAX_LEADING || upper.isBanner || lower.isBanner) return 0;
   if (habits.drawnByCell && isDrawnWithin(upper, lower)) return 2 * CONVINCING;
   let evidence = 0;
-  if (habits.drawnByCell && Math.min(...lower.cells.keys()) < Math.max(...upper.cells.keys()))
-    evidence -= 1.5;
+  if (habits.drawnByCell && lower.firstDrawn.column < upper.lastDrawn.column) evidence -= 1.5;
   else if (pitch < habits.rowPitch - CLOSER) evidence += 2.5;
   if (pitch > habits.rowPitch + 2 * CLOSER) evidence -= 2;
   if (isBold(upper) !== isBold(lower) && lower.cells.has(0) && (isBold(lower) || !upper.isRecord))

@@ -44,7 +44,10 @@ export function ruledGridOf(
     for (const phrase of phrasesOf(strips)) {
       for (const word of phrase.words) place(word, phrase.baseline - phrase.style.size / 3);
     }
-    for (const word of words) if (word.angle !== 0) place(word, centreY(word));
+    // Dots in a form's box are the blank to be filled in.
+    const placed = new Set(keepDrawnCells ? cells.flatMap((cell) => cell.words) : []);
+    for (const word of words)
+      if (keepDrawnCells ? !placed.has(word) : word.angle !== 0) place(word, centreY(word));
     return { columnEdges: xs, rowEdges: ys, cells, headerRows: 0 };
   };
   const drawn = fill(columns, rows);
@@ -52,6 +55,13 @@ export function ruledGridOf(
   const grid = withoutIdleEdges(tagged ? fill(tagged.columns, tagged.rows) : drawn);
   return { ...grid, headerRows: headerRowsOf(grid) };
 }
+
+/** In ems: the lines of one cell are set closer than this. */
+const MAX_LEADING = 1.4;
+
+const areSeparate = (upper: Phrase, lower: Phrase): boolean =>
+  (isValue(upper) && isValue(lower)) ||
+  (lower.baseline - upper.baseline > MAX_LEADING * lower.style.size && /^\p{Lu}/u.test(lower.text));
 
 function enclose(columns: Fence[], rows: Fence[], strips: Strip[]) {
   const [xs, ys] = [edgesOf(columns), edgesOf(rows)];
@@ -82,22 +92,28 @@ function enclose(columns: Fence[], rows: Fence[], strips: Strip[]) {
       other !== first && Math.abs(other.baseline - first!.baseline) < other.style.size / 4;
     return first && texts[row]!.some(isLevel) ? first : undefined;
   };
+  const openFloors = xs
+    .slice(1)
+    .map((right, column) => countOf(rows.slice(1, -1), (fence) => !isDrawn(fence, xs[column]!, right)));
+  const isUnruled = (column: number) => openFloors[column]! >= height - 2;
   /** A column without rules still has a cell in each row if its lines keep step with the rows. */
-  const keepsStep = xs.slice(1).map((right, column) => {
-    const open = countOf(rows.slice(1, -1), (fence) => !isDrawn(fence, xs[column]!, right));
+  const keepsStep = openFloors.map((open, column) => {
     if (open < 3 || open < 0.7 * (height - 1)) return false;
     const lines = texts.flatMap((_, row) => lineInStep(row, column) ?? []);
     const isAllInStep =
       lines.length > 3 && lines.length === countOf(texts, (_, row) => textAt(row, column).length);
     return (
-      (lines.length > 0.6 * height || (isAllInStep && open >= height - 2)) &&
+      (lines.length > 0.6 * height || (isAllInStep && isUnruled(column))) &&
       !readsAsProse(lines) &&
-      (open >= height - 2 || !lines.some(({ text }) => startsInLowerCase(text)))
+      (isUnruled(column) || !lines.some(({ text }) => startsInLowerCase(text)))
     );
   });
   const isParted = (edge: number, column: number): boolean => {
     const [upper, lower] = [lineInStep(edge - 1, column), lineInStep(edge, column)];
-    return keepsStep[column]! || (!!upper && !!lower && isValue(upper) && isValue(lower));
+    return (
+      (keepsStep[column]! && (!!lower || isUnruled(column))) ||
+      (!!upper && !!lower && areSeparate(upper, lower))
+    );
   };
   const isFloored = (edge: number, column: number): boolean =>
     isDrawn(rows[edge]!, xs[column]!, xs[column + 1]!) ||
@@ -114,7 +130,12 @@ function enclose(columns: Fence[], rows: Fence[], strips: Strip[]) {
       const slots = Array.from({ length: right - column }, (_, offset) => column + offset);
       const goesOn = () =>
         slots.every((slot) => !isFloored(bottom, slot) && (slot === column || !isWalled(bottom, slot)));
-      while (bottom < height && goesOn()) bottom++;
+      // Below may lie a wider cell, which this one must not cut in two.
+      const keepsWidth = () =>
+        [column, right].every(
+          (edge) => edge === 0 || edge === width || isWalled(bottom, edge) || texts[bottom]!.length === 0,
+        );
+      while (bottom < height && goesOn() && keepsWidth()) bottom++;
       const cell = { row, column, rowSpan: bottom - row, columnSpan: right - column, words: [] };
       for (let each = row; each < bottom; each++) owners[each]!.fill(cell, column, right);
       cells.push(cell);

@@ -5,6 +5,7 @@ import type { Line } from '../model';
 import { lineText } from '../text';
 import { type Rule, rulesBetween } from './rules';
 import { countOf } from './shares';
+import { clusters } from './sorted';
 import {
   isBullet,
   isCurrency,
@@ -86,6 +87,10 @@ export const railsBetween = (rails: Rule[], upper: Strip, lower: Strip): Rule[] 
 
 /** Cuts upright words into strips. Leaders and typed lines are set aside as ornaments. */
 export function stripsOf(words: Word[], posts: Rule[], ornaments: Set<Word>): Strip[] {
+  const bars = words.filter((word) => word.style.monospace && /^[|│║]$/.test(word.text));
+  for (const typedPost of clusters(bars, (bar) => bar.left, 1)) {
+    if (typedPost.length > 2) for (const bar of typedPost) ornaments.add(bar);
+  }
   return groupLines(words.filter((word) => word.angle === 0))
     .map((line) => phrasesIn(line, posts, ornaments))
     .filter((phrases) => phrases.length > 0)
@@ -108,7 +113,7 @@ function phrasesIn({ words }: Line, posts: Rule[], ornaments: Set<Word>): Phrase
       phrases.push(phraseOf(leader));
       continue;
     }
-    if (leader.length > 0 || (isTypedRule(word.text) && !word.text.startsWith('_'))) {
+    if (leader.length > 0 || ornaments.has(word) || (isTypedRule(word.text) && !word.text.startsWith('_'))) {
       close();
       for (const ornament of [word, ...leader]) ornaments.add(ornament);
       if (leader.length > 0 && phrases.length > 0) phrases.at(-1)!.hasLeader = true;
@@ -155,7 +160,9 @@ function isJustified(words: Word[], index: number): boolean {
   if (!(gap < JUSTIFIED_GAP * word.style.size) || word.style.monospace) return false;
   return [index - 1, index + 1].some((other) => {
     if (!(Math.abs(gapBefore(other) - gap) < word.style.size / 20)) return false;
-    const three = words.slice(Math.min(index, other) - 1, Math.max(index, other) + 1);
+    const [first, last] = [Math.min(index, other), Math.max(index, other)];
+    if (gapBefore(first - 1) < 0.8 * gap || gapBefore(last + 1) < 0.8 * gap) return false;
+    const three = words.slice(first - 1, last + 1);
     const isSentence = three.some(
       ({ text, spaceAfter }) => (spaceAfter && kindOf(text) === 'text') || startsInLowerCase(text),
     );

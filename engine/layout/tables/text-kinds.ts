@@ -17,7 +17,7 @@ export const isTypedRule = (text: string): boolean => text.length > 5 && /^[-=_�
 export const isDots = (text: string): boolean => /^[.…·․‥]+$/.test(text);
 export const isBullet = (text: string): boolean => /^[•◦▪▫■□●○‣▶►➢➤✓✔❑❏❒☐◆◇♦❖∙·\ue000-\uf8ff]$/.test(text);
 export const isListLabel = (text: string): boolean =>
-  /^(?:[([]?(?:\d{1,3}|[a-z]|[ivx]{1,5})[.)\]]|\d{1,2}(?:\.\d{1,2})+\.?|[-–—*o§①-⑳])$/i.test(text);
+  /^(?:[([]?(?:\d{1,3}|[a-z]|[ivx]{1,5})[.)\]]|\d{1,2}(?:\.\d{1,2})+\.?|\[\S+\]|[-–—*o§①-⑳])$/i.test(text);
 export const isYear = (text: string): boolean =>
   /^(?:FY ?)?(?:19|20)\d\d(?:[-–/]\d{2,4})?\W?[a-z\d]?\W?$/.test(text);
 export const isCaption = (text: string): boolean =>

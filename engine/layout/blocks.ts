@@ -25,8 +25,9 @@ export interface TextBlock extends Paragraph, InFlow {
   borders?: Partial<Record<keyof Box, Border & { space: number }>>;
   /** Extra space after each character, which keeps the printed number of lines in another font. */
   tracking?: number;
-  /** Its lines are shortened by a picture. */
-  wrapsPicture?: boolean;
+
+  /** It started in an earlier column or page than the one that it ends in. */
+  runsOn?: boolean;
   /** A single line of it stands alone on a page. */
   allowsWidows?: boolean;
   /** It is an enlarged first letter that drops through this many lines of the next block. */
@@ -66,6 +67,7 @@ export interface Cell extends Span {
 export type FloatContent =
   | { kind: 'picture'; figure: Figure }
   | { kind: 'shape'; shape: Shape }
+  | { kind: 'table'; table: TableBlock }
   | { kind: 'text'; blocks: Block[]; angle: number };
 
 /** Something placed by position and not by the flow. The box is in page coordinates. */
@@ -105,6 +107,8 @@ export interface PageSetup {
   height: number;
   /** The box that the body is set in. */
   body: Box;
+  /** Lines run down the page, from right to left. The lengths above are those of the page turned anticlockwise. */
+  isVertical: boolean;
 }
 
 export interface RunningHead {
@@ -123,6 +127,8 @@ export interface RunningHeads {
 export interface PageNumber {
   value: number;
   format: 'decimal' | 'lowerRoman' | 'upperRoman';
+  /** It does not follow from the page before. */
+  restarts?: boolean;
 }
 
 /** Starts a run of blocks with one page setup and one set of columns. */
@@ -133,7 +139,8 @@ export interface Section {
   /** In reading order. */
   columns: Frame[];
   heads: { usual: RunningHeads; first?: RunningHeads; even?: RunningHeads };
-  numberFormat?: PageNumber['format'];
-  /** Present where the numbering does not simply carry on. */
-  firstNumber?: number;
+  /** Even pages have the side margins the other way round. */
+  mirrors: boolean;
+  /** That of its first page. */
+  number: PageNumber;
 }

@@ -56,7 +56,11 @@ function shareLine(upper: Line, lower: Line): boolean {
   const reach = upper.size < lower.size ? MAX_RISE * lower.size : MAX_DROP * upper.size;
   if (lower.baseline - upper.baseline > reach) return false;
   const collision = COLLISION * Math.min(upper.size, lower.size);
-  return !upper.words.some((a) => lower.words.some((b) => overlapX(a, b) > collision));
+  // Scripts and the halves of a small fraction are stacked within one line.
+  const small = SCRIPT_SIZE * Math.max(upper.size, lower.size);
+  const collide = (a: MarkedWord, b: MarkedWord): boolean =>
+    overlapX(a, b) > collision && Math.max(a.style.size, b.style.size) > small;
+  return !upper.words.some((a) => lower.words.some((b) => collide(a, b)));
 }
 
 /** Cuts a line wherever its words are more than `ems` apart. */
@@ -81,4 +85,16 @@ export function scriptOf(word: MarkedWord, line: Line): 'super' | 'sub' | undefi
   const rise = (line.baseline - word.baseline) / line.size;
   if (rise > SCRIPT_RISE) return 'super';
   return rise < -SCRIPT_DROP ? 'sub' : undefined;
+}
+
+export function movedLine(line: Line, dx: number, dy: number): Line {
+  const moved = <Part extends Line | MarkedWord>(part: Part): Part => ({
+    ...part,
+    left: part.left + dx,
+    right: part.right + dx,
+    top: part.top + dy,
+    bottom: part.bottom + dy,
+    baseline: part.baseline + dy,
+  });
+  return { ...moved(line), words: line.words.map(moved) };
 }

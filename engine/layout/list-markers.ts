@@ -10,7 +10,9 @@ const NUMBER = /^([([（]?(?:\d{1,3}\.)*)(\d{1,3}|[a-zA-Z]|[ivx]{2,6}|[IVX]{2,6}
 const HAN_DIGITS = '一二三四五六七八九';
 const HAN_NUMBER = /^([(（]?)([一二三四五六七八九]?十?[一二三四五六七八九]?)([、)）．])$/;
 /** Chinese and Japanese put no space after a marker. */
-const LEADING_UNSPACED = /^(?:[(（]?(?:\d{1,2}|[一二三四五六七八九十]{1,3})[、）．]|[①-⑳])/;
+const LEADING_UNSPACED = /^(?:[(（]?(?:\d{1,2}|[A-Ha-h]|[一二三四五六七八九十]{1,3})[、）．]|[①-⑳])/;
+/** A numbered article or chapter. */
+const ORDINAL = /^([제第])(\d{1,3})([조장항条條章节節])$/;
 /** In ems: a gap that only a tab makes, which marks even a bare `2` or `o` as a marker. */
 const TAB_GAP = 0.55;
 
@@ -25,7 +27,7 @@ const SYMBOL_BULLETS: Record<number, string> = {
   117: '◆',
   118: '❖',
   167: '▪',
-  168: '☐',
+  168: '□',
   216: '➢',
   224: '→',
   232: '➔',
@@ -46,7 +48,16 @@ export function splitMarker(line: Line, rightToLeft = false): ListItem | null {
   if (!rest[0] || label.text.length > 12) return null;
   const gap = (rightToLeft ? label.left - rest[0].right : rest[0].left - label.right) / line.size;
   const marker = parseMarker(label, gap > TAB_GAP);
-  return marker && { marker, rest: lineOf(rightToLeft ? rest.toReversed() : rest) };
+  return (
+    marker && {
+      marker,
+      rest: {
+        ...line,
+        ...lineOf(rightToLeft ? rest.toReversed() : rest),
+        ...(line.lost && { right: line.right }),
+      },
+    }
+  );
 }
 
 function splitLabel(words: MarkedWord[], rightToLeft: boolean): [MarkedWord, MarkedWord[]] {
@@ -84,7 +95,8 @@ function parseMarker({ text, style }: MarkedWord, isTabbed: boolean): ListMarker
     const readings = [{ format: 'chineseCounting' as const, value: hanValue(han[2]) }];
     return { ...plain, prefix: han[1]!, suffix: han[3]!, readings };
   }
-  const [, prefix = '', number, suffix = ''] = NUMBER.exec(text) ?? [];
+  const [, prefix = '', number, suffix = ''] =
+    NUMBER.exec(text) ?? (isTabbed ? ORDINAL.exec(text) : null) ?? [];
   if (!number || (/^[([（]/.test(prefix) && !/[)\]）]/.test(suffix))) return null;
   const isOutlineNumber = /^(\d{1,2}\.)+\d{1,2}$/.test(text) && !/^0|\.0\d$/.test(text);
   if (!suffix && !isOutlineNumber && !(isTabbed && /^(\d{1,2}\.)?\d{1,2}$/.test(text))) return null;

@@ -80,7 +80,7 @@ function marksBy(shape: Shape): [Marks, (word: MarkedWord) => boolean][] {
   }
   if (!shape.fill || shape.stroke || shape.fill === 'FFFFFF') return [];
   const liesBehind = (word: MarkedWord): boolean =>
-    shape.z < word.z &&
+    (shape.z < word.z || (shape.pen?.fill?.opacity ?? 1) < 1) &&
     heightOf(shape) <= MAX_HIGHLIGHT_HEIGHT * word.style.size &&
     overlapY(shape, word) > 0.7 * heightOf(word);
   return [[{ highlight: shape.fill }, liesBehind]];

@@ -9,6 +9,8 @@ export interface Marks {
   strike?: boolean;
   highlight?: Colour;
   link?: Link['target'];
+  /** Extra points between letters. */
+  letterSpacing?: number;
   /** The word is the number of its page. */
   pageNumber?: boolean;
   /** The word is the reference to this footnote. */
@@ -28,6 +30,8 @@ export interface Line extends Box {
   baseline: number;
   /** The font size of most of its text. */
   size: number;
+  /** The width that something beside it took from it. Its box has that width added back. */
+  lost?: number;
 }
 
 export interface Run extends Marks {

@@ -15,6 +15,7 @@ const CLOSE_PITCH = 1.62;
 const PITCH_STEP = 0.17;
 const SIZE_STEP = 0.08;
 const EDGE = 0.35;
+const CENTRED = 0.2;
 /** The space before a word, and some slack, when asking whether it would have fitted the line above. */
 const FIT_ALLOWANCE = 0.6;
 /** How many lines on either side tell where the text's own right edge is. */
@@ -35,12 +36,15 @@ interface Row {
   tabStarts: number[];
   hasLeader: boolean;
   firstWordWidth: number;
+  /** The paragraph that the PDF's tags put it in. */
+  tag?: number;
 }
 
 function rowOf(line: Line, frame: Frame, rightToLeft: boolean): Row {
   const item = splitMarker(line, rightToLeft);
   const rest = item?.rest ?? line;
   const mirror = frame.left + frame.right;
+  const { tag } = rest.words[rest.words.length >> 1]!;
   return {
     line,
     text: lineText(line),
@@ -51,6 +55,7 @@ function rowOf(line: Line, frame: Frame, rightToLeft: boolean): Row {
     tabStarts: tabGapsOf(rest).map((index) => rest.words[index]!.left),
     hasLeader: withoutLeader(line) !== null,
     firstWordWidth: firstWordWidth(line, rightToLeft),
+    tag: tag?.role === 'Artifact' ? undefined : tag?.id,
   };
 }
 
@@ -73,8 +78,29 @@ export function breakIntoParagraphs(lines: Line[], frame: Frame): Line[][] {
   const rows = lines.map((line) => rowOf(line, frame, rightToLeft));
   const paragraphs: Line[][] = [];
   let first = 0;
+  // Some programs tag every line as a paragraph, and some a whole page as one.
+  const hasSoundTags = rows.some(
+    (row, index) => index > 0 && row.tag !== undefined && row.tag === rows[index - 1]!.tag,
+  );
+  const isWrapped = (index: number): boolean => {
+    const [above, row] = [rows[index - 1]!, rows[index]!];
+    if (above.tag !== undefined && row.tag !== undefined) {
+      if (above.tag !== row.tag && (hasSoundTags || !runsOn(above, row))) return false;
+      const isFull = above.end + row.firstWordWidth + FIT_ALLOWANCE * row.line.size > frame.right;
+      const isPlain = !row.marker && row.tabStarts.length === 0;
+      if (
+        above.tag === row.tag &&
+        isFull &&
+        isPlain &&
+        rows.some((other) => other.tag !== row.tag) &&
+        pitchAbove(rows, index) < MAX_PITCH
+      )
+        return true;
+    }
+    return isSpacedAsWrapped(rows, first, index) && readsAsWrapped(rows, first, index, frame);
+  };
   rows.forEach((row, index) => {
-    if (index > 0 && isSpacedAsWrapped(rows, first, index) && readsAsWrapped(rows, first, index, frame)) {
+    if (index > 0 && isWrapped(index)) {
       paragraphs.at(-1)!.push(row.line);
     } else {
       paragraphs.push([row.line]);
@@ -117,19 +143,26 @@ function readsAsWrapped(rows: Row[], first: number, index: number, frame: Frame)
   const edge = EDGE * size;
   const continues = runsOn(above, row) && !row.marker;
   const endsSentence = SENTENCE_END.test(above.text.slice(-6));
-  if (above.hasLeader || startsItem(head, above, row)) return false;
+  if (above.hasLeader || startsItem(head, above, row, frame) || areEntries(above, row)) return false;
+  if (!continues && index - first === 1 && above.line.words.every((word) => word.style.monospace))
+    return false;
   if (!continues && changesVoice(above.line, row.line)) return false;
 
   const hangs = above.tabStarts.some((start) => isNear(start, row.start, edge));
   const isTabular = row.tabStarts.length > 0 || (above.tabStarts.length > 0 && !hangs);
-  if (isTabular && !continues) return false;
+  const isRunIn =
+    row.tabStarts.length === 0 &&
+    above.tabStarts.length === 1 &&
+    above.tabStarts[0]! < above.start + 6 * size;
+  if (isTabular && !continues && !(isRunIn && !endsSentence)) return false;
 
   const needed = row.firstWordWidth + FIT_ALLOWANCE * size;
   const isFlush = isNear(above.textStart, row.start, edge) || isNear(above.start, row.start, edge) || hangs;
   if (!isFlush && !head.marker) {
-    const isCentred = isNear(centreX(above.line), centreX(row.line), edge);
-    const isRagged = isNear(above.end, row.end, edge) && Math.abs(above.start - row.start) > 4 * size;
-    if (isCentred || isRagged) {
+    const isCentred = isNear(centreX(above.line), centreX(row.line), CENTRED * size);
+    const isRagged =
+      isNear(above.end, row.end, CENTRED * size) && Math.abs(above.start - row.start) > 4 * size;
+    if ((isCentred || isRagged) && row.start > frame.left + edge) {
       const room = frame.right - frame.left - widthOf(above.line);
       return room < needed || (continues && widthOf(above.line) + needed > widthOf(row.line));
     }
@@ -143,7 +176,13 @@ function readsAsWrapped(rows: Row[], first: number, index: number, frame: Frame)
   return above.end + needed > ownEdge && !endsJustifiedText(rows, first, index, endsSentence);
 }
 
-function startsItem(head: Row, above: Row, row: Row): boolean {
+/** Figures or repeated words one above the other, as in a table's column. */
+function areEntries(above: Row, row: Row): boolean {
+  const isFigure = ({ text }: Row): boolean => text.length < 20 && !/\p{L}/u.test(text);
+  return (isFigure(above) && isFigure(row)) || above.text === row.text;
+}
+
+function startsItem(head: Row, above: Row, row: Row, frame: Frame): boolean {
   if (!row.marker) return false;
   const { size } = row.line;
   if (row.marker === 'bullet' && !/^[-–—−*+]/.test(row.text)) return true;
@@ -151,6 +190,12 @@ function startsItem(head: Row, above: Row, row: Row): boolean {
   // A number or a dash can also fall at the start of a wrapped line.
   const markerGap = row.textStart - row.line.words[0]!.right;
   if (markerGap > 0.5 * size && markerGap > 1.5 * spaceAfterWord(row.line, 1)) return true;
+  if (
+    head.marker &&
+    isNear(row.start, head.textStart, 0.1 * size) &&
+    isNear(above.end, frame.right, 0.1 * size)
+  )
+    return false;
   return /[.:;!?。；：）)]$/.test(above.text) || UNSPACED.test(row.text);
 }
 

@@ -96,7 +96,10 @@ function alignmentOf(
   const starts = (line: Line): number => line[natural];
   const ends = (line: Line): number => line[opposite];
   if (areAligned(lines, centreX) && !areAligned(lines, starts)) return 'centre';
-  const isIndented = lines.length === 2 && Math.abs(starts(first) - starts(lines[1]!)) < 4 * first.size;
+  const isIndented =
+    lines.length === 2 &&
+    (isNear(starts(first), starts(lines[1]!), 4 * first.size) ||
+      isNear(starts(lines[1]!), frame[natural], tolerance));
   if (
     areAligned(lines, ends) &&
     !isIndented &&
@@ -105,9 +108,14 @@ function alignmentOf(
     return opposite;
   }
   const full = lines.slice(0, -1);
-  if (full.length === 1) return isNear(ends(first), frame[opposite], tolerance / 2) ? 'justify' : natural;
+  if (full.length === 1)
+    return isNear(ends(first), frame[opposite], tolerance / 2) && first.words.length > 5
+      ? 'justify'
+      : natural;
   const flush = full.filter((line) => isNear(ends(line), ends(full[1]!), tolerance));
-  return flush.length > 0.75 * full.length ? 'justify' : natural;
+  const isChance =
+    full.length === 2 && (first.words.length < 6 || !isNear(ends(first), ends(full[1]!), tolerance / 4));
+  return flush.length > 0.75 * full.length && !isChance ? 'justify' : natural;
 }
 
 function setIndents(paragraph: Paragraph): void {

@@ -1,12 +1,14 @@
 import { overlapX } from '../geometry';
 import { groupLines, scriptOf } from './lines';
 import type { Line, MarkedWord, Marks, Run } from './model';
-import { inLogicalOrder, isRightToLeft, UNSPACED } from './scripts';
+import { HANGUL, inLogicalOrder, isRightToLeft, UNSPACED } from './scripts';
 
 /** In ems: the least gap that is a space where the page draws none. */
 const SPACE_GAP = 0.13;
 /** Typesetters put up to a quarter em between Han and Latin text, and stretch it to justify. */
 const UNSPACED_GAP = 0.45;
+/** Word puts this much between Hangul and Latin text or digits; a Korean space is wider. */
+const QUARTER_EM = 0.27;
 /** A drawn space that the next word covers is no space. */
 const DRAWN_SPACE_GAP = 0.04;
 
@@ -18,7 +20,8 @@ const dropPlainHyphen: HyphenRule = (head) => (head.includes('-') ? '-' : '');
 export function hasSpaceBetween(word: MarkedWord, next: MarkedWord): boolean {
   const gap = -overlapX(word, next) / Math.max(word.style.size, next.style.size);
   if (word.spaceAfter && gap > DRAWN_SPACE_GAP) return true;
-  if (gap <= SPACE_GAP) return false;
+  if (gap <= SPACE_GAP + (word.letterSpacing ?? 0) / word.style.size) return false;
+  if (gap < QUARTER_EM && HANGUL.test(word.text.at(-1)!) !== HANGUL.test(next.text[0]!)) return false;
   return gap > UNSPACED_GAP || !(UNSPACED.test(word.text.at(-1)!) || UNSPACED.test(next.text[0]!));
 }
 
@@ -55,16 +58,27 @@ export interface RunOptions {
 /** Joins the lines of one paragraph into runs of equal formatting, in logical order. */
 export function runsOf(lines: readonly Line[], options: RunOptions = {}): Run[] {
   const rightToLeft = isRightToLeft(lines.flatMap((line) => line.words));
+  // Korean may be broken within a word; where some lines end in a drawn space, the others do not end a word.
+  const splitsHangul =
+    HANGUL.test(lines[0]?.words.at(-1)?.text ?? '') &&
+    lines.slice(0, -1).some((line) => line.words.at(-1)!.spaceAfter);
   const runs: Run[] = [];
   let previous: MarkedWord | undefined;
   for (const line of lines) {
     inLogicalOrder(line.words, rightToLeft).forEach((word, index) => {
-      const run: Run = { text: word.text, style: word.style, script: scriptOf(word, line), ...word.marks };
+      const run: Run = {
+        text: word.text,
+        style: word.style,
+        script: scriptOf(word, line),
+        letterSpacing: word.letterSpacing && Math.round(word.letterSpacing * 4) / 4,
+        ...word.marks,
+      };
       const last = runs.at(-1);
       let separator = '';
       if (options.tabbed?.has(word)) separator = '\t';
       else if (previous && index > 0) separator = hasSpaceBetween(previous, word) ? ' ' : '';
-      else if (previous && last) separator = joinLines(last, previous, word, options.hyphenRule);
+      else if (previous && last && !(splitsHangul && !previous.spaceAfter))
+        separator = joinLines(last, previous, word, options.hyphenRule);
       append(runs, separator, run);
       previous = word;
     });
@@ -85,7 +99,16 @@ function joinLines(run: Run, last: MarkedWord, next: MarkedWord, hyphenRule = dr
   return splitsAddress || /\S[-/–—]$/.test(last.text.slice(-2)) ? '' : ' ';
 }
 
-const MARKS = ['underline', 'strike', 'highlight', 'link', 'pageNumber', 'note', 'picture'] as const;
+const MARKS = [
+  'underline',
+  'strike',
+  'highlight',
+  'link',
+  'letterSpacing',
+  'pageNumber',
+  'note',
+  'picture',
+] as const;
 
 const isDecorated = (run: Run): boolean => Boolean(run.script) || MARKS.some((mark) => run[mark]);
 

@@ -34,7 +34,7 @@ interface Piece {
  * the number of lines would change, finds the least letter spacing that keeps it, so that pages end as printed.
  */
 export function fitLines(block: TextBlock, fonts: FontBook): void {
-  if (block.wrapsPicture || block.runs.length === 0) return;
+  if (block.dropLines || block.runs.length === 0) return;
   const { size } = block.style;
   const width = block.frame.right - block.frame.left - block.indentLeft - block.indentRight;
   const isSingle = block.lines.length === 1;
@@ -54,7 +54,9 @@ export function fitLines(block: TextBlock, fonts: FontBook): void {
     }
   }
   const misfit = (tracking: number, doubt: number): number => {
-    const surplus = (room: number): number => countLines(pieces, start, room, tracking) - block.lines.length;
+    const surplus = (room: number): number =>
+      countLines(pieces, start, (line) => room - (block.lines[line]?.lost ?? 0), tracking) -
+      block.lines.length;
     return Math.max(0, surplus(width * (1 - doubt))) || Math.min(0, surplus(width * (1 + doubt)));
   };
   const direction = -Math.sign(misfit(0, DOUBT));
@@ -68,18 +70,26 @@ export function fitLines(block: TextBlock, fonts: FontBook): void {
   }
 }
 
-function countLines(pieces: Piece[], start: number, width: number, tracking: number): number {
-  let lines = 1;
+function countLines(
+  pieces: Piece[],
+  start: number,
+  widthFor: (line: number) => number,
+  tracking: number,
+): number {
+  let line = 0;
+  let width = widthFor(0);
   let x = start;
   for (const piece of pieces) {
     const own = piece.width + piece.characters * tracking;
     const space = piece.space && piece.space + tracking;
     if (piece !== pieces[0] && x + space + own + piece.hyphen > width) {
-      lines++;
+      width = widthFor(++line);
       x = own;
     } else x += space + own;
+    // A word longer than the line is cut.
+    for (; x > width && width > 1; x -= width) line++;
   }
-  return lines;
+  return line + 1;
 }
 
 function piecesOf(block: TextBlock, fonts: FontBook): Piece[] {
@@ -108,7 +118,8 @@ function piecesOf(block: TextBlock, fonts: FontBook): Piece[] {
       let canBreak = space > 0 || startsLine || isUnspaced;
       for (const text of partsOf(word.text, isUnspaced)) {
         if (canBreak) pieces.push({ width: 0, characters: 0, space, hyphen: 0 });
-        pieces.at(-1)!.width += setWidth(text, word, face);
+        pieces.at(-1)!.width +=
+          setWidth(text, word, face) + (face.advances ? text.length * (word.letterSpacing ?? 0) : 0);
         pieces.at(-1)!.characters += text.length;
         [canBreak, space] = [true, 0];
       }
@@ -125,6 +136,6 @@ function partsOf(text: string, isUnspaced: boolean): string[] {
 }
 
 function setWidth(text: string, word: MarkedWord, { size, scale, advances }: Face): number {
-  const ems = (advances && measure(text, advances)) ?? (UNSPACED.test(text) ? text.length : null);
+  const ems = word.marks?.picture ? null : measure(text, advances);
   return ems === null ? (widthOf(word) * text.length) / word.text.length : (ems * size * scale) / 100;
 }

@@ -1,51 +1,56 @@
 import type { Block, PageSetup, Section } from '../blocks';
-import type { Frame } from '../model';
+
 import { emptyBlock } from '../page/floats';
 import type { Column, PageLayout } from '../page/page-layout';
-import { isNear } from '../statistics';
+import { isNear, sumOf } from '../statistics';
 import type { HyphenRule } from '../text';
 import { FULL, joinColumns } from './joins';
 
 /** In points: columns this alike are the same. */
 const SAME_LENGTH = 3;
+/** In ems: room for one more line. */
+const SAFE_ROOM = 1.4;
+/** The share of its paragraph spacing that a page may lose to get that room. */
+const MAX_SQUEEZE = 0.2;
 
 export interface PageContext {
   setup: PageSetup;
   heads: Section['heads'];
+  mirrors: boolean;
   em: number;
   hyphenRule: HyphenRule;
 }
 
-const sameFrames = (a: Frame[], b: Frame[]): boolean =>
-  a.length === b.length &&
-  a.every(
-    (frame, at) =>
-      isNear(frame.left, b[at]!.left, SAME_LENGTH) && isNear(frame.right, b[at]!.right, SAME_LENGTH),
+const widthOf = ({ frame }: Column): number => frame.right - frame.left;
+
+/** A blank page has no band, and suits any. */
+export function haveSameColumns(a: Column[] | undefined, b: Column[] | undefined): boolean {
+  if (!a || !b) return (a ?? b ?? []).length <= 1;
+  return (
+    a.length === b.length && a.every((column, at) => isNear(widthOf(column), widthOf(b[at]!), SAME_LENGTH))
   );
+}
 
 /** Strings pages together into sections of flowing blocks. It holds one page back, which the next may join. */
 export class Flow {
   #held: (Section | Column)[] = [];
   #previous?: { context: PageContext; band: Column[] };
-  #pageNumber = 0;
 
   /** Returns what is now final. */
   add({ bands: printed, number, page }: PageLayout, context: PageContext): (Section | Block)[] {
-    const { setup, heads, em, hyphenRule } = context;
+    const { setup, heads, mirrors, em, hyphenRule } = context;
     const roomIn = (column: Column): number => setup.body.bottom - column.bottom - column.notesHeight;
     const bands = [...printed];
     const first = bands[0]![0]!.blocks[0];
     if (first) first.startsPages = [page.index];
-    const restarts = number !== undefined && number.value !== this.#pageNumber + 1;
-    this.#pageNumber = number?.value ?? this.#pageNumber + 1;
 
     const previous = this.#previous;
     const hasSameHeads = previous?.context.heads === heads;
     const carriesOn =
       hasSameHeads &&
       previous.context.setup === setup &&
-      !restarts &&
-      sameFrames(framesOf(previous.band), framesOf(bands[0]!));
+      !number.restarts &&
+      haveSameColumns(previous.band, bands[0]);
     if (carriesOn) {
       const last = previous.band.at(-1)!;
       joinColumns(last, bands[0]![0]!, { kind: 'page', room: roomIn(last), em, hyphenRule });
@@ -63,17 +68,18 @@ export class Flow {
       }
     }
 
-    const final = this.finish();
+    if (!carriesOn || first?.breakBefore) this.#leaveRoom();
+    const final = this.#release();
     this.#held = bands.flatMap((band, at) => {
       if (at === 0 && carriesOn) return band;
       const section: Section = {
         kind: 'section',
         startsPage: at === 0,
         setup,
-        columns: framesOf(band),
+        columns: band.map((column) => column.frame),
         heads: hasSameHeads ? { ...heads, first: undefined } : heads,
-        numberFormat: number?.format,
-        firstNumber: at === 0 && restarts ? number.value : undefined,
+        mirrors,
+        number: { ...number, restarts: at === 0 && number.restarts },
       };
       return [section, ...band];
     });
@@ -82,10 +88,31 @@ export class Flow {
   }
 
   finish(): (Section | Block)[] {
+    this.#leaveRoom();
+    return this.#release();
+  }
+
+  /** Before a forced break, one line too many would get a page to itself, so a full page gives up some spacing. */
+  #leaveRoom(): void {
+    if (!this.#previous) return;
+    const { context, band } = this.#previous;
+    const { blocks, bottom, notesHeight } = band.at(-1)!;
+    const wanted = SAFE_ROOM * context.em - (context.setup.body.bottom - bottom - notesHeight);
+    const paragraphs = blocks.slice(1).filter((block) => block.kind === 'paragraph');
+    if (wanted <= 0 || paragraphs.some((block) => block.floats.length > 0)) return;
+    const share = Math.min(
+      MAX_SQUEEZE,
+      wanted / sumOf(paragraphs, (block) => block.spaceBefore + block.spaceAfter),
+    );
+    for (const block of paragraphs) {
+      block.spaceBefore *= 1 - share;
+      block.spaceAfter *= 1 - share;
+    }
+  }
+
+  #release(): (Section | Block)[] {
     return this.#held
       .splice(0)
       .flatMap<Section | Block>((entry) => ('kind' in entry ? [entry] : entry.blocks));
   }
 }
-
-const framesOf = (band: Column[]): Frame[] => band.map((column) => column.frame);

@@ -31,14 +31,17 @@ export class HeadingFinder {
     const isTitle = opensDocument && others.every((other) => other.style.size < first.style.size);
     this.#hasStarted = true;
     const ranked = isTitle ? others : found;
-    if (isTitle) first.heading = 0;
+    if (isTitle) first.heading = taggedLevel(first) ?? 0;
     for (const look of ranked.map(lookOf)) this.#looks.set(keyOf(look), look);
     const order = [...this.#looks.values()].sort((a, b) => b.size - a.size || a.rank - b.rank).map(keyOf);
-    for (const block of ranked) block.heading = Math.min(MAX_LEVEL, order.indexOf(keyOf(lookOf(block))) + 1);
+    for (const block of ranked)
+      block.heading = taggedLevel(block) ?? Math.min(MAX_LEVEL, order.indexOf(keyOf(lookOf(block))) + 1);
   }
 }
 
 const keyOf = ({ size, rank }: Look): string => `${size} ${rank}`;
+const taggedLevel = ({ lines }: TextBlock): number | undefined =>
+  Number(/^H([1-6])$/.exec(lines[0]!.words[0]!.tag?.role ?? '')?.[1]) || undefined;
 const isCapitals = (text: string): boolean => /\p{Lu}{3}/u.test(text) && !/\p{Ll}/u.test(text);
 const outlineDepth = ({ marker }: TextBlock): number => marker?.prefix.match(/\d+/g)?.length ?? 0;
 
@@ -58,7 +61,9 @@ function isHeading(
   const { style, lines, runs, marker } = block;
   if (lines.length > MAX_LINES || holdsOnlyPictures(lines[0]!) || marker?.readings.length === 0) return false;
   const text = runsText(runs).trim();
-  if (text.length > MAX_LENGTH || !/\p{L}.*\p{L}/u.test(text) || CAPTION.test(text)) return false;
+  if (text.length > MAX_LENGTH || !/\p{L}.*\p{L}/u.test(text)) return false;
+  if (taggedLevel(block)) return true;
+  if (CAPTION.test(text)) return false;
   if (block.tabs.some((tab) => tab.leader) || block.tabs.length > 1 || style.size < 0.9 * body.size)
     return false;
   const worded = runs.filter((run) => !run.script && /[\p{L}\d]/u.test(run.text));

@@ -1,6 +1,5 @@
 import type { Block, TableBlock, TableRow, TextBlock } from '../blocks';
-import { lineOf } from '../lines';
-import type { Line } from '../model';
+import { movedLine } from '../lines';
 import type { Column } from '../page/page-layout';
 import { heightInFlow, holdsOnlyPictures } from '../page/stack';
 import { breakIntoParagraphs, SENTENCE_END } from '../paragraph-breaks';
@@ -65,19 +64,6 @@ function leadingHeight([block, ...rest]: Block[]): number {
   return heightInFlow(block) + (rest[0]?.spaceBefore ?? 0) + leadingHeight(rest.slice(0, 3));
 }
 
-function moved(line: Line, dx: number, dy: number): Line {
-  return lineOf(
-    line.words.map((word) => ({
-      ...word,
-      left: word.left + dx,
-      right: word.right + dx,
-      top: word.top + dy,
-      bottom: word.bottom + dy,
-      baseline: word.baseline + dy,
-    })),
-  );
-}
-
 function joinParagraphs(last: TextBlock, next: TextBlock, hyphenRule: HyphenRule): TextBlock | null {
   const isProse = (block: TextBlock): boolean =>
     block.runs.length > 0 &&
@@ -92,17 +78,19 @@ function joinParagraphs(last: TextBlock, next: TextBlock, hyphenRule: HyphenRule
   if (SENTENCE_END.test(lineText(end)) && !isFlush && !/^\p{Ll}/u.test(runsText(next.runs))) return null;
   const dx = last.frame.left - next.frame.left;
   const dy = end.baseline + lineHeight - next.printed[0]!.baseline;
-  const tail = next.printed.map((line) => moved(line, dx, dy));
+  const tail = next.printed.map((line) => movedLine(line, dx, dy));
+  // Tags are numbered afresh on each page.
+  for (const word of tail.flatMap((line) => line.words)) word.tag = undefined;
   const groups = breakIntoParagraphs([...last.printed.slice(-4), ...tail.slice(0, 3)], last.frame);
   if (groups.some((group) => group[0] === tail[0])) return null;
   return {
     ...last,
     ...paragraphOf([...last.printed, ...tail], last.frame, { hyphenRule, keepMarker: !last.marker }),
+    runsOn: true,
     spaceAfter: next.spaceAfter,
     floats: [...last.floats, ...next.floats],
     startsPages: [...(last.startsPages ?? []), ...(next.startsPages ?? [])],
     allowsWidows: last.allowsWidows || last.lines.length === 1 || next.lines.length === 1,
-    wrapsPicture: last.wrapsPicture || next.wrapsPicture,
   };
 }
 
@@ -110,14 +98,18 @@ function joinTables(last: TableBlock, next: TableBlock, { kind, room, em }: Boun
   const continuation =
     kind === 'page' && last.source && next.source && continuationOf(last.source, next.source);
   if (!continuation || next.spaceBefore > MAX_BLANK * em) return false;
+  const offset = next.left - last.left;
+  if (!next.columnEdges.every((edge, at) => isNear(edge - offset, last.columnEdges[at]!, em / 3)))
+    return false;
   const { repeatedRows } = continuation;
   const reachesBody = (row: TableRow, at: number): boolean =>
     row.cells.some((cell) => at + cell.rowSpan > repeatedRows);
   if (repeatedRows >= next.rows.length || next.rows.slice(0, repeatedRows).some(reachesBody)) return false;
+  if (room > next.rows[repeatedRows]!.height + MAX_BLANK * em) return false;
   if (!last.continues) for (const row of last.rows.slice(0, repeatedRows)) row.isHeader = true;
   next.rows = next.rows.slice(repeatedRows);
   next.continues = true;
   next.spaceBefore = 0;
-  if (room > next.rows[0]!.height + 0.5 * em) next.breakBefore = 'page';
+
   return true;
 }

@@ -1,30 +1,46 @@
 import type { PageContent, TextStyle } from '../../pdf/page-content';
-import type { Block, PageSetup, Section } from '../blocks';
+import type { Block, PageNumber, PageSetup, Section } from '../blocks';
 import type { FontBook } from '../fonts/font-book';
-import { findColumns } from '../page/columns';
-import { linesIn } from '../page/items';
+import type { Frame } from '../model';
+import { slicesOf } from '../page/column-blocks';
+import { linesIn, wordsOf } from '../page/items';
+import { shrinkFactorOf, shrinkPage } from '../page/oversize';
 import { layOutPage, type PageLayout, settlePage } from '../page/page-layout';
-import { PICTURE_STYLE, type PreparedPage, preparePage } from '../page/prepare-page';
+import { type PreparedPage, preparePage, preparePlainPage } from '../page/prepare-page';
 import { separateRunningHeads } from '../page/running-heads';
 import { groupSlices } from '../page/slice-groups';
+import { PLAIN_STYLE } from '../page/stand-ins';
 import { commonest, isNear } from '../statistics';
+import type { HyphenRule } from '../text';
+import { keepsText } from './check-text';
 import { fitLines } from './fit-lines';
 import { Flow } from './flow';
 import { HeadSets } from './head-sets';
 import { HeadingFinder } from './headings';
 import { learnHyphens } from './hyphens';
 import { dropStrayMarkers, ListBuilder } from './lists';
-import { pageSetupOf, sideMargins } from './margins';
+import { pageSetupsOf } from './page-setups';
+import { SideMargins } from './side-margins';
 import { paragraphsIn } from './walk';
 
 /** Margins, running heads and the body font are learnt from this many pages at a time. */
 const BATCH_PAGES = 32;
 /** The end of a full batch waits for the next, so that no batch is too short to learn from. */
 const CARRIED_PAGES = 4;
+/** In ems: a page whose blocks overrun it by this much had text that could not be set in a flow. */
+const OVERRUN = 4;
+
+export interface SourcePage {
+  /** As laid out, which is smaller than the PDF's by `factor` if Word cannot hold that. */
+  content: PageContent;
+  factor: number;
+  prepared: PreparedPage;
+  isDoubtful: boolean;
+}
 
 export interface DocumentPart {
   /** Pages whose pictures the items, or later ones, may show. */
-  pages: PreparedPage[];
+  pages: SourcePage[];
   items: (Section | Block)[];
   /** The style of most of the text. */
   body: TextStyle;
@@ -32,22 +48,33 @@ export interface DocumentPart {
 
 /** Turns pages into one flowing document, a batch at a time, so that memory does not grow with its length. */
 export async function* layOutDocument(
-  pages: AsyncIterable<PageContent>,
+  pages: AsyncIterable<PageContent> | Iterable<PageContent>,
   fonts: FontBook,
 ): AsyncGenerator<DocumentPart> {
   const document = new DocumentLayout(fonts);
-  let batch: PreparedPage[] = [];
-  for await (const page of pages) {
-    if (batch[0] && !isSameSize(batch[0], page)) yield document.add(batch.splice(0));
-    fonts.learn(page.words);
-    batch.push(preparePage(page));
-    if (batch.length === BATCH_PAGES) {
+  let batch: SourcePage[] = [];
+  for await (const printed of pages) {
+    const page = sourcePageOf(printed);
+    if (batch[0] && !isSameSize(batch[0].content, page.content)) yield document.add(batch.splice(0));
+    fonts.learn(page.content.words);
+    if (batch.push(page) === BATCH_PAGES) {
       yield document.add(batch, BATCH_PAGES - CARRIED_PAGES);
       batch = batch.slice(-CARRIED_PAGES);
     }
   }
   if (batch.length > 0) yield document.add(batch);
   yield document.finish();
+}
+
+function sourcePageOf(printed: PageContent): SourcePage {
+  const factor = shrinkFactorOf(printed);
+  const content = shrinkPage(printed, factor);
+  try {
+    return { content, factor, prepared: preparePage(content), isDoubtful: false };
+  } catch {
+    // One strange page must not cost the whole document. The user is told which it is.
+    return { content, factor, prepared: preparePlainPage(content), isDoubtful: true };
+  }
 }
 
 type Size = Pick<PageSetup, 'width' | 'height'>;
@@ -60,49 +87,47 @@ class DocumentLayout {
   readonly #headings = new HeadingFinder();
   readonly #headSets = new HeadSets();
   readonly #lists = new ListBuilder();
+  readonly #sides = new SideMargins();
   #setup?: PageSetup;
-  #body = PICTURE_STYLE;
+  #body = PLAIN_STYLE;
+  #number: PageNumber = { value: 0, format: 'decimal' };
 
   constructor(readonly fonts: FontBook) {}
 
   /** Lays out the first `count` of these pages, which are of one size. */
-  add(known: PreparedPage[], count = known.length): DocumentPart {
+  add(known: SourcePage[], count = known.length): DocumentPart {
     const pages = known.slice(0, count);
-    this.#body = bodyStyleOf(pages) ?? this.#body;
+    this.#body = bodyStyleOf(pages.map((page) => page.prepared)) ?? this.#body;
     const em = this.#body.size;
-    const parts = separateRunningHeads(known, em).slice(0, count);
-    const items = parts.flatMap((part) => part.body);
-    const hyphenRule = learnHyphens(linesIn(items));
-    const previous = this.#setup && isSameSize(this.#setup, pages[0]!) ? this.#setup : undefined;
-    const margins = sideMargins(items, pages[0]!.width, em);
-    const keepsSides =
-      previous &&
-      isNear(previous.body.left, margins.left, em) &&
-      isNear(previous.body.right, margins.right, em);
-    const frame = keepsSides ? { left: previous.body.left, right: previous.body.right } : margins;
-    const groups = groupSlices(
-      parts.map((part) => findColumns(part.body, em)),
-      frame,
-      em,
-    );
-    const layouts = pages.map((page, at) =>
-      layOutPage(page, parts[at]!, groups[at]!, frame, { em, hyphenRule }),
-    );
-
-    const blocks = layouts.flatMap(blocksOf);
+    const { layouts, frame, hyphenRule } = this.#layOut(known, count, em);
+    const blocks = layouts.flatMap(({ bands }) => bands.flat().flatMap((column) => column.blocks));
     dropStrayMarkers(paragraphsIn(blocks), hyphenRule);
     this.#headings.mark(blocks, this.#body);
-    const own = pageSetupOf(layouts, frame, em);
-    const isHeld =
-      keepsSides &&
-      own.body.top > previous.body.top - em / 2 &&
-      own.body.bottom < previous.body.bottom + em / 2;
-    const setup = isHeld ? previous : own;
-    this.#setup = setup;
-    const heads = this.#headSets.assign(layouts, !isHeld);
+
+    const heads = this.#headSets.assign(layouts);
+    const last = this.#setup;
+    const isAlike =
+      last &&
+      isSameSize(last, pages[0]!.content) &&
+      last.body.left === frame.left &&
+      last.body.right === frame.right;
+    const startsSection = layouts.map(
+      ({ number }, at) => Boolean(number.restarts) || heads[at] !== heads[at - 1],
+    );
+    const setups = pageSetupsOf(layouts, { frame, em, startsSection, previous: isAlike ? last : undefined });
+    this.#setup = setups.at(-1);
     const final = layouts.flatMap((layout, at) => {
-      settlePage(layout, setup);
-      return this.#flow.add(layout, { setup, heads: heads[at]!, em, hyphenRule });
+      const overrun = settlePage(layout, setups[at]!);
+      if (overrun > OVERRUN * em) pages[at]!.isDoubtful = true;
+      for (const block of paragraphsIn(Object.values(layout.heads).flatMap((head) => head.blocks)))
+        fitLines(block, this.fonts);
+      return this.#flow.add(layout, {
+        setup: setups[at]!,
+        heads: heads[at]!,
+        mirrors: this.#sides.areMirrored,
+        em,
+        hyphenRule,
+      });
     });
     return this.#complete(pages, final);
   }
@@ -111,28 +136,61 @@ class DocumentLayout {
     return this.#complete([], this.#flow.finish());
   }
 
-  #complete(pages: PreparedPage[], items: DocumentPart['items']): DocumentPart {
+  #layOut(
+    known: SourcePage[],
+    count: number,
+    em: number,
+  ): { layouts: PageLayout[]; frame: Frame; hyphenRule: HyphenRule } {
+    const parts = separateRunningHeads(
+      known.map((page) => page.prepared),
+      em,
+    ).slice(0, count);
+    const numbers = parts.map(({ number }) => {
+      const next = { value: this.#number.value + 1, format: this.#number.format };
+      this.#number = number
+        ? { ...number, restarts: number.value !== next.value || number.format !== next.format }
+        : next;
+      return this.#number;
+    });
+    const bodies = parts.map((part) => part.body);
+    const shared = { em, hyphenRule: learnHyphens(linesIn(bodies.flat())) };
+    const { odd, frames } = this.#sides.of(bodies, numbers, known[0]!.content.width, em);
+    const groups = groupSlices(
+      bodies.map((items) => slicesOf(items, em)),
+      frames,
+      em,
+    );
+    const layouts = parts.map((part, at) => {
+      const [page, number, frame] = [known[at]!, numbers[at]!, frames[at]!];
+      const layout = layOutPage(page.prepared, { ...part, number }, groups[at]!, frame, shared);
+      if (keepsText(layout)) return layout;
+      Object.assign(page, { prepared: preparePlainPage(page.content), isDoubtful: true });
+      const body = page.prepared.items;
+      return layOutPage(
+        page.prepared,
+        { header: [], body, footer: [], number },
+        [{ columns: [{ frame, slices: [[body]] }] }],
+        frame,
+        shared,
+      );
+    });
+    return { layouts, frame: odd, hyphenRule: shared.hyphenRule };
+  }
+
+  #complete(pages: SourcePage[], items: DocumentPart['items']): DocumentPart {
     for (const paragraph of paragraphsIn(items.filter((item) => item.kind !== 'section'))) {
       this.#lists.add(paragraph);
       fitLines(paragraph, this.fonts);
-      for (const { note } of paragraph.runs)
-        for (const block of note?.blocks ?? []) fitLines(block, this.fonts);
     }
     return { pages, items, body: this.#body };
   }
 }
 
-const blocksOf = ({ bands }: PageLayout): Block[] => bands.flat().flatMap((column) => column.blocks);
-
 /** The style of most running text, or of the tables where there is little else. */
 function bodyStyleOf(pages: PreparedPage[]): TextStyle | undefined {
   const items = pages.flatMap((page) => page.items);
   const prose = linesIn(items).flatMap((line) => line.words);
-  const cells =
-    prose.length > 60 * pages.length
-      ? []
-      : items.flatMap((item) => (item.kind === 'table' ? item.table.cells : []));
-  const words = [...prose, ...cells.flatMap((cell) => cell.words)];
+  const words = prose.length > 60 * pages.length ? prose : items.flatMap(wordsOf);
   const size = commonest(
     words,
     (word) => word.style.size,

@@ -70,7 +70,9 @@ export function dropStrayMarkers(blocks: TextBlock[], hyphenRule: HyphenRule): v
         ),
       );
     const isEvident = isTabbed && block.tabs.length === 0 && marker.suffix + marker.prefix !== '';
-    return !/\p{L}/u.test(runsText(block.runs)) || !(isEvident || isVouchedFor(isSibling));
+    const text = runsText(block.runs);
+    const sharesLine = block.lines.length === 1 && marker.suffix === '、' && /[\s。][A-H]、/.test(text);
+    return sharesLine || !/\p{L}/u.test(text) || !(isEvident || isVouchedFor(isSibling));
   });
   for (const block of strays) {
     const { lineHeight } = block;

@@ -1,10 +1,17 @@
 import type { Block, TextBlock } from '../blocks';
 
-/** Every paragraph of some blocks in reading order, those in table cells included. */
-export function paragraphsIn(blocks: readonly Block[]): TextBlock[] {
-  return blocks.flatMap((block) =>
-    block.kind === 'paragraph'
-      ? [block]
-      : block.rows.flatMap((row) => row.cells.flatMap((cell) => paragraphsIn(cell.blocks))),
-  );
+/** Every paragraph of some blocks in reading order, with those in their cells, floats and footnotes. */
+export function paragraphsIn(blocks: readonly Block[], found: TextBlock[] = []): TextBlock[] {
+  for (const block of blocks) {
+    if (block.kind === 'table') {
+      for (const row of block.rows) for (const cell of row.cells) paragraphsIn(cell.blocks, found);
+      continue;
+    }
+    for (const { content } of block.floats)
+      if (content.kind === 'table') paragraphsIn([content.table], found);
+    found.push(block);
+    for (const { note } of block.runs)
+      if (note && !note.blocks.includes(block)) paragraphsIn(note.blocks, found);
+  }
+  return found;
 }

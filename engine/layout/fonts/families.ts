@@ -29,7 +29,7 @@ const METRIC_TWINS: [RegExp, MeasuredFamily][] = [
 const SANS =
   /sans|gothic|grotes|helvet|hei|dotum|gulim|frutiger|myriad|univers|futura|roboto|lato|ubuntu|^cmss|^sfss/;
 const SERIF =
-  /serif|roman|garamond|minion|palat|pallad|baskerv|caslon|bodoni|georgia|century|charter|libertin|antiqua|schoolbook|song|sun|ming|mincho|myeong|myungjo|batang|kai|^(cm|sf)(r|b|ti|mi|sy|sl|csc)/;
+  /serif|roman|garamond|minion|palat|pallad|baskerv|caslon|bodoni|georgia|century|charter|libertin|antiqua|schoolbook|song|sun|ming|mincho|myeong|myungjo|myeongjo|batang|kai|명조|宋|明|楷|^(cm|sf)(r|b|ti|mi|sy|sl|csc)/;
 
 /** The font itself, or its twin in metrics, if Office has either. */
 export function installedFamily({ font }: TextStyle): string | undefined {
@@ -38,10 +38,10 @@ export function installedFamily({ font }: TextStyle): string | undefined {
 }
 
 /** Undefined where the name does not tell. */
-function hasSerifs({ font }: TextStyle): boolean | undefined {
+function hasSerifs({ font, serif }: TextStyle): boolean | undefined {
   const key = keyOf(font);
   if (SANS.test(key)) return false;
-  return SERIF.test(key) || undefined;
+  return SERIF.test(key) || serif || undefined;
 }
 
 /** What may stand in for a font that Office lacks, the plainest first. */

@@ -30,7 +30,7 @@ export class FontBook {
 
   learn(words: readonly Word[]): void {
     for (const word of words) {
-      if (word.angle !== 0 || this.#faces.has(word.style)) continue;
+      if (word.angle !== 0 || word.letterSpacing || this.#faces.has(word.style)) continue;
       const sample = this.#samples.get(word.style);
       if (!sample) this.#samples.set(word.style, [word]);
       else if (sample.length < SAMPLE_WORDS) sample.push(word);
@@ -47,6 +47,9 @@ export class FontBook {
     return face;
   }
 
+  /** For each family that is named but not measured, the measured one that is most like it. */
+  readonly alternatives = new Map<string, MeasuredFamily>();
+
   #fit(style: TextStyle): Face {
     const family = this.#familyOf(style);
     const size = Math.min(1638, Math.max(1, Math.round(style.size * 2) / 2));
@@ -57,17 +60,22 @@ export class FontBook {
   }
 
   #familyOf(style: TextStyle): string {
-    let family = this.#families.get(style.font) ?? installedFamily(style);
+    let family = this.#families.get(style.font);
     if (!family) {
-      const words = [...this.#samples].flatMap(([{ font }, sample]) => (font === style.font ? sample : []));
-      const misfits = substitutesFor(style).map((candidate) => {
-        const { ratio, error } = compare(words, candidate);
-        return { candidate, misfit: error + SCALING_PENALTY * Math.abs(Math.log(ratio)) };
-      });
-      family = misfits.sort((a, b) => a.misfit - b.misfit)[0]!.candidate;
+      family = installedFamily(style) ?? this.#closestTo(style);
+      this.#families.set(style.font, family);
+      if (!isMeasured(family)) this.alternatives.set(family, this.#closestTo(style));
     }
-    this.#families.set(style.font, family);
     return family;
+  }
+
+  #closestTo(style: TextStyle): MeasuredFamily {
+    const words = [...this.#samples].flatMap(([{ font }, sample]) => (font === style.font ? sample : []));
+    const misfits = substitutesFor(style).map((candidate) => {
+      const { ratio, error } = compare(words, candidate);
+      return { candidate, misfit: error + SCALING_PENALTY * Math.abs(Math.log(ratio)) };
+    });
+    return misfits.sort((a, b) => a.misfit - b.misfit)[0]!.candidate;
   }
 }
 

@@ -36,11 +36,16 @@ export function advancesOf(family: MeasuredFamily, { bold, italic }: TextStyle):
   return table;
 }
 
+/** Han, kana and Hangul are an em wide in any font. */
+const isFullWidth = (code: number): boolean =>
+  (code >= 0x3000 && code < 0xd7b0) || (code > 0xff00 && code < 0xff61);
+
 /** In ems; null if the text has a character that we have not measured. */
-export function measure(text: string, advances: Uint16Array): number | null {
+export function measure(text: string, advances: Uint16Array | undefined): number | null {
   let width = 0;
   for (let index = 0; index < text.length; index++) {
-    const advance = advances[text.charCodeAt(index)];
+    const code = text.charCodeAt(index);
+    const advance = code < TABLE_SIZE ? advances?.[code] : isFullWidth(code) && 1000;
     if (!advance) return null;
     width += advance;
   }

@@ -1,4 +1,4 @@
-import { heightOf, unionOf, widthOf } from '../../geometry';
+import { centreX, heightOf, unionOf, widthOf } from '../../geometry';
 import { groupLines } from '../lines';
 import { splitMarker } from '../list-markers';
 import type { Line } from '../model';
@@ -8,6 +8,9 @@ import { type Item, linesIn, type Row, rowsOf, wordsIn } from './items';
 // Lengths are in ems of the body text.
 export const MIN_GUTTER = 0.7;
 const MIN_COLUMN_WIDTH = 3;
+/** Artwork may reach into a gutter, and a little past it. */
+const PICTURE_REACH = 1;
+const LINE_GAP = 0.9;
 const PROSE_WIDTH = 9;
 const PROSE_LINES = 4;
 /** Bounds the search on pages with thousands of scattered labels. */
@@ -44,7 +47,7 @@ export function findColumns(items: Item[], em: number, splitsLeft = MAX_SPLITS):
 
 function sidesOf(rows: Row[], { from, to, x }: Split): [Item[], Item[]] {
   const items = rows.slice(from, to).flatMap((row) => row.members);
-  return [items.filter((item) => item.left < x), items.filter((item) => item.left >= x)];
+  return [items.filter((item) => centreX(item) < x), items.filter((item) => centreX(item) >= x)];
 }
 
 function bestSplit(rows: Row[], em: number): Split | undefined {
@@ -52,7 +55,11 @@ function bestSplit(rows: Row[], em: number): Split | undefined {
   let bestScore = 0;
   for (const x of gutterCandidates(rows, em)) {
     const isClear = (row: Row): boolean =>
-      row.members.every((item) => item.left >= x || item.right <= x + 0.5 - MIN_GUTTER * em);
+      row.members.every((item) =>
+        item.kind === 'picture'
+          ? item.left >= x - PICTURE_REACH * em || item.right <= x + PICTURE_REACH * em
+          : item.left >= x || item.right <= x + 0.5 - MIN_GUTTER * em,
+      );
     for (let from = 0, to = 0; from < rows.length; from = ++to) {
       while (to < rows.length && isClear(rows[to]!)) to++;
       for (const split of to > from ? splitsWithin(rows, { from, to, x }, em) : []) {
@@ -97,14 +104,15 @@ function splitsWithin(rows: Row[], strip: Split, em: number): Split[] {
   const parts = cutWhereDrawnInOrder(rows, strip).filter((part) =>
     standSideBySide(...sidesOf(rows, part), em),
   );
-  if (parts.length === 1 || (parts.length > 1 && !(isProse(left, em) && isProse(right, em)))) {
-    return parts.map((part) => withLoneRows(rows, part, strip));
-  }
-  if (!isProse(left, em) || !isProse(right, em)) return [];
+  const areColumns = isProse(left, em)
+    ? isProse(right, em) || isAside(right, left)
+    : isProse(right, em) && isAside(left, right);
+  if (!areColumns || (parts.length === 1 && !isAside(right, left)))
+    return parts.map((part) => withLoneRows(rows, part, strip, em));
   const hasBoth = (row: Row, at: number): boolean =>
     at >= strip.from && at < strip.to && row.left < strip.x && row.right > strip.x;
   const core = { from: rows.findIndex(hasBoth), to: rows.findLastIndex(hasBoth) + 1, x: strip.x };
-  return core.from < 0 ? [] : [withLoneRows(rows, core, strip)];
+  return core.from < 0 ? [] : [withLoneRows(rows, core, strip, em)];
 }
 
 function cutWhereDrawnInOrder(rows: Row[], { from, to, x }: Split): Split[] {
@@ -167,8 +175,18 @@ function isProse(items: Item[], em: number): boolean {
   return runningOn.length >= PROSE_LINES && long.length > 0.4 * lines.length;
 }
 
+/** Tables, captions and notes that keep to lines of their own beside the text. */
+function isAside(items: Item[], text: Item[]): boolean {
+  const lines = linesIn(items);
+  const others = linesIn(text);
+  const level = lines.filter((line) =>
+    others.some((other) => isNear(other.baseline, line.baseline, 0.1 * line.size)),
+  );
+  return items.some((item) => item.kind === 'table') || (lines.length > 1 && level.length < lines.length / 3);
+}
+
 /** Columns seldom start and end level: takes in the rows above and below that have only one side. */
-function withLoneRows(rows: Row[], core: Split, strip: Split): Split {
+function withLoneRows(rows: Row[], core: Split, strip: Split, em: number): Split {
   const isLone = (at: number): boolean => rows[at]!.right < core.x || rows[at]!.left >= core.x;
   const gapAbove = (at: number): number =>
     rows[at - 1] && rows[at] ? rows[at]!.top - rows[at - 1]!.bottom : Infinity;
@@ -179,6 +197,10 @@ function withLoneRows(rows: Row[], core: Split, strip: Split): Split {
     if (core.from - at > 2 && rows[core.from]!.top - rows[at]!.top > coreHeight) break;
     if (gapAbove(at) > gapAbove(from) && rows[at]!.left < core.x) from = at;
   }
-  for (let at = core.to; at < strip.to && isLone(at) && rows[at]!.left >= core.x; at++) to = at + 1;
+  for (let at = core.to; at < strip.to && isLone(at); at++) {
+    const lastOnLeft = unionOf(rows[at - 1]!.members.filter((item) => item.left < core.x));
+    if (rows[at]!.left < core.x && rows[at]!.top - lastOnLeft.bottom > LINE_GAP * em) break;
+    to = at + 1;
+  }
   return { from, to, x: core.x };
 }

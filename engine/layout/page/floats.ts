@@ -6,8 +6,8 @@ import { lineOf } from '../lines';
 import type { Frame } from '../model';
 import { paragraphOf } from '../paragraphs';
 import { boxOf } from './items';
-import { PICTURE_STYLE } from './prepare-page';
-import { textBlockOf, topOf } from './stack';
+import { BASELINE, textBlockOf, topOf } from './stack';
+import { PLAIN_STYLE } from './stand-ins';
 
 /** Artwork taller than this share of the page belongs to the page, and not to some paragraph on it. */
 const PAGE_ARTWORK = 0.45;
@@ -38,12 +38,20 @@ export function shapeFloats(shapes: Shape[], pictures: Figure[]): Float[] {
     .map((shape) => ({ ...boxOf(shape), content: { kind: 'shape', shape }, z: shape.z }));
 }
 
-/** A paragraph with no text and next to no height, for a page that has nothing else to hold its floats. */
-export function emptyBlock(frame: Frame, top: number): TextBlock {
-  const style = { ...PICTURE_STYLE, size: 1 };
+/** A paragraph with no text, to take up room or to hold floats where nothing else can. */
+export function emptyBlock(frame: Frame, top: number, height = 1): TextBlock {
+  const style = { ...PLAIN_STYLE, size: 1 };
   const box = { left: frame.left, right: frame.left, top, bottom: top + 1 };
-  const word = { ...box, text: ' ', style, baseline: top + 1, angle: 0, spaceAfter: false, z: 0 };
-  return { ...textBlockOf(paragraphOf([lineOf([word])], frame)), runs: [] };
+  const word = {
+    ...box,
+    text: ' ',
+    style,
+    baseline: top + BASELINE * height,
+    angle: 0,
+    spaceAfter: false,
+    z: 0,
+  };
+  return { ...textBlockOf(paragraphOf([lineOf([word])], frame)), runs: [], lineHeight: height };
 }
 
 /** Ties each float to the nearest of a page's paragraphs, of which there must be one. */
@@ -51,7 +59,7 @@ export function anchorFloats(floats: Float[], columns: Block[][], { body, height
   const paragraphs = columns.flat().filter((block) => block.kind === 'paragraph');
   // A column's first paragraph may turn out to have started in the column before.
   const settled = paragraphs.filter(
-    (block) => !block.dropLines && !columns.some((column) => column[0] === block),
+    (block) => !block.dropLines && block.runs.length > 0 && !columns.some((column) => column[0] === block),
   );
   for (const float of floats) {
     const distanceTo = (block: TextBlock): number =>
@@ -65,11 +73,17 @@ export function anchorFloats(floats: Float[], columns: Block[][], { body, height
     const isInBody = float.top >= body.top - 2 && float.bottom <= body.bottom + 2;
     if (
       nearest &&
+      float.content.kind !== 'table' &&
       isInBody &&
       heightOf(float) < PAGE_ARTWORK * height &&
       distanceTo(nearest) < MAX_ANCHOR_DISTANCE
     ) {
       nearest.floats.push({ ...float, offset: float.top - (topOf(nearest) - nearest.spaceBefore) });
-    } else (settled[settled.length >> 2] ?? paragraphs[0]!).floats.push(float);
+    } else
+      (
+        (float.content.kind === 'table' && nearest) ||
+        settled[settled.length >> 2] ||
+        paragraphs[0]!
+      ).floats.push(float);
   }
 }

@@ -12,7 +12,9 @@ interface Placed extends Box {
 export type Item =
   | (Placed & { kind: 'text'; line: Line })
   | (Placed & { kind: 'table'; table: Table })
-  | (Placed & { kind: 'picture'; figure: Figure });
+  | (Placed & { kind: 'picture'; figure: Figure })
+  /** A table or a captioned figure that text wraps around. */
+  | (Placed & { kind: 'inset'; items: Item[] });
 
 export const boxOf = ({ left, top, right, bottom }: Box): Box => ({ left, top, right, bottom });
 
@@ -20,6 +22,13 @@ export const linesIn = (items: readonly Item[]): Line[] =>
   items.flatMap((item) => (item.kind === 'text' ? [item.line] : []));
 
 export const wordsIn = (items: readonly Item[]): MarkedWord[] => linesIn(items).flatMap((line) => line.words);
+
+/** All of an item's words, those in cells included. */
+export function wordsOf(item: Item): MarkedWord[] {
+  if (item.kind === 'text') return item.line.words;
+  if (item.kind === 'inset') return item.items.flatMap(wordsOf);
+  return item.kind === 'table' ? item.table.cells.flatMap((cell) => cell.words) : [];
+}
 
 export interface Row<Member extends Box = Item> extends Box {
   members: Member[];

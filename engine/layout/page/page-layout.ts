@@ -1,13 +1,13 @@
 import { type Box, centreY, heightOf, unionOf, widthOf } from '../../geometry';
 import type { Shape } from '../../pdf/page-content';
-import type { Block, Float, PageSetup, RunningHead, RunningHeads } from '../blocks';
+import type { Block, Float, PageNumber, PageSetup, RunningHead, RunningHeads } from '../blocks';
 import type { Frame } from '../model';
 import { isRightToLeft } from '../scripts';
-import { type BlockContext, columnBlocks, sliceBlocks } from './column-blocks';
+import { type BlockContext, sliceBlocks, slicesOf } from './column-blocks';
 import { decorate, joinStackedFills } from './decorations';
 import { anchorFloats, emptyBlock, pictureFloat, shapeFloats } from './floats';
 import { referencesIn, takeFootnotes } from './footnotes';
-import { type Item, wordsIn } from './items';
+import { type Item, rowsOf, wordsIn, wordsOf } from './items';
 import type { PreparedPage } from './prepare-page';
 import type { PageParts } from './running-heads';
 import { slantedFloats } from './slanted-text';
@@ -24,7 +24,8 @@ export interface Column {
 }
 
 /** One page as blocks, before it is joined to its neighbours. */
-export interface PageLayout extends Pick<PageParts, 'number'> {
+export interface PageLayout {
+  number: PageNumber;
   page: PreparedPage;
   heads: RunningHeads;
   /** From the top down, each with its columns in reading order. */
@@ -34,13 +35,13 @@ export interface PageLayout extends Pick<PageParts, 'number'> {
 
 export function layOutPage(
   page: PreparedPage,
-  parts: PageParts,
+  parts: Required<PageParts>,
   groups: SliceGroup[],
   frame: Frame,
   shared: Omit<BlockContext, 'floats'>,
 ): PageLayout {
   const context: BlockContext = { ...shared, floats: [] };
-  const references = referencesIn(parts.body);
+
   let shapes = joinStackedFills(page.shapes);
   const heads: RunningHeads = {};
   const body = unionOf(parts.body);
@@ -56,14 +57,18 @@ export function layOutPage(
   }
 
   const bands = groups.map((group, at) => {
-    const columns = group.columns.map(({ frame: own, slices }): Column => {
+    // Word sets a note under the column that refers to it, so one that is printed elsewhere stays ordinary text.
+    const isPlain = groups.every(({ columns }) => columns.length === 1);
+    const references = referencesIn(
+      isPlain ? parts.body : group.columns.flatMap(({ slices }) => slices.flat(2)),
+    );
+    return group.columns.map(({ frame: own, slices }): Column => {
       const foot = at === groups.length - 1 && slices.at(-1)?.length === 1 ? slices.at(-1)![0]! : [];
       const notes = takeFootnotes(foot, own, references, shapes, context);
       if (notes.height > 0) slices[slices.length - 1] = [notes.items];
       shapes = shapes.filter((shape) => shape !== notes.separator);
       return { frame: own, blocks: [], bottom: 0, notesHeight: notes.height && notes.height + shared.em };
     });
-    return columns;
   });
   // Blocks come second, since their runs must know which words refer to notes.
   groups.forEach((group, at) => {
@@ -93,7 +98,11 @@ function runningHead(
   shared: Omit<BlockContext, 'floats'>,
 ): RunningHead {
   const context: BlockContext = { ...shared, floats: [] };
-  const blocks = columnBlocks(items, frame, context);
+  const blocks = sliceBlocks(
+    slicesOf(items, shared.em).map((slice) => (rowsOf(slice.flat()).length > 1 ? slice : [slice.flat()])),
+    frame,
+    context,
+  );
   const floats = [...context.floats, ...shapeFloats(decorate(blocks, shapes), page.figures)];
   if (!blocks.some((block) => block.kind === 'paragraph')) {
     blocks.push(emptyBlock(frame, blocks[0] ? bottomOf(blocks.at(-1)!) : centreY(unionOf(items))));
@@ -117,16 +126,13 @@ const sizeOf = (box: Box): string => `[${Math.round(widthOf(box) / 4)} ${Math.ro
 
 function keyOf(item: Item): string {
   if (item.kind === 'picture') return sizeOf(item);
-  const words = item.kind === 'text' ? item.line.words : item.table.cells.flatMap((cell) => cell.words);
-  return wordsIn([item]).some((word) => word.marks?.pageNumber)
-    ? wordsIn([item])
-        .map((word) => (word.marks?.pageNumber ? '#' : word.text))
-        .join('')
-    : words.map((word) => word.text).join('');
+  return wordsOf(item)
+    .map((word) => (word.marks?.pageNumber ? '#' : word.text))
+    .join('');
 }
 
-/** Spaces the page's blocks within its margins, and gives its floats their paragraphs. */
-export function settlePage({ bands, heads, floats }: PageLayout, setup: PageSetup): void {
+/** Spaces the page's blocks within its margins, and gives its floats their paragraphs. Returns by how much they overrun it. */
+export function settlePage({ bands, heads, floats }: PageLayout, setup: PageSetup): number {
   let top = Math.max(setup.body.top, heads.header ? bottomOf(heads.header.blocks.at(-1)!) : 0);
   if (bands.length === 0) bands.push([{ frame: setup.body, blocks: [], bottom: 0, notesHeight: 0 }]);
   const columns = bands.flat();
@@ -139,8 +145,8 @@ export function settlePage({ bands, heads, floats }: PageLayout, setup: PageSetu
     const above = at > 0 && bands[at - 1]!.length === 1 ? bands[at - 1]![0]!.blocks.at(-1) : undefined;
     const start = Math.min(...band.flatMap((column) => (column.blocks[0] ? [topOf(column.blocks[0])] : [])));
     // Space before a column's first block would be lost when text flows into that column.
-    if (above?.kind === 'paragraph' && start > top && start < Infinity) {
-      above.spaceAfter = start - top;
+    if (above && start > top && start < Infinity) {
+      bands[at - 1]![0]!.blocks.push(emptyBlock(bands[at - 1]![0]!.frame, top, start - top));
       top = start;
     }
     for (const column of band) column.bottom = stack(column.blocks, top);
@@ -151,4 +157,5 @@ export function settlePage({ bands, heads, floats }: PageLayout, setup: PageSetu
     columns.map((column) => column.blocks),
     setup,
   );
+  return top - setup.body.bottom;
 }

@@ -1,6 +1,6 @@
 import { areaOf, type Box, heightOf, holdsCentreOf, overlapX, overlapY } from '../../geometry';
 import type { PageContent, Shape } from '../../pdf/page-content';
-import type { Figure } from '../figures/figure';
+import { type Figure, figureOf } from '../figures/figure';
 import { findFigures } from '../figures/find-figures';
 import { groupLines, splitAtGaps } from '../lines';
 import { markWords } from '../marks';
@@ -8,12 +8,14 @@ import type { MarkedWord } from '../model';
 import { findTables } from '../tables/find-tables';
 import type { Table } from '../tables/table';
 import { MIN_GUTTER } from './columns';
+import { findFormulas } from './formulas';
 import { boxOf, type Item } from './items';
+import { PLAIN_STYLE, pictureWord, typeDrawnMarkers } from './stand-ins';
 
 /** In ems of the text beside it: the tallest picture that is set in a line, and its greatest distance. */
 const INLINE_HEIGHT = 1.5;
 const INLINE_GAP = 1;
-/** A picture with this share of some text or table on it is a ground, and takes no room in the flow. */
+/** A picture with this share of some word on it is a ground, and takes no room in the flow. */
 const COVERED = 0.4;
 
 /** A page's content sorted by the part that it can play. */
@@ -27,23 +29,31 @@ export interface PreparedPage extends Pick<PageContent, 'index' | 'turn' | 'widt
   slanted: MarkedWord[];
 }
 
-export function preparePage(content: PageContent): PreparedPage {
-  const page = markWords(content);
-  const tables = findTables(page);
-  const taken = new Set<object>(
-    tables.flatMap((table) => [
-      ...table.shapes,
-      ...table.ornaments,
-      ...table.cells.flatMap((cell) => cell.words),
-    ]),
-  );
-  const free = <Part extends object>(parts: Part[]): Part[] => parts.filter((part) => !taken.has(part));
-  const found = findFigures({ ...page, words: free(page.words), shapes: free(page.shapes) });
-  const figures = [...found.figures, ...found.backdrops];
-  for (const figure of figures) for (const part of [...figure.shapes, ...figure.words]) taken.add(part);
+type DrawingOrder = Map<MarkedWord, number>;
 
-  const order = new Map(page.words.map((word, index) => [word, index]));
-  const upright: MarkedWord[] = free(page.words).filter((word) => word.angle === 0);
+export function preparePage(content: PageContent): PreparedPage {
+  const page = typeDrawnMarkers(markWords(content));
+  const taken = new Set<object>();
+  const take = (parts: object[]): void => {
+    for (const part of parts) taken.add(part);
+  };
+  const free = <Part extends object>(parts: Part[]): Part[] =>
+    taken.size > 0 ? parts.filter((part) => !taken.has(part)) : parts;
+  const uprightWords = (): MarkedWord[] => free(page.words).filter((word) => word.angle === 0);
+
+  const formulas = findFormulas(uprightWords(), page.shapes);
+  for (const formula of formulas) take([...formula.words, ...formula.shapes]);
+  const tables = findTables({ ...page, words: free(page.words), shapes: free(page.shapes) });
+  for (const table of tables)
+    take([...table.shapes, ...table.ornaments, ...table.cells.flatMap((cell) => cell.words)]);
+  const found = findFigures({ ...page, words: free(page.words), shapes: free(page.shapes) });
+  const standing = keepTextLive([...found.figures, ...formulas], page.words.length);
+  const figures = [...standing, ...found.backdrops];
+  for (const figure of figures) take([...figure.shapes, ...figure.words]);
+
+  const order: DrawingOrder = new Map();
+  for (const word of page.words) order.set(word, order.size);
+  const words = uprightWords();
   const backdrops = [...found.backdrops];
   const items: Item[] = tables.map((table) => ({
     kind: 'table',
@@ -51,24 +61,12 @@ export function preparePage(content: PageContent): PreparedPage {
     ...boxOf(table),
     order: orderOf(table, order),
   }));
-  for (const figure of found.figures) {
-    const cell = tables
-      .flatMap((table) => (holdsCentreOf(table, figure) ? table.cells : []))
-      .find((box) => holdsCentreOf(box, figure));
-    const words = cell?.words ?? upright;
-    const neighbour = words.find((word) => standsInLineWith(figure, word));
-    if (words.some((word) => covers(figure, word))) backdrops.push(figure);
-    else if (neighbour) {
-      const word = pictureWord(figure, neighbour);
-      order.set(word, order.get(neighbour)!);
-      words.push(word);
-    } else if (cell && covers(cell, figure, 0.95) && !words.some((word) => overlapY(word, figure) > 1)) {
-      words.push(pictureWord(figure, { style: PICTURE_STYLE, baseline: figure.bottom }));
-    } else if (tables.some((table) => overlapX(table, figure) > 2 && overlapY(table, figure) > 2))
-      backdrops.push(figure);
-    else items.push({ kind: 'picture', figure, ...boxOf(figure), order: null });
+  for (const figure of standing) {
+    const role = placeFigure(figure, words, tables, order);
+    if (role === 'ground') backdrops.push(figure);
+    else if (role === 'block') items.push({ kind: 'picture', figure, ...boxOf(figure), order: null });
   }
-  for (const line of groupLines(upright).flatMap((whole) => splitAtGaps(whole, MIN_GUTTER))) {
+  for (const line of groupLines(words).flatMap((whole) => splitAtGaps(whole, MIN_GUTTER))) {
     items.push({ kind: 'text', line, ...boxOf(line), order: order.get(line.words[0]!)! });
   }
   const { index, turn, width, height } = page;
@@ -76,7 +74,48 @@ export function preparePage(content: PageContent): PreparedPage {
   return { index, turn, width, height, items, figures, backdrops, shapes: free(page.shapes), slanted };
 }
 
-function orderOf(table: Table, order: Map<MarkedWord, number>): number | null {
+/** For a page that defeats the analysis: its lines from the top down, over its pictures. */
+export function preparePlainPage({ index, turn, width, height, words, images }: PageContent): PreparedPage {
+  const lines = groupLines(words.filter((word) => word.angle === 0));
+  const items = lines.map((line, order): Item => ({ kind: 'text', line, ...boxOf(line), order }));
+  const figures = images.map((image) => figureOf({ images: [image] }));
+  const slanted = words.filter((word) => word.angle !== 0);
+  return { index, turn, width, height, items, figures, backdrops: figures, shapes: [], slanted };
+}
+
+/** Labels are painted into their drawing, unless they are wordy and are most of what the page says. */
+function keepTextLive(figures: Figure[], pageWords: number): Figure[] {
+  return figures.map((figure) => {
+    const worded = figure.words.filter((word) => /\p{L}{3}/u.test(word.text)).length;
+    return worded > 15 && worded > pageWords / 2 ? figureOf({ ...figure, words: [] }) : figure;
+  });
+}
+
+/** A figure that stands in a line or a cell is added to those words. */
+function placeFigure(
+  figure: Figure,
+  pageWords: MarkedWord[],
+  tables: Table[],
+  order: DrawingOrder,
+): 'ground' | 'word' | 'block' {
+  const cell = tables
+    .find((table) => holdsCentreOf(table, figure))
+    ?.cells.find((box) => holdsCentreOf(box, figure));
+  const words: MarkedWord[] = cell?.words ?? pageWords;
+  if (figure.words.length === 0 && words.some((word) => covers(figure, word))) return 'ground';
+  const neighbour = words.find((word) => standsInLineWith(figure, word));
+  const fillsCell = cell && covers(cell, figure, 0.95) && !words.some((word) => overlapY(word, figure) > 1);
+  if (neighbour || fillsCell) {
+    words.push(pictureWord(figure, neighbour ?? { style: PLAIN_STYLE, baseline: figure.bottom }));
+    if (neighbour) order.set(words.at(-1)!, order.get(neighbour)!);
+    return 'word';
+  }
+  return tables.some((table) => overlapX(table, figure) > 2 && overlapY(table, figure) > 2)
+    ? 'ground'
+    : 'block';
+}
+
+function orderOf(table: Table, order: DrawingOrder): number | null {
   const word = table.cells.find((cell) => cell.words.length > 0)?.words[0];
   return (word && order.get(word)) ?? null;
 }
@@ -92,31 +131,4 @@ function standsInLineWith(figure: Figure, word: MarkedWord): boolean {
     overlapX(figure, word) > -INLINE_GAP * size &&
     !word.marks?.picture
   );
-}
-
-export const PICTURE_STYLE: MarkedWord['style'] = {
-  font: 'Arial',
-  size: 10,
-  bold: false,
-  italic: false,
-  monospace: false,
-  colour: '000000',
-};
-
-/** Lets a picture take a word's place in a line. */
-export function pictureWord(
-  figure: Figure,
-  { style, baseline }: Pick<MarkedWord, 'style' | 'baseline'>,
-): MarkedWord {
-  const marks = { picture: figure };
-  return {
-    ...boxOf(figure),
-    text: '\ufffc',
-    style,
-    baseline,
-    angle: 0,
-    spaceAfter: false,
-    z: figure.z,
-    marks,
-  };
 }

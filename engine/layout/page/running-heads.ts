@@ -1,10 +1,10 @@
 import { heightOf, widthOf } from '../../geometry';
 import type { PageNumber } from '../blocks';
-import { lineOf } from '../lines';
+import { lineOf, scriptOf } from '../lines';
 import { romanValue } from '../list-markers';
 import type { MarkedWord } from '../model';
-import { commonest, isNear } from '../statistics';
-import { type Item, linesIn, type Row, rowsOf, wordsIn } from './items';
+import { commonest, isNear, spreadOf } from '../statistics';
+import { type Item, linesIn, type Row, rowsOf, wordsIn, wordsOf } from './items';
 import type { PreparedPage } from './prepare-page';
 
 // Depths are shares of the page's height, from its top or bottom edge.
@@ -44,6 +44,7 @@ export function separateRunningHeads(pages: PreparedPage[], em: number): PagePar
     const candidates = pages.map((page, at) => edgeRows(rows[at]!, page.height, edge));
     return runningRows(candidates, pages[0]!.height, edge, em);
   });
+  if (headers!.every((own) => own.length === 0)) headers![0] = letterhead(pages, rows);
   const running = pages.map((_, at) => [...footers![at]!, ...headers![at]!]);
   return pages.map((page, at) => {
     const header = new Set(headers![at]!.flatMap((row) => row.members));
@@ -58,6 +59,16 @@ export function separateRunningHeads(pages: PreparedPage[], em: number): PagePar
       number: number && { value: number.value, format: number.format },
     };
   });
+}
+
+/** What the first page has above the line on which all the others start can only be in a header of its own. */
+function letterhead(pages: PreparedPage[], rows: Row[][]): EdgeRow[] {
+  const tops = rows.slice(1).flatMap((others) => others[0]?.top ?? []);
+  if (pages[0]!.index > 0 || tops.length < 2 || spreadOf(tops) > DRIFT) return [];
+  const above = edgeRows(rows[0]!, pages[0]!.height, 'header').filter((row) => row.top < tops[0]! - DRIFT);
+  return above.every((row) => row.bottom < tops[0]!) && tops[0]! < MARGIN_DEPTH * pages[0]!.height
+    ? above
+    : [];
 }
 
 function edgeRows(rows: Row[], pageHeight: number, edge: Edge): EdgeRow[] {
@@ -77,8 +88,9 @@ const NUMERAL = /\d{1,4}(?!.*\d)|^[ivxl]{1,6}$|^[IVXL]{1,6}$/;
 
 function patternOf(item: Item): string {
   if (item.kind === 'picture') return `[${Math.round(widthOf(item) / 4)} ${Math.round(heightOf(item) / 4)}]`;
-  const words = item.kind === 'text' ? item.line.words : item.table.cells.flatMap((cell) => cell.words);
-  return words.map((word) => word.text.replace(item.kind === 'text' ? NUMERAL : /\d+$/, '#')).join('');
+  return wordsOf(item)
+    .map((word) => word.text.replace(item.kind === 'text' ? NUMERAL : /\d+$/, '#'))
+    .join('');
 }
 
 function numberIn(word: MarkedWord): EdgeRow['numbers'][number] | undefined {
@@ -104,8 +116,11 @@ function runningRows(pages: EdgeRow[][], pageHeight: number, edge: Edge, em: num
     const neighbours = NEIGHBOURS.filter((step) => pages[at + step]).length;
     const isRunning = (row: EdgeRow): boolean => {
       const repeats = matches((other, step) => recurs(row, other, step));
-      if (row.depth > MARGIN_DEPTH * pageHeight)
-        return repeats >= Math.max(2, neighbours - 1) && !hasTable(row);
+      if (row.depth > MARGIN_DEPTH * pageHeight) {
+        const isTitle = linesIn(row.members).some((line) => line.size > 1.4 * em);
+        return repeats >= Math.max(2, neighbours - 1) && !hasTable(row) && !isTitle;
+      }
+      if (isArtifact(row) && (neighbours === 0 || row.clearance > 0.5 * em)) return true;
       if (hasTable(row)) return repeats === neighbours && repeats > 0 && row.clearance > 0.5 * em;
       const isCounting = (other: EdgeRow, step: number): boolean =>
         isNear(row.depth, other.depth, DRIFT) && countsPages(row, other, step);
@@ -130,21 +145,29 @@ function runningRows(pages: EdgeRow[][], pageHeight: number, edge: Edge, em: num
       const inPlace = rows.filter(
         (row) => row.depth <= Math.min(usualDepth + DRIFT, MARGIN_DEPTH * pageHeight),
       );
-      return inPlace.length > found.length && isSetApart(inPlace.at(-1)!, em) ? inPlace : found;
+      const last = inPlace.at(-1);
+      const isAligned = last && isNear(last.depth, usualDepth, 1) && isMarginal(last, 1.2 * em);
+      return last && inPlace.length > found.length && (isAligned || isSetApart(last, em)) ? inPlace : found;
     }
     const outer = rows.filter(
       (row) => row.depth <= LONE_DEPTH[edge] * pageHeight || isBareNumber(row, pageHeight),
     );
     const isBodyElsewhere = (row: EdgeRow): boolean =>
       pages.some((others) =>
-        others.some((other) => other.depth < row.depth + em && other.clearance < 0.4 * em && others !== rows),
+        others.some((other) => other.depth < row.depth + em && other.clearance < 0.8 * em && others !== rows),
       );
     const last = outer.findLastIndex((row) => isSetApart(row, em) && !isBodyElsewhere(row));
     const lone = rows.slice(0, last + 1);
+    if (at > 0 && pages.length > 2 && !lone.some((row) => row.numbers.length > 0 && row.pattern.length < 12))
+      return [];
+    if (linesIn(lone.flatMap((row) => row.members)).some((line) => scriptOf(line.words[0]!, line))) return [];
     return lone.length <= 3 && lone.every((row) => isMarginal(row, em)) ? lone : [];
   });
 }
 
+/** A tagged PDF says itself what is not part of its text. */
+const isArtifact = ({ members }: Row): boolean =>
+  linesIn(members).length > 0 && wordsIn(members).every((word) => word.tag?.role === 'Artifact');
 const hasTable = (row: Row): boolean => row.members.some((item) => item.kind === 'table');
 const isMarginal = (row: Row, em: number): boolean =>
   !hasTable(row) && linesIn(row.members).every((line) => line.size <= 1.15 * em) && heightOf(row) < 4 * em;

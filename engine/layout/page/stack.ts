@@ -3,7 +3,7 @@ import type { Block, TextBlock } from '../blocks';
 import type { Line, Paragraph } from '../model';
 
 /** Word processors put the baseline this far down a line of fixed height. */
-const ASCENT = 0.8;
+export const BASELINE = 0.8;
 /** In ems: a line any lower would clip its letters. */
 const MIN_LINE_HEIGHT = 0.95;
 
@@ -20,7 +20,7 @@ export const holdsOnlyPictures = ({ words }: Line): boolean => words.every((word
 export function topOf(block: Block): number {
   if (block.kind === 'table' || holdsOnlyPictures(block.lines[0]!)) return block.top;
   const border = block.borders?.top;
-  return block.lines[0]!.baseline - ASCENT * block.lineHeight - (border ? border.space + border.width : 0);
+  return block.lines[0]!.baseline - BASELINE * block.lineHeight - (border ? border.space + border.width : 0);
 }
 
 export function heightInFlow(block: Block): number {
@@ -43,7 +43,7 @@ export function stack(blocks: Block[], top: number): number {
     if (topOf(block) < cursor && previous?.kind === 'paragraph')
       cursor -= tighten(previous, cursor - topOf(block));
     if (topOf(block) < cursor && block.kind === 'paragraph' && block.lines.length === 1) {
-      const fitting = (block.lines[0]!.baseline - cursor) / ASCENT;
+      const fitting = (block.lines[0]!.baseline - cursor) / BASELINE;
       block.lineHeight = Math.min(block.lineHeight, Math.max(fitting, MIN_LINE_HEIGHT * block.style.size));
     }
     const gap = Math.max(0, topOf(block) - cursor);
@@ -61,11 +61,11 @@ export function tighten(block: TextBlock, excess: number): number {
   if (block.lines.length > 1 || holdsOnlyPictures(block.lines[0]!)) return 0;
   const cut = Math.max(
     0,
-    Math.min(excess / (1 - ASCENT), block.lineHeight - MIN_LINE_HEIGHT * block.style.size),
+    Math.min(excess / (1 - BASELINE), block.lineHeight - MIN_LINE_HEIGHT * block.style.size),
   );
   block.lineHeight -= cut;
-  block.spaceBefore += ASCENT * cut;
-  return (1 - ASCENT) * cut;
+  block.spaceBefore += BASELINE * cut;
+  return (1 - BASELINE) * cut;
 }
 
 /** A line among others takes their spacing, so that it matches them when someone adds to it. */

@@ -13,6 +13,8 @@ export class BlockWriter {
   /** The second half of the last paragraph, if that was the last block. */
   #paragraphEnd?: string;
   #isInTable = false;
+  /** The last paragraph only takes up room, which it would lose by carrying a section break. */
+  #isBlank = false;
 
   constructor(
     readonly write: (xml: string) => void,
@@ -28,9 +30,17 @@ export class BlockWriter {
     this.#close();
     if (block.breakBefore === 'column') this.write(spacerXml(0, { content: COLUMN_BREAK }));
     if (block.kind === 'paragraph') {
+      for (const float of block.floats) {
+        if (float.content.kind !== 'table') continue;
+        if (followsTable) this.write(spacerXml(0));
+        this.write(tableStartXml(float.content.table, float));
+        this.#addRows(float.content.table);
+        this.#close();
+      }
       const [start, end] = paragraphXml(block, this.context, NESTING);
       this.write(start);
       this.#paragraphEnd = end;
+      this.#isBlank = block.runs.length === 0 && block.lineHeight > 1;
       return;
     }
     // Two tables with nothing between them would be read as one.
@@ -43,9 +53,17 @@ export class BlockWriter {
     this.#addRows(block);
   }
 
+  /** Writes a paragraph's leading space as an empty paragraph. */
+  addSpaceOf(block: Block): void {
+    if (block.kind !== 'paragraph' || block.spaceBefore < 2) return;
+    this.#close();
+    this.write(spacerXml(block.spaceBefore));
+    block.spaceBefore = 0;
+  }
+
   /** Whatever holds blocks must end with a paragraph; in the body, it carries the section's properties. */
   end(sectionXml = ''): void {
-    if (this.#paragraphEnd) {
+    if (this.#paragraphEnd && !(sectionXml && this.#isBlank)) {
       this.write(sectionXml);
       this.#close();
     } else {

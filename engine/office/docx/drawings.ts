@@ -66,11 +66,19 @@ export function inlinePictureXml(figure: Figure, context: Context): string {
 
 function rectangleXml(
   box: Box,
-  { fill, stroke, strokeWidth }: Pick<Shape, 'fill' | 'stroke' | 'strokeWidth'>,
+  { fill, stroke, strokeWidth, cornerRadius, pen }: Omit<Shape, keyof Box | 'kind' | 'z'>,
   angle = 0,
 ): string {
+  const rounding = Math.min(
+    50_000,
+    Math.round((100_000 * (cornerRadius ?? 0)) / Math.max(1, Math.min(widthOf(box), heightOf(box)))),
+  );
+  const geometry = rounding
+    ? `<a:prstGeom prst="roundRect"><a:avLst><a:gd name="adj" fmla="val ${rounding}"/></a:avLst></a:prstGeom>`
+    : '<a:prstGeom prst="rect"><a:avLst/></a:prstGeom>';
+  const dashes = pen?.dashed ? '<a:prstDash val="dash"/>' : '';
   const turn = angle ? ` rot="${Math.round(angle * 60_000)}"` : '';
-  return `<wps:spPr><a:xfrm${turn}>${offsetAndExtentXml(atOrigin(box))}</a:xfrm><a:prstGeom prst="rect"><a:avLst/></a:prstGeom>${fillXml(fill)}<a:ln w="${emu(Math.min(strokeWidth, 100))}">${fillXml(stroke)}</a:ln></wps:spPr>`;
+  return `<wps:spPr><a:xfrm${turn}>${offsetAndExtentXml(atOrigin(box))}</a:xfrm>${geometry}${fillXml(fill)}<a:ln w="${emu(Math.min(strokeWidth, 100))}">${fillXml(stroke)}${dashes}</a:ln></wps:spPr>`;
 }
 
 function floatGraphicXml(float: Float, context: Context, blocksXml: (blocks: Block[]) => string): string {
@@ -80,6 +88,7 @@ function floatGraphicXml(float: Float, context: Context, blocksXml: (blocks: Blo
     const xml = `<wps:wsp><wps:cNvSpPr/>${rectangleXml(float, content.shape)}<wps:bodyPr/></wps:wsp>`;
     return graphicXml('Rectangle', SHAPE_URI, () => xml, context);
   }
+  if (content.kind === 'table') throw new TypeError('A floating table is not a drawing');
   const vertical = VERTICAL_TEXT[content.angle];
   const outline = rectangleXml(
     float,

@@ -6,7 +6,7 @@ import type { TabStop } from '../../layout/model';
 import { holdsOnlyPictures } from '../../layout/page/stack';
 import { HANGUL, UNSPACED } from '../../layout/scripts';
 import { isNear } from '../../layout/statistics';
-import { runsText } from '../../layout/text';
+import { hasSpaceBetween, runsText } from '../../layout/text';
 import type { Context } from './context';
 import { floatXml } from './drawings';
 import { formatOf, formatXml } from './run-format';
@@ -50,16 +50,27 @@ export function paragraphXml(block: TextBlock, context: Context, nesting: Nestin
   if (block.borders) xml += wrapped('pBdr', bordersXml(block.borders));
   if (block.shading) xml += shadingXml(block.shading);
   xml += wrapped('tabs', tabsOf(block).map(tabXml).join(''));
+  if (language && !hasScriptGaps(block)) xml += setting('autoSpaceDE', 0) + setting('autoSpaceDN', 0);
   if (block.rightToLeft) xml += '<w:bidi/>';
   xml += spacingXml(block, text, context) + ownIndentXml(block) + alignmentXml(block);
   xml += wrapped('rPr', formatXml(format, style.format));
 
   const noteXml = (note: Note): string => nesting.noteXml(note, context);
-  const floats = block.floats.map((float) =>
-    floatXml(float, context, (blocks) => nesting.blocksXml(blocks, context)),
-  );
+  const floats = block.floats
+    .filter(({ content }) => content.kind !== 'table')
+    .map((float) => floatXml(float, context, (blocks) => nesting.blocksXml(blocks, context)));
   const runs = runsXml(block, { base: style.format, language, noteXml }, context);
   return [`<w:p><w:pPr>${xml}`, `</w:pPr>${bookmarksXml(block, context)}${floats.join('')}${runs}</w:p>`];
+}
+
+/** Whether the PDF has the quarter em that Word puts between East Asian and other text unless told not to. */
+function hasScriptGaps({ lines }: TextBlock): boolean {
+  return lines.some(({ words, size }) =>
+    words.some((word, at) => {
+      const next = words[at + 1];
+      return next && next.left - word.right > 0.15 * size && !hasSpaceBetween(word, next);
+    }),
+  );
 }
 
 function indentsOf({ rightToLeft, indentLeft, indentRight }: TextBlock): [start: number, end: number] {
@@ -84,6 +95,7 @@ function spacingXml(block: TextBlock, text: string, { fonts }: Context): string 
   if (holdsOnlyPictures(block.lines[0]!)) return `<w:spacing ${spaces}/>`;
   // A least height lets the line grow when someone enlarges its text, but is safe only if it is not outgrown now.
   const mayGrow =
+    !block.dropLines &&
     PLAIN_TEXT.test(text) &&
     (!block.marker || block.marker.style.size <= block.style.size) &&
     block.runs.every(({ style, script }) => {

@@ -81,7 +81,8 @@ function propertiesXml(
     format.size =
       nominal > 0.8 * block.style.size ? context.fonts.faceOf(block.style).size : Math.round(nominal);
   }
-  const spacing = block.tracking ? setting('spacing', twips(block.tracking)) : '';
+  const tracking = twips((block.tracking ?? 0) + (run.letterSpacing ?? 0));
+  const spacing = tracking ? setting('spacing', tracking) : '';
   let xml = formatXml(format, base, { strike: run.strike ? '<w:strike/>' : '', spacing });
   const highlight = run.highlight && HIGHLIGHTS[run.highlight];
   if (highlight) xml += setting('highlight', highlight);

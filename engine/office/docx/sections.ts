@@ -1,4 +1,4 @@
-import type { RunningHead, Section } from '../../layout/blocks';
+import type { PageSetup, RunningHead, Section } from '../../layout/blocks';
 import { blocksXml } from './block-writer';
 import type { Context } from './context';
 import { NAMESPACES, setting, spacerXml, twips, wrapped } from './wordml';
@@ -19,8 +19,8 @@ export class Sections {
   constructor(readonly context: Context) {}
 
   async propertiesXml(section: Section): Promise<string> {
-    const { setup, heads, columns, firstNumber, numberFormat } = section;
-    const { width, height, body } = setup;
+    const { setup, heads, columns, number } = section;
+    const { width, height, body } = setup.isVertical ? turnedBack(setup) : setup;
     let xml = await this.#referencesXml(section);
     xml += wrapped('footnotePr', this.context.footnotes.numberingXml);
     xml += setting('type', section.startsPage ? 'nextPage' : 'continuous');
@@ -31,11 +31,12 @@ export class Sections {
           Math.min(USUAL_DISTANCE, margin / 2),
       );
     xml += `<w:pgMar w:top="${twips(body.top)}" w:right="${twips(width - body.right)}" w:bottom="${twips(height - body.bottom)}" w:left="${twips(body.left)}" w:header="${distanceOf('header', body.top)}" w:footer="${distanceOf('footer', height - body.bottom)}" w:gutter="0"/>`;
-    const format = numberFormat && numberFormat !== 'decimal' ? ` w:fmt="${numberFormat}"` : '';
-    const start = firstNumber === undefined ? '' : ` w:start="${firstNumber}"`;
+    const format = number.format === 'decimal' ? '' : ` w:fmt="${number.format}"`;
+    const start = number.restarts ? ` w:start="${number.value}"` : '';
     if (format || start) xml += `<w:pgNumType${format}${start}/>`;
     if (columns.length > 1) xml += columnsXml(section);
     if (heads.first) xml += '<w:titlePg/>';
+    if (setup.isVertical) xml += setting('textDirection', 'tbRl');
     if (columns.length > 1 && columns[0]!.left > columns[1]!.left) xml += '<w:bidi/>';
     return wrapped('sectPr', xml);
   }
@@ -65,6 +66,16 @@ export class Sections {
     await office.addPart(path, `wordprocessingml.${edge}`, `<w:${root} ${NAMESPACES}>${content}</w:${root}>`);
     return this.context.relationships.toPart(edge, path);
   }
+}
+
+function turnedBack(setup: PageSetup): PageSetup {
+  const { width, height, body } = setup;
+  return {
+    ...setup,
+    width: height,
+    height: width,
+    body: { left: height - body.bottom, top: body.left, right: height - body.top, bottom: body.right },
+  };
 }
 
 function columnsXml({ columns }: Section): string {

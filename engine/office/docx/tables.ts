@@ -1,4 +1,4 @@
-import type { Block, Cell, TableBlock } from '../../layout/blocks';
+import type { Block, Cell, Float, TableBlock } from '../../layout/blocks';
 import { bordersXml, setting, shadingXml, spacerXml, twips, wrapped } from './wordml';
 
 /** In points: a taller row may be split between pages. */
@@ -8,19 +8,22 @@ const TYPING_HEIGHT = 15;
 const TEXT_DIRECTIONS = { 90: 'tbRl', 270: 'btLr' };
 
 /** A table up to its first row. */
-export function tableStartXml({ columnEdges, frame, padding }: TableBlock): string {
+export function tableStartXml({ columnEdges, frame, padding }: TableBlock, float?: Float): string {
+  const distance = twips(float?.wrap ?? 0);
+  const position = float
+    ? `<w:tblpPr w:leftFromText="${distance}" w:rightFromText="${distance}" w:vertAnchor="page" w:horzAnchor="page" w:tblpX="${twips(float.left)}" w:tblpY="${twips(float.top)}"/>`
+    : '';
+  const indent = float ? 0 : columnEdges[0]! - frame.left;
   const widths = columnEdges.slice(1).map((edge, at) => twips(edge - columnEdges[at]!));
   const length = (name: string, value: number): string => `<w:${name} w:w="${value}" w:type="dxa"/>`;
   const margins = length('left', twips(padding)) + length('right', twips(padding));
   const grid = widths.map((width) => `<w:gridCol w:w="${width}"/>`).join('');
-  return `<w:tbl><w:tblPr>${length('tblW', twips(columnEdges.at(-1)! - columnEdges[0]!))}${length('tblInd', twips(columnEdges[0]! - frame.left))}<w:tblLayout w:type="fixed"/><w:tblCellMar>${margins}</w:tblCellMar></w:tblPr><w:tblGrid>${grid}</w:tblGrid>`;
+  return `<w:tbl><w:tblPr>${position}${length('tblW', twips(columnEdges.at(-1)! - columnEdges[0]!))}${length('tblInd', twips(indent))}<w:tblLayout w:type="fixed"/><w:tblCellMar>${margins}</w:tblCellMar></w:tblPr><w:tblGrid>${grid}</w:tblGrid>`;
 }
 
 export function tableRowsXml(table: TableBlock, blocksXml: (blocks: Block[]) => string): string {
   /** Cells that reach down from a row above, with the number of rows that they still cover. */
   let merged: { cell: Cell; rows: number }[] = [];
-  const firstParagraph = table.rows[0]!.cells[0]!.blocks[0];
-  if (table.continues && firstParagraph) firstParagraph.breakBefore = table.breakBefore;
   const rows = table.rows.map(({ height, isHeader, cells }) => {
     const slots = [...merged, ...cells.map((cell) => ({ cell, rows: cell.rowSpan }))].sort(
       (a, b) => a.cell.column - b.cell.column,

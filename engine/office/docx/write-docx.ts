@@ -1,10 +1,12 @@
 import type { Section } from '../../layout/blocks';
 import { type DocumentPart, layOutDocument } from '../../layout/document/lay-out-document';
 import { FontBook } from '../../layout/fonts/font-book';
+import { unshrinkFigure } from '../../layout/page/oversize';
 import type { Conversion, Writer } from '../conversion';
 import type { OpenPart } from '../ooxml/office-package';
 import { BlockWriter } from './block-writer';
 import type { Context } from './context';
+import { fontTableXml } from './font-table';
 import { FOOTNOTES_PATH, Footnotes } from './footnotes';
 import { Numbering } from './numbering';
 import { formatOf } from './run-format';
@@ -30,6 +32,7 @@ class DocumentWriter {
   readonly #blocks: BlockWriter;
   readonly #sections: Sections;
   #section?: Section;
+  #isSectionEmpty = false;
 
   constructor(
     readonly conversion: Conversion,
@@ -57,16 +60,24 @@ class DocumentWriter {
   }
 
   async add({ pages, items }: DocumentPart): Promise<void> {
-    for (const page of pages) {
-      const stored = await this.conversion.pictures.store(page, page.figures);
-      for (const [at, figure] of page.figures.entries()) this.#context.pictures.set(figure, stored[at]!);
+    for (const { prepared, factor, isDoubtful } of pages) {
+      const figures = prepared.figures.map((figure) => unshrinkFigure(figure, factor));
+      const stored = await this.conversion.pictures.store(prepared, figures);
+      for (const [at, figure] of prepared.figures.entries()) this.#context.pictures.set(figure, stored[at]!);
+      if (isDoubtful) this.conversion.markDoubtful(prepared.index);
     }
     for (const item of items) {
-      if (item.kind !== 'section') this.#blocks.add(item);
-      else {
+      if (item.kind !== 'section') {
+        // Some programs drop the space before the first paragraph of a section in or after columns.
+        const startsColumns =
+          this.#isSectionEmpty && (this.#section!.columns.length > 1 || !this.#section!.startsPage);
+        if (startsColumns) this.#blocks.addSpaceOf(item);
+        this.#blocks.add(item);
+      } else {
         if (this.#section) this.#blocks.end(await this.#sections.propertiesXml(this.#section));
         this.#section = item;
       }
+      this.#isSectionEmpty = item.kind === 'section';
     }
   }
 
@@ -79,7 +90,12 @@ class DocumentWriter {
     await this.#part.close();
     await footnotes.close();
     relationships.toPart('footnotes', FOOTNOTES_PATH);
-    const parts = { styles: styles.toXml(), numbering: numbering.toXml(), settings: this.#settingsXml() };
+    const parts = {
+      styles: styles.toXml(),
+      numbering: numbering.toXml(),
+      fontTable: fontTableXml(this.#context.fonts),
+      settings: this.#settingsXml(),
+    };
     for (const [name, xml] of Object.entries(parts)) {
       await office.addPart(`word/${name}.xml`, `wordprocessingml.${name}`, xml);
       relationships.toPart(name, `word/${name}.xml`);
@@ -88,6 +104,6 @@ class DocumentWriter {
 
   #settingsXml(): string {
     const even = this.#sections.hasEvenHeads ? '<w:evenAndOddHeaders/>' : '';
-    return `<w:settings ${NAMESPACES}>${even}<w:footnotePr>${this.#context.footnotes.numberingXml}<w:footnote w:id="-1"/><w:footnote w:id="0"/></w:footnotePr><w:compat><w:compatSetting w:name="compatibilityMode" w:uri="http://schemas.microsoft.com/office/word" w:val="15"/></w:compat></w:settings>`;
+    return `<w:settings ${NAMESPACES}>${this.#section?.mirrors ? '<w:mirrorMargins/>' : ''}${even}<w:footnotePr>${this.#context.footnotes.numberingXml}<w:footnote w:id="-1"/><w:footnote w:id="0"/></w:footnotePr><w:compat><w:compatSetting w:name="compatibilityMode" w:uri="http://schemas.microsoft.com/office/word" w:val="15"/></w:compat></w:settings>`;
   }
 }

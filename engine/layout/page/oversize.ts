@@ -1,0 +1,45 @@
+import type { Box } from '../../geometry';
+import type { PageContent, TextStyle } from '../../pdf/page-content';
+import type { Figure } from '../figures/figure';
+
+/** In points: Word's largest page is 22 inches. */
+const MAX_PAGE = 1584;
+
+const scaled = <Part extends Box>(part: Part, factor: number): Part => ({
+  ...part,
+  left: part.left * factor,
+  top: part.top * factor,
+  right: part.right * factor,
+  bottom: part.bottom * factor,
+});
+
+export const shrinkFactorOf = ({ width, height }: PageContent): number =>
+  Math.min(1, MAX_PAGE / Math.max(width, height));
+
+export function shrinkPage(page: PageContent, factor: number): PageContent {
+  if (factor === 1) return page;
+  const styles = new Map<TextStyle, TextStyle>();
+  for (const { style } of page.words) styles.set(style, { ...style, size: style.size * factor });
+  return {
+    ...page,
+    width: page.width * factor,
+    height: page.height * factor,
+    words: page.words.map((word) => ({
+      ...scaled(word, factor),
+      baseline: word.baseline * factor,
+      style: styles.get(word.style)!,
+    })),
+    shapes: page.shapes.map((shape) => ({
+      ...scaled(shape, factor),
+      strokeWidth: shape.strokeWidth * factor,
+    })),
+    images: page.images.map((image) => scaled(image, factor)),
+    links: page.links.map((link) => scaled(link, factor)),
+  };
+}
+
+/** A figure of a shrunken page, as it lies on the PDF's own. */
+export function unshrinkFigure(figure: Figure, factor: number): Figure {
+  if (factor === 1) return figure;
+  return { ...scaled(figure, 1 / factor), images: figure.images.map((image) => scaled(image, 1 / factor)) };
+}

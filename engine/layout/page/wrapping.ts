@@ -1,0 +1,117 @@
+import { type Box, centreX, heightOf, overlapX, overlapY, unionOf, widthOf } from '../../geometry';
+import type { TextBlock } from '../blocks';
+import { lineOf, movedLine } from '../lines';
+import type { Frame, Line, MarkedWord } from '../model';
+import { paragraphOf } from '../paragraphs';
+import { isNear } from '../statistics';
+import type { Slice } from './columns';
+import { boxOf, type Item, linesIn, rowsOf } from './items';
+import { textBlockOf } from './stack';
+
+/** In points: the most that text is kept from something that it wraps around. */
+const MAX_WRAP_DISTANCE = 18;
+/** In ems of the text. */
+const LINE_GAP = 0.9;
+const MIN_DROP_CAP = 1.9;
+
+/** Something that shortens the lines beside it. */
+export interface Obstacle extends Box {
+  wrap: number;
+}
+
+const isBeside = (line: Line, box: Box): boolean => overlapY(line, box) > 0.3 * heightOf(line);
+
+/** Undefined unless running text passes the box on one side and goes on above or below it. */
+export function wrapDistance(box: Box, lines: Line[]): number | undefined {
+  const beside = lines.filter((line) => isBeside(line, box));
+  const text = unionOf(beside);
+  const passesAround = lines.some(
+    (line) => overlapX(line, box) > 0 && overlapY(line, text) > -LINE_GAP * line.size,
+  );
+  const distance = -overlapX(text, box);
+  return beside.length > 1 && distance > 0 && passesAround
+    ? Math.min(MAX_WRAP_DISTANCE, distance - 0.5)
+    : undefined;
+}
+
+/** The lines as they would stand with nothing in their way, so that they read as lines of whole paragraphs. */
+export function withoutObstacles(lines: Line[], obstacles: Obstacle[], frame: Frame): Line[] {
+  return lines.map((line) => {
+    const obstacle = obstacles.find((box) => isBeside(line, box));
+    if (!obstacle) return line;
+    const isOnLeft = centreX(obstacle) < centreX(line);
+    const lost = obstacle.wrap + (isOnLeft ? obstacle.right - frame.left : frame.right - obstacle.left);
+    return {
+      ...(isOnLeft ? movedLine(line, -lost, 0) : line),
+      right: line.right + (isOnLeft ? 0 : lost),
+      lost,
+    };
+  });
+}
+
+/** Where a column is only the stretch of full-width text that passes a table or a figure, makes that an inset. */
+export function liftInsets(slices: Slice[]): Slice[] {
+  const lifted: Slice[] = [];
+  let joinsNext = false;
+  slices.forEach((slice, at) => {
+    const [above, below] = [lifted.at(-1), slices[at + 1]].map((other) =>
+      other?.length === 1 ? other[0]! : [],
+    );
+    const text =
+      slice.length === 2
+        ? slice.find((side) => side.every((item) => item.kind === 'text') && isPassage(side, above!, below!))
+        : undefined;
+    const inset = slice.find((side) => side !== text);
+    const isInset = text && inset?.some((item) => item.kind !== 'text');
+    const items: Item[] = isInset
+      ? [...text, { kind: 'inset', items: inset!, ...boxOf(unionOf(inset!)), order: null }]
+      : slice[0]!;
+    if (!isInset && slice.length > 1) lifted.push(slice);
+    else if ((isInset || joinsNext) && above!.length > 0) lifted[lifted.length - 1] = [[...above!, ...items]];
+    else lifted.push([items]);
+    joinsNext = Boolean(isInset);
+  });
+  return lifted;
+}
+
+function isPassage(side: Item[], above: Item[], below: Item[]): boolean {
+  const rows = rowsOf(linesIn(side));
+  const width = widthOf(unionOf(side));
+  const { size } = linesIn(side)[0]!;
+  const adjoins = (row: Box | undefined, own: Box): boolean =>
+    row !== undefined &&
+    overlapY(row, own) > -LINE_GAP * size &&
+    widthOf(row) > width + 3 * size &&
+    overlapX(row, own) > 0;
+  return (
+    rows.length > 2 &&
+    (adjoins(rowsOf(linesIn(above)).at(-1), rows[0]!) || adjoins(rowsOf(linesIn(below))[0], rows.at(-1)!))
+  );
+}
+
+export interface DropCap extends Obstacle {
+  word: MarkedWord;
+  block: TextBlock;
+}
+
+/** Large single letters that the first lines of a paragraph are set against. */
+export function findDropCaps(words: MarkedWord[], frame: Frame, em: number): DropCap[] {
+  return words.flatMap((word) => {
+    if (word.style.size < MIN_DROP_CAP * em || !/^["“]?\p{Lu}$/u.test(word.text)) return [];
+    const top = word.baseline - 0.75 * word.style.size;
+    const beside = words.filter(
+      ({ left, baseline, style }) =>
+        style.size < word.style.size / MIN_DROP_CAP &&
+        isNear(left, word.right, em) &&
+        baseline > top &&
+        baseline < word.baseline + em / 2,
+    );
+    const rows = rowsOf(beside);
+    if (rows.length < 2) return [];
+    const box = unionOf(beside);
+    const block = textBlockOf(paragraphOf([lineOf([word])], { ...frame, left: word.left }));
+    block.dropLines = rows.length;
+    block.lineHeight = (rows.length * (rows.at(-1)!.top - box.top)) / (rows.length - 1);
+    return [{ ...box, left: word.left, right: box.left, wrap: 0, word, block }];
+  });
+}

@@ -49,11 +49,11 @@ export const files: Files = {
       // A failed write has already closed the stream.
       let isOpen = true;
       return {
-        async write(bytes) {
-          isOpen = false;
-          await guardSpace(() => stream.write(bytes as Uint8Array<ArrayBuffer>));
-          isOpen = true;
-        },
+        write: (bytes) =>
+          guardSpace(() => stream.write(bytes as Uint8Array<ArrayBuffer>)).catch((error: unknown) => {
+            isOpen = false;
+            throw error;
+          }),
         close: () => guardSpace(() => (isOpen ? stream.close() : undefined)),
       };
     }),

@@ -2,6 +2,7 @@ import { Command } from 'commander';
 import { compressCommand } from './commands/compress';
 import { convertCommand } from './commands/convert';
 import { mergeCommand } from './commands/merge';
+import { scanCommand } from './commands/scan';
 import { serveCommand } from './commands/serve';
 import { workerCommand } from './commands/worker';
 import { describeFailure } from './describe-failure';
@@ -10,6 +11,7 @@ const program = new Command('pdfrc').description('Convert, compress, merge and s
 program.addCommand(convertCommand);
 program.addCommand(mergeCommand);
 program.addCommand(compressCommand);
+program.addCommand(scanCommand);
 
 program.addCommand(serveCommand);
 program.addCommand(workerCommand);

@@ -17,4 +17,8 @@ export const ASSET_PACKS: Record<string, AssetPack> = {
   fonts: pdfjsFolder('standard_fonts', /\.(pfb|ttf)$/),
   decoders: pdfjsFolder('wasm', /\.wasm$/),
   pdfium: { 'pdfium.wasm': packageFile('@embedpdf/pdfium/pdfium.wasm') },
+  ocr: {
+    'tesseract.wasm': packageFile('tesseract.js-core/tesseract-core-simd-lstm.wasm'),
+    'eng.traineddata.gz': packageFile('@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz'),
+  },
 };

@@ -2,6 +2,7 @@ import { assembleMethods } from './assemble';
 import { compressMethods } from './compress';
 import { convertMethods } from './convert';
 import { imageMethods } from './images';
+import { scanMethods } from './scan';
 
 /** What the engine's workers answer. */
 export const engineMethods = {
@@ -9,4 +10,5 @@ export const engineMethods = {
   ...compressMethods,
   ...imageMethods,
   ...convertMethods,
+  ...scanMethods,
 };

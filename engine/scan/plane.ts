@@ -29,73 +29,24 @@ export function shrinkToPlanes(raster: Raster, width: number, height: number): P
   const rows = offsets(height, raster.height, raster.width * channels);
   const planes = Array.from({ length: Math.min(channels, 3) }, () => blankPlane(width, height));
   const share = 1 / samples ** 2;
-  for (let row = 0; row < rows.length; row++) {
-    const start = Math.floor(row / samples) * width;
+  const sums = new Int32Array(columns.length);
+  for (let y = 0; y < height; y++) {
     for (let channel = 0; channel < planes.length; channel++) {
+      sums.fill(0);
+      for (let row = y * samples; row < (y + 1) * samples; row++) {
+        const from = rows[row]! + channel;
+        for (let column = 0; column < sums.length; column++) sums[column]! += data[from + columns[column]!]!;
+      }
       const target = planes[channel]!.data;
-      const from = rows[row]! + channel;
-      for (let x = 0, column = 0; x < width; x++) {
+      for (let to = y * width, column = 0; column < sums.length; to++) {
         let sum = 0;
-        for (let i = 0; i < samples; i++) sum += data[from + columns[column++]!]!;
-        target[start + x]! += sum * share;
+        for (let i = 0; i < samples; i++) sum += sums[column++]!;
+        target[to] = sum * share;
       }
     }
   }
   return planes;
 }
-
-/** Filters the rows and writes them as columns, so that two passes filter both ways. */
-type Pass = (row: Float32Array, radius: number, target: Float32Array, start: number, stride: number) => void;
-
-function filterBothWays(plane: Plane, radius: number, pass: Pass): Plane {
-  const once = ({ width, height, data }: Plane): Plane => {
-    const turned = blankPlane(height, width);
-    const row = new Float32Array(width + 2 * radius + 1);
-    for (let y = 0; y < height; y++) {
-      row.fill(data[y * width]!, 0, radius).fill(data[(y + 1) * width - 1]!, radius + width);
-      row.set(data.subarray(y * width, (y + 1) * width), radius);
-      pass(row, radius, turned.data, y, height);
-    }
-    return turned;
-  };
-  return once(once(plane));
-}
-
-const meanPass: Pass = (row, radius, target, start, stride) => {
-  const span = 2 * radius + 1;
-  let sum = 0;
-  for (let i = 0; i < span; i++) sum += row[i]!;
-  for (let x = 0, to = start; x + span < row.length; x++, to += stride) {
-    target[to] = sum / span;
-    sum += row[x + span]! - row[x]!;
-  }
-};
-
-/** Doubles the span that each sample covers until it is the window's, so the radius hardly costs. */
-const extremePass =
-  (sign: 1 | -1): Pass =>
-  (row, radius, target, start, stride) => {
-    const span = 2 * radius + 1;
-    for (let covered = 1; covered < span; ) {
-      const step = Math.min(covered, span - covered);
-      for (let x = 0; x + step < row.length; x++) {
-        const here = row[x]!;
-        const there = row[x + step]!;
-        row[x] = (here + there + sign * Math.abs(here - there)) / 2;
-      }
-      covered += step;
-    }
-    for (let x = 0, to = start; x + span < row.length; x++, to += stride) target[to] = row[x]!;
-  };
-const [maxPass, minPass] = [extremePass(1), extremePass(-1)];
-
-export const blur = (plane: Plane, radius: number): Plane => filterBothWays(plane, radius, meanPass);
-export const spreadLight = (plane: Plane, radius: number): Plane => filterBothWays(plane, radius, maxPass);
-export const spreadDark = (plane: Plane, radius: number): Plane => filterBothWays(plane, radius, minPass);
-
-/** Fills in dark marks up to twice `radius` wide, and leaves the edges of wider shapes where they are. */
-export const eraseMarks = (plane: Plane, radius: number): Plane =>
-  spreadDark(spreadLight(plane, radius), radius);
 
 export function lumaPlane(planes: Plane[]): Plane {
   if (planes.length === 1) return planes[0]!;
@@ -118,3 +69,38 @@ export function quantile(values: ArrayLike<number>, share: number): number {
 
 export const mean = (values: number[]): number =>
   values.reduce((sum, value) => sum + value, 0) / (values.length || 1);
+
+/** Each row is valid until the next is read. */
+export type RowReader = (y: number) => Float32Array;
+
+/** Reads a plane as if it were enlarged smoothly to `width` by `height`. */
+export function enlargedRows(plane: Plane, width: number, height: number): RowReader {
+  const placeOf = (at: number, size: number, own: number): number =>
+    clamp(((at + 0.5) * own) / size - 0.5, 0, own - 1);
+  const places = Float32Array.from({ length: width }, (_, x) => placeOf(x, width, plane.width));
+  const blend = new Float32Array(plane.width + 1);
+  const row = new Float32Array(width);
+  const { data } = plane;
+  return (y) => {
+    const place = placeOf(y, height, plane.height);
+    const upper = Math.floor(place) * plane.width;
+    const lower = Math.ceil(place) * plane.width;
+    const down = place % 1;
+    for (let x = 0; x < plane.width; x++)
+      blend[x] = data[upper + x]! + (data[lower + x]! - data[upper + x]!) * down;
+    for (let x = 0; x < width; x++) {
+      const left = places[x]! | 0;
+      row[x] = blend[left]! + (blend[left + 1]! - blend[left]!) * (places[x]! - left);
+    }
+    return row;
+  };
+}
+
+/** The median and its kin, from an even sample: exact enough for a picture, and much quicker. */
+export function planeQuantile({ data }: Plane, share: number): number {
+  const stride = Math.ceil(data.length / 4999);
+  return quantile(
+    Float32Array.from({ length: Math.floor(data.length / stride) }, (_, i) => data[i * stride]!),
+    share,
+  );
+}

@@ -5,10 +5,12 @@ import { compressHandlers } from './compress';
 import { convertHandlers } from './convert';
 import type { EngineContext } from './host/engine-context';
 import { imageHandlers } from './images';
+import { scanHandlers } from './scan';
 
 export const engineHandlers: Handlers<typeof engineMethods, EngineContext> = {
   ...assembleHandlers,
   ...compressHandlers,
   ...imageHandlers,
   ...convertHandlers,
+  ...scanHandlers,
 };

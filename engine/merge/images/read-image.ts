@@ -44,7 +44,7 @@ interface ImageFile {
   bytes: Uint8Array;
 }
 
-async function readImageFile(source: ByteSource): Promise<ImageFile> {
+export async function readImageFile(source: ByteSource): Promise<ImageFile> {
   const kind = await fileKindOf(source);
   if (kind === 'pdf') throw new EngineError('unsupported-image', source.name, 'This is a PDF, not an image');
   if (source.size > MAX_IMAGE_BYTES) {

@@ -1,4 +1,5 @@
-import { blankPlane, blur, type Plane } from '../plane';
+import { blankPlane, type Plane } from '../plane';
+import { blur } from '../plane-filters';
 
 /** A gradient, in levels a pixel, that sensor noise and JPEG blocks reach on a plain surface. */
 const NOISE_GRADIENT = 0.3;

@@ -1,5 +1,6 @@
 import type { Raster } from '../../host';
-import { blankPlane, blur, eraseMarks, lumaPlane, type Plane, shrinkToPlanes } from '../plane';
+import { blankPlane, lumaPlane, type Plane, shrinkToPlanes } from '../plane';
+import { blur, eraseMarks } from '../plane-filters';
 import { type Edges, findEdges } from './edges';
 
 /** Every length in this folder is in pixels of a picture this long. */

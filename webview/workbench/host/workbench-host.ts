@@ -1,11 +1,14 @@
 import type { Host } from '#engine/host';
+import { createPageReader } from '#engine/ocr/page-reader';
 import { type CallApp, readAsset } from '../../bridge/app-files';
 import { canvasCodec } from './canvas-codec';
 
 export function createWorkbenchHost(callApp: CallApp): Host {
+  const loadAsset: Host['loadAsset'] = (name) => readAsset(callApp, name);
   return {
     codec: canvasCodec,
-    ocr: { concurrency: 1, read: () => Promise.reject(new Error('Text recognition is not available here')) },
-    loadAsset: (name) => readAsset(callApp, name),
+    // OCR has a worker to itself here, which the app cancels by ending it.
+    ocr: { concurrency: 1, read: createPageReader(loadAsset) },
+    loadAsset,
   };
 }

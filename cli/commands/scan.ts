@@ -1,0 +1,118 @@
+import { basename, extname } from 'node:path';
+import { Command, Option } from 'commander';
+import { type ByteSource, type OutputFile, subtask, type Task } from '#engine/host';
+import { memoryOutput } from '#engine/memory-file';
+import type { PaperChoice } from '#engine/merge/images/page-layout';
+import type { Scan } from '#engine/scan/export-scan';
+import type { ScanFilter } from '#engine/scan/scan-page';
+import { type OutputOptions, openInput, runTask, writeOutput } from '../run-task';
+
+interface ScanOptions extends Partial<OutputOptions> {
+  filter: ScanFilter;
+  crop: boolean;
+  ocr: boolean;
+  pageSize: PaperChoice;
+  card?: boolean;
+  corners?: boolean;
+  password?: string;
+}
+
+/** Cleaning the photos takes about this share of the time when OCR follows. */
+const CLEANING_SHARE = 0.25;
+
+const loadExport = () => import('#engine/scan/export-scan');
+const loadSearchable = () => import('#engine/ocr/searchable-copy');
+
+export const scanCommand = new Command('scan')
+  .description('Turn photos of pages into a straight, clean, searchable PDF')
+  .argument('<photos...>', 'JPEG, PNG or WebP photos in order, or one PDF to make searchable')
+  .option('-o, --output <file>', 'a .pdf, .jpg or .png file')
+  .addOption(
+    new Option('--filter <filter>', 'how pages are cleaned')
+      .choices(['original', 'colour', 'grey', 'bw'])
+      .default('colour'),
+  )
+  .option('--no-crop', 'keep the whole of each photo')
+  .option('--no-ocr', 'add no text layer, and leave sideways pages as they are')
+  .addOption(new Option('--page-size <size>', 'of the PDF').choices(['a4', 'letter', 'fit']).default('a4'))
+  .option('--card', 'put each two photos, front and back, on one page at true size')
+  .option('--corners', "print the page's four corners in pixels, or null, and write nothing")
+  .option('--password <password>', 'of a locked PDF')
+  .option('--force', 'replace the output if it exists')
+  .addHelpText(
+    'after',
+    `
+Examples:
+  pdfrc scan page-1.jpg page-2.jpg -o letter.pdf
+  pdfrc scan receipt.jpg -o receipt.pdf --filter bw --page-size fit
+  pdfrc scan front.jpg back.jpg -o licence.pdf --card
+  pdfrc scan whiteboard.jpg -o notes.jpg
+  pdfrc scan old-scan.pdf -o searchable.pdf
+  pdfrc scan --corners page-1.jpg
+
+A photo with no page plainly in view is kept whole. A .jpg or .png holds one page.`,
+  )
+  .action(async (paths: string[], options: ScanOptions) => {
+    const sources = await Promise.all(paths.map(openInput));
+    if (options.corners) return runTask('Looking', (task) => printCorners(sources, task));
+    const { output, force } = options;
+    if (!output) throw new Error('Name the new file with -o, as in: pdfrc scan page.jpg -o page.pdf');
+    const write = await chooseWriter(sources, output, options);
+    await runTask('Scanning', (task) => writeOutput({ output, force }, (file) => write(file, task)));
+  });
+
+async function printCorners(sources: ByteSource[], task: Task): Promise<void> {
+  const [{ decodePhoto }, { findCorners }] = await Promise.all([
+    loadExport(),
+    import('#engine/scan/corners/find-corners'),
+  ]);
+  for (const source of sources) {
+    const photo = await decodePhoto(source, task.host);
+    const corners = findCorners(photo)?.map(([x, y]) => [
+      Math.round(x * photo.width),
+      Math.round(y * photo.height),
+    ]);
+    console.log(JSON.stringify(corners ?? null));
+  }
+}
+
+type Writer = (file: OutputFile, task: Task) => Promise<void>;
+
+async function chooseWriter(sources: ByteSource[], output: string, options: ScanOptions): Promise<Writer> {
+  const { renderScanPage, scanSheetAsJpeg, sheetCount, writeScanPdf } = await loadExport();
+  const { filter, crop, ocr, password } = options;
+  const [first] = sources as [ByteSource];
+  const page = (photo: ByteSource): Scan['pages'][number] => ({
+    photo,
+    corners: crop ? 'find' : null,
+    turn: 0,
+    filter,
+  });
+  const scan: Scan = { pages: sources.map(page), paper: options.pageSize, cards: options.card };
+  const extension = extname(output).toLowerCase();
+
+  if (extension === '.pdf') {
+    if (!ocr) return (file, task) => writeScanPdf(scan, file, task);
+    const { makeSearchable } = await loadSearchable();
+    if (sources.length === 1 && extname(first.name).toLowerCase() === '.pdf') {
+      return async (file, task) => {
+        if ((await makeSearchable({ source: first, password }, file, task)) === 0)
+          console.log(`${first.name}: No new text was found.`);
+      };
+    }
+    return async (file, task) => {
+      const pictures = memoryOutput(basename(output));
+      await writeScanPdf(scan, pictures, subtask(task, 0, CLEANING_SHARE));
+      await makeSearchable({ source: await pictures.reopen() }, file, subtask(task, CLEANING_SHARE, 1));
+    };
+  }
+
+  if (!['.jpg', '.jpeg', '.png'].includes(extension))
+    throw new Error(`${output}: The name must end in .pdf, .jpg or .png`);
+  if (sheetCount(scan) > 1)
+    throw new Error(`${output}: An image holds one page; write a .pdf to keep them all`);
+  if (extension !== '.png') return async (file, task) => file.write(await scanSheetAsJpeg(scan, 0, task));
+  if (scan.cards) throw new Error(`${output}: A card layout is written as .pdf or .jpg`);
+  return async (file, task) =>
+    file.write(await task.host.codec.encodePng(await renderScanPage(page(first), task, (size) => size)));
+}

@@ -1,0 +1,81 @@
+import * as v from 'valibot';
+import { LentFile } from '../file-access';
+import { OcrLanguageCode } from '../ocr-languages';
+import { Turn } from './assemble';
+
+export const MAX_SCAN_PAGES = 100;
+
+export const ScanFilter = v.picklist(['original', 'colour', 'grey', 'bw']);
+export type ScanFilter = v.InferOutput<typeof ScanFilter>;
+
+/** A corner that the photo's frame cuts off lies a little outside 0 to 1. */
+const fraction = v.pipe(v.number(), v.minValue(-2), v.maxValue(3));
+const corner = v.tuple([fraction, fraction]);
+
+/** Top left, top right, bottom right, bottom left, as fractions of the upright photo's width and height. */
+export const Corners = v.tuple([corner, corner, corner, corner]);
+export type Corners = v.InferOutput<typeof Corners>;
+
+/** With null for corners the whole photo is kept. */
+const edit = { corners: v.nullable(Corners), turn: Turn, filter: ScanFilter };
+
+/** `id` names the photo, so that the worker can keep the last one decoded. */
+const preview = {
+  id: v.string(),
+  photo: LentFile,
+  maxEdge: v.pipe(v.number(), v.minValue(1), v.maxValue(2000)),
+};
+const Picture = v.object({ image: LentFile, width: v.number(), height: v.number() });
+
+const Scan = v.object({
+  pages: v.pipe(v.array(v.object({ photo: LentFile, ...edit })), v.minLength(1), v.maxLength(MAX_SCAN_PAGES)),
+  paper: v.picklist(['a4', 'letter', 'fit']),
+  /** Each two pages go on one sheet, at a card's true size. */
+  cards: v.boolean(),
+  format: v.picklist(['pdf', 'jpeg']),
+});
+
+const finite = v.pipe(v.number(), v.finite());
+
+/** What OCR found on one page; `turn` is the one that sets it upright. */
+export const PageText = v.object({
+  index: v.number(),
+  turn: Turn,
+  lines: v.array(
+    v.object({
+      size: finite,
+      angle: finite,
+      words: v.array(v.object({ text: v.string(), x: finite, y: finite, width: finite })),
+    }),
+  ),
+});
+export type PageText = v.InferOutput<typeof PageText>;
+
+/** A PDF is held whole while it is read and copied. */
+export const MAX_SEARCHABLE_BYTES = 300_000_000;
+
+const pdf = { file: LentFile, password: v.optional(v.string()) };
+
+export const scanMethods = {
+  /** Finds the page in a new shot, and makes its preview. */
+  detectScanPage: {
+    params: v.object({ ...preview, filter: ScanFilter }),
+    result: v.object({ ...Picture.entries, corners: v.nullable(Corners) }),
+  },
+  /** With no corners, no turn and the original filter, this is the upright photo for the corner editor. */
+  previewScanPage: { params: v.object({ ...preview, ...edit }), result: Picture },
+  expectedScanBytes: { params: Scan, result: v.number() },
+  /** One PDF, or one JPEG for each sheet. */
+  exportScan: { params: Scan, result: v.object({ files: v.array(LentFile), pageCount: v.number() }) },
+  /** Gives no lines for a page that is searchable already. `language` is read along with English. */
+  recognisePage: {
+    params: v.object({
+      ...pdf,
+      index: v.number(),
+      language: v.optional(v.object({ code: OcrLanguageCode, data: LentFile })),
+    }),
+    result: v.object({ text: PageText, pageCount: v.number() }),
+  },
+  /** A copy with these pages' words under their pictures, each page turned by its `turn`. */
+  addTextLayers: { params: v.object({ ...pdf, pages: v.array(PageText) }), result: LentFile },
+};

@@ -1,0 +1,70 @@
+import { type OutputFile, subtask, type Task } from '../host';
+import { dropSignatures } from '../merge/catalog/fields';
+import { checkOutput, sampleText } from '../merge/check-output';
+import type { PdfInput } from '../merge/edit-copy';
+import { loadPdf } from '../pdf/load-pdf';
+import { openDocument } from '../pdf/open-document';
+import { writePdf } from '../pdf/write-pdf';
+import type { OcrLanguage } from './ocr-page';
+import { type PageText, readPageText } from './page-text';
+import { addTextLayers } from './text-layer';
+
+const READING_SHARE = 0.97;
+
+/** Reads every page, as many at once as the host can, and writes the copy. Returns how many words it added. */
+export async function makeSearchable(
+  input: PdfInput,
+  output: OutputFile,
+  task: Task,
+  language?: OcrLanguage,
+): Promise<number> {
+  const document = await openDocument(input.source, task.host, input.password);
+  const reading = subtask(task, 0, READING_SHARE);
+  const texts: PageText[] = [];
+  let next = 0;
+  const readOn = async (): Promise<void> => {
+    try {
+      while (next < document.pageCount) {
+        texts.push(await readPageText(document, next++, task, language));
+        reading.progress(texts.length / document.pageCount);
+      }
+    } finally {
+      next = document.pageCount;
+    }
+  };
+  // Every reader must have stopped before the document closes, even when one fails.
+  const readers = Array.from({ length: task.host.ocr.concurrency }, readOn);
+  await Promise.allSettled(readers);
+  document.close();
+  await Promise.all(readers);
+
+  await writeSearchableCopy(
+    input,
+    texts.sort((a, b) => a.index - b.index),
+    output,
+    task,
+  );
+  return texts.flatMap(({ lines }) => lines).reduce((sum, line) => sum + line.words.length, 0);
+}
+
+/** The copy is locked as the source is. */
+export async function writeSearchableCopy(
+  { source, password = '' }: PdfInput,
+  texts: PageText[],
+  output: OutputFile,
+  task: Task,
+): Promise<void> {
+  const pdf = await loadPdf(source, { passwords: [password] });
+  dropSignatures(pdf);
+  addTextLayers(pdf, texts);
+  const samples = await sampleText(source, pdf, task.host);
+  for (const { index, lines } of texts) if (lines.length > 0) samples.delete(index);
+  const written = await writePdf(pdf, output, { objectStreams: true, lock: pdf.lock, signal: task.signal });
+  await checkOutput(
+    output,
+    written,
+    { pageCount: pdf.pages.length, samples, password: pdf.lock?.password },
+    task.host,
+  );
+  task.progress(1);
+}

@@ -1,0 +1,71 @@
+import { blankPlane, clamp, type Plane } from './plane';
+
+/** Filters work in whole 1024ths, where a maximum needs no branch. */
+const UNIT = 1024;
+
+/** Replaces each sample with a function of the `span` samples that start at it, `stride` apart. */
+type Pass = (samples: Int32Array, span: number, stride: number) => void;
+
+/** Doubles the span that each sample covers until it is the window's, so the radius hardly costs. */
+const maxPass: Pass = (samples, span, stride) => {
+  for (let covered = 1; covered < span; covered *= 2) {
+    const step = Math.min(covered, span - covered) * stride;
+    for (let at = 0, end = samples.length - step; at < end; at++) {
+      const here = samples[at]!;
+      const gain = (samples[at + step]! - here) | 0;
+      samples[at] = here + (gain & ~(gain >> 31));
+    }
+  }
+};
+
+const minPass: Pass = (samples, span, stride) => {
+  for (let covered = 1; covered < span; covered *= 2) {
+    const step = Math.min(covered, span - covered) * stride;
+    for (let at = 0, end = samples.length - step; at < end; at++) {
+      const here = samples[at]!;
+      const gain = (samples[at + step]! - here) | 0;
+      samples[at] = here + (gain & (gain >> 31));
+    }
+  }
+};
+
+/** Differences of running totals, which stay right when the totals overflow. */
+const sumPass: Pass = (samples, span, stride) => {
+  for (let at = samples.length - stride - 1; at >= 0; at--)
+    samples[at] = (samples[at]! + samples[at + stride]!) | 0;
+  const step = span * stride;
+  for (let at = 0, end = samples.length - step; at < end; at++)
+    samples[at] = (samples[at]! - samples[at + step]!) | 0;
+};
+
+/** Runs each pass across and then down, over a square window. The plane's border carries on beyond it. */
+function filter({ width, height, data }: Plane, radius: number, passes: Pass[], divisor = 1): Plane {
+  const margin = radius * passes.length;
+  const stride = width + 2 * margin;
+  const samples = new Int32Array(stride * (height + 2 * margin));
+  for (let y = -margin, to = 0; y < height + margin; y++) {
+    const from = clamp(y, 0, height - 1) * width;
+    for (let x = 0; x < margin; x++) samples[to++] = data[from]! * UNIT;
+    for (let x = 0; x < width; x++) samples[to++] = data[from + x]! * UNIT;
+    for (let x = 0; x < margin; x++) samples[to++] = data[from + width - 1]! * UNIT;
+  }
+  for (const pass of passes) {
+    pass(samples, 2 * radius + 1, 1);
+    pass(samples, 2 * radius + 1, stride);
+  }
+  const result = blankPlane(width, height);
+  const target = result.data;
+  const scale = 1 / (UNIT * divisor);
+  for (let y = 0, to = 0; y < height; y++) {
+    for (let from = y * stride, end = from + width; from < end; from++) target[to++] = samples[from]! * scale;
+  }
+  return result;
+}
+
+export const blur = (plane: Plane, radius: number): Plane =>
+  filter(plane, radius, [sumPass], (2 * radius + 1) ** 2);
+
+export const spreadHighs = (plane: Plane, radius: number): Plane => filter(plane, radius, [maxPass]);
+
+/** Fills in dark marks up to twice `radius` wide, and leaves the edges of wider shapes where they are. */
+export const eraseMarks = (plane: Plane, radius: number): Plane => filter(plane, radius, [maxPass, minPass]);

@@ -1,0 +1,68 @@
+import type { Raster } from '../host';
+import type { PageSize } from '../pdf/render-page';
+import { type Turn, toGrey } from '../raster';
+import { toBlackAndWhite } from './clean/black-and-white';
+import { trimDesk } from './clean/trim-desk';
+import { whiten } from './clean/whiten';
+import { flatten } from './flatten';
+import { sheetShape } from './proportions';
+import { areaOfQuad, isConvex, orderCorners, type Quad, scaleQuad, startAt, WHOLE_PHOTO } from './quad';
+
+export type ScanFilter = 'original' | 'colour' | 'grey' | 'bw';
+
+/** All that turns a photo into a page. The photo itself is never changed. */
+export interface ScanEdit {
+  /** Fractions of the upright photo's width and height, in any order; null keeps the whole photo. */
+  corners: Quad | null;
+  turn: Turn;
+  filter: ScanFilter;
+}
+
+/** The long side over the short of A4, Letter and Legal sheets, and of bank cards. */
+const STANDARD_ASPECTS = [Math.SQRT2, 11 / 8.5, 14 / 8.5, 85.6 / 53.98];
+/** A measured shape this close to a standard one is that one. */
+const ASPECT_TOLERANCE = 0.025;
+/** Corners dragged almost into a line would otherwise give a page millions of pixels long. */
+const MOST_ASPECT = 50;
+
+/** The part of a photo that an edit keeps, starting at what becomes its top left. In pixels. */
+function keptQuad(photo: PageSize, { corners, turn }: ScanEdit): Quad {
+  const chosen = orderCorners(scaleQuad(corners ?? WHOLE_PHOTO, photo.width, photo.height));
+  return startAt(isConvex(chosen) ? chosen : boundsOf(chosen), (4 - turn / 90) % 4);
+}
+
+/** No sheet has a dented outline, so the least surprise is to keep all that it spans. */
+function boundsOf(quad: Quad): Quad {
+  const [xs, ys] = [quad.map(([x]) => x), quad.map(([, y]) => y)];
+  const [left, top] = [Math.min(...xs), Math.min(...ys)];
+  const box = scaleQuad(WHOLE_PHOTO, Math.max(...xs) - left + 1, Math.max(...ys) - top + 1);
+  return box.map(([x, y]) => [left + x, top + y]) as Quad;
+}
+
+/** The page's size with its true proportions and about as many pixels as the photo has of it. */
+export function naturalSize(photo: PageSize, edit: ScanEdit): PageSize {
+  const quad = keptQuad(photo, edit);
+  const { aspect } = sheetShape(quad, photo);
+  const long = Math.max(aspect, 1 / aspect);
+  const standard = STANDARD_ASPECTS.find((other) => Math.abs(long / other - 1) < ASPECT_TOLERANCE);
+  const shape = edit.corners ? (standard ?? Math.min(long, MOST_ASPECT)) : long;
+  const width = Math.sqrt(areaOfQuad(quad) * (aspect > 1 ? shape : 1 / shape));
+  return { width, height: areaOfQuad(quad) / width };
+}
+
+/** Crops, flattens and turns in one resampling, then filters. Grey and black-and-white pages have one channel. */
+export function renderScan(photo: Raster, edit: ScanEdit, size: PageSize): Raster {
+  const whole = (pixels: number): number => Math.max(1, Math.round(pixels));
+  const page = flatten(photo, keptQuad(photo, edit), whole(size.width), whole(size.height));
+  if (edit.filter === 'original') return page;
+  if (edit.filter === 'bw') return toBlackAndWhite(page);
+  const clean = whiten(page);
+  if (edit.corners) trimDesk(clean);
+  return edit.filter === 'grey' ? toGrey(clean) : clean;
+}
+
+/** Keeps a size's proportions and brings its area between two bounds. */
+export function withinPixels({ width, height }: PageSize, least: number, most: number): PageSize {
+  const scale = Math.sqrt(Math.min(most, Math.max(least, width * height)) / (width * height));
+  return { width: width * scale, height: height * scale };
+}

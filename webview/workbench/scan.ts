@@ -1,0 +1,97 @@
+import type { Handlers } from '#contract/channel';
+import type { LentFile } from '#contract/file-access';
+import type { scanMethods } from '#contract/workbench/scan';
+import type { ByteSource, Raster } from '#engine/host';
+import { readPageText } from '#engine/ocr/page-text';
+import { writeSearchableCopy } from '#engine/ocr/searchable-copy';
+import { openDocument } from '#engine/pdf/open-document';
+import { findCorners } from '#engine/scan/corners/find-corners';
+import {
+  decodePhoto,
+  expectedBytes,
+  scanSheetAsJpeg,
+  sheetCount,
+  writeScanPdf,
+} from '#engine/scan/export-scan';
+import { naturalSize, renderScan, type ScanEdit } from '#engine/scan/scan-page';
+import type { EngineContext } from './host/engine-context';
+
+/** Enough for a screen-sized preview of a page that fills two thirds of the frame. */
+const PREVIEW_PHOTO_EDGE = 2016;
+const PREVIEW_QUALITY = 80;
+
+/** The editor asks for one photo again and again, and decoding it is most of a preview's time. */
+let lastPhoto: { id: string; raster: Raster } | undefined;
+
+async function previewPhoto(id: string, photo: LentFile, { source, task }: EngineContext): Promise<Raster> {
+  if (lastPhoto?.id === id) return lastPhoto.raster;
+  const raster = await decodePhoto(source(photo), task.host, PREVIEW_PHOTO_EDGE);
+  lastPhoto = { id, raster };
+  return raster;
+}
+
+async function preview(
+  photo: Raster,
+  edit: ScanEdit,
+  maxEdge: number,
+  { task, save }: EngineContext,
+): Promise<{ image: LentFile; width: number; height: number }> {
+  const { width, height } = naturalSize(photo, edit);
+  const scale = maxEdge / Math.max(width, height);
+  const page = renderScan(photo, edit, { width: width * scale, height: height * scale });
+  const image = await save('preview.jpg', await task.host.codec.encodeJpeg(page, PREVIEW_QUALITY));
+  return { image, width: page.width, height: page.height };
+}
+
+const withSources = <Page extends { photo: LentFile }>(
+  pages: Page[],
+  { source }: EngineContext,
+): (Omit<Page, 'photo'> & { photo: ByteSource })[] =>
+  pages.map((page) => ({ ...page, photo: source(page.photo) }));
+
+export const scanHandlers: Handlers<typeof scanMethods, EngineContext> = {
+  async detectScanPage({ id, photo, filter, maxEdge }, context) {
+    const raster = await previewPhoto(id, photo, context);
+    const corners = findCorners(raster);
+    return { corners, ...(await preview(raster, { corners, turn: 0, filter }, maxEdge, context)) };
+  },
+
+  previewScanPage: async ({ id, photo, maxEdge, ...edit }, context) =>
+    preview(await previewPhoto(id, photo, context), edit, maxEdge, context),
+
+  expectedScanBytes: (request, context) =>
+    expectedBytes({ ...request, pages: withSources(request.pages, context) }, request.format, context.task),
+
+  async exportScan(request, context) {
+    const { task } = context;
+    const scan = { ...request, pages: withSources(request.pages, context) };
+    const pageCount = sheetCount(scan);
+    if (request.format === 'pdf') {
+      const output = await context.output('Scan.pdf');
+      await writeScanPdf(scan, output, task);
+      return { files: [await output.finish()], pageCount };
+    }
+    const files: LentFile[] = [];
+    while (files.length < pageCount) {
+      files.push(await context.save('Scan.jpg', await scanSheetAsJpeg(scan, files.length, task)));
+      task.progress(files.length / pageCount);
+    }
+    return { files, pageCount };
+  },
+
+  async recognisePage({ file, password, index, language }, { task, source }) {
+    const document = await openDocument(source(file), task.host, password);
+    try {
+      const loaded = language && { code: language.code, data: await source(language.data).read() };
+      return { text: await readPageText(document, index, task, loaded), pageCount: document.pageCount };
+    } finally {
+      document.close();
+    }
+  },
+
+  async addTextLayers({ file, password, pages }, context) {
+    const output = await context.output(file.name);
+    await writeSearchableCopy({ source: context.source(file), password }, pages, output, context.task);
+    return output.finish();
+  },
+};

@@ -45,6 +45,8 @@ export interface ByteSink {
 /** A new file that can be read back, so that it is checked before anyone calls it done. */
 export interface OutputFile extends ByteSink {
   reopen(): Promise<ByteSource>;
+  /** Empties the file, for another attempt. */
+  clear(): Promise<void>;
 }
 
 /** Rows of 8-bit samples with no padding: grey, RGB, or RGB with straight alpha. */

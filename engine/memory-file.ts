@@ -29,6 +29,7 @@ export function memoryOutput(name: string): OutputFile & { bytes(): Uint8Array }
       chunks.push(new Uint8Array(chunk));
     },
     bytes: () => concatBytes(chunks),
+    clear: async () => void chunks.splice(0),
     reopen: async () => memorySource(name, concatBytes(chunks)),
   };
 }

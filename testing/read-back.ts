@@ -67,6 +67,17 @@ export function readBack(bytes: Uint8Array, password = '') {
       ),
     attachments: () =>
       Object.keys(json('attachments')).map((key) => qpdf(`--show-attachment=${key}`).toString()),
+    /** Each placing of an image or mask. */
+    images: () =>
+      poppler('pdfimages', '-list', path)
+        .toString()
+        .split('\n')
+        .slice(2, -1)
+        .map((line) => line.trim().split(/ +/))
+        .map(([, , type, width, height, colour, , bits, encoding, , object, , dpi]) => ({
+          ...{ type, colour, encoding, object },
+          ...{ width: Number(width), height: Number(height), bits: Number(bits), dpi: Number(dpi) },
+        })),
     /** A page at one pixel a point. */
     picture(page = 1) {
       const file = poppler('pdftoppm', '-cropbox', '-r', '72', '-f', `${page}`, '-l', `${page}`, path);
@@ -83,7 +94,7 @@ export function readBack(bytes: Uint8Array, password = '') {
           for (let x = left; x < right; x++) dark += Number(at(x, y)[1]! < 160);
         return dark / ((right - left) * (bottom - top));
       };
-      return { width, height, at, inkIn };
+      return { width, height, at, inkIn, samples: file.subarray(header.length) };
     },
   };
 }

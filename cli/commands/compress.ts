@@ -54,7 +54,7 @@ A PDF that cannot shrink prints "Already optimised" and nothing is written.`,
   )
   .action(async (input: string, { level, maxSize, password, ...destination }: Options) => {
     const source = await openInput(input);
-    const { compressPdf, percentSaved } = await import('#engine/compress/compress-pdf');
+    const { compressPdf } = await import('#engine/compress/compress-pdf');
     const goal = maxSize ? { maxBytes: maxSize } : { level };
     const { outcome, originalBytes, resultBytes, breaksSignature } = await runTask('Compressing', (task) =>
       writeOutput(
@@ -76,7 +76,7 @@ A PDF that cannot shrink prints "Already optimised" and nothing is written.`,
       console.log(`Already fits at ${showSize(originalBytes)}; copied unchanged`);
     else
       console.log(
-        `${showSize(originalBytes)} to ${showSize(resultBytes)}, ${percentSaved(originalBytes, resultBytes)}% saved`,
+        `${showSize(originalBytes)} to ${showSize(resultBytes)}, ${Math.round(100 - (100 * resultBytes) / originalBytes)}% saved`,
       );
     if (breaksSignature) console.log('The digital signature does not hold for the compressed copy.');
   });

@@ -6,7 +6,7 @@ export const CompressGoal = v.union([v.object({ level: Level }), v.object({ maxB
 export type CompressGoal = v.InferOutput<typeof CompressGoal>;
 
 export const compressMethods = {
-  /** `result` is empty unless the outcome is `compressed`. */
+  /** `result` is of no use unless the outcome is `compressed`. */
   compress: {
     params: v.object({ file: LentFile, goal: CompressGoal, password: v.optional(v.string()) }),
     result: v.object({ result: LentFile, report: CompressionReport }),

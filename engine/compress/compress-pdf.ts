@@ -1,4 +1,3 @@
-import { EngineError } from '../errors';
 import { type ByteSource, type OutputFile, subtask, type Task } from '../host';
 import { isSigned } from '../merge/catalog/fields';
 import { assertReadableSize } from '../pdf/opening-errors';
@@ -15,7 +14,7 @@ export interface CompressRequest {
 }
 
 export interface CompressReport {
-  /** Only `compressed` writes anything. */
+  /** Unless it is `compressed`, the output is to be thrown away. */
   outcome: 'compressed' | 'already-optimised' | 'already-fits' | 'cannot-fit';
   originalBytes: number;
   /** For `cannot-fit`, the smallest size that is still legible. */
@@ -26,29 +25,29 @@ export interface CompressReport {
   mostChangedPage?: number;
 }
 
-async function atLevel(draft: Draft, level: CompressLevel, task: Task): Promise<number> {
-  await draft.setQuality(LEVELS[level], subtask(task, 0, 0.65));
-  return draft.verify(subtask(task, 0.65, 1));
-}
+/** A smaller saving than this would be shown as 0%. */
+const LEAST_SAVING = 0.005;
 
 /** Bisects the ladder for the best quality that fits; failing that, it stops on the lowest rung. */
-async function underSize(draft: Draft, maxBytes: number, task: Task): Promise<number> {
+async function saveUnder(maxBytes: number, draft: Draft, output: OutputFile, task: Task): Promise<number> {
   const qualities = [undefined, ...QUALITY_LADDER];
+  const lowest = qualities.length - 1;
   const steps = Math.ceil(Math.log2(qualities.length)) + 2;
   let step = 0;
   const nextStep = (): Task => subtask(task, Math.min(1, step / steps), Math.min(1, ++step / steps));
-  let [best, worst, current] = [0, qualities.length - 1, -1];
-  for (;;) {
-    while (best < worst) {
-      current = (best + worst) >> 1;
-      if ((await draft.setQuality(qualities[current], nextStep())) <= maxBytes) worst = current;
+
+  // The comparison may put images back as they were, and then the rest must give more.
+  for (let best = 0; ; best++) {
+    let current = -1;
+    for (let fitting = lowest; best < fitting; ) {
+      current = (best + fitting) >> 1;
+      await draft.setQuality(qualities[current], nextStep());
+      if ((await draft.measure(task)) <= maxBytes) fitting = current;
       else best = current + 1;
     }
     if (current !== best) await draft.setQuality(qualities[best], nextStep());
-    const size = await draft.verify(nextStep());
-    if (size <= maxBytes || best === qualities.length - 1) return size;
-    // The comparison put some images back as they were, so the rest must give more.
-    [best, worst, current] = [best + 1, qualities.length - 1, -1];
+    const size = await draft.save(output, Infinity, nextStep());
+    if (size <= maxBytes || best === lowest) return size;
   }
 }
 
@@ -61,23 +60,21 @@ export async function compressPdf(
   assertReadableSize(source);
   const draft = await Draft.open(source, password, subtask(task, 0, 0.15));
   const unchanged = { originalBytes: source.size, resultBytes: source.size, breaksSignature: false };
-  const work = subtask(task, 0.15, 0.98);
+  const work = subtask(task, 0.15, 1);
 
   let size: number;
   if ('level' in goal) {
-    size = await atLevel(draft, goal.level, work);
-    if (percentSaved(source.size, size) < 1) return { ...unchanged, outcome: 'already-optimised' };
+    const usefulBelow = source.size * (1 - LEAST_SAVING);
+    await draft.setQuality(LEVELS[goal.level], subtask(work, 0, 0.6));
+    size = await draft.save(output, usefulBelow, subtask(work, 0.6, 1));
+    if (size >= usefulBelow) return { ...unchanged, outcome: 'already-optimised' };
   } else {
     if (source.size <= goal.maxBytes) return { ...unchanged, outcome: 'already-fits' };
-    size = await underSize(draft, goal.maxBytes, work);
+    size = await saveUnder(goal.maxBytes, draft, output, work);
     if (size > goal.maxBytes)
       return { ...unchanged, outcome: 'cannot-fit', resultBytes: Math.min(size, source.size) };
   }
 
-  await output.write(draft.bytes);
-  if ((await output.reopen()).size !== size)
-    throw new EngineError('check-failed', source.name, 'The compressed copy could not be saved whole');
-  task.progress(1);
   return {
     outcome: 'compressed',
     originalBytes: source.size,
@@ -86,6 +83,3 @@ export async function compressPdf(
     mostChangedPage: draft.mostChangedPage + 1,
   };
 }
-
-export const percentSaved = (originalBytes: number, resultBytes: number): number =>
-  Math.round(((originalBytes - resultBytes) / originalBytes) * 100);

@@ -16,6 +16,7 @@ for (const character of '()<>[]{}/%') CLASSES[character.charCodeAt(0)] = DELIMIT
 
 const [LINE_FEED, RETURN, PERCENT, OPEN, CLOSE, PLUS, MINUS, POINT, SLASH, ZERO, LESS, GREATER, BACKSLASH] =
   Array.from('\n\r%()+-./0<>\\', (character) => character.charCodeAt(0));
+const RESTORE = 'Q'.charCodeAt(0);
 const ESCAPES: Record<string, string> = { n: '\n', r: '\r', t: '\t', b: '\b', f: '\f' };
 
 /** Binary data that happens to hold `EI` is told from the real end by what follows. */
@@ -130,7 +131,7 @@ export class ContentLexer {
       byte < 0x7f && (byte >= 0x20 || (byte > 0 && CLASSES[byte] === SPACE));
     const endsHere = (at: number): boolean =>
       this.spells('EI', at) &&
-      (CLASSES[bytes[at - 1]!] === SPACE || bytes[at - 1] === GREATER) &&
+      (CLASSES[bytes[at - 1]!] === SPACE || bytes[at - 1] === GREATER || bytes[at + 3] === RESTORE) &&
       CLASSES[bytes[at + 2] ?? 0] === SPACE &&
       bytes.subarray(at, at + BYTES_AFTER_INLINE_IMAGE).every(isText);
     let at = this.end;

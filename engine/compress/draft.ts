@@ -1,5 +1,5 @@
 import { EngineError } from '../errors';
-import { type ByteSource, subtask, type Task } from '../host';
+import { type ByteSink, type ByteSource, type OutputFile, subtask, type Task } from '../host';
 import { memorySource } from '../memory-file';
 import { type LoadedPdf, loadPdf } from '../pdf/load-pdf';
 import { type WrittenFile, writePdf } from '../pdf/write-pdf';
@@ -19,20 +19,17 @@ import { archivalPart, dropClutter, dropUnusedResources, repackStreams } from '.
 /** A PDF on its way to being smaller. Its images can be redone at any quality, and any edit taken back. */
 export class Draft {
   private imageEdits: ImageEdit[] = [];
-  /** Only the part that is written to takes memory. */
-  private readonly buffer: Uint8Array;
-  private written: WrittenFile = { size: 0, imageSpans: [] };
+  private hasWritten = false;
   private original?: ByteSource;
 
   private constructor(
     readonly pdf: LoadedPdf,
-    private readonly file: Uint8Array,
+    private readonly source: ByteSource,
+    private readonly imageSpans: WrittenFile['imageSpans'],
     private images: ListedImage[],
     /** In the order in which they are suspected. */
     private otherEdits: Edit[][],
-  ) {
-    this.buffer = new Uint8Array(file.length);
-  }
+  ) {}
 
   /** Loads a PDF and does all that does not depend on the quality. */
   static async open(source: ByteSource, password: string, task: Task): Promise<Draft> {
@@ -41,26 +38,39 @@ export class Draft {
     dropClutter(pdf);
     mergeDuplicates(pdf.context, pdf.trailer);
     const survey = await surveyPdf(pdf, subtask(task, 0, 0.3));
-    dropUnusedResources(survey);
+    const unused = dropUnusedResources(pdf, survey);
     const originals = new Set(streamsOf(pdf.context).map(([, stream]) => stream));
     const contents = await shrinkContents(pdf, survey, subtask(task, 0.3, 0.8));
     const fonts = await shrinkFonts(pdf, survey, task);
     // PDF/A depends on its profiles.
     const profiles = archivalPart(pdf) > 0 ? [] : dropPressProfiles(pdf);
     await repackStreams(pdf, (stream) => isImage(stream) || !originals.has(stream), task);
-    return new Draft(pdf, file, listImages(pdf, survey), [profiles, fonts, contents]);
+    const images = listImages(pdf, survey);
+    // Decrypted images are copies, and have no place in the file.
+    const stored = images
+      .map(({ image }) => image.stream.contents)
+      .filter((data) => data.buffer === file.buffer);
+    const spans = stored.map(
+      ({ byteOffset, length }) =>
+        [byteOffset - file.byteOffset, byteOffset - file.byteOffset + length] as const,
+    );
+    return new Draft(pdf, memorySource(source.name, file), spans, images, [
+      profiles,
+      fonts,
+      contents,
+      unused,
+    ]);
   }
 
-  /** Undefined quality changes no pixel. Returns the size that the file would have. */
-  async setQuality(quality: ImageQuality | undefined, task: Task): Promise<number> {
-    for (const edit of this.imageEdits) edit.undo();
+  /** Undefined quality changes no pixel. */
+  async setQuality(quality: ImageQuality | undefined, task: Task): Promise<void> {
+    for (const edit of this.imageEdits.splice(0)) edit.undo();
     this.imageEdits = await shrinkImages(this.images, quality, task);
-    return this.write(task);
   }
 
-  /** The file as last written, which must have been smaller than the original. */
-  get bytes(): Uint8Array {
-    return this.buffer.subarray(0, this.written.size);
+  /** The size that the file would have. */
+  async measure(task: Task): Promise<number> {
+    return (await this.write({ write: async () => undefined }, task)).size;
   }
 
   /** The index of the page whose own images shrank most. */
@@ -72,56 +82,38 @@ export class Draft {
   }
 
   /**
-   * Compares every page with the original. On a page that differs it takes back, for good, one kind of
-   * edit after another until the page is right. Returns the size that is left.
+   * Writes the file and compares every page of it with the original. Where one differs it takes back, for
+   * good, one kind of edit after another until the page is right. Returns the size that is left; a file that
+   * is not under `usefulBelow` bytes is left unchecked.
    */
-  async verify(task: Task): Promise<number> {
+  async save(output: OutputFile, usefulBelow: number, task: Task): Promise<number> {
     let pages = [...this.pdf.pages.keys()];
-    for (let round = task; this.written.size < this.file.length; round = subtask(task, 1, 1)) {
-      pages = await this.findChangedPages(pages, round);
-      if (pages.length === 0) break;
+    for (let round = task; ; round = subtask(task, 1, 1)) {
+      if (this.hasWritten) await output.clear();
+      this.hasWritten = true;
+      const written = await this.write(output, task);
+      if (written.size >= usefulBelow) return written.size;
+
+      this.original ??= await withStandIns(this.source, this.imageSpans, subtask(round, 0, 0.3));
+      const result = await withStandIns(await output.reopen(), written.imageSpans, subtask(round, 0.3, 0.5));
+      const withNewImages = new Set(this.imageEdits.flatMap((edit) => [...edit.pages]));
+      const comparison = {
+        original: this.original,
+        result,
+        password: this.pdf.lock?.password,
+        pages,
+        withNewImages,
+      };
+      pages = await changedPages(comparison, subtask(round, 0.5, 1));
+      if (pages.length === 0) return written.size;
       this.takeBack(pages);
-      await this.write(task);
     }
-    return this.written.size;
   }
 
-  private async write({ signal }: Task): Promise<number> {
-    const { pdf, buffer } = this;
-    let position = 0;
-    const write = async (chunk: Uint8Array): Promise<void> => {
-      if (position + chunk.length <= buffer.length) buffer.set(chunk, position);
-      position += chunk.length;
-    };
+  private write(sink: ByteSink, { signal }: Task): Promise<WrittenFile> {
     // PDF/A-1 forbids object streams.
-    const objectStreams = archivalPart(pdf) !== 1;
-    this.written = await writePdf(pdf, { write }, { signal, deflate, lock: pdf.lock, objectStreams });
-    return this.written.size;
-  }
-
-  private async findChangedPages(pages: number[], task: Task): Promise<number[]> {
-    const { file, pdf } = this;
-    const spans = this.images.flatMap(
-      ({
-        image: {
-          stream: { contents },
-        },
-      }) => {
-        const start = contents.byteOffset - file.byteOffset;
-        return contents.buffer === file.buffer ? [[start, start + contents.length] as const] : [];
-      },
-    );
-    this.original ??= await withStandIns(pdf.name, file, spans, subtask(task, 0, 0.2));
-    const result = await withStandIns(pdf.name, this.bytes, this.written.imageSpans, subtask(task, 0.2, 0.3));
-    const withNewImages = new Set(this.imageEdits.flatMap((edit) => [...edit.pages]));
-    const comparison = {
-      original: this.original,
-      result,
-      password: pdf.lock?.password,
-      pages,
-      withNewImages,
-    };
-    return changedPages(comparison, subtask(task, 0.3, 1));
+    const objectStreams = archivalPart(this.pdf) !== 1;
+    return writePdf(this.pdf, sink, { signal, deflate, lock: this.pdf.lock, objectStreams });
   }
 
   private takeBack(pages: number[]): void {

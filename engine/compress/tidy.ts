@@ -4,6 +4,7 @@ import { pace } from '../pace';
 import { binaryText } from '../pdf/file/syntax-reader';
 import type { LoadedPdf } from '../pdf/load-pdf';
 import { dictAt, nameAt, setEntries, streamAt } from '../pdf/objects';
+import type { Edit } from './edit';
 import { plainData, streamsOf, withPlainData } from './streams';
 import type { Survey } from './survey';
 
@@ -27,11 +28,15 @@ export function dropClutter({ context, catalog, pages }: LoadedPdf): void {
 }
 
 /** Pages that were cut from a longer document often still list all of its images and fonts. */
-export function dropUnusedResources({ usedNames, isComplete }: Survey): void {
-  if (!isComplete) return;
-  for (const [list, used] of usedNames) {
-    for (const name of list.keys()) if (!used.has(name)) list.delete(name);
-  }
+export function dropUnusedResources({ pages }: LoadedPdf, { usedNames, isComplete }: Survey): Edit[] {
+  const everyPage = new Set(pages.keys());
+  return [...(isComplete ? usedNames : [])].flatMap(([list, used]) =>
+    list.entries().flatMap(([name, value]) => {
+      if (used.has(name)) return [];
+      list.delete(name);
+      return { pages: everyPage, undo: () => list.set(name, value) };
+    }),
+  );
 }
 
 /** Deflates every stream that nothing else has rewritten, where that makes it smaller. */

@@ -54,10 +54,11 @@ export async function writeAtomically<Result>(
   keep: (result: Result) => boolean = () => true,
 ): Promise<Result> {
   const partialPath = join(dirname(path), `.${randomUUID()}.partial`);
-  const file = await open(partialPath, 'wx');
+  const file = await open(partialPath, 'ax');
   try {
     const result = await fill({
       write: (chunk) => file.writeFile(chunk),
+      clear: () => file.truncate(),
       reopen: () => diskSource(partialPath, basename(path)),
     }).finally(() => file.close());
     if (keep(result)) await rename(partialPath, path);

@@ -4,8 +4,7 @@ import type { StoredImage } from './stored-image';
 
 export interface ImageJob {
   image: StoredImage;
-  /** Undefined if no page is known to show it. */
-  placement: Placement | undefined;
+  placement: Placement;
   /** Whether this is another image's soft mask. */
   isMask: boolean;
 }
@@ -23,13 +22,13 @@ export const exactForm = (stream: PDFRawStream): ImageForm => ({ stream, cost: s
 const WORTH_RESAMPLING = 0.9;
 /** Rules and gradient strips keep at least this many pixels on their short side. */
 const MIN_SIDE = 16;
+const ROUNDING_ERROR = 1e-6;
 
 /** The fewest pixels that give `dpi` on both axes wherever the image is shown. */
 export function sizeAt({ image, placement }: ImageJob, dpi: number): { width: number; height: number } {
   const { width, height } = image;
-  const needed = placement ? (Math.max(placement.width / width, placement.height / height) * dpi) / 72 : 1;
+  const needed = (Math.max(placement.width / width, placement.height / height) * dpi) / 72;
   const scale = Math.max(needed, MIN_SIDE / Math.min(width, height));
-  return scale <= WORTH_RESAMPLING
-    ? { width: Math.ceil(width * scale), height: Math.ceil(height * scale) }
-    : { width, height };
+  const scaled = (pixels: number): number => Math.ceil(pixels * scale - ROUNDING_ERROR);
+  return scale <= WORTH_RESAMPLING ? { width: scaled(width), height: scaled(height) } : { width, height };
 }

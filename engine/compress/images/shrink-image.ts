@@ -36,7 +36,7 @@ export async function shrinkImage(
   if (contents.length >= MIN_LOSSY_BYTES && !mustStayExact(image)) {
     if (image.isBilevel)
       forms.push(...(await bilevelForms(job, quality ? bilevelDpi(quality) : Infinity, host)));
-    else if (quality && job.placement) forms.push(...(await lossyForms(job, quality, host)));
+    else if (quality) forms.push(...(await lossyForms(job, quality, host)));
   }
 
   if (image.codec !== 'FlateDecode' || cheapest(forms).cost > contents.length * BEST_REPACKING) {

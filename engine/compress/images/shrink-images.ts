@@ -20,18 +20,17 @@ export type ListedImage = ImageJob & { ref: PDFRef };
 
 export const isImage = (stream: PDFRawStream): boolean => nameAt(stream.dict, 'Subtype') === 'Image';
 
+/** An image that no page is known to show is not listed, and so is left as it is. */
 export function listImages({ context }: LoadedPdf, survey: Survey): ListedImage[] {
   const images = streamsOf(context).filter(([, stream]) => isImage(stream));
   const masks = new Set(images.map(([, stream]) => streamAt(stream.dict, 'SMask')));
-  return images.map(([ref, stream]) => ({
-    ref,
-    image: describeImage(stream),
-    placement: survey.placements.get(stream),
-    isMask: masks.has(stream),
-  }));
+  return images.flatMap(([ref, stream]) => {
+    const placement = survey.placements.get(stream);
+    return placement ? { ref, image: describeImage(stream), placement, isMask: masks.has(stream) } : [];
+  });
 }
 
-/** Replaces each image by its smallest form. One that no page is known to show keeps its pixels. */
+/** Replaces each image by its best form at the quality. */
 export async function shrinkImages(
   images: ListedImage[],
   quality: ImageQuality | undefined,
@@ -42,7 +41,7 @@ export async function shrinkImages(
     const stream = await shrinkImage(listed, quality, task.host);
     if (!stream) return;
     const original = listed.image.stream;
-    const edit = replaceStream(listed.ref, stream, listed.placement?.pages ?? new Set());
+    const edit = replaceStream(listed.ref, stream, listed.placement.pages);
     edits.push({ ...edit, original, savedBytes: original.contents.length - stream.contents.length });
   });
   return edits;

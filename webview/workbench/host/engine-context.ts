@@ -33,8 +33,15 @@ export function createEngineContext(callApp: CallApp, task: Task): EngineContext
     task,
     source,
     async output(name) {
-      const draft = await createDraft(callApp, name);
-      return { ...draft, reopen: async () => source(await draft.finish()) };
+      let draft = await createDraft(callApp, name);
+      return {
+        write: (bytes) => draft.write(bytes),
+        finish: () => draft.finish(),
+        reopen: async () => source(await draft.finish()),
+        async clear() {
+          draft = await createDraft(callApp, name);
+        },
+      };
     },
     save: (name, bytes) => writeDraft(callApp, name, bytes),
   };

@@ -7,6 +7,7 @@ import { TextCheck } from './office/text-check';
 import { openDocument, type PdfDocument } from './pdf/open-document';
 import type { PageContent } from './pdf/page-content';
 import { readPages, usualPageSize } from './pdf/read-pages';
+import { assertOcrFits } from './pdf/scans/time-budget';
 
 export type ConversionTarget = 'docx' | 'xlsx' | 'pptx';
 
@@ -43,9 +44,11 @@ export async function convertPdf(
   output: OutputFile,
   task: Task,
 ): Promise<ConversionReport> {
-  const document = await openDocument(request.source, task.host, request.password);
+  const open = () => openDocument(request.source, task.host, request.password);
+  const document = await open();
   try {
-    return await convertDocument(document, request, output, task);
+    await assertOcrFits(open, document.pageCount, request.timeBudgetSeconds ?? Infinity, task);
+    return await convertDocument(document, request.target, output, task);
   } finally {
     document.close();
   }
@@ -53,7 +56,7 @@ export async function convertPdf(
 
 async function convertDocument(
   document: PdfDocument,
-  { target, timeBudgetSeconds }: ConversionRequest,
+  target: ConversionTarget,
   output: OutputFile,
   task: Task,
 ): Promise<ConversionReport> {
@@ -73,9 +76,10 @@ async function convertDocument(
 
   async function* pages(): AsyncGenerator<PageContent> {
     // A slide keeps its page's proportions; a document reads better with sideways pages set upright.
-    const options = { upright: target !== 'pptx', timeBudgetSeconds };
+    const options = { upright: target !== 'pptx' };
     for await (const page of readPages(document, options, subtask(task, 0, WRITING_SHARE))) {
       if (page.origin === 'ocr') ocrPages.push(page.index + 1);
+      if (page.doubtful) doubtful.add(page.index);
       check.sample(page);
       yield page;
     }

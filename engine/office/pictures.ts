@@ -3,7 +3,7 @@ import type { Figure } from '../layout/figures/figure';
 import { loadFlatPage } from '../pdf/annotations';
 import { setShown } from '../pdf/draw-objects';
 import type { PdfDocument } from '../pdf/open-document';
-import type { PageContent, Word } from '../pdf/page-content';
+import { type PageContent, RECOGNISED_Z, type Word } from '../pdf/page-content';
 import { frameOf, listObjects, type PageFrame, type PageObject } from '../pdf/page-objects';
 import {
   type PictureSource,
@@ -72,6 +72,13 @@ export class PictureStore {
   #read(frame: PageFrame, objects: PageObject[], figure: Figure): PictureSource {
     const { shapes, images, words } = figure;
     const [image] = images;
+    if (
+      images.some(({ cutFrom }) => cutFrom) ||
+      shapes.some(({ scanned }) => scanned) ||
+      words.some(({ z }) => z >= RECOGNISED_Z)
+    ) {
+      return readDrawing(frame, objects, (images.length === 1 && image!.cutFrom) || figure, true);
+    }
     if (image && images.length + shapes.length + words.length === 1) {
       return readBitmap(frame, objects[image.z]!, image, this.#probes);
     }

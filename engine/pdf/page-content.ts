@@ -10,6 +10,8 @@ export interface PageContent {
   width: number;
   height: number;
   origin: 'text' | 'ocr';
+  /** Some of its text could not be read with confidence. */
+  doubtful?: boolean;
   /** Present where the shown page was turned to set its text upright. Every length here is of the turned page. */
   turn?: Turn;
   /** In the order that the page draws them. */
@@ -35,6 +37,9 @@ export interface TextStyle {
 /** In ems: how far a word's box reaches above and below its baseline, whatever the font. */
 export const ASCENT = 0.9;
 export const DESCENT = 0.22;
+
+/** Recognised words stack above everything that the page draws, and are none of its objects. */
+export const RECOGNISED_Z = 2 ** 30;
 
 /** The block-level structure element that holds a word in a tagged PDF. */
 export interface Tag {
@@ -77,6 +82,8 @@ export interface Shape extends Box {
   strokeWidth: number;
   z: number;
   cornerRadius?: number;
+  /** Found on a scan, and so no object of its own. */
+  scanned?: boolean;
   /** How exactly it is painted. Absent for a gradient or a pattern. */
   pen?: Pen;
   /** The subpaths of a `path`, unless it is very long or cut by its clip. */
@@ -106,6 +113,8 @@ export type Outline = (Point & { onCurve: boolean })[];
 export interface PlacedImage extends Box {
   pixelWidth: number;
   pixelHeight: number;
+  /** For a picture found on a scan, which is no object of its own: where it lies on the unstraightened page. */
+  cutFrom?: Box;
   z: number;
 }
 

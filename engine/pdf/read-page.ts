@@ -24,6 +24,8 @@ import { StyleBook } from './text/text-runs';
 /** The share of the text that must run one way to turn a page, so that a chart's labels never do. */
 const SIDEWAYS_SHARE = 0.7;
 
+export type DrawnPage = PageContent & PageText;
+
 const styleBooks = new WeakMap<PdfDocument, StyleBook>();
 
 export function stylesOf(document: PdfDocument): StyleBook {
@@ -36,11 +38,7 @@ export function stylesOf(document: PdfDocument): StyleBook {
  * Everything that a page draws, as plain data in the coordinates of the page as it is shown.
  * With `upright`, a page whose text is mostly sideways is turned first.
  */
-export function readPage(
-  document: PdfDocument,
-  index: number,
-  { upright = true } = {},
-): PageContent & PageText {
+export function readPage(document: PdfDocument, index: number, { upright = true } = {}): DrawnPage {
   const { pdfium } = document;
   let links: Link[] = [];
   const page = loadFlatPage(document, index, (handle) => {

@@ -3,10 +3,13 @@ import { commonest } from '../layout/statistics';
 import { pace } from '../pace';
 import type { PdfDocument } from './open-document';
 import type { PageContent } from './page-content';
-import { readPage } from './read-page';
+import { type DrawnPage, readPage } from './read-page';
 import { type PageSize, pageSize } from './render-page';
+import { kindOf } from './scans/page-kind';
 
 const SIZE_SAMPLES = 25;
+/** Pages of plain text wait in memory, up to this many, behind one that OCR is still reading. */
+const MAX_PAGES_AHEAD = 32;
 
 export function usualPageSize(document: PdfDocument): PageSize {
   const count = Math.min(document.pageCount, SIZE_SAMPLES);
@@ -16,20 +19,44 @@ export function usualPageSize(document: PdfDocument): PageSize {
   return sizes.find((size) => shapeOf(size) === usual)!;
 }
 
-export interface ReadingOptions {
-  /** Turns a page whose text is mostly sideways. */
-  upright: boolean;
-  timeBudgetSeconds?: number;
-}
-
+/** A document's pages in order. Scans are read by OCR, as many at once as the host allows. */
 export async function* readPages(
   document: PdfDocument,
-  options: ReadingOptions,
+  options: { upright: boolean },
   task: Task,
 ): AsyncGenerator<PageContent> {
-  for (let index = 0; index < document.pageCount; index++) {
-    await pace(task);
-    yield readPage(document, index, options);
-    task.progress((index + 1) / document.pageCount);
+  const ahead: { page: PageContent | Promise<PageContent>; isSlow: boolean }[] = [];
+  const hasRoom = (): boolean =>
+    ahead.length === 0 ||
+    (ahead[0]!.isSlow &&
+      ahead.length < MAX_PAGES_AHEAD &&
+      ahead.filter(({ isSlow }) => isSlow).length <= task.host.ocr.concurrency);
+  const stopped = new AbortController();
+  const ocrTask = { ...task, signal: AbortSignal.any([task.signal, stopped.signal]) };
+  try {
+    for (let done = 0, next = 0; done < document.pageCount; done++) {
+      while (next < document.pageCount && hasRoom()) {
+        await pace(task);
+        const page = readPage(document, next++, options);
+        const kind = kindOf(page);
+        if (kind === 'text') ahead.push({ page: withOwnText(page), isSlow: false });
+        else {
+          const { recognisePage } = await import('./scans/recognise-page');
+          const recognised = recognisePage(document, page, kind, ocrTask);
+          // Its failure is heard in its turn below, and must not count as unhandled until then.
+          void Promise.allSettled([recognised]);
+          ahead.push({ page: recognised, isSlow: kind !== 'layered' });
+        }
+      }
+      yield await ahead.shift()!.page;
+      task.progress((done + 1) / document.pageCount);
+    }
+  } finally {
+    stopped.abort();
   }
+}
+
+function withOwnText(page: DrawnPage): PageContent {
+  const words = page.words.length > 0 ? page.words : page.hiddenWords;
+  return { ...page, words, doubtful: words.some(({ text }) => text.includes('\ufffd')) };
 }

@@ -1,5 +1,5 @@
 import { fingerprint } from '../fingerprint';
-import { type Box, heightOf, widthOf } from '../geometry';
+import { areaOf, type Box, heightOf, widthOf } from '../geometry';
 import type { Raster } from '../host';
 import { drawObjects } from './draw-objects';
 import { angleOf, invert, type Matrix, mapRectangle } from './matrix';
@@ -7,9 +7,9 @@ import type { PlacedImage } from './page-content';
 import { matrixOf, type PageFrame, type PageObject } from './page-objects';
 import { intOut, readBytes, readString } from './pdfium';
 
-/** Drawings are sharp in print at this many pixels a point (288 DPI). */
-const DRAWING_SCALE = 4;
-const MAX_DRAWING_PIXELS = 2.5e6;
+/** In pixels a point: small drawings get 288 DPI, falling to 150 DPI for those that fill a page. */
+const DRAWING_SCALE = { finest: 4, coarsest: 2.1, usualPixels: 0.8e6 };
+const MAX_DRAWING_PIXELS = 4e6;
 /** A mask can be finer than its bitmap, so a masked bitmap gets at least this many pixels a point. */
 const MIN_MASKED_SCALE = 1.5;
 const MAX_BITMAP_PIXELS = 12e6;
@@ -43,13 +43,15 @@ function pixelSize(width: number, height: number, maxPixels: number) {
 }
 
 /** Any objects of a page as one picture of `box`. */
-export function readDrawing(frame: PageFrame, objects: PageObject[], box: Box): PictureSource {
-  const size = pixelSize(widthOf(box) * DRAWING_SCALE, heightOf(box) * DRAWING_SCALE, MAX_DRAWING_PIXELS);
+export function readDrawing(frame: PageFrame, objects: PageObject[], box: Box, lossy = false): PictureSource {
+  const { finest, coarsest, usualPixels } = DRAWING_SCALE;
+  const scale = Math.min(finest, Math.max(coarsest, Math.sqrt(usualPixels / areaOf(box))));
+  const size = pixelSize(widthOf(box) * scale, heightOf(box) * scale, MAX_DRAWING_PIXELS);
   const raster = drawObjects(frame, objects, box, size);
   return {
     ...AS_IT_IS,
     key: `${size.width}:${fingerprint(raster.data)}`,
-    load: () => ({ raster, lossy: false }),
+    load: () => ({ raster, lossy }),
   };
 }
 

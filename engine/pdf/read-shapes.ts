@@ -1,6 +1,5 @@
-import { areaOf, type Box, heightOf, intersectionOf, isEmpty, unionOf, widthOf } from '../geometry';
-import { colourDistance, onWhite } from './colour';
-import { averagePaint, drawObjects, withObjectsHidden } from './draw-objects';
+import { areaOf, type Box, heightOf, intersectionOf, isEmpty, widthOf } from '../geometry';
+import { onWhite } from './colour';
 import { scaleOf } from './matrix';
 import { boxAround, cornerRadiusOf, isRectangle, isUpright, readOutlines } from './outline';
 import type { Outline, Paint, Pen, Shape } from './page-content';
@@ -14,6 +13,7 @@ import {
   type PageObject,
   paintOf,
 } from './page-objects';
+import { revealPatterns } from './patterns';
 import { floatOut, intOut, type Pdfium } from './pdfium';
 
 /** A filled rectangle up to this many points thick, and twice as long, is a rule. */
@@ -22,11 +22,10 @@ const MAX_RULE_THICKNESS = 3;
 const HAIRLINE = 0.25;
 /** A path with more points is not kept as an outline, unless it is a grid of rules. */
 const MAX_OUTLINE_POINTS = 400;
-/** The colours that PDFium reports for a gradient and for a tiled pattern. */
-const PATTERN_STAND_INS = ['FFFFFF', 'BFBFBF'];
-const PATTERN_PROBE = { width: 24, height: 24 };
 /** How opaque a shape is taken to be when it is blended, as a highlighter's stroke is. */
 const BLENDED_OPACITY = 0.5;
+
+const UNKNOWN_GRADIENT = 'C0C0C0';
 
 type Look = Pick<Shape, 'fill' | 'stroke' | 'strokeWidth' | 'z' | 'pen'>;
 
@@ -37,10 +36,7 @@ export function readShapes(frame: PageFrame, objects: PageObject[], everything: 
     .filter(({ type }) => type === OBJECT_TYPE.path || type === OBJECT_TYPE.shading)
     .map((object) => ({ object, look: lookOf(pdfium, object) }))
     .filter(({ look }) => look.fill || look.stroke);
-  const suspects = painted.filter(
-    ({ look }) => PATTERN_STAND_INS.includes(look.pen?.fill?.colour ?? '') || !look.pen,
-  );
-  if (suspects.length > 0) withObjectsHidden(frame, everything, () => revealPatterns(frame, suspects));
+  revealPatterns(frame, painted, everything);
 
   return painted.flatMap(({ object, look }) => {
     const clip = clipOf(pdfium, object);
@@ -53,7 +49,7 @@ export function readShapes(frame: PageFrame, objects: PageObject[], everything: 
 function lookOf(pdfium: Pdfium, object: PageObject): Look {
   const { calls, out } = pdfium;
   const { handle, z } = object;
-  if (object.type === OBJECT_TYPE.shading) return { fill: 'FFFFFF', stroke: null, strokeWidth: 0, z };
+  if (object.type === OBJECT_TYPE.shading) return { fill: UNKNOWN_GRADIENT, stroke: null, strokeWidth: 0, z };
   calls.FPDFPath_GetDrawMode(handle, out, out + 4);
   const [filled, stroked] = [intOut(pdfium), intOut(pdfium, 1)];
   const visible = (paint: Paint): Paint | null => (paint.opacity > 0 ? paint : null);
@@ -69,33 +65,6 @@ function lookOf(pdfium: Pdfium, object: PageObject): Look {
     fill.opacity = BLENDED_OPACITY;
   const pen: Pen = { fill, stroke, dashed: stroke !== null && calls.FPDFPageObj_GetDashCount(handle) > 0 };
   return { ...colours, strokeWidth, z, pen };
-}
-
-/** Draws the suspects to see which are gradients or patterns, halving the list so that plain white costs one drawing. */
-function revealPatterns(frame: PageFrame, suspects: { object: PageObject; look: Look }[]): void {
-  const objects = suspects.map(({ object }) => object);
-  const box = intersectionOf(
-    unionOf(objects.map((object) => boundsOf(frame.pdfium, object))),
-    objects[0]!.outerClip,
-  );
-  const [first] = suspects;
-  if (!first || isEmpty(box)) return;
-  const { colour, opacity } = averagePaint(drawObjects(frame, objects, box, PATTERN_PROBE));
-  if (suspects.length === 1) {
-    const { look } = first;
-    if (
-      opacity > 0 &&
-      !look.stroke &&
-      (!look.pen?.fill || colourDistance(colour, look.pen.fill.colour) > 1)
-    ) {
-      look.fill = colour;
-      look.pen = undefined;
-    }
-  } else if (opacity > 0 && colour !== 'FFFFFF') {
-    const half = suspects.length >> 1;
-    revealPatterns(frame, suspects.slice(0, half));
-    revealPatterns(frame, suspects.slice(half));
-  }
 }
 
 function shapesOf(pdfium: Pdfium, object: PageObject, look: Look, clip: Clip): Shape[] {

@@ -16,6 +16,8 @@ import { type Figure, figureOf } from './figure';
 const ARTWORK_GAP = 8;
 /** Points between the strips that some programs cut a bitmap into. */
 const STRIP_GAP = 0.6;
+/** Touching bitmaps this small or thin are a texture or the slices of a gradient. */
+const MAX_TILE_PIXELS = 20;
 /** A run of this many words is a sentence and not a label. */
 const PROSE_WORDS = 7;
 /** Artwork is a ground for text when sentences cover this share of it. */
@@ -75,21 +77,32 @@ export function findFigures(page: PageContent): FoundFigures {
   return found;
 }
 
-/** One figure for each bitmap, with the strips of a bitmap that was cut up put together again. */
+/** One figure for each bitmap, with the strips or tiles of a bitmap that was cut up put together again. */
 export function joinStrips(images: PlacedImage[]): Figure[] {
   const groups: PlacedImage[][] = [];
+  let extent: Box | undefined;
   for (const image of images) {
     const last = groups.at(-1)?.at(-1);
-    const near = (a: number, b: number): boolean => Math.abs(a - b) <= STRIP_GAP;
-    const continues =
-      last?.pixelWidth === image.pixelWidth &&
-      near(last.left, image.left) &&
-      near(last.right, image.right) &&
-      (near(last.bottom, image.top) || near(last.top, image.bottom));
-    if (continues) groups.at(-1)!.push(image);
-    else groups.push([image]);
+    const touches = extent && overlapX(extent, image) > -STRIP_GAP && overlapY(extent, image) > -STRIP_GAP;
+    if (last && extent && touches && (isNextStrip(last, image) || (isTile(last) && isTile(image)))) {
+      groups.at(-1)!.push(image);
+      extent = unionOf([extent, image]);
+    } else {
+      groups.push([image]);
+      extent = image;
+    }
   }
   return groups.map((group) => figureOf({ images: group }));
+}
+
+const isTile = (image: PlacedImage): boolean =>
+  Math.min(image.pixelWidth, image.pixelHeight) <= MAX_TILE_PIXELS;
+
+function isNextStrip(last: PlacedImage, image: PlacedImage): boolean {
+  const near = (a: number, b: number): boolean => Math.abs(a - b) <= STRIP_GAP;
+  const isInLine =
+    last.pixelWidth === image.pixelWidth && near(last.left, image.left) && near(last.right, image.right);
+  return isInLine && (near(last.bottom, image.top) || near(last.top, image.bottom));
 }
 
 /** Words drawn one after another along a line. */

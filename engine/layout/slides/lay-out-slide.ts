@@ -13,7 +13,8 @@ import { findTextBoxes } from './text-boxes';
 const PICTORIAL_FONT = /^(CMEX|LMMath ?Extension|Font ?Awesome|Material (Icons|Symbols))/;
 
 export function layOutSlide(content: PageContent): Slide {
-  const page = markWords(content);
+  // PowerPoint underlines linked text, which would spoil a menu, so links to other slides become hot spots.
+  const page = markWords({ ...content, links: content.links.filter(({ target }) => 'url' in target) });
   const glyphs = page.words.filter(({ style }) => PICTORIAL_FONT.test(style.font));
   const taken = new Set<object>(glyphs);
   const free = <Part extends object>(parts: Part[]): Part[] => parts.filter((part) => !taken.has(part));
@@ -26,12 +27,12 @@ export function layOutSlide(content: PageContent): Slide {
   const { background, items } = artworkOf(rest);
   const linked = new Set(page.words.map((word) => word.marks?.link));
   const others: SlideItem[] = [
-    ...findTextBoxes(rest),
+    ...findTextBoxes({ ...rest, shapes: items.flatMap((item) => (item.kind === 'shape' ? item.shape : [])) }),
     ...tables.map((table) => ({ kind: 'table' as const, table, z: wordsOf(table)[0]!.z })),
     ...clustersOf(glyphs, 1)
       .map((words) => figureOf({ words: words.map(withRoomForInk) }))
       .map((figure) => ({ kind: 'picture' as const, figure, z: figure.z })),
-    ...page.links
+    ...content.links
       .filter(({ target }) => !linked.has(target))
       .map((link) => ({ kind: 'link' as const, link, z: Number.MAX_SAFE_INTEGER })),
   ];

@@ -20,7 +20,7 @@ const BOX_GAP = 1.2;
 /** After a bullet, in code, and in justified text that is drawn in one go, a gap may be this wide. */
 const WIDE_GAP = 4.5;
 /** The greatest pitch of lines that are set solid, and of paragraphs that are drawn one after the other. */
-const PITCH = { solid: 1.7, spaced: 2.75, listed: 4.2 };
+const PITCH = { solid: 1.7, spaced: 3.4, listed: 4.2 };
 const MAX_INDENT = 3.2;
 const ALIGNED = 0.3;
 const SAME_SIZE = 0.06;

@@ -14,6 +14,9 @@ import { findStacks, isCode, joinStacks, type Stack } from './stacks';
 const ALIGNED = 0.2;
 /** Lines that do not wrap get this share more room, in case the font turns out wider. */
 const SPARE_WIDTH = 0.12;
+/** In ems: a space, and the room that a wrapped line may still leave, since a word can span several styles. */
+const SPACE = 0.25;
+const WRAP_DOUBT = 2;
 
 /** One text box for each block of the page's words. */
 export function findTextBoxes(page: PageContent): SlideItem[] {
@@ -103,15 +106,41 @@ export function setText(lines: Line[], room: Frame): Box & { paragraphs: Paragra
   };
   const [before, after] = [text.left - room.left, room.right - text.right];
   const available = { left: after, centre: 2 * Math.min(before, after), right: before }[align];
-  const paragraphs =
-    lines.every(isCode) && !lines.some((line) => splitMarker(line))
-      ? lines.map((line) => paragraphOf([line], text, { keepMarker: true }))
-      : findParagraphs(lines, widened(showsWrapping(lines) ? 0 : Math.max(0, available)));
+  const frame = widened(showsWrapping(lines) ? 0 : Math.max(0, available));
+  const passages: Line[][] = [];
+  lines.forEach((line, at) => {
+    if (at > 0 && mayWrap(lines[at - 1]!, line, text, align)) passages.at(-1)!.push(line);
+    else passages.push([line]);
+  });
+  const paragraphs = passages.flatMap((passage) =>
+    readsAsCode(passage[0]!)
+      ? paragraphOf(passage, text, { keepMarker: true })
+      : findParagraphs(passage, frame),
+  );
   for (const paragraph of paragraphs) {
     const isJustified = paragraph.align === 'justify' && paragraph.lines.length > 2;
     if (!isJustified) paragraph.align = align;
   }
   return { ...text, ...widened(spareWidth(paragraphs, text)), paragraphs };
+}
+
+const readsAsCode = (line: Line): boolean =>
+  isCode(line) && /[;{}=<>]|\w\(|\/\/|^\W+$/.test(lineText(line)) && !/^[^ -~]/.test(lineText(line));
+
+/** How much wider than the box's text a line would be with the next line's first word on it. */
+function overflowOf(line: Line, next: Line, text: Box, align: Alignment): number {
+  const word = isRightToLeft(next.words) ? next.words.at(-1)! : next.words[0]!;
+  const used = align === 'left' ? line.right - text.left : widthOf(line);
+  return (
+    used + (UNSPACED.test(word.text) ? word.style.size : widthOf(word) + SPACE * line.size) - widthOf(text)
+  );
+}
+
+/** Slides wrap greedily, so a line that had room for the next word was ended by its author. */
+function mayWrap(line: Line, next: Line, text: Box, align: Alignment): boolean {
+  if (readsAsCode(line) || readsAsCode(next)) return false;
+  const areLabels = [line, next].every((each) => /^\p{Lu}\p{L}*$/u.test(lineText(each)));
+  return !areLabels && overflowOf(line, next, text, align) > -WRAP_DOUBT * line.size;
 }
 
 /** A sentence that runs on to the next line shows that the box is no wider than its text. */
@@ -131,10 +160,7 @@ function spareWidth(paragraphs: Paragraph[], text: Box): number {
   for (const { lines, align } of paragraphs) {
     if (align === 'justify') return 0.1 * size;
     for (let at = 1; at < lines.length; at++) {
-      const [line, next] = [lines[at - 1]!, lines[at]!.words[0]!];
-      const used = align === 'left' ? line.right - text.left : widthOf(line);
-      const needed = UNSPACED.test(next.text) ? next.style.size : widthOf(next) + 0.25 * line.size;
-      spare = Math.min(spare, Math.max(0.3 * size, (used + needed - widthOf(text)) / 2));
+      spare = Math.min(spare, Math.max(0.3 * size, overflowOf(lines[at - 1]!, lines[at]!, text, align) / 2));
     }
   }
   return spare;

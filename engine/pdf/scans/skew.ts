@@ -1,0 +1,66 @@
+import type { Raster } from '../../host';
+import { blankRaster } from '../../raster';
+
+const MAX_DEGREES = 4;
+const COARSE_STEP = 0.25;
+const FINE_STEP = 0.04;
+/** The difference in grey that makes an edge. */
+const EDGE = 50;
+const SAMPLE_STRIDE = 5;
+
+/** The clockwise slant, in radians, at which a grey page's edges line up best, whether its lines run across or down. */
+export function skewOf({ width, height, data }: Raster): number {
+  const level: number[] = [];
+  const plumb: number[] = [];
+  for (let y = 2; y < height; y++) {
+    for (let x = 2 + ((y * 2) % SAMPLE_STRIDE); x < width; x += SAMPLE_STRIDE) {
+      const at = y * width + x;
+      if (data[at]! - data[at - 2 * width]! > EDGE) level.push(x, y);
+      if (data[at]! - data[at - 2]! > EDGE) plumb.push(-y, x);
+    }
+  }
+  const rows = new Int32Array(2 * (width + height));
+  const sharpness = (points: number[], slope: number): number => {
+    rows.fill(0);
+    const origin = rows.length / 4;
+    for (let at = 0; at < points.length; at += 2)
+      rows[((points[at + 1]! - slope * points[at]! + origin) / 2) | 0]!++;
+    let sum = 0;
+    for (let row = 1; row < rows.length; row++) sum += (rows[row]! - rows[row - 1]!) ** 2;
+    return sum;
+  };
+  const bestNear = (centre: number, reach: number, step: number): number => {
+    let best = { degrees: 0, score: 0 };
+    for (let degrees = centre - reach; degrees <= centre + reach; degrees += step) {
+      const slope = Math.tan((degrees * Math.PI) / 180);
+      const score = sharpness(level, slope) + sharpness(plumb, slope);
+      if (score > best.score) best = { degrees, score };
+    }
+    return best.degrees;
+  };
+  const degrees = bestNear(bestNear(0, MAX_DEGREES, COARSE_STEP), COARSE_STEP, FINE_STEP);
+  return Math.abs(degrees) < 1.5 * FINE_STEP ? 0 : (degrees * Math.PI) / 180;
+}
+
+/** Turns a grey raster back about its centre by a small angle. The corners repeat its edge. */
+export function straighten(raster: Raster, skew: number): Raster {
+  if (skew === 0) return raster;
+  const { width, height, data } = raster;
+  const straight = blankRaster(width, height, 1);
+  const target = straight.data;
+  const [cos, sin] = [Math.cos(skew), Math.sin(skew)];
+  for (let y = 0, to = 0; y < height; y++) {
+    const rowX = width / 2 - (width / 2) * cos - (y - height / 2) * sin;
+    const rowY = height / 2 - (width / 2) * sin + (y - height / 2) * cos;
+    for (let x = 0; x < width; x++) {
+      const fromX = Math.min(width - 1.001, Math.max(0, rowX + x * cos));
+      const fromY = Math.min(height - 1.001, Math.max(0, rowY + x * sin));
+      const at = (fromY | 0) * width + (fromX | 0);
+      const across = fromX - (fromX | 0);
+      const upper = data[at]! + (data[at + 1]! - data[at]!) * across;
+      const lower = data[at + width]! + (data[at + width + 1]! - data[at + width]!) * across;
+      target[to++] = upper + (lower - upper) * (fromY - (fromY | 0));
+    }
+  }
+  return straight;
+}

@@ -12,7 +12,7 @@ import type { ImageQuality } from './levels';
 import { mergeDuplicates } from './merge-duplicates';
 import { shrinkContents } from './shrink-contents';
 import { withStandIns } from './stand-ins';
-import { deflate, streamsOf } from './streams';
+import { streamsOf } from './streams';
 import { surveyPdf } from './survey';
 import { archivalPart, dropClutter, dropUnusedResources, repackStreams } from './tidy';
 
@@ -113,7 +113,7 @@ export class Draft {
   private write(sink: ByteSink, { signal }: Task): Promise<WrittenFile> {
     // PDF/A-1 forbids object streams.
     const objectStreams = archivalPart(this.pdf) !== 1;
-    return writePdf(this.pdf, sink, { signal, deflate, lock: this.pdf.lock, objectStreams });
+    return writePdf(this.pdf, sink, { signal, lock: this.pdf.lock, objectStreams });
   }
 
   private takeBack(pages: number[]): void {

@@ -1,25 +1,12 @@
 import { type PDFContext, PDFRawStream, type PDFRef } from '@cantoo/pdf-lib';
-import { concatBytes } from '../memory-file';
 import { decodeStream } from '../pdf/decode-stream';
+import { deflate } from '../pdf/deflate';
 import { asName, type Entries, itemsAt, setEntries } from '../pdf/objects';
 
 const LOSSLESS_FILTERS = ['FlateDecode', 'LZWDecode', 'ASCII85Decode', 'ASCIIHexDecode', 'RunLengthDecode'];
 
 /** Larger streams are copied as they are, which bounds memory. */
 const MAX_DECODED_BYTES = 128 * 2 ** 20;
-
-/** The platform's own zlib, which is four times as fast as any in JavaScript and a little smaller. */
-export async function deflate(data: Uint8Array): Promise<Uint8Array> {
-  const { readable, writable } = new CompressionStream('deflate');
-  const chunks: Uint8Array[] = [];
-  const writer = writable.getWriter();
-  await Promise.all([
-    writer.write(data as Uint8Array<ArrayBuffer>),
-    writer.close(),
-    readable.pipeTo(new WritableStream({ write: (chunk) => void chunks.push(chunk) })),
-  ]);
-  return concatBytes(chunks);
-}
 
 export const filtersOf = (stream: PDFRawStream): string[] =>
   itemsAt(stream.dict, 'Filter').map((filter) => asName(filter) ?? '');

@@ -1,5 +1,6 @@
 import { type PDFContext, type PDFRef, StandardFontEmbedder, StandardFonts } from '@cantoo/pdf-lib';
 import { losslessImage } from '../merge/images/raster-image';
+import { GLYPH_WIDTH, hexOf, registerInvisibleFont } from '../ocr/invisible-font';
 import { type Entries, rounded } from '../pdf/objects';
 import type { TextPainter } from './markup';
 
@@ -21,6 +22,19 @@ const COLOUR_MODELS: Record<number, { operator: string; space: string }> = {
   3: { operator: 'rg', space: 'DeviceRGB' },
   4: { operator: 'k', space: 'DeviceCMYK' },
 };
+
+/** A line runs the way of its first letter. */
+const runsRightToLeft = (text: string): boolean =>
+  /^\P{L}*[\p{sc=Hebrew}\p{sc=Arabic}\p{sc=Syriac}\p{sc=Thaana}]/u.test(text);
+
+const reversed = (text: string): string => [...text].reverse().join('');
+
+/** A right-to-left line from left to right. Its numbers and Latin words keep their own direction. */
+const asSeen = (text: string): string =>
+  reversed(text).replace(
+    /[\p{N}\p{sc=Latin}](?:[\p{N}\p{sc=Latin} .,:/@-]*[\p{N}\p{sc=Latin}])?/gu,
+    reversed,
+  );
 
 export const isColour = (colour: Colour): boolean => colour.length in COLOUR_MODELS;
 
@@ -59,6 +73,7 @@ export class Lettering {
 /** The content of one form XObject, with the origin at the bottom left. */
 export class Drawing {
   private readonly operators: string[] = [];
+  private readonly hiddenLetters: string[] = [];
   private readonly pictures: Record<string, PDFRef> = {};
 
   constructor(readonly lettering: Lettering) {}
@@ -98,6 +113,7 @@ export class Drawing {
     const fontSize = Math.min(PAINTED_PIXELS_PER_EM, MAX_PAINTED_PIXELS / ems);
     const [width, height] = [Math.ceil(ems * fontSize), Math.ceil((above + below) * fontSize)];
     const coverage = painter.paint(text, {
+      direction: runsRightToLeft(text) ? 'rtl' : 'ltr',
       fontSize,
       width,
       height,
@@ -121,6 +137,7 @@ export class Drawing {
     this.pictures[name] = context.register(
       context.flateStream(new Uint8Array(Math.ceil((width * colour.length) / 8) * height), solid),
     );
+    this.hideText(text, x, baseline, size);
     const scale = size / fontSize;
     return this.add(
       'q',
@@ -134,9 +151,22 @@ export class Drawing {
     );
   }
 
+  /** Lets painted text be found and copied. Readers expect letters in the order that they are seen. */
+  private hideText(text: string, x: number, baseline: number, size: number): void {
+    const letters = [...(runsRightToLeft(text) ? asSeen(text) : text)];
+    const codes = letters.map((letter) => {
+      if (!this.hiddenLetters.includes(letter)) this.hiddenLetters.push(letter);
+      return hexOf(this.hiddenLetters.indexOf(letter) + 1);
+    });
+    const stretch = (100 * this.lettering.measure(text)) / ((letters.length * GLYPH_WIDTH) / 1000);
+    this.add('q BT 3 Tr /Hidden', size, 'Tf', stretch, 'Tz', x, baseline, `Td <${codes.join('')}> Tj ET Q`);
+  }
+
   toForm(entries: Entries, resources: Entries = {}): PDFRef {
     const { context, font } = this.lettering;
-    const Resources = { Font: { Helv: font }, XObject: this.pictures, ...resources };
+    const Hidden =
+      this.hiddenLetters.length > 0 ? registerInvisibleFont(context, this.hiddenLetters) : undefined;
+    const Resources = { Font: { Helv: font, Hidden }, XObject: this.pictures, ...resources };
     return context.register(
       context.flateStream(this.operators.join('\n'), {
         Type: 'XObject',

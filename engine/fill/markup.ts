@@ -51,6 +51,13 @@ export interface TextPainter {
   /** Fills a one-channel raster with 255 for ink, the text starting at `x` on `baseline`. All in pixels. */
   paint(
     text: string,
-    layout: { fontSize: number; x: number; baseline: number; width: number; height: number },
+    layout: {
+      direction: 'ltr' | 'rtl';
+      fontSize: number;
+      x: number;
+      baseline: number;
+      width: number;
+      height: number;
+    },
   ): Raster;
 }

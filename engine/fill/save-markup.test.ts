@@ -86,6 +86,7 @@ it('paints text that Helvetica lacks, even in a form that asks readers to draw i
   const marks: Mark[] = [{ kind: 'text', page: 1, x: 100, y: 200, fontSize: 20, text: 'Мир' }];
   const copy = await save(form, { fields: [typed('Name', '山田')], marks });
   expect(copy.fields()).toEqual({ Name: '山田' });
+  expect(copy.texts()[0]).toMatch(/山田\s+Мир/);
   const { inkIn, at } = copy.picture();
   expect([inkIn(24, 76, 60, 90), inkIn(66, 76, 200, 90)]).toEqual([1, 0]);
   expect([inkIn(102, 201, 158, 217), inkIn(163, 201, 200, 217)]).toEqual([1, 0]);

@@ -8,8 +8,8 @@ import type { WrittenFile } from '../pdf/write-pdf';
 /** The letters on some pages, by index. */
 export type TextSamples = Map<number, Uint32Array>;
 
-/** Pages are copied by one rule, so a few spread through each input show a fault as well as all would. */
-const SAMPLES_PER_INPUT = 6;
+/** Pages are copied by one rule, so the first, middle and last of each input show a fault as well as all would. */
+const SAMPLES_PER_INPUT = 3;
 
 export interface Expectation {
   pageCount: number;

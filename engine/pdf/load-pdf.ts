@@ -22,6 +22,8 @@ export interface LoadedPdf {
   readonly trailer: PDFDict;
   readonly catalog: PDFDict;
   readonly pages: readonly LoadedPage[];
+  /** Every dictionary that the file had, those inside others and those of streams included. */
+  readonly dicts: readonly PDFDict[];
   /** Present if the file was encrypted. The objects are not. */
   readonly lock?: Lock;
 }
@@ -66,6 +68,7 @@ export async function loadPdf(source: ByteSource, options: LoadOptions = {}): Pr
       trailer,
       catalog,
       pages: listPages(catalog),
+      dicts: store.dicts,
       lock: store.lock,
     };
   };

@@ -22,21 +22,36 @@ const UTF8_MARK = '\xef\xbb\xbf';
 /** Far deeper than any real page tree or form; it ends a chain of parents that loops. */
 const MAX_ANCESTORS = 64;
 
+const keys = new Map<string, PDFName>();
+
+/** The library runs a regular expression for each name that it looks up. */
+function keyOf(key: string): PDFName {
+  let name = keys.get(key);
+  if (!name) {
+    name = PDFName.of(key);
+    keys.set(key, name);
+  }
+  return name;
+}
+
 /** The value as it is stored, which may be a reference. */
-export const rawAt = (dict: Holder, key: string): PDFObject | undefined => dict?.get(PDFName.of(key));
+export const rawAt = (dict: Holder, key: string): PDFObject | undefined => dict?.get(keyOf(key));
 
 export function valueAt(dict: Holder, key: string): PDFObject | undefined {
-  const value = dict?.lookup(PDFName.of(key));
+  const value = dict?.lookup(keyOf(key));
   return value === PDFNull ? undefined : value;
 }
 
 export const asDict = (value: unknown): PDFDict | undefined => (value instanceof PDFDict ? value : undefined);
-export const asName = (value: unknown): string | undefined =>
-  value instanceof PDFName ? value.decodeText() : undefined;
 export const asNumber = (value: unknown): number | undefined =>
   value instanceof PDFNumber ? value.asNumber() : undefined;
 export const asString = (value: unknown): AnyString | undefined =>
   value instanceof PDFString || value instanceof PDFHexString ? value : undefined;
+
+export function asName(value: unknown): string | undefined {
+  if (!(value instanceof PDFName)) return undefined;
+  return value.asString().includes('#') ? value.decodeText() : value.asString().slice(1);
+}
 
 export const dictAt = (dict: Holder, key: string): PDFDict | undefined => asDict(valueAt(dict, key));
 export const nameAt = (dict: Holder, key: string): string | undefined => asName(valueAt(dict, key));
@@ -86,8 +101,8 @@ export function holderOf(dict: PDFDict, key: string): PDFDict | undefined {
 /** Sets each entry as `context.obj` reads it (a string is a name), and removes those left undefined. */
 export function setEntries(dict: PDFDict, entries: Entries): void {
   for (const [key, value] of Object.entries(entries)) {
-    if (value === undefined) dict.delete(PDFName.of(key));
-    else dict.set(PDFName.of(key), dict.context.obj([value]).get(0));
+    if (value === undefined) dict.delete(keyOf(key));
+    else dict.set(keyOf(key), dict.context.obj([value]).get(0));
   }
 }
 export type Entries = NonNullable<Parameters<PDFContext['stream']>[1]>;

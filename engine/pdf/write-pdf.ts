@@ -8,8 +8,8 @@ import {
   PDFStream,
   typedArrayFor,
 } from '@cantoo/pdf-lib';
-import { zlibSync } from 'fflate';
 import type { ByteSink } from '../host';
+import { deflate } from './deflate';
 import { BufferedSink } from './file/buffered-sink';
 import type { Lock } from './file/lock';
 import { type Spelling, spell } from './file/syntax-writer';
@@ -21,8 +21,6 @@ export interface WriteOptions {
   signal?: AbortSignal;
   /** Packs the objects that are not streams into compressed object streams. */
   objectStreams?: boolean;
-  /** Makes zlib data for object streams and cross-references. */
-  deflate?(data: Uint8Array): Uint8Array | Promise<Uint8Array>;
   /** Encrypts as the file that this lock came from, whose `ID` the trailer must keep. */
   lock?: Lock;
   version?: string;
@@ -140,10 +138,6 @@ export class PdfWriter {
     };
   }
 
-  private deflate(data: Uint8Array): Uint8Array | Promise<Uint8Array> {
-    return this.options.deflate ? this.options.deflate(data) : zlibSync(data, { level: 3 });
-  }
-
   private writeObject(number: number, syntax: string, data?: Uint8Array): Promise<void> {
     this.entries[number] = [1, this.out.position, 0];
     if (!data) return this.out.write(`${number} 0 obj\n${syntax}\nendobj\n`);
@@ -179,7 +173,7 @@ export class PdfWriter {
       First: header.length,
       Filter: 'FlateDecode',
     });
-    await this.writeStream(number, dict, await this.deflate(typedArrayFor(header + body)));
+    await this.writeStream(number, dict, await deflate(typedArrayFor(header + body)));
   }
 
   private writeXrefTable(spellTrailer: (entries: Entries) => string): Promise<void> {
@@ -201,7 +195,7 @@ export class PdfWriter {
           rows[position++] = entry[field]! / 256 ** place;
       }
     }
-    const data = await this.deflate(applyPngPredictor(rows, { columns, colours: 1, bits: 8 }));
+    const data = await deflate(applyPngPredictor(rows, { columns, colours: 1, bits: 8 }));
     const DecodeParms = { Predictor: 15, Columns: columns };
     const entries = { Type: 'XRef', W: widths, Filter: 'FlateDecode', DecodeParms, Length: data.length };
     await this.writeObject(number, spellTrailer(entries), data);

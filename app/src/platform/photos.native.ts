@@ -1,6 +1,8 @@
+import { Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { CodedError } from '#contract/errors';
+import { isOwn } from '@/storage/own-uri';
 import { files } from './files';
 import { nativeUri } from './native-uri';
 import type { Photos } from './photos.types';
@@ -45,5 +47,7 @@ export const photos: Photos = {
     }
   },
 
-  release: ({ uri }) => files.remove(uri),
+  async release({ uri }) {
+    if (isOwn(uri) || uri.startsWith(Paths.cache.uri)) await files.remove(uri);
+  },
 };

@@ -1,8 +1,9 @@
 import { PDFHexString, type PDFRawStream } from '@cantoo/pdf-lib';
 import { pngEncoding, toIndexed } from '../../merge/images/raster-image';
+import { deflate } from '../../pdf/deflate';
 import { type Entries, rawAt } from '../../pdf/objects';
 import { applyPngPredictor, type RowLayout, rowBytesOf } from '../../pdf/predictor';
-import { deflate, plainData, withData } from '../streams';
+import { plainData, withData } from '../streams';
 import type { StoredImage } from './stored-image';
 
 const PREDICTOR_ENTRY_BYTES = 60;

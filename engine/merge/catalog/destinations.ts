@@ -1,6 +1,6 @@
 import { PDFArray, PDFDict, PDFNull, type PDFObject, PDFRef } from '@cantoo/pdf-lib';
 import type { LoadedPdf } from '../../pdf/load-pdf';
-import { asName, asNumber, dictAt, forEachDict, nameAt, rawAt, setEntries } from '../../pdf/objects';
+import { asName, asNumber, dictAt, nameAt, rawAt, setEntries } from '../../pdf/objects';
 import { type NameTree, readNameTree, treeKeyOf, writeNameTree } from './trees';
 
 /**
@@ -31,14 +31,14 @@ export function pinDestinations(pdf: LoadedPdf): void {
     if (place) named.set(name, place instanceof PDFRef ? place : context.register(place));
   }
 
-  forEachDict(context, (dict) => {
+  for (const dict of pdf.dicts) {
     const key = rawAt(dict, 'Dest') ? 'Dest' : nameAt(dict, 'S') === 'GoTo' && 'D';
-    if (!key) return;
+    if (!key) continue;
     const value = rawAt(dict, key);
     const target = context.lookup(value);
     const name = asName(target) ?? treeKeyOf(target);
     setEntries(dict, { [key]: name === undefined ? pin(value) : named.get(name) });
-  });
+  }
   setEntries(names, { Dests: writeNameTree(context, named) });
   setEntries(catalog, { Names: names, Dests: undefined });
 }

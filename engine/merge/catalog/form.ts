@@ -7,7 +7,6 @@ import {
   asString,
   binaryString,
   dictAt,
-  forEachDict,
   nameAt,
   rawAt,
   rawItemsAt,
@@ -110,7 +109,7 @@ function renameFields(nodes: FormNode[], taken: Set<string>): Renames {
 }
 
 /** Keeps a renamed form's totals and reset buttons working on its own fields, not the earlier form's. */
-function redirectActions({ context }: LoadedPdf, renames: Renames): void {
+function redirectActions({ dicts }: LoadedPdf, renames: Renames): void {
   const inQuotes = (code: string): string =>
     code.replace(/(?<=(["']))[^"'\n]+(?=\1)/g, (quoted) =>
       quoted.replace(/[^,\s][^,]*/g, (name) => rename(name, renames)),
@@ -118,7 +117,7 @@ function redirectActions({ context }: LoadedPdf, renames: Renames): void {
   const inScript = (script: string): string =>
     script.replace(/\b(getField|AFSimple_Calculate|resetForm)\s*\([^)]*/g, inQuotes);
 
-  forEachDict(context, (action) => {
+  for (const action of dicts) {
     const kind = nameAt(action, 'S');
     if (kind === 'ResetForm' || kind === 'SubmitForm') {
       const listed = rawItemsAt(action, 'Fields').map((field) => {
@@ -134,5 +133,5 @@ function redirectActions({ context }: LoadedPdf, renames: Renames): void {
           : textAt(action, 'JS');
       if (script && inScript(script) !== script) setEntries(action, { JS: textString(inScript(script)) });
     }
-  });
+  }
 }

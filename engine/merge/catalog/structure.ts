@@ -1,14 +1,5 @@
 import { PDFArray, type PDFContext, type PDFDict, PDFNull, type PDFObject, PDFRef } from '@cantoo/pdf-lib';
-import {
-  asDict,
-  dictAt,
-  forEachDict,
-  numberAt,
-  rawAt,
-  rawItemsAt,
-  setEntries,
-  valueAt,
-} from '../../pdf/objects';
+import { asDict, dictAt, numberAt, rawAt, rawItemsAt, setEntries, valueAt } from '../../pdf/objects';
 import type { CatalogPart } from './catalog-part';
 import {
   type NameTree,
@@ -39,17 +30,17 @@ export function structurePart(context: PDFContext): CatalogPart {
   let nextKey = 0;
 
   return {
-    add({ catalog }) {
+    add({ catalog, dicts }) {
       const own = dictAt(catalog, 'StructTreeRoot');
       const ownParents = readNumberTree(dictAt(own, 'ParentTree'));
       const firstKey = nextKey;
-      forEachDict(context, (dict) => {
+      for (const dict of dicts) {
         for (const entry of ['StructParent', 'StructParents']) {
           const key = numberAt(dict, entry);
           if (key !== undefined)
             setEntries(dict, { [entry]: ownParents.has(key) ? firstKey + key : undefined });
         }
-      });
+      }
       if (!own) return [];
 
       const ownKids = kidsOf(own).filter((kid) => asDict(context.lookup(kid)));

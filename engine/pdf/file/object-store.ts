@@ -32,6 +32,7 @@ interface ObjectStream {
 /** Reads one file's objects into a context, under new numbers, as they are referred to. */
 export class ObjectStore implements ObjectHome {
   readonly names = new Map<string, PDFName>();
+  readonly dicts: PDFDict[] = [];
   lock?: Lock;
   /** How many references led nowhere. */
   missing = 0;

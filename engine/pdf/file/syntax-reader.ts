@@ -16,6 +16,9 @@ import type { AnyString } from '../objects';
 const MAX_NESTING = 200;
 const SPREAD_LIMIT = 8192;
 
+/** Most of a file's numbers are glyph widths and coordinates, and the library's are costly to make. */
+const SMALL_INTEGERS = Array<PDFNumber | undefined>(4096).fill(undefined);
+
 const SPACE = 1;
 const DELIMITER = 2;
 const KINDS = new Uint8Array(256);
@@ -33,6 +36,8 @@ export interface ObjectHome {
   readonly context: PDFContext;
   /** Names by their spelling, since the library's own look-up is slow. */
   readonly names: Map<string, PDFName>;
+  /** Collects every dictionary that is read. */
+  readonly dicts?: PDFDict[];
   reference(objectNumber: number): PDFObject;
 }
 
@@ -97,7 +102,7 @@ export class SyntaxReader {
         if (this.bytes[this.position + 1] === LESS) return this.takeDict(depth);
         return this.finishString(this.takeHexString());
       default:
-        return (isDigit(byte) && this.takeReference()) || this.takeWordValue();
+        return (isDigit(byte) && this.takeReferenceOrSmallInteger()) || this.takeWordValue();
     }
   }
 
@@ -117,15 +122,19 @@ export class SyntaxReader {
     return word.startsWith('-') || word === '.' ? PDFNumber.of(0) : PDFNull;
   }
 
-  private takeReference(): PDFObject | undefined {
+  private takeReferenceOrSmallInteger(): PDFObject | undefined {
     const start = this.position;
     const number = this.takeInteger()!;
+    const end = this.position;
     if (this.takeInteger() !== undefined && this.peek() === UPPER_R) {
       this.position++;
       return this.home.reference(number);
     }
-    this.position = start;
-    return undefined;
+    const isSmallInteger = number < SMALL_INTEGERS.length && KINDS[this.bytes[end]!] !== 0;
+    this.position = isSmallInteger ? end : start;
+    if (!isSmallInteger) return undefined;
+    SMALL_INTEGERS[number] ??= PDFNumber.of(number);
+    return SMALL_INTEGERS[number];
   }
 
   private takeName(): PDFName {
@@ -162,7 +171,9 @@ export class SyntaxReader {
       const key = this.takeValue(depth + 1);
       if (key instanceof PDFName && this.peek() !== GREATER) entries.set(key, this.takeValue(depth + 1));
     }
-    return PDFDict.fromMapWithContext(entries, this.home.context);
+    const dict = PDFDict.fromMapWithContext(entries, this.home.context);
+    this.home.dicts?.push(dict);
+    return dict;
   }
 
   private takeLiteralString(): PDFString {

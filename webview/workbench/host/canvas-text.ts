@@ -2,8 +2,6 @@ import type { TextPainter } from '#engine/fill/markup';
 
 const FAMILY = 'Helvetica, Arial, sans-serif';
 const MEASURING_PIXELS = 100;
-/** A line runs the way of its first letter. */
-const STARTS_RIGHT_TO_LEFT = /^\P{L}*[\p{Script=Hebrew}\p{Script=Arabic}\p{Script=Syriac}\p{Script=Thaana}]/u;
 
 export function createTextPainter(): TextPainter {
   const canvas = new OffscreenCanvas(1, 1);
@@ -14,10 +12,10 @@ export function createTextPainter(): TextPainter {
       context.font = `${MEASURING_PIXELS}px ${FAMILY}`;
       return context.measureText(text).width / MEASURING_PIXELS;
     },
-    paint(text, { fontSize, x, baseline, width, height }) {
+    paint(text, { direction, fontSize, x, baseline, width, height }) {
       Object.assign(canvas, { width, height });
       context.font = `${fontSize}px ${FAMILY}`;
-      context.direction = STARTS_RIGHT_TO_LEFT.test(text) ? 'rtl' : 'ltr';
+      context.direction = direction;
       context.textAlign = 'left';
       context.fillText(text, x, baseline);
       const rgba = context.getImageData(0, 0, width, height).data;

@@ -116,6 +116,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     minHeight: TOUCH_TARGET,
     marginVertical: -space.s,
   },

@@ -84,7 +84,7 @@ export function ImagesToPdfScreen(): ReactNode {
         <EmptyState
           icon={Images}
           title="No images yet"
-          message="Each image becomes a page. Where it was taken, and on what, is left out."
+          message="Each image becomes a page. Location and camera details are removed."
         >
           <Button label="Pick images" icon={ImagePlus} onPress={addPhotos} />
           <Button label="Pick files" kind="secondary" icon={FolderOpen} onPress={addFiles} />

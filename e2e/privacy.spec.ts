@@ -106,3 +106,42 @@ test('in a whole session, nothing leaves but the chosen files and the install id
     job,
   ]);
 });
+
+test('crash reports wait to be switched on, and hold no name, path or key', async ({ app }) => {
+  // The DSN is a build setting, so it is written into the bundle on its way to the page.
+  await app.page.route('**/entry-*.js', async (route) => {
+    const bundle = await (await route.fetch()).text();
+    const dsn = `${app.url.replace('//', '//public@')}/1`;
+    await route.fulfill({
+      contentType: 'text/javascript',
+      body: bundle.replace(/(sentryDsn\\?":\\?")/g, `$1${dsn}`),
+    });
+  });
+  const envelopes: string[] = [];
+  await app.page.route('**/api/1/envelope/**', (route) => {
+    envelopes.push(route.request().postData()!);
+    return route.abort();
+  });
+  await app.open();
+  await app.addPdfs({ 'Salary.pdf': await textPdf(['Pay']) });
+  await app.page.evaluate(() => {
+    const fail = () =>
+      Promise.reject(new RangeError(`Cannot move\n at /sdcard/Salary.pdf:1:1\n${'c0de'.repeat(8)}`));
+    Object.assign(FileSystemFileHandle.prototype, { move: fail });
+  });
+  const crash = async () => {
+    await app.tab('Files');
+    await app.menu('Salary.pdf', 'Convert');
+    await app.tap('Convert on this phone');
+    await expect(app.button('Retry')).toBeVisible();
+    await app.tap('Back');
+  };
+
+  await crash();
+  expect(envelopes).toEqual([]);
+  await app.tab('Settings');
+  await app.control('switch', 'Send crash reports').tap();
+  await crash();
+  await expect.poll(() => envelopes.join()).toContain('"type":"RangeError"');
+  expect(envelopes.join()).not.toMatch(/Salary|sdcard|c0dec0de|breadcrumbs|\/convert/);
+});

@@ -50,14 +50,16 @@ test('a job ends at the timeout', async () => {
   expect(await api.run(await slowPdf())).toMatchObject({ state: 'failed', code: 'timeout' });
 });
 
-test('slow jobs that fill every place make way for a small one', async () => {
+test('slow jobs that fill every place make way for a small one, and stop when their file is deleted', async () => {
   const { api } = await serve('--jobs 2');
   const fileKey = await api.upload(await slowPdf());
   const slow = [await api.startJob(fileKey), await api.startJob(fileKey)];
   expect((await api.run(letter)).state).toBe('done');
   const states = await Promise.all(slow.map(async (id) => (await api.status(id)).state));
   expect(states.sort()).toEqual(['processing', 'queued']);
-  for (const id of slow) await api.send('DELETE', `/jobs/${id}`);
+
+  await api.send('DELETE', `/files/${fileKey}`);
+  for (const id of slow) expect(await api.until(id)).toMatchObject({ state: 'failed', code: 'not-found' });
 });
 
 test('quotas count stored files and uploads under way', async () => {

@@ -7,5 +7,4 @@ export const convertMethods = {
     params: v.object({ file: LentFile, target: Target, password: v.optional(v.string()) }),
     result: v.object({ result: LentFile, report: ConversionReport }),
   },
-  unlockedCopy: { params: v.object({ file: LentFile, password: v.string() }), result: LentFile },
 };

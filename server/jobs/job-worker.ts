@@ -20,6 +20,7 @@ const LONG_RETRY_MS = 3_000;
 const SHUTDOWN_GRACE_MS = 5_000;
 
 const failure = (code: Outcome['code'], error: string): Outcome => ({ state: 'failed', code, error });
+const INPUT_GONE = failure('not-found', 'The uploaded file has expired or been deleted');
 
 /** Takes jobs from the queue and runs each in a sandbox. Long jobs get at most half of the places. */
 export class JobWorker {
@@ -93,7 +94,7 @@ export class JobWorker {
     const ended = await jobs.outcome(id);
     if (ended || !mayRun) return ended;
     const input = await files.find(order.fileKey);
-    if (!input) return failure('not-found', 'The uploaded file has expired or been deleted');
+    if (!input) return INPUT_GONE;
 
     const sandbox = this.#takeSandbox();
     try {
@@ -115,7 +116,7 @@ export class JobWorker {
   }
 
   async #supervise(id: string, order: JobOrder, sandbox: Sandbox): Promise<Outcome | undefined> {
-    const { jobs } = this.services;
+    const { jobs, files } = this.services;
     const started = Date.now();
     let [progress, recorded] = [0, 0];
     let end: SandboxEnd | undefined;
@@ -131,6 +132,7 @@ export class JobWorker {
       await Promise.race([running, setTimeout(CHECK_EVERY_MS)]);
       const cancelled = await jobs.outcome(id);
       if (cancelled) return cancelled;
+      if (!(await files.find(order.fileKey))) return INPUT_GONE;
       if (end) return outcomeOf(end);
 
       const elapsed = Date.now() - started;

@@ -1,7 +1,6 @@
 import type { Handlers } from '#contract/channel';
 import type { convertMethods } from '#contract/workbench/convert';
 import { convertPdf } from '#engine/convert';
-import { unlockPdf } from '#engine/merge/edit-copy';
 import type { EngineContext } from './host/engine-context';
 
 export const convertHandlers: Handlers<typeof convertMethods, EngineContext> = {
@@ -9,11 +8,5 @@ export const convertHandlers: Handlers<typeof convertMethods, EngineContext> = {
     const draft = await output(`result.${target}`);
     const report = await convertPdf({ source: source(file), target, password }, draft, task);
     return { result: await draft.finish(), report };
-  },
-
-  async unlockedCopy({ file, password }, { task, source, output }) {
-    const draft = await output(file.name);
-    await unlockPdf({ source: source(file), password }, draft, task);
-    return draft.finish();
   },
 };

@@ -25,7 +25,7 @@ interface Sending {
 
 function unlockedCopy({ document, password = '' }: Sending, signal: AbortSignal): Promise<string> {
   return withWorkbench({ urgency: 'work', signal }, async ({ lend, call, keep }) =>
-    keep(await call('unlockedCopy', { file: await lend(document), password })),
+    keep(await call('unlockPdf', { file: await lend(document), password })),
   );
 }
 

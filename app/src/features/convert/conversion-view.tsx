@@ -30,13 +30,12 @@ function Converted({ job, format }: { job: Job; format: string }): ReactNode {
     <Screen
       title="Convert"
       footer={
-        <>
-          {output && <Button label="Open" icon={ExternalLink} onPress={() => openDocument(output)} />}
-          {output && (
+        output && (
+          <>
+            <Button label="Open" icon={ExternalLink} onPress={() => openDocument(output)} />
             <Button label="Share" icon={Share} kind="secondary" onPress={() => showShareSheet([output])} />
-          )}
-          <Button label="Convert another" kind="plain" onPress={() => backToForm(job)} />
-        </>
+          </>
+        )
       }
     >
       <Text role="heading" variant="display">
@@ -56,6 +55,7 @@ function Converted({ job, format }: { job: Job; format: string }): ReactNode {
       )}
       {job.conversion &&
         noticesFor(job.conversion).map((notice) => <Notice key={notice.title} {...notice} />)}
+      <Button label="Convert another" kind="plain" onPress={() => backToForm(job)} />
     </Screen>
   );
 }
@@ -70,7 +70,7 @@ export function ConversionView({ job }: { job: Job }): ReactNode {
   ) : (
     <>
       <Button label="Retry" onPress={async () => router.setParams({ job: await retryJob(job.id) })} />
-      <Button label="Change options" kind="plain" onPress={() => backToForm(job)} />
+      <Button label="Choose again" kind="plain" onPress={() => backToForm(job)} />
     </>
   );
   return (

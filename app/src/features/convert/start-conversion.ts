@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { CodedError } from '#contract/errors';
 import type { Target } from '#contract/jobs';
 import type { Document } from '@/db/library-tables';
-import { openLockedPdf } from '../jobs/ask-password';
 import { startJob } from '../jobs/job-runner';
+import { openLockedPdf } from '../jobs/open-locked-pdf';
 
 /** The workbench holds the whole PDF in memory, and reads the result back to check it. */
 const PHONE_MEGABYTES = 50;
@@ -19,7 +19,7 @@ export async function startConversion(
   target: Target,
   place: 'phone' | 'server',
 ): Promise<void> {
-  const { password, pageCount = null } = await openLockedPdf(input, place);
+  const { password, pageCount = null } = await openLockedPdf(input, place, 'convert');
   if (place === 'phone' && !fitsPhone({ ...input, pageCount })) {
     throw new CodedError('too-large', `This phone converts PDFs of up to ${PHONE_LIMIT}`);
   }

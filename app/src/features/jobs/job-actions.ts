@@ -4,17 +4,17 @@ import type { Document } from '@/db/library-tables';
 import { files } from '@/platform/files';
 import { getDocument } from '../library/documents';
 import { addDocument } from '../library/own-documents';
-import { openLockedPdf } from './ask-password';
 import { getJob, resultUriOf, updateJob } from './job-records';
-import { hasPassword, restartJob } from './job-runner';
+import { passwordOf, restartJob } from './job-runner';
+import { openLockedPdf } from './open-locked-pdf';
 
 /** Resolves to the fresh job's id. Asks again for a password that a restart has lost. */
 export async function retryJob(id: string): Promise<string> {
   const job = await getJob(id);
   const input = job && (await getDocument(job.inputDocumentId));
   if (!job || !input) throw new CodedError('not-found', 'The PDF is no longer on this device');
-  if (hasPassword(job)) return restartJob(job);
-  return restartJob(job, (await openLockedPdf(input, job.serverUrl ? 'server' : 'phone')).password);
+  const place = job.serverUrl ? 'server' : 'phone';
+  return restartJob(job, passwordOf(job) ?? (await openLockedPdf(input, place, job.kind)).password);
 }
 
 /** Puts a compressed file in the library. */

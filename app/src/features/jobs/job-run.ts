@@ -1,3 +1,4 @@
+import type { CompressGoal } from '#contract/workbench/compress';
 import type { Job } from '@/db/job-tables';
 import type { Document } from '@/db/library-tables';
 import { reportError } from '@/platform/report-error';
@@ -14,10 +15,11 @@ export interface JobRun {
   report(state: Job['state'], fraction: number): void;
 }
 
-/** `hasFile` says whether there is a result at `resultUriOf(job)`. */
-export interface JobResult extends Partial<Pick<Job, 'conversion' | 'compression'>> {
-  hasFile: boolean;
-}
+/** The file, if there is one, is at `resultUriOf(job)`. */
+export type JobResult = Partial<Pick<Job, 'conversion' | 'compression'>>;
+
+export const goalOf = ({ level, maxBytes }: Job): CompressGoal =>
+  maxBytes ? { maxBytes } : { level: level ?? 'medium' };
 
 /** Writes to the database only when what the user sees would change. */
 export function progressReporter(id: string): JobRun['report'] {

@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { CodedError, type ErrorCode, errorCodeOf, messageOf } from '#contract/errors';
-import type { Level, Target } from '#contract/jobs';
+import type { Target } from '#contract/jobs';
+import type { CompressGoal } from '#contract/workbench/compress';
 import { db } from '@/db/database';
 import { type Job, jobs } from '@/db/job-tables';
 import type { Document } from '@/db/library-tables';
@@ -18,16 +19,13 @@ import { runOnPhone } from './run-on-phone';
 import { runOnServer } from './run-on-server';
 import { announce } from './show-job';
 
-export type Order =
-  | { kind: 'convert'; target: Target }
-  | { kind: 'compress'; level: Level }
-  | { kind: 'compress'; maxBytes: number };
+export type Order = { kind: 'convert'; target: Target } | ({ kind: 'compress' } & CompressGoal);
 
 /** After these a retry may well succeed, so the upload is left on the server for it to continue. */
 const PASSING_FAULTS: ErrorCode[] = ['unreachable', 'rate-limited', 'no-space'];
 
 const running = new Map<string, AbortController>();
-/** By job, for a retry. Never stored. */
+/** By job, for a retry or for previewing a compressed copy. Never stored. */
 const passwords = new Map<string, string>();
 
 async function inputOf({ inputDocumentId }: Job): Promise<Document> {
@@ -44,10 +42,11 @@ async function perform(job: Job, signal: AbortSignal): Promise<Partial<Job>> {
     input: () => inputOf(job),
     report: progressReporter(job.id),
   };
-  const { hasFile, ...reports } = await (job.serverUrl ? runOnServer(job.serverUrl, run) : runOnPhone(run));
+  const reports = await (job.serverUrl ? runOnServer(job.serverUrl, run) : runOnPhone(run));
   if (signal.aborted) throw new CodedError('cancelled', 'Cancelled');
   const done = { state: 'done', progress: 100, ...reports } as const;
-  if (!job.target) return { ...done, resultUri: hasFile ? resultUriOf(job) : null };
+  if (!job.target)
+    return { ...done, resultUri: reports.compression?.outcome === 'compressed' ? resultUriOf(job) : null };
   const output = await addDocument(resultUriOf(job), {
     name: job.inputName,
     mimeType: job.target,
@@ -69,7 +68,7 @@ async function run(job: Job): Promise<void> {
   const isNews = await advanceJob(job.id, ending);
 
   const ended = await getJob(job.id);
-  if (ended?.state === 'done') passwords.delete(job.id);
+  if (ended?.state === 'done' && !ended.resultUri) passwords.delete(job.id);
   if (ended && isNews) announce(ended);
   if (!ended?.resultUri) await files.remove(resultUriOf(job));
   const mayContinue = ended?.errorCode && PASSING_FAULTS.includes(ended.errorCode);
@@ -109,10 +108,10 @@ export async function cancelJob(id: string): Promise<void> {
   await advanceJob(id, { state: 'cancelled' });
 }
 
-export const hasPassword = ({ id }: Job): boolean => passwords.has(id);
+export const passwordOf = ({ id }: Job): string | undefined => passwords.get(id);
 
 /** A fresh job, which takes over the old one's upload. */
-export async function restartJob(old: Job, password = passwords.get(old.id)): Promise<string> {
+export async function restartJob(old: Job, password?: string): Promise<string> {
   const { kind, inputDocumentId, inputName, target, level, maxBytes, fileKey } = old;
   // The user may have corrected the address since.
   const serverUrl = old.serverUrl && (currentServerUrl() ?? old.serverUrl);

@@ -1,22 +1,22 @@
 import { files } from '@/platform/files';
 import { withWorkbench } from '@/workbench/workbench';
 import { resultUriOf } from './job-records';
-import type { JobResult, JobRun } from './job-run';
+import { goalOf, type JobResult, type JobRun } from './job-run';
 
+/** The job stays queued until the workbench, which runs one at a time, reports on it. */
 export async function runOnPhone({ job, signal, password, input, report }: JobRun): Promise<JobResult> {
-  const { target } = job;
   const document = await input();
-  const context = { signal, progress: (fraction: number) => report('processing', fraction) };
-  context.progress(0);
-  if (!target) throw new Error('This job cannot run on the phone');
+  const progress = (fraction: number): void => report('processing', fraction);
 
-  return withWorkbench({ urgency: 'work', ...context }, async ({ lend, call, uriOf }) => {
-    const { result, report: conversion } = await call('convert', {
-      file: await lend(document),
-      target,
-      password,
-    });
-    await files.move(uriOf(result), resultUriOf(job));
-    return { hasFile: true, conversion };
+  return withWorkbench({ urgency: 'work', signal, progress }, async ({ lend, call, uriOf }) => {
+    const pdf = { file: await lend(document), password };
+    if (job.target) {
+      const converted = await call('convert', { ...pdf, target: job.target });
+      await files.move(uriOf(converted.result), resultUriOf(job));
+      return { conversion: converted.report };
+    }
+    const compressed = await call('compress', { ...pdf, goal: goalOf(job) });
+    await files.move(uriOf(compressed.result), resultUriOf(job));
+    return { compression: compressed.report };
   });
 }

@@ -6,11 +6,11 @@ import { download, keyIn } from '@/remote/transfer';
 import { getUpload, updateUpload } from '@/remote/uploads';
 import { useSettings } from '../settings/settings-store';
 import { advanceJob, resultUriOf, updateJob } from './job-records';
-import type { JobResult, JobRun } from './job-run';
+import { goalOf, type JobResult, type JobRun } from './job-run';
 import { untilEnded } from './remote-status';
 
 async function submit(connection: Connection, { job, password, input, report }: JobRun): Promise<string> {
-  const { id, kind, target, level, maxBytes } = job;
+  const { id, kind, target } = job;
   report('uploading', job.progress / 100);
   const fileKey = await sendDocument(connection, {
     document: await input(),
@@ -22,7 +22,7 @@ async function submit(connection: Connection, { job, password, input, report }: 
   });
 
   const earlierJobId = (await getUpload(fileKey))?.remoteJobId;
-  const order = target ? { target } : maxBytes ? { maxBytes } : { level };
+  const order = target ? { target } : goalOf(job);
   const json = { kind, ...order, fileKey, installId: useSettings.getState().installId };
   const headers = { [IDEMPOTENCY_HEADER]: id };
   const { jobId } = await askJson(connection, { method: 'POST', path: '/jobs', headers, json }, JobReply);
@@ -48,7 +48,7 @@ export async function runOnServer(serverUrl: string, run: JobRun): Promise<JobRe
     throw new CodedError(status.code ?? 'check-failed', status.error ?? 'The server cancelled this job');
   }
   const { resultUrl, resultBytes, conversion, compression } = status;
-  if (compression && compression.outcome !== 'compressed') return { hasFile: false, compression };
+  if (compression && compression.outcome !== 'compressed') return { compression };
   if (!resultUrl || !resultBytes) throw new CodedError('not-found', 'The result has expired on the server');
 
   await download(connection, {
@@ -57,5 +57,5 @@ export async function runOnServer(serverUrl: string, run: JobRun): Promise<JobRe
     size: resultBytes,
     progress: (fraction) => report('downloading', fraction),
   });
-  return { hasFile: true, conversion, compression };
+  return { conversion, compression };
 }

@@ -1,11 +1,12 @@
 import { EngineError } from './errors';
-import { type ByteSource, type OutputFile, subtask, type Task } from './host';
+import { type ByteSource, type Host, type OutputFile, subtask, type Task } from './host';
 import type { Notice, Writer } from './office/conversion';
 import { OfficePackage } from './office/ooxml/office-package';
 import { PictureStore } from './office/pictures';
 import { TextCheck } from './office/text-check';
 import { openDocument, type PdfDocument } from './pdf/open-document';
 import type { PageContent } from './pdf/page-content';
+import { type PageService, pageServiceOf } from './pdf/page-service';
 import { readPages, usualPageSize } from './pdf/read-pages';
 import { assertOcrFits } from './pdf/scans/time-budget';
 
@@ -37,6 +38,8 @@ const WRITERS: Record<ConversionTarget, () => Promise<Writer>> = {
 const MEDIA_FOLDERS = { docx: 'word/media', xlsx: 'xl/media', pptx: 'ppt/media' };
 /** The share of the progress bar before the result is checked. */
 const WRITING_SHARE = 0.97;
+/** A shorter document is done before more threads would have started. */
+const MIN_PAGES_FOR_THREADS = 32;
 
 /** Converts a PDF page by page, then reopens the result to see that the text is in it. */
 export async function convertPdf(
@@ -48,14 +51,27 @@ export async function convertPdf(
   const document = await open();
   try {
     await assertOcrFits(open, document.pageCount, request.timeBudgetSeconds ?? Infinity, task);
-    return await convertDocument(document, request.target, output, task);
+    const service = await openService(document, request, task.host);
+    return await convertDocument(document, service, request.target, output, task).finally(service.close);
   } finally {
     document.close();
   }
 }
 
+async function openService(
+  document: PdfDocument,
+  { source, password }: ConversionRequest,
+  host: Host,
+): Promise<PageService> {
+  const { path, name } = source;
+  return path && host.openOnThreads && document.pageCount >= MIN_PAGES_FOR_THREADS
+    ? host.openOnThreads({ path, name, password })
+    : pageServiceOf(document, host.codec);
+}
+
 async function convertDocument(
   document: PdfDocument,
+  service: PageService,
   target: ConversionTarget,
   output: OutputFile,
   task: Task,
@@ -66,18 +82,14 @@ async function convertDocument(
   const notices = new Set<Notice>();
   const check = new TextCheck();
   const office = new OfficePackage(output, name);
-  const pictures = new PictureStore(
-    document,
-    office,
-    task.host.codec,
-    MEDIA_FOLDERS[target],
-    (index, words) => check.excuse(index, words),
+  const pictures = new PictureStore(service, office, MEDIA_FOLDERS[target], (index, words) =>
+    check.excuse(index, words),
   );
 
   async function* pages(): AsyncGenerator<PageContent> {
     // A slide keeps its page's proportions; a document reads better with sideways pages set upright.
     const options = { upright: target !== 'pptx' };
-    for await (const page of readPages(document, options, subtask(task, 0, WRITING_SHARE))) {
+    for await (const page of readPages(document, service, options, subtask(task, 0, WRITING_SHARE))) {
       if (page.origin === 'ocr') ocrPages.push(page.index + 1);
       if (page.doubtful) doubtful.add(page.index);
       check.sample(page);
@@ -95,7 +107,6 @@ async function convertDocument(
     markDoubtful: (index) => doubtful.add(index),
     notify: (notice) => notices.add(notice),
   });
-  await pictures.flush();
   await office.finish(name.replace(/\.pdf$/i, ''));
 
   const { missing, judged } = await check.run(await output.reopen());

@@ -1,9 +1,12 @@
 import type { OcrRunner } from './ocr/ocr-page';
+import type { PageService } from './pdf/page-service';
 
 /** What the engine needs from wherever it runs. Node and the workbench each supply it once. */
 export interface Host {
   readonly codec: ImageCodec;
   readonly ocr: OcrRunner;
+  /** Where there are threads and files: opens a PDF again, to be read beside the caller's own work. */
+  openOnThreads?(file: { path: string; name: string; password: string | undefined }): Promise<PageService>;
   loadAsset(name: EngineAsset): Promise<Uint8Array>;
 }
 
@@ -26,6 +29,8 @@ export interface ByteSource {
   /** What the user calls the file; errors name it. */
   readonly name: string;
   readonly size: number;
+  /** Where another thread can open it, if it is a file on disk. */
+  readonly path?: string;
   /** Reads a range, by default the whole file. Shorter than asked only at the file's end. */
   read(position?: number, length?: number): Promise<Uint8Array>;
   /** For PDFium, which cannot wait. Node reads from disk; the workbench loads the whole file. */

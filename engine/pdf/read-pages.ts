@@ -2,8 +2,9 @@ import type { Task } from '../host';
 import { commonest } from '../layout/statistics';
 import { pace } from '../pace';
 import type { PdfDocument } from './open-document';
-import type { PageContent } from './page-content';
-import { type DrawnPage, readPage } from './read-page';
+import type { PageContent, TextStyle } from './page-content';
+import type { PageService } from './page-service';
+import { type DrawnPage, stylesOf } from './read-page';
 import { type PageSize, pageSize } from './render-page';
 import { kindOf } from './scans/page-kind';
 
@@ -22,6 +23,7 @@ export function usualPageSize(document: PdfDocument): PageSize {
 /** A document's pages in order. Scans are read by OCR, as many at once as the host allows. */
 export async function* readPages(
   document: PdfDocument,
+  service: PageService,
   options: { upright: boolean },
   task: Task,
 ): AsyncGenerator<PageContent> {
@@ -31,13 +33,15 @@ export async function* readPages(
     (ahead[0]!.isSlow &&
       ahead.length < MAX_PAGES_AHEAD &&
       ahead.filter(({ isSlow }) => isSlow).length <= task.host.ocr.concurrency);
+  const nextDrawnPage = drawnPagesOf(document, service, options);
   const stopped = new AbortController();
   const ocrTask = { ...task, signal: AbortSignal.any([task.signal, stopped.signal]) };
   try {
     for (let done = 0, next = 0; done < document.pageCount; done++) {
       while (next < document.pageCount && hasRoom()) {
         await pace(task);
-        const page = readPage(document, next++, options);
+        const page = await nextDrawnPage();
+        next++;
         const kind = kindOf(page);
         if (kind === 'text') ahead.push({ page: withOwnText(page), isSlow: false });
         else {
@@ -54,6 +58,26 @@ export async function* readPages(
   } finally {
     stopped.abort();
   }
+}
+
+/** Gives the next page at each call, having asked for those after it. */
+function drawnPagesOf(document: PdfDocument, service: PageService, options: { upright: boolean }) {
+  const styles = stylesOf(document);
+  const asked: Promise<DrawnPage>[] = [];
+  let next = 0;
+  return async (): Promise<DrawnPage> => {
+    while (next < document.pageCount && asked.length <= service.readAhead)
+      asked.push(service.readPage(next++, options));
+    void Promise.allSettled(asked);
+    const page = await asked.shift()!;
+    // A page from another thread comes with copies of its styles.
+    const own = new Map<TextStyle, TextStyle>();
+    for (const word of page.words) {
+      if (!own.has(word.style)) own.set(word.style, styles.intern(word.style));
+      word.style = own.get(word.style)!;
+    }
+    return page;
+  };
 }
 
 function withOwnText(page: DrawnPage): PageContent {

@@ -30,6 +30,7 @@ export async function diskSource(path: string, name = basename(path)): Promise<B
   return {
     name,
     size,
+    path,
     async read(position = 0, length = size) {
       const bytes = new Uint8Array(Math.max(0, Math.min(length, size - position)));
       const reader = openReader(path);

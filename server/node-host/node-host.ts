@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import type { EngineAsset, Host } from '#engine/host';
 import { ocrThreads } from './ocr-threads';
 import { packageFile } from './package-file';
+import { startPageThreads } from './page-threads';
 import { sharpCodec } from './sharp-codec';
 
 const ASSET_FILES: Record<EngineAsset, string> = {
@@ -13,5 +14,6 @@ const ASSET_FILES: Record<EngineAsset, string> = {
 export const nodeHost: Host = {
   codec: sharpCodec,
   ocr: ocrThreads,
+  openOnThreads: startPageThreads,
   loadAsset: (name) => readFile(packageFile(ASSET_FILES[name])),
 };

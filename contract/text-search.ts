@@ -98,7 +98,7 @@ export function findMatches(text: string, foldedQuery: string): TextRange[] {
 
 /** A match with the words around it, on one line. */
 export function snippetOf(text: string, { start, end }: TextRange): Snippet {
-  const oneLine = (part: string): string => part.replace(/\s+/g, ' ');
+  const oneLine = (part: string): string => part.replace(/-\n(?=\p{Ll})/gu, '').replace(/\s+/g, ' ');
   const before = oneLine(text.slice(Math.max(0, start - SNIPPET_BEFORE), start));
   const after = oneLine(text.slice(end, end + SNIPPET_AFTER));
   return {

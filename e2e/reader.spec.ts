@@ -51,6 +51,9 @@ test('zoom and place outlast turning the phone, losing the page and restarting t
   const reader = await Reader.open(app, 'Book.pdf', await numberedPdf(30));
   await reader.goTo(20);
   await reader.expectSharp(20);
+  await app.tap('More');
+  await app.tap('Night mode');
+  await expect(reader.sheet(20).locator('.pictures')).toHaveCSS('filter', /invert/);
   const fit = await widthOf(reader, 20);
   const expectZoom = (zoom: number) =>
     expect.poll(async () => (await widthOf(reader, 20)) / fit).toBeCloseTo(zoom, 1);

@@ -10,6 +10,8 @@
     <link rel="apple-touch-icon" href="/icon.png" />
     <style>
       html, body, #root { height: 100%; overscroll-behavior: none; }
+      /* Hidden overflow could still be scrolled by focusing something in a sheet that is sliding in. */
+      #root { overflow: clip; }
       body { overflow: hidden; background: #f7f9f5; }
       #root { display: flex; }
       @media (prefers-color-scheme: dark) { body { background: #0e1512; } }

@@ -5,7 +5,8 @@ import { scratchFolder } from '#testing/scratch';
 
 export const LAUNCH_OPTIONS = {
   executablePath: findProgram(...CHROMIUM_NAMES),
-  args: ['--disable-gpu', '--disable-quic', '--disable-sync'],
+  // Emulation alone would leave sandboxed frames, which run in a process of their own, at one pixel a point.
+  args: ['--disable-gpu', '--disable-quic', '--disable-sync', '--force-device-scale-factor=2'],
 };
 
 export const PHONE = {

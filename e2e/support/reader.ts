@@ -51,7 +51,10 @@ export class Reader {
     return moveFingers(this.app.page, [[from, to]], { holdMs: 250, steps: 10 });
   }
 
-  /** Two fingers about a point, from one distance apart to another. */
+  /**
+   * Two fingers about a point, from one distance apart to another. After it Chromium's emulation sends
+   * every touch to the viewer's frame, so reload before tapping the app's own controls.
+   */
   pinch({ x, y }: Point, from: number, to: number, steps = 10) {
     const finger = (side: number): [Point, Point] => [
       { x: x + (side * from) / 2, y },

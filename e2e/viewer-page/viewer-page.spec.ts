@@ -67,7 +67,7 @@ for (const engine of ['Chromium', 'WebKit']) {
       expect(app.told.searchChanged).toMatchObject({ count: 2, current: 0, progress: 1 });
       expect(await app.call('listHits', 10)).toEqual([
         { page: 2, before: 'iiiiiiii ', match: 'Résumé', after: '' },
-        { page: 3, before: 'My ', match: 're- sume', after: ' is long' },
+        { page: 3, before: 'My ', match: 'resume', after: ' is long' },
       ]);
       const [mark, page] = [await boxOf('[data-page="2"] mark.current'), await boxOf('[data-page="2"]')];
       // In 12-point Helvetica, eight letters i and a space are 24.6 points long.

@@ -42,6 +42,9 @@ export class MarkupEditor {
     const { stage, scroller } = viewport;
     stage.addEventListener('click', (event) => this.#tapped(event));
     stage.addEventListener('pointerdown', (event) => this.#highlightFrom(event));
+    stage.addEventListener('focusin', ({ target }) => {
+      if (!(target as Element).closest('.mark')) this.#select(undefined);
+    });
     stage.addEventListener('focusout', () => {
       this.#typingAt = undefined;
     });

@@ -140,8 +140,8 @@ export class MarkElement {
       element.onlostpointercapture = () => {
         element.onpointermove = element.onlostpointercapture = null;
         if (!this.#dragged) return;
-        this.actions.select(start.id);
         this.actions.change(this.#mark);
+        this.actions.select(start.id);
       };
     };
     element.onkeydown = (event) => {

@@ -36,7 +36,7 @@ function Obstacle(): ReactNode {
 /** Stands in front of the page until it has a document to show. */
 function Cover({ title }: { title: string }): ReactNode {
   return (
-    <View style={[StyleSheet.absoluteFill, { backgroundColor: useColours().well }]}>
+    <View style={[StyleSheet.absoluteFill, { backgroundColor: useColours().ground }]}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.cover}>
         <Obstacle />
       </ScrollView>

@@ -6,12 +6,14 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import List from 'lucide-react-native/icons/list';
 import Search from 'lucide-react-native/icons/search';
 import Share from 'lucide-react-native/icons/share';
+import Signature from 'lucide-react-native/icons/signature';
 import type { ReactNode } from 'react';
 import type { Document } from '@/db/library-tables';
 import { IconButton } from '@/ui/button';
 import { goBack } from '@/ui/screen';
 import { showShareSheet } from '../share/share-sheet';
 import { Bar, BarButton, BarTitle } from './bar';
+import { startFilling } from './fill/fill-state';
 import { PageIndicator } from './page-indicator';
 import { openSearch, toggleMode } from './reader-actions';
 import { useReader } from './reader-state';
@@ -39,6 +41,7 @@ export function ReadingBars({ document }: { document: Document }): ReactNode {
           label={isSingle ? 'Continuous' : 'Single page'}
           onPress={toggleMode}
         />
+        <BarButton icon={Signature} label="Fill & sign" onPress={startFilling} />
       </Bar>
     </>
   );

@@ -4,7 +4,8 @@ import { openSheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { attempt } from '@/ui/toast';
 import { handlersOf } from '@/workbench/lend-files';
-import { recordChange } from './fill/fill-state';
+import { getIndexedPageTexts } from '../content-search/indexed-text';
+import { recordChange, startFilling } from './fill/fill-state';
 import { offerAddress, rememberPlace } from './reader-actions';
 import { useReader } from './reader-state';
 import { currentLoan } from './visit';
@@ -20,7 +21,8 @@ export const viewerHandlers: Handlers<typeof viewerHostMethods> = {
   },
 
   touched(how) {
-    useReader.setState(({ barsShown }) => ({ barsShown: how === 'tap' && !barsShown }));
+    if (how === 'form-field') startFilling();
+    else useReader.setState(({ barsShown }) => ({ barsShown: how === 'tap' && !barsShown }));
   },
 
   jumped: rememberPlace,
@@ -32,5 +34,9 @@ export const viewerHandlers: Handlers<typeof viewerHostMethods> = {
   },
 
   markupChanged: ({ markup, step }) => recordChange(markup, step),
-  indexedTexts: () => null,
+
+  indexedTexts({ firstPage, count }) {
+    const { document } = useReader.getState();
+    return document && getIndexedPageTexts(document.id, firstPage, count);
+  },
 };

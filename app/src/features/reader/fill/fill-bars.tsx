@@ -8,8 +8,10 @@ import { confirm } from '@/ui/dialogs';
 import { Text } from '@/ui/text';
 import { space, TOUCH_TARGET, useColours } from '@/ui/theme';
 import { attempt } from '@/ui/toast';
+import { saveFilledCopy } from '../../save/save-filled-copy';
 import { Bar, BarButton, BarTitle } from '../bar';
 import { PageIndicator } from '../page-indicator';
+import { useReader } from '../reader-state';
 import { useDismiss } from '../use-dismiss';
 import { callViewer } from '../viewer-link';
 import { finishFilling, isEmpty, type ToolName, undo, useFill } from './fill-state';
@@ -26,6 +28,13 @@ async function askToLeave(): Promise<void> {
   if (!markup || isEmpty(markup) || (await confirm({ ...question, danger: true }))) finishFilling();
 }
 
+async function saveCopy(document: Document): Promise<void> {
+  const { markup } = useFill.getState();
+  if (!markup) return;
+  await saveFilledCopy(document, markup, useReader.getState().password);
+  finishFilling();
+}
+
 async function drawSignature(): Promise<void> {
   useFill.setState({ tool: null });
   await editSignature();
@@ -37,10 +46,11 @@ async function choose(name: ToolName): Promise<void> {
   else useFill.setState(({ tool }) => ({ tool: tool === name ? null : name }));
 }
 
-export function FillBars(_: { document: Document }): ReactNode {
+export function FillBars({ document }: { document: Document }): ReactNode {
   const { accentSoft } = useColours();
   const tool = useFill((state) => FILL_TOOLS.find(({ name }) => name === state.tool));
   const canUndo = useFill(({ history }) => history.length > 0);
+  const canSave = useFill(({ markup }) => markup !== null && !isEmpty(markup));
   useDismiss(askToLeave);
   useEffect(() => attempt(() => callViewer('setTool', tool?.inPage() ?? null)), [tool]);
 
@@ -58,7 +68,12 @@ export function FillBars(_: { document: Document }): ReactNode {
         <IconButton icon={X} label="Close fill and sign" onPress={askToLeave} />
         <BarTitle>Fill & sign</BarTitle>
         <IconButton icon={Undo2} label="Undo" disabled={!canUndo} onPress={undo} />
-        <Button label="Save copy" style={styles.save} />
+        <Button
+          label="Save copy"
+          disabled={!canSave}
+          onPress={() => saveCopy(document)}
+          style={styles.save}
+        />
       </Bar>
       <Bar edge="bottom" above={hint ?? <PageIndicator />}>
         {FILL_TOOLS.map(({ name, icon, label }) => (

@@ -51,6 +51,8 @@ export interface TableRow {
   height: number;
   /** It repeats at the top of each page. */
   isHeader: boolean;
+  /** It runs over a page end. */
+  maySplit?: boolean;
   /** The cells that start in this row. */
   cells: Cell[];
 }

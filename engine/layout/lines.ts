@@ -98,3 +98,10 @@ export function movedLine(line: Line, dx: number, dy: number): Line {
   });
   return { ...moved(line), words: line.words.map(moved) };
 }
+
+export function wordsOfLines(lines: readonly Line[]): MarkedWord[] {
+  // Several times faster than flatMap, and every word of the document comes through here more than once.
+  const words: MarkedWord[] = [];
+  for (const line of lines) for (const word of line.words) words.push(word);
+  return words;
+}

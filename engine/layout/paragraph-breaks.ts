@@ -1,4 +1,5 @@
 import { centreX, widthOf } from '../geometry';
+import { wordsOfLines } from './lines';
 import { splitMarker } from './list-markers';
 import type { Frame, Line } from './model';
 import { HANGUL, isRightToLeft, UNSPACED } from './scripts';
@@ -74,7 +75,8 @@ function firstWordWidth({ words, size }: Line, rightToLeft: boolean): number {
 
 /** Sorts the lines of one frame into paragraphs. */
 export function breakIntoParagraphs(lines: Line[], frame: Frame): Line[][] {
-  const rightToLeft = isRightToLeft(lines.flatMap((line) => line.words));
+  if (lines.length < 2) return lines.map((line) => [line]);
+  const rightToLeft = isRightToLeft(wordsOfLines(lines));
   const rows = lines.map((line) => rowOf(line, frame, rightToLeft));
   const paragraphs: Line[][] = [];
   let first = 0;

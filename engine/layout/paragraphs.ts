@@ -1,5 +1,5 @@
 import { centreX, unionOf, widthOf } from '../geometry';
-import { mainStyleOf } from './lines';
+import { mainStyleOf, wordsOfLines } from './lines';
 import { splitMarker } from './list-markers';
 import type { Alignment, Frame, Line, Paragraph } from './model';
 import { breakIntoParagraphs } from './paragraph-breaks';
@@ -33,7 +33,7 @@ interface ParagraphOptions {
 }
 
 export function paragraphOf(printed: Line[], frame: Frame, options: ParagraphOptions = {}): Paragraph {
-  const words = printed.flatMap((line) => line.words);
+  const words = wordsOfLines(printed);
   const rightToLeft = isRightToLeft(words);
   const style = mainStyleOf(words);
   const lastWithoutLeader = withoutLeader(printed.at(-1)!);
@@ -49,9 +49,13 @@ export function paragraphOf(printed: Line[], frame: Frame, options: ParagraphOpt
     stops.length > 0 && printed.length === 1
       ? natural
       : alignmentOf(printed, frame, natural, options.neighbours);
+  const { left, top, right, bottom } = unionOf(printed);
   const paragraph: Paragraph = {
     kind: 'paragraph',
-    ...unionOf(printed),
+    left,
+    top,
+    right,
+    bottom,
     frame,
     printed,
     lines,
@@ -66,7 +70,7 @@ export function paragraphOf(printed: Line[], frame: Frame, options: ParagraphOpt
     lineHeight:
       lines.length > 1
         ? (lines.at(-1)!.baseline - lines[0]!.baseline) / (lines.length - 1)
-        : SINGLE_SPACING * Math.max(...lines[0]!.words.map((word) => word.style.size)),
+        : SINGLE_SPACING * lines[0]!.words.reduce((most, word) => Math.max(most, word.style.size), 0),
     tabs: stops,
   };
   setIndents(paragraph);

@@ -11,7 +11,10 @@ export function commonest<Item, Value>(
     const value = valueFor(item);
     const total = (totals.get(value) ?? 0) + weightFor(item);
     totals.set(value, total);
-    if (total > bestTotal) [best, bestTotal] = [value, total];
+    if (total > bestTotal) {
+      best = value;
+      bestTotal = total;
+    }
   }
   return best;
 }

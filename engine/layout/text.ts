@@ -1,5 +1,5 @@
 import { overlapX } from '../geometry';
-import { groupLines, scriptOf } from './lines';
+import { groupLines, scriptOf, wordsOfLines } from './lines';
 import type { Line, MarkedWord, Marks, Run } from './model';
 import { HANGUL, inLogicalOrder, isRightToLeft, UNSPACED } from './scripts';
 
@@ -57,7 +57,7 @@ export interface RunOptions {
 
 /** Joins the lines of one paragraph into runs of equal formatting, in logical order. */
 export function runsOf(lines: readonly Line[], options: RunOptions = {}): Run[] {
-  const rightToLeft = isRightToLeft(lines.flatMap((line) => line.words));
+  const rightToLeft = isRightToLeft(wordsOfLines(lines));
   // Korean may be broken within a word; where some lines end in a drawn space, the others do not end a word.
   const splitsHangul =
     HANGUL.test(lines[0]?.words.at(-1)?.text ?? '') &&

@@ -121,7 +121,8 @@ function piecesOf(block: TextBlock, fonts: FontBook): Piece[] {
         pieces.at(-1)!.width +=
           setWidth(text, word, face) + (face.advances ? text.length * (word.letterSpacing ?? 0) : 0);
         pieces.at(-1)!.characters += text.length;
-        [canBreak, space] = [true, 0];
+        canBreak = true;
+        space = 0;
       }
       previous = word;
     }

@@ -1,11 +1,11 @@
-import type { Block, TableBlock, TableRow, TextBlock } from '../blocks';
+import type { Block, Cell, TableBlock, TableRow, TextBlock } from '../blocks';
 import { movedLine } from '../lines';
 import type { Column } from '../page/page-layout';
 import { heightInFlow, holdsOnlyPictures } from '../page/stack';
 import { breakIntoParagraphs, SENTENCE_END } from '../paragraph-breaks';
 import { paragraphOf } from '../paragraphs';
 import { commonest, isNear } from '../statistics';
-import { continuationOf } from '../tables/continuation';
+import { continuationOf, cutsRow } from '../tables/continuation';
 import { type HyphenRule, lineText, runsText } from '../text';
 
 /** Keeps the work per page bounded when a text has no paragraph ends at all. */
@@ -94,7 +94,7 @@ function joinParagraphs(last: TextBlock, next: TextBlock, hyphenRule: HyphenRule
   };
 }
 
-function joinTables(last: TableBlock, next: TableBlock, { kind, room, em }: Boundary): boolean {
+function joinTables(last: TableBlock, next: TableBlock, { kind, room, em, hyphenRule }: Boundary): boolean {
   const continuation =
     kind === 'page' && last.source && next.source && continuationOf(last.source, next.source);
   if (!continuation || next.spaceBefore > MAX_BLANK * em) return false;
@@ -108,8 +108,28 @@ function joinTables(last: TableBlock, next: TableBlock, { kind, room, em }: Boun
   if (room > next.rows[repeatedRows]!.height + MAX_BLANK * em) return false;
   if (!last.continues) for (const row of last.rows.slice(0, repeatedRows)) row.isHeader = true;
   next.rows = next.rows.slice(repeatedRows);
+  if (room < MAX_BLANK * em && last.rows.length > 0 && cutsRow(last.source!, next.source!, repeatedRows)) {
+    mendRow(last.rows.at(-1)!, next.rows, hyphenRule);
+  }
   next.continues = true;
   next.spaceBefore = 0;
 
   return true;
+}
+
+/** Takes the first of `rows`, which is the rest of `head`, and adds its text to that row's cells. */
+function mendRow(head: TableRow, rows: TableRow[], hyphenRule: HyphenRule): void {
+  const cellAbove = (cell: Cell): Cell | undefined => head.cells.find(({ column }) => column === cell.column);
+  if (!rows[0]!.cells.every(cellAbove)) return;
+  head.maySplit = true;
+  for (const cell of rows.shift()!.cells) {
+    const above = cellAbove(cell)!;
+    const [last, next] = [above.blocks.at(-1), cell.blocks[0]];
+    const whole =
+      last?.kind === 'paragraph' && next?.kind === 'paragraph' && joinParagraphs(last, next, hyphenRule);
+    above.blocks = whole
+      ? [...above.blocks.slice(0, -1), whole, ...cell.blocks.slice(1)]
+      : [...above.blocks, ...cell.blocks];
+    above.verticalAlign = 'top';
+  }
 }

@@ -3,7 +3,7 @@ import type { Block, PageNumber, PageSetup, Section } from '../blocks';
 import type { FontBook } from '../fonts/font-book';
 import type { Frame } from '../model';
 import { slicesOf } from '../page/column-blocks';
-import { linesIn, wordsOf } from '../page/items';
+import { linesIn, wordsIn, wordsOf } from '../page/items';
 import { shrinkFactorOf, shrinkPage } from '../page/oversize';
 import { layOutPage, type PageLayout, settlePage } from '../page/page-layout';
 import { type PreparedPage, preparePage, preparePlainPage } from '../page/prepare-page';
@@ -50,12 +50,15 @@ export interface DocumentPart {
 export async function* layOutDocument(
   pages: AsyncIterable<PageContent> | Iterable<PageContent>,
   fonts: FontBook,
+  /** Hears of each page as soon as its pictures are known. */
+  onPage?: (page: SourcePage) => void,
 ): AsyncGenerator<DocumentPart> {
   const document = new DocumentLayout(fonts);
   let batch: SourcePage[] = [];
   for await (const printed of pages) {
     const page = sourcePageOf(printed);
     if (batch[0] && !isSameSize(batch[0].content, page.content)) yield document.add(batch.splice(0));
+    onPage?.(page);
     fonts.learn(page.content.words);
     if (batch.push(page) === BATCH_PAGES) {
       yield document.add(batch, BATCH_PAGES - CARRIED_PAGES);
@@ -164,7 +167,10 @@ class DocumentLayout {
       const [page, number, frame] = [known[at]!, numbers[at]!, frames[at]!];
       const layout = layOutPage(page.prepared, { ...part, number }, groups[at]!, frame, shared);
       if (keepsText(layout)) return layout;
-      Object.assign(page, { prepared: preparePlainPage(page.content), isDoubtful: true });
+      Object.assign(page, {
+        prepared: preparePlainPage(page.content, page.prepared.figures),
+        isDoubtful: true,
+      });
       const body = page.prepared.items;
       return layOutPage(
         page.prepared,
@@ -189,7 +195,7 @@ class DocumentLayout {
 /** The style of most running text, or of the tables where there is little else. */
 function bodyStyleOf(pages: PreparedPage[]): TextStyle | undefined {
   const items = pages.flatMap((page) => page.items);
-  const prose = linesIn(items).flatMap((line) => line.words);
+  const prose = wordsIn(items);
   const words = prose.length > 60 * pages.length ? prose : items.flatMap(wordsOf);
   const size = commonest(
     words,

@@ -58,6 +58,8 @@ export function dropStrayMarkers(blocks: TextBlock[], hyphenRule: HyphenRule): v
       marked
         .slice(Math.max(0, at - SIBLING_REACH), at + SIBLING_REACH)
         .some((other) => other !== block && test(other.marker!));
+    // A check box is there to be ticked, which a list's marker cannot be.
+    if (marker.text === '☐' || marker.text === '☒') return true;
     if (marker.readings.length === 0) {
       return (
         /[-–—−*+]/.test(marker.text) && !isTabbed && !isVouchedFor((other) => other.text === marker.text)

@@ -3,7 +3,7 @@ import { groupLines } from '../lines';
 import { splitMarker } from '../list-markers';
 import type { Line } from '../model';
 import { isNear, sumOf } from '../statistics';
-import { type Item, linesIn, type Row, rowsOf, wordsIn } from './items';
+import { type Item, linesIn, membersOf, type Row, rowsOf, wordsIn } from './items';
 
 // Lengths are in ems of the body text.
 export const MIN_GUTTER = 0.7;
@@ -33,20 +33,20 @@ export function findColumns(items: Item[], em: number, splitsLeft = MAX_SPLITS):
   const rows = rowsOf(items);
   const split = splitsLeft > 0 ? bestSplit(rows, em) : undefined;
   if (!split) return [[items]];
-  const within = (from: number, to?: number): Item[] => rows.slice(from, to).flatMap((row) => row.members);
+
   const columns = sidesOf(rows, split).flatMap((side) => {
     const slices = findColumns(side, em, splitsLeft >> 2);
     return slices.length === 1 ? slices[0]! : [side];
   });
   return [
-    ...findColumns(within(0, split.from), em, splitsLeft - 1),
+    ...findColumns(membersOf(rows, 0, split.from), em, splitsLeft - 1),
     columns,
-    ...findColumns(within(split.to), em, splitsLeft - 1),
+    ...findColumns(membersOf(rows, split.to), em, splitsLeft - 1),
   ];
 }
 
 function sidesOf(rows: Row[], { from, to, x }: Split): [Item[], Item[]] {
-  const items = rows.slice(from, to).flatMap((row) => row.members);
+  const items = membersOf(rows, from, to);
   return [items.filter((item) => centreX(item) < x), items.filter((item) => centreX(item) >= x)];
 }
 
@@ -62,7 +62,11 @@ function bestSplit(rows: Row[], em: number): Split | undefined {
       );
     for (let from = 0, to = 0; from < rows.length; from = ++to) {
       while (to < rows.length && isClear(rows[to]!)) to++;
-      for (const split of to > from ? splitsWithin(rows, { from, to, x }, em) : []) {
+      const strip = rows.slice(from, to);
+      const isWorthTrying =
+        strip.some((row) => row.left < x && row.right > x) &&
+        strip.at(-1)!.bottom - strip[0]!.top + 1 > bestScore;
+      for (const split of isWorthTrying ? splitsWithin(rows, { from, to, x }, em) : []) {
         const [left, right] = sidesOf(rows, split).map(unionOf);
         // The tallest wins; between equals, the widest gutter.
         const score = rows[split.to - 1]!.bottom - rows[split.from]!.top + (right!.left - left!.right) / 100;
@@ -78,7 +82,7 @@ function gutterCandidates(rows: Row[], em: number): number[] {
   const counts = new Map<number, number>();
   const { left } = unionOf(rows);
   if (rows.every((row) => row.members.length === 1)) return [];
-  for (const item of rows.flatMap((row) => row.members)) {
+  for (const item of membersOf(rows)) {
     if (item.left - left < MIN_COLUMN_WIDTH * em) continue;
     const x = Math.floor(item.left * 2 - 0.01) / 2;
     counts.set(x, (counts.get(x) ?? 0) + heightOf(item));
@@ -116,17 +120,22 @@ function splitsWithin(rows: Row[], strip: Split, em: number): Split[] {
 }
 
 function cutWhereDrawnInOrder(rows: Row[], { from, to, x }: Split): Split[] {
-  const ordersIn = (row: Row): number[] => row.members.flatMap((item) => item.order ?? []);
   const earliestBelow: number[] = [];
   for (let at = to - 1, earliest = Infinity; at >= from; at--) {
-    earliestBelow[at - from] = earliest;
-    earliest = ordersIn(rows[at]!).reduce((a, b) => Math.min(a, b), earliest);
+    earliestBelow.push(earliest);
+    for (const { order } of rows[at]!.members) earliest = Math.min(earliest, order ?? earliest);
   }
+  earliestBelow.reverse();
   const parts: Split[] = [];
   for (let at = from, start = from, latest = -1; at < to; at++) {
-    latest = ordersIn(rows[at]!).reduce((a, b) => Math.max(a, b), latest);
+    for (const { order } of rows[at]!.members) latest = Math.max(latest, order ?? latest);
     if (latest > earliestBelow[at - from]!) continue;
-    if (at > start || rows[at]!.members.length > 1) parts.push({ from: start, to: at + 1, x });
+    if (
+      at > start ||
+      rows[at]!.bottom - rows[at]!.top > 1.5 * heightOf(rows[at]!.members[0]!) ||
+      rows[at]!.members.some((item) => item.kind !== 'text')
+    )
+      parts.push({ from: start, to: at + 1, x });
     start = at + 1;
   }
   return parts;

@@ -65,7 +65,7 @@ export function anchorFloats(floats: Float[], columns: Block[][], { body, height
     const distanceTo = (block: TextBlock): number =>
       Math.abs(float.top - block.top) +
       (block.top > float.top ? 5 : 0) +
-      (overlapX({ ...block, ...block.frame }, float) > 0 ? 0 : height);
+      (float.right > block.frame.left && float.left < block.frame.right ? 0 : height);
     const nearest = settled.reduce<TextBlock | undefined>(
       (best, block) => (best && distanceTo(best) <= distanceTo(block) ? best : block),
       undefined,

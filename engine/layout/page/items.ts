@@ -1,5 +1,6 @@
 import type { Box } from '../../geometry';
 import type { Figure } from '../figures/figure';
+import { wordsOfLines } from '../lines';
 import type { Line, MarkedWord } from '../model';
 import type { Table } from '../tables/table';
 
@@ -18,10 +19,25 @@ export type Item =
 
 export const boxOf = ({ left, top, right, bottom }: Box): Box => ({ left, top, right, bottom });
 
-export const linesIn = (items: readonly Item[]): Line[] =>
-  items.flatMap((item) => (item.kind === 'text' ? [item.line] : []));
+export function linesIn(items: readonly Item[]): Line[] {
+  const lines: Line[] = [];
+  for (const item of items) if (item.kind === 'text') lines.push(item.line);
+  return lines;
+}
 
-export const wordsIn = (items: readonly Item[]): MarkedWord[] => linesIn(items).flatMap((line) => line.words);
+export const wordsIn = (items: readonly Item[]): MarkedWord[] => wordsOfLines(linesIn(items));
+
+export function textItem(line: Line, order: number): Item {
+  return {
+    kind: 'text',
+    line,
+    left: line.left,
+    top: line.top,
+    right: line.right,
+    bottom: line.bottom,
+    order,
+  };
+}
 
 /** All of an item's words, those in cells included. */
 export function wordsOf(item: Item): MarkedWord[] {
@@ -47,7 +63,20 @@ export function rowsOf<Member extends Box>(members: readonly Member[]): Row<Memb
       row.left = Math.min(row.left, member.left);
       row.right = Math.max(row.right, member.right);
       row.bottom = Math.max(row.bottom, member.bottom);
-    } else rows.push({ ...boxOf(member), members: [member] });
+    } else
+      rows.push({
+        left: member.left,
+        top: member.top,
+        right: member.right,
+        bottom: member.bottom,
+        members: [member],
+      });
   }
   return rows;
+}
+
+export function membersOf(rows: readonly Row[], from = 0, to = rows.length): Item[] {
+  const items: Item[] = [];
+  for (let at = from; at < to; at++) for (const item of rows[at]!.members) items.push(item);
+  return items;
 }

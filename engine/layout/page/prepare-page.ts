@@ -9,7 +9,7 @@ import { findTables } from '../tables/find-tables';
 import type { Table } from '../tables/table';
 import { MIN_GUTTER } from './columns';
 import { findFormulas } from './formulas';
-import { boxOf, type Item } from './items';
+import { boxOf, type Item, textItem } from './items';
 import { PLAIN_STYLE, pictureWord, typeDrawnMarkers } from './stand-ins';
 
 /** In ems of the text beside it: the tallest picture that is set in a line, and its greatest distance. */
@@ -67,7 +67,7 @@ export function preparePage(content: PageContent): PreparedPage {
     else if (role === 'block') items.push({ kind: 'picture', figure, ...boxOf(figure), order: null });
   }
   for (const line of groupLines(words).flatMap((whole) => splitAtGaps(whole, MIN_GUTTER))) {
-    items.push({ kind: 'text', line, ...boxOf(line), order: order.get(line.words[0]!)! });
+    items.push(textItem(line, order.get(line.words[0]!)!));
   }
   const { index, turn, width, height } = page;
   const slanted = free(page.words).filter((word) => word.angle !== 0);
@@ -75,12 +75,14 @@ export function preparePage(content: PageContent): PreparedPage {
 }
 
 /** For a page that defeats the analysis: its lines from the top down, over its pictures. */
-export function preparePlainPage({ index, turn, width, height, words, images }: PageContent): PreparedPage {
-  const lines = groupLines(words.filter((word) => word.angle === 0));
-  const items = lines.map((line, order): Item => ({ kind: 'text', line, ...boxOf(line), order }));
-  const figures = images.map((image) => figureOf({ images: [image] }));
+export function preparePlainPage(
+  { index, turn, width, height, words, images }: PageContent,
+  figures = images.map((image) => figureOf({ images: [image] })),
+): PreparedPage {
+  const items = groupLines(words.filter((word) => word.angle === 0)).map(textItem);
   const slanted = words.filter((word) => word.angle !== 0);
-  return { index, turn, width, height, items, figures, backdrops: figures, shapes: [], slanted };
+  const backdrops = figures.filter((figure) => figure.words.length === 0);
+  return { index, turn, width, height, items, figures, backdrops, shapes: [], slanted };
 }
 
 /** Labels are painted into their drawing, unless they are wordy and are most of what the page says. */

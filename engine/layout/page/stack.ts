@@ -7,12 +7,8 @@ export const BASELINE = 0.8;
 /** In ems: a line any lower would clip its letters. */
 const MIN_LINE_HEIGHT = 0.95;
 
-export const textBlockOf = (paragraph: Paragraph): TextBlock => ({
-  ...paragraph,
-  spaceBefore: 0,
-  spaceAfter: 0,
-  floats: [],
-});
+export const textBlockOf = (paragraph: Paragraph): TextBlock =>
+  Object.assign(paragraph, { spaceBefore: 0, spaceAfter: 0, floats: [] });
 
 export const holdsOnlyPictures = ({ words }: Line): boolean => words.every((word) => word.marks?.picture);
 

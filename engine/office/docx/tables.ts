@@ -24,7 +24,7 @@ export function tableStartXml({ columnEdges, frame, padding }: TableBlock, float
 export function tableRowsXml(table: TableBlock, blocksXml: (blocks: Block[]) => string): string {
   /** Cells that reach down from a row above, with the number of rows that they still cover. */
   let merged: { cell: Cell; rows: number }[] = [];
-  const rows = table.rows.map(({ height, isHeader, cells }) => {
+  const rows = table.rows.map(({ height, isHeader, maySplit, cells }) => {
     const slots = [...merged, ...cells.map((cell) => ({ cell, rows: cell.rowSpan }))].sort(
       (a, b) => a.cell.column - b.cell.column,
     );
@@ -37,7 +37,7 @@ export function tableRowsXml(table: TableBlock, blocksXml: (blocks: Block[]) => 
     merged = slots.flatMap(({ cell, rows: left }) => (left > 1 ? [{ cell, rows: left - 1 }] : []));
     // Word adds the border above a row to its height.
     const border = Math.max(0, ...cells.map((cell) => cell.borders.top?.width ?? 0));
-    const whole = table.source && height < MAX_UNSPLIT_ROW ? '<w:cantSplit/>' : '';
+    const whole = table.source && !maySplit && height < MAX_UNSPLIT_ROW ? '<w:cantSplit/>' : '';
     return `<w:tr><w:trPr>${whole}<w:trHeight w:val="${Math.max(1, twips(height - border))}"/>${isHeader ? '<w:tblHeader/>' : ''}</w:trPr>${xml.join('')}</w:tr>`;
   });
   return rows.join('');

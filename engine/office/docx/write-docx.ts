@@ -1,14 +1,14 @@
 import type { Section } from '../../layout/blocks';
 import { type DocumentPart, layOutDocument } from '../../layout/document/lay-out-document';
 import { FontBook } from '../../layout/fonts/font-book';
-import { unshrinkFigure } from '../../layout/page/oversize';
-import type { Conversion, Writer } from '../conversion';
-import type { OpenPart } from '../ooxml/office-package';
+import type { Writer } from '../conversion';
+import type { OfficePackage, OpenPart } from '../ooxml/office-package';
 import { BlockWriter } from './block-writer';
 import type { Context } from './context';
 import { fontTableXml } from './font-table';
 import { FOOTNOTES_PATH, Footnotes } from './footnotes';
 import { Numbering } from './numbering';
+import { PagePictures } from './page-pictures';
 import { formatOf } from './run-format';
 import { Sections } from './sections';
 import { Styles } from './styles';
@@ -18,10 +18,24 @@ const DOCUMENT_PATH = 'word/document.xml';
 
 export const writeDocx: Writer = async (conversion) => {
   const fonts = new FontBook();
+  const pictures = new PagePictures(conversion.pictures);
   let writer: DocumentWriter | undefined;
-  for await (const part of layOutDocument(conversion.pages, fonts)) {
-    writer ??= new DocumentWriter(conversion, fonts, new Styles(formatOf(part.body, fonts)));
-    await writer.add(part);
+  try {
+    for await (const { pages, items, body } of layOutDocument(conversion.pages, fonts, (page) =>
+      pictures.request(page),
+    )) {
+      writer ??= new DocumentWriter(
+        conversion.office,
+        fonts,
+        new Styles(formatOf(body, fonts)),
+        pictures.stored,
+      );
+      for (const page of pages) if (page.isDoubtful) conversion.markDoubtful(page.content.index);
+      await pictures.waitFor(pages);
+      await writer.add(items);
+    }
+  } finally {
+    await pictures.settle();
   }
   await writer?.finish();
 };
@@ -34,12 +48,7 @@ class DocumentWriter {
   #section?: Section;
   #isSectionEmpty = false;
 
-  constructor(
-    readonly conversion: Conversion,
-    fonts: FontBook,
-    styles: Styles,
-  ) {
-    const { office } = conversion;
+  constructor(office: OfficePackage, fonts: FontBook, styles: Styles, pictures: Context['pictures']) {
     let lastId = 0;
     this.#context = {
       office,
@@ -49,7 +58,7 @@ class DocumentWriter {
       styles,
       numbering: new Numbering(fonts),
       footnotes: new Footnotes(office),
-      pictures: new WeakMap(),
+      pictures,
       nextId: () => ++lastId,
     };
     office.setMainPart(DOCUMENT_PATH);
@@ -59,13 +68,7 @@ class DocumentWriter {
     this.#sections = new Sections(this.#context);
   }
 
-  async add({ pages, items }: DocumentPart): Promise<void> {
-    for (const { prepared, factor, isDoubtful } of pages) {
-      const figures = prepared.figures.map((figure) => unshrinkFigure(figure, factor));
-      const stored = await this.conversion.pictures.store(prepared, figures);
-      for (const [at, figure] of prepared.figures.entries()) this.#context.pictures.set(figure, stored[at]!);
-      if (isDoubtful) this.conversion.markDoubtful(prepared.index);
-    }
+  async add(items: DocumentPart['items']): Promise<void> {
     for (const item of items) {
       if (item.kind !== 'section') {
         // Some programs drop the space before the first paragraph of a section in or after columns.

@@ -12,6 +12,7 @@ import { textBlockOf } from './stack';
 const MAX_WRAP_DISTANCE = 18;
 /** In ems of the text. */
 const LINE_GAP = 0.9;
+const MIN_INTRUSION = 2;
 const MIN_DROP_CAP = 1.9;
 
 /** Something that shortens the lines beside it. */
@@ -19,14 +20,14 @@ export interface Obstacle extends Box {
   wrap: number;
 }
 
-const isBeside = (line: Line, box: Box): boolean => overlapY(line, box) > 0.3 * heightOf(line);
+const isBeside = (line: Line, box: Box): boolean => overlapY(line, box) > (overlapX(line, box) > 0 ? 0.4 * heightOf(line) : 0);
 
 /** Undefined unless running text passes the box on one side and goes on above or below it. */
 export function wrapDistance(box: Box, lines: Line[]): number | undefined {
   const beside = lines.filter((line) => isBeside(line, box));
   const text = unionOf(beside);
   const passesAround = lines.some(
-    (line) => overlapX(line, box) > 0 && overlapY(line, text) > -LINE_GAP * line.size,
+    (line) => overlapX(line, box) > MIN_INTRUSION * line.size && overlapY(line, text) > -LINE_GAP * line.size,
   );
   const distance = -overlapX(text, box);
   return beside.length > 1 && distance > 0 && passesAround

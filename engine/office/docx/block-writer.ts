@@ -44,21 +44,18 @@ export class BlockWriter {
       return;
     }
     // Two tables with nothing between them would be read as one.
-    if (followsTable || block.spaceBefore > 1 || block.breakBefore === 'page') {
-      this.write(
-        spacerXml(block.spaceBefore, { before: block.breakBefore === 'page' ? '<w:pageBreakBefore/>' : '' }),
-      );
-    }
+    if (followsTable || block.spaceBefore > 1 || block.breakBefore === 'page') this.#addSpacer(block);
     this.write(tableStartXml(block));
     this.#addRows(block);
   }
 
   /** Writes a paragraph's leading space as an empty paragraph. */
   addSpaceOf(block: Block): void {
-    if (block.kind !== 'paragraph' || block.spaceBefore < 2) return;
+    if (block.kind !== 'paragraph' || block.spaceBefore < 2 || block.breakBefore === 'column') return;
     this.#close();
-    this.write(spacerXml(block.spaceBefore));
+    this.#addSpacer(block);
     block.spaceBefore = 0;
+    block.breakBefore = undefined;
   }
 
   /** Whatever holds blocks must end with a paragraph; in the body, it carries the section's properties. */
@@ -72,7 +69,11 @@ export class BlockWriter {
     }
   }
 
-  #addRows(table: TableBlock): void {
+  #addSpacer({ spaceBefore, breakBefore }: Block): void {
+ this.write(spacerXml(spaceBefore, { before: breakBefore === 'page' ? '<w:pageBreakBefore/>' : '' }));
+}
+
+#addRows(table: TableBlock): void {
     this.write(
       bookmarksXml(table, this.context) + tableRowsXml(table, (blocks) => blocksXml(blocks, this.context)),
     );

@@ -6,6 +6,8 @@ import { GLYPH_WIDTH, hexOf, registerInvisibleFont } from './invisible-font';
 import type { PageText, TextLine } from './page-text';
 
 const INVISIBLE = 3;
+/** Readers join words that are closer than this share of the font size, as an overhanging f makes them. */
+const LEAST_SPACE = 0.22;
 const UNSPACED_SCRIPT = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}]$/u;
 
 /** Lays each page's words invisibly over its picture, and turns the page by `turn`. */
@@ -50,15 +52,18 @@ function drawLine({ size, angle, words }: TextLine, encode: (text: string) => st
   if (!first) return '';
   const matrix = [cos * size, sin * size, -sin * size, cos * size, first.x, first.y];
   let reached = 0;
-  const drawn = words.map(({ text, x, y, width }) => {
+  const drawn = words.map(({ text, x, y, width }, at) => {
+    const next = words[at + 1];
+    const isSpaced = !UNSPACED_SCRIPT.test(text);
+    const room = next && isSpaced ? Math.hypot(next.x - x, next.y - y) - LEAST_SPACE * size : width;
     const hundredths = Math.round((100 * ((x - first.x) * cos + (y - first.y) * sin)) / size);
     const move = (hundredths - reached) / 100;
     reached = hundredths;
     const stretch = Math.max(
       1,
-      Math.round((100 * width) / ((Array.from(text).length * size * GLYPH_WIDTH) / 1000)),
+      Math.round((100 * Math.min(width, room)) / ((Array.from(text).length * size * GLYPH_WIDTH) / 1000)),
     );
-    return `${move} 0 Td ${stretch} Tz<${encode(UNSPACED_SCRIPT.test(text) ? text : `${text} `)}>Tj`;
+    return `${move} 0 Td ${stretch} Tz<${encode(isSpaced ? `${text} ` : text)}>Tj`;
   });
   return `${matrix.map(rounded).join(' ')} Tm ${drawn.join(' ')}`;
 }

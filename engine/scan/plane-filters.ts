@@ -67,5 +67,7 @@ export const blur = (plane: Plane, radius: number): Plane =>
 
 export const spreadHighs = (plane: Plane, radius: number): Plane => filter(plane, radius, [maxPass]);
 
+export const spreadLows = (plane: Plane, radius: number): Plane => filter(plane, radius, [minPass]);
+
 /** Fills in dark marks up to twice `radius` wide, and leaves the edges of wider shapes where they are. */
 export const eraseMarks = (plane: Plane, radius: number): Plane => filter(plane, radius, [maxPass, minPass]);

@@ -9,16 +9,18 @@ import {
   planeQuantile,
   type RowReader,
 } from '../plane';
-import { blur, spreadHighs } from '../plane-filters';
+import { blur, spreadHighs, spreadLows } from '../plane-filters';
 import { estimatePaper, type Paper } from './paper';
 
 /** A panel darker than this share of the paper prints black; a lighter one is the ground for its own text. */
-const SOLID_PANEL = 0.47;
+const SOLID_PANEL = 0.45;
 const PANEL_RADIUS = 3;
+const MOTTLE_RADIUS = 6;
 const DARK_FLOOR = 4;
-/** Paper is measured in squares of this many pixels, which hold some of it even in dense print. */
-const CELL = 24;
-const SAMPLE_STEP = 3;
+/** Paper is measured in squares that hold some of it even in dense print: this many to the page, or this small. */
+const CELLS = 2500;
+const SMALLEST_CELL = 24;
+const SAMPLES_ACROSS = 8;
 /** How much darker and rougher than usual a square may be before the cause is taken to be ink. */
 const MOST_STAIN = 0.05;
 const MOST_ROUGHNESS = 0.03;
@@ -28,11 +30,14 @@ export interface Darkness {
   darkness: Plane;
   /** How much the darkness of bare paper varies around each place; smaller than the page. */
   grain: Plane;
+  /** How blotchy the page is under its print, as a share of its brightness. Light and shadow are too smooth to count. */
+  mottling: number;
 }
 
 export function measureDarkness(page: Raster): Darkness {
   const { width, height, data } = toGrey(page);
-  const groundAt = enlargedRows(groundOf(estimatePaper(page)), width, height);
+  const paper = estimatePaper(page);
+  const groundAt = enlargedRows(groundOf(paper), width, height);
   const softAt = softenedRows(data, width, height);
   const darkness = blankPlane(width, height);
   const target = darkness.data;
@@ -48,7 +53,7 @@ export function measureDarkness(page: Raster): Darkness {
     const row = levelAt(y);
     for (let x = 0; x < width; x++) target[y * width + x]! -= row[x]!;
   }
-  return { darkness, grain };
+  return { darkness, grain, mottling: mottlingOf(paper.light) };
 }
 
 /** What each place is compared with: the surface that it lies on, but blank paper in a dark panel. */
@@ -56,11 +61,15 @@ function groundOf({ printed, light, bare, blank }: Paper): Plane {
   const { width, height } = light;
   const blankAt = enlargedRows(lumaPlane(blank), width, height);
   const usual = blur(printed, PANEL_RADIUS).data;
+  const darkest = spreadLows(printed, PANEL_RADIUS).data;
   const solid = blankPlane(width, height);
   const paper = blankPlane(width, height).data;
   for (let y = 0; y < height; y++) paper.set(blankAt(y), y * width);
   for (let at = 0; at < usual.length; at++) {
-    if (bare.data[at] === 0 && usual[at]! < SOLID_PANEL * paper[at]!) solid.data[at] = 1;
+    if (bare.data[at] === 1 || usual[at]! > SOLID_PANEL * paper[at]!) continue;
+    // A stain with dark print on it is still ground; a panel is plain, or has light print.
+    const darkPrint = usual[at]! - darkest[at]! - (light.data[at]! - usual[at]!) / 2;
+    if (darkPrint < 0.03 * paper[at]! || usual[at]! < (SOLID_PANEL / 2) * paper[at]!) solid.data[at] = 1;
   }
   const inPanel = spreadHighs(solid, PANEL_RADIUS).data;
   return {
@@ -68,6 +77,12 @@ function groundOf({ printed, light, bare, blank }: Paper): Plane {
     height,
     data: light.data.map((own, at) => (inPanel[at] && !bare.data[at] ? paper[at]! : own)),
   };
+}
+
+function mottlingOf(light: Plane): number {
+  const smooth = blur(light, MOTTLE_RADIUS).data;
+  const data = light.data.map((own, at) => Math.abs(own - smooth[at]!) / (own + DARK_FLOOR));
+  return planeQuantile({ ...light, data }, 0.5);
 }
 
 /** Rows under a 1-2-1 blur each way, which calms noise and keeps small print. */
@@ -86,15 +101,16 @@ function softenedRows(data: Uint8Array, width: number, height: number): RowReade
 
 /** The lightest third of each square is taken to be paper. */
 function measureBarePaper({ width, height, data }: Plane): { level: Plane; grain: Plane } {
-  const level = blankPlane(Math.ceil(width / CELL), Math.ceil(height / CELL));
+  const step = Math.round(Math.max(SMALLEST_CELL, Math.sqrt(data.length / CELLS)) / SAMPLES_ACROSS);
+  const side = step * SAMPLES_ACROSS;
+  const level = blankPlane(Math.ceil(width / side), Math.ceil(height / side));
   const grain = blankPlane(level.width, level.height);
-  const samples = new Float32Array((CELL / SAMPLE_STEP) ** 2);
+  const samples = new Float32Array(SAMPLES_ACROSS ** 2);
   for (let cell = 0; cell < level.data.length; cell++) {
-    const [left, top] = [(cell % level.width) * CELL, Math.floor(cell / level.width) * CELL];
+    const [left, top] = [(cell % level.width) * side, Math.floor(cell / level.width) * side];
     let count = 0;
-    for (let y = top; y < Math.min(height, top + CELL); y += SAMPLE_STEP) {
-      for (let x = left; x < Math.min(width, left + CELL); x += SAMPLE_STEP)
-        samples[count++] = data[y * width + x]!;
+    for (let y = top; y < Math.min(height, top + side); y += step) {
+      for (let x = left; x < Math.min(width, left + side); x += step) samples[count++] = data[y * width + x]!;
     }
     const sorted = samples.subarray(0, count).sort();
     level.data[cell] = sorted[Math.floor(count * 0.35)]!;

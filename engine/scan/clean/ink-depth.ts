@@ -1,16 +1,15 @@
-import { quantile } from '../plane';
-
 const SAMPLED_ROWS = 200;
 /** Darkness below this is the paper's grain. */
 const FAINTEST_STROKE = 0.06;
-/** What shows through from the back can be half of all strokes, so the middle one will not do. */
-const USUAL_RANK = 0.8;
+/** Grain and what shows through from the back can outnumber the ink, so darker strokes weigh more, up to this depth. */
+const FULL_WEIGHT_DEPTH = 0.5;
+const USUAL_RANK = 0.6;
 const FEWEST_STROKES = 30;
 const FULL_DEPTH = 0.7;
 
 /**
- * How dark the page's ordinary strokes are, from 0 to 1. Each stroke that a row crosses counts once, so a
- * black panel weighs no more than a pencil line.
+ * How dark the page's ordinary strokes are, from 0 to 1. Each stroke that a row crosses counts once,
+ * however wide, so a black panel does not outweigh a page of pencil.
  */
 export function usualInkDepth(width: number, height: number, darknessAt: (at: number) => number): number {
   const depths: number[] = [];
@@ -24,5 +23,12 @@ export function usualInkDepth(width: number, height: number, darknessAt: (at: nu
       }
     }
   }
-  return depths.length < FEWEST_STROKES ? FULL_DEPTH : quantile(depths, USUAL_RANK);
+  if (depths.length < FEWEST_STROKES) return FULL_DEPTH;
+  const weightOf = (depth: number): number => Math.min(depth, FULL_WEIGHT_DEPTH) ** 2;
+  let lighter = USUAL_RANK * depths.reduce((sum, depth) => sum + weightOf(depth), 0);
+  for (const depth of Float32Array.from(depths).sort()) {
+    lighter -= weightOf(depth);
+    if (lighter <= 0) return depth;
+  }
+  return FULL_DEPTH;
 }

@@ -12,7 +12,7 @@ export function dressGrid(
   shading: Shading,
   ornaments: Word[],
 ): Table {
-  const { columnEdges, rowEdges, headerRows } = grid;
+  const { columnEdges, rowEdges } = grid;
   const box = boxOfGrid(grid);
   const isWithin = (shape: Box) =>
     shape.left > box.left - SNAP &&
@@ -48,6 +48,7 @@ export function dressGrid(
     };
   });
 
+  const headerRows = grid.headerRows || Number(hasShadedHeader(cells));
   const held = new Set(ornaments.length > 0 ? cells.flatMap((cell) => cell.words) : []);
   const isOnEdge = (edges: number[], at: number) => edges.some((edge) => Math.abs(edge - at) <= SNAP);
   const shapes = page.shapes.filter((shape) => {
@@ -66,6 +67,14 @@ export function dressGrid(
     shapes,
     ornaments: ornaments.filter((word) => holdsCentreOf(box, word) && !held.has(word)),
   };
+}
+
+/** A first row in a shade that the rows below do not repeat, as stripes would. */
+function hasShadedHeader(cells: TableCell[]): boolean {
+  const [{ fill }, last] = [cells[0]!, cells.at(-1)!];
+  return (
+    !!fill && last.row > 1 && cells.every((cell) => cell.row > 2 || (cell.fill === fill) === (cell.row === 0))
+  );
 }
 
 function withEmptyCells({ cells, columnEdges, rowEdges }: Grid): GridCell[] {

@@ -179,8 +179,8 @@ function widen(
   let bestMiss = Infinity;
   for (let first = range[0]; first >= Math.max(free[0], Math.min(1, range[0])); first--) {
     for (let last = range[1]; last <= free[1]; last++) {
-      // Among spans that are about as well centred, a lone heading takes the widest.
-      const bonus = strip.phrases.length === 1 ? (last - first) * size * 0.3 : 0;
+      // Among spans that are about as well centred, a lone or underlined heading takes the widest.
+      const bonus = strip.phrases.length === 1 || underline ? (last - first) * size * 0.3 : 0;
       const miss = Math.abs((columns[first]!.left + columns[last]!.right) / 2 - centreX(phrase)) - bonus;
       if (miss < bestMiss - size / 4) [best, bestMiss] = [[first, last], miss];
     }

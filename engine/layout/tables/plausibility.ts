@@ -134,7 +134,11 @@ export function isOpenTable(table: OpenTable, page: PageContent, rails: Rule[]):
     const isDatedList =
       columns.length === 2 && !columns[1]!.phrases.some(isAmount) && records.length < rows.flat().length / 2;
     if (isDatedList || records.length < rows.length / 3) return false;
-    return records.length >= 3 || header.length > 0 || amounts >= 2 || railCount > 1;
+    return (
+      records.length >= 3 ||
+      header.length > 0 ||
+      ((amounts >= 2 || railCount > 1) && !columns.every(holdsValues))
+    );
   }
 
   const isProse = (column: Column) => column.phrases.length > 2 && readsAsProse(column.phrases);

@@ -11,7 +11,7 @@ import { slotAt } from './sorted';
 import { isValue, type Phrase, phrasesOf, type Strip } from './strips';
 import type { Grid, GridCell } from './table';
 import { withTaggedFences } from './tagged';
-import { isYear, kindOf, startsInLowerCase } from './text-kinds';
+import { endsOpenly, isYear, kindOf, startsInLowerCase } from './text-kinds';
 
 /** More slots than a page of print can hold: graph paper or a barcode. */
 const MAX_SLOTS = 40_000;
@@ -61,7 +61,9 @@ const MAX_LEADING = 1.4;
 
 const areSeparate = (upper: Phrase, lower: Phrase): boolean =>
   (isValue(upper) && isValue(lower)) ||
-  (lower.baseline - upper.baseline > MAX_LEADING * lower.style.size && /^\p{Lu}/u.test(lower.text));
+  (lower.baseline - upper.baseline > MAX_LEADING * lower.style.size &&
+    /^\p{Lu}/u.test(lower.text) &&
+    !endsOpenly(upper.text));
 
 function enclose(columns: Fence[], rows: Fence[], strips: Strip[]) {
   const [xs, ys] = [edgesOf(columns), edgesOf(rows)];
@@ -112,7 +114,7 @@ function enclose(columns: Fence[], rows: Fence[], strips: Strip[]) {
     const [upper, lower] = [lineInStep(edge - 1, column), lineInStep(edge, column)];
     return (
       (keepsStep[column]! && (!!lower || isUnruled(column))) ||
-      (!!upper && !!lower && areSeparate(upper, lower))
+      (!!upper && !!lower && areSeparate(textAt(edge - 1, column).at(-1)!, lower))
     );
   };
   const isFloored = (edge: number, column: number): boolean =>

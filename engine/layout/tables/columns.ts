@@ -12,8 +12,11 @@ export interface Column {
 
 /** A gutter may be crossed by this share of the lines in the thinner column beside it. */
 const MAX_CROSSING = 0.34;
+/** This many cells tell what a column holds. */
+const SAMPLE = 60;
 
-export const holdsValues = ({ phrases }: Column): boolean => shareOf(phrases, isValue) > 0.6;
+export const holdsValues = ({ phrases }: Column): boolean =>
+  shareOf(phrases.length > SAMPLE ? phrases.slice(-SAMPLE) : phrases, isValue) > 0.6;
 
 export const meets = (column: Pick<Column, 'left' | 'right'>, phrase: Phrase): boolean =>
   phrase.left < column.right && phrase.right > column.left;

@@ -61,7 +61,10 @@ function valueShare(table: Table, column: number): number {
 
 function repeatedRowsOf(previous: Table, next: Table): number {
   const rowText = ({ cells }: Table, row: number) =>
-    cells.flatMap((cell) => (cell.row === row ? textOf(cell) : [])).join('');
+    cells
+      .filter((cell) => cell.row === row)
+      .map(textOf)
+      .join('');
   const most = Math.min(
     MAX_REPEATED_ROWS,
     Math.max(1, previous.headerRows, next.headerRows),

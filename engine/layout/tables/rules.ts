@@ -26,6 +26,8 @@ export const SNAP = 3;
 const SAME_LINE = 0.6;
 /** How far to each side of an edge, in points, its two colours are compared. */
 const PROBE = 0.35;
+/** Points: shorter pieces only fill the corners where borders meet. */
+const SPECK = 0.5;
 const TYPED_RULE_WIDTH = 0.5;
 
 /** The lines and changes of shade that a reader can see, with pieces and dashes joined. */
@@ -34,6 +36,7 @@ export function rulesOf(page: PageContent, shading: Shading): Rules {
   const posts: Rule[] = [];
   const colourAt = (x: number, y: number) => shading(x, y)?.fill ?? PAPER;
   const add = (list: Rule[], rule: Rule) => {
+    if (rule.to - rule.from < SPECK) return;
     const middle = (rule.from + rule.to) / 2;
     const reach = PROBE + (rule.border?.width ?? 0) / 2;
     const side = (at: number) => (list === rails ? colourAt(middle, at) : colourAt(at, middle));

@@ -67,14 +67,20 @@ export function stripOf(phrases: Phrase[]): Strip {
 
 /** The strips with only the phrases that pass the test. */
 export function keepPhrases(strips: Strip[], test: (phrase: Phrase) => boolean): Strip[] {
-  return strips.flatMap((strip) => {
+  const remaining: Strip[] = [];
+  for (const strip of strips) {
     const kept = strip.phrases.filter(test);
-    if (kept.length === strip.phrases.length) return [strip];
-    return kept.length > 0 ? [stripOf(kept)] : [];
-  });
+    if (kept.length > 0) remaining.push(kept.length === strip.phrases.length ? strip : stripOf(kept));
+  }
+  return remaining;
 }
 
-export const phrasesOf = (strips: Strip[]): Phrase[] => strips.flatMap((strip) => strip.phrases);
+export function phrasesOf(strips: Strip[]): Phrase[] {
+  const phrases: Phrase[] = [];
+  for (const strip of strips) for (const phrase of strip.phrases) phrases.push(phrase);
+  return phrases;
+}
+
 export const isValue = (phrase: Phrase): boolean => phrase.kind !== 'text';
 
 /** From baseline to baseline, in ems. */

@@ -31,6 +31,7 @@ export const isNote = (text: string): boolean =>
 export function kindOf(text: string): TextKind {
   if (text.length > LONGEST_VALUE) return 'text';
   if (!/\d/.test(text)) return FILLER.test(text) ? 'filler' : 'text';
+  if (/^[\d.,%() -]+$/.test(text)) return 'value';
   const rest = text.replace(/[A-Z]{1,2}\$/, '');
   let letters = 0;
   for (const word of rest.match(LETTERS) ?? []) {

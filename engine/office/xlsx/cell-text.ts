@@ -1,11 +1,12 @@
 import { groupLines } from '../../layout/lines';
 import type { Run } from '../../layout/model';
 import { isBullet } from '../../layout/tables/text-kinds';
-import { runsOf } from '../../layout/text';
+import { lineText, runsOf } from '../../layout/text';
 import type { Word } from '../../pdf/page-content';
 
 /** In ems: wider than the space that groups thousands. */
 const GROUP_GAP = 0.7;
+const ODD_SPACES = /[\u00a0\u2000-\u200a\u202f\u205f]/g;
 const PLAIN = '0123456789+-()';
 const RAISED = '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁽⁾';
 
@@ -15,9 +16,25 @@ const textOfRun = ({ text, script }: Run): string =>
 
 /** Wrapped lines are joined. Bullets, and numbers that would run together, start a new line. */
 export const cellText = (words: Word[]): string =>
-  (words.length === 1 ? words[0]!.text : joinWords(words)).replace(/\p{Zs}+/gu, ' ').trim();
+  (words.length > 1 ? joinWords(words) : (words[0]?.text ?? '')).replace(ODD_SPACES, ' ').trim();
+
+/** Most cells are a few words in one style that already lie in order on one line. */
+function isOnePhrase(words: Word[]): boolean {
+  const { baseline, style } = words[0]!;
+  return words.every((word, index) => {
+    const gap = index > 0 ? word.left - words[index - 1]!.right : 0;
+    return (
+      word.baseline === baseline &&
+      word.style === style &&
+      word.angle === 0 &&
+      gap >= 0 &&
+      gap <= GROUP_GAP * style.size
+    );
+  });
+}
 
 function joinWords(words: Word[]): string {
+  if (isOnePhrase(words)) return lineText({ words });
   const lines = groupLines(words.filter((word) => word.angle === 0));
   const tabbed = new Set<Word>();
   let last: Word | undefined;

@@ -46,9 +46,9 @@ export class Gatherer {
       fitsExcel,
     );
     const tables = found.map(withoutCaptions);
-    const taken = new Set(
-      tables.flatMap((table) => table.cells.flatMap((cell) => cell.words).concat(table.ornaments)),
-    );
+    const taken = new Set(tables.flatMap((table) => table.ornaments));
+    for (const table of tables)
+      for (const cell of table.cells) for (const word of cell.words) taken.add(word);
     const rest = page.words.filter((word) => !taken.has(word));
     this.#conventions.learnLanguage(page.words);
     for (const word of rest) this.#conventions.learnWord(word.text);

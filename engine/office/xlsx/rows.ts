@@ -42,7 +42,7 @@ export function rowsOf(
   columns?: number[],
 ): { rows: Row[]; headerRows: number } {
   const filled = new Set(
-    table.cells.flatMap((cell) => (cell.words.length > 0 && cell.row >= first ? cell.row : [])),
+    table.cells.filter((cell) => cell.words.length > 0 && cell.row >= first).map((cell) => cell.row),
   );
   const keptBefore = [0];
   for (let row = 0; row < table.rowEdges.length - 1; row++)

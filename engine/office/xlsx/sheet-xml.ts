@@ -55,7 +55,10 @@ export function writeSheet(part: OpenPart, blocks: Block[], styles: Styles): voi
       for (const cell of row) {
         const [column, text, , columnSpan, rowSpan] = cell;
         const place = columnName(column) + number;
-        const room = sumOf(widths.slice(column, column + columnSpan), (width) => width) - PADDING;
+        const room =
+          (columnSpan > 1
+            ? sumOf(widths.slice(column, column + columnSpan), (width) => width)
+            : widths[column]!) - PADDING;
         const needed = text.length * 2 > room || text.includes('\n') ? linesOf(text, room) : 1;
         xml += cellXml(cell, place, { block, styles, isHeader: number <= lastHeaderRow, wrap: needed > 1 });
         lines = Math.max(lines, Math.ceil(needed / rowSpan));
@@ -110,5 +113,5 @@ function cellXml(
   const format = isValueLike && /\d/.test(text) ? '@' : 'General';
   const style = styles.styleIndex(look, { format, align, wrap, quoted: /^[=+\-@]/.test(text) });
   if (!text) return look > 0 ? `<c r="${place}" s="${style}"/>` : '';
-  return `<c r="${place}" s="${style}" t="inlineStr"><is><t xml:space="preserve">${stringXml(text)}</t></is></c>`;
+  return `<c r="${place}" s="${style}" t="inlineStr"><is><t>${stringXml(text)}</t></is></c>`;
 }

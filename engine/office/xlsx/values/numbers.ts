@@ -29,7 +29,7 @@ const NUMERAL = new RegExp(
     "([.,]?\\d(?:[\\d.,'’ ]*\\d)?)" +
     `( ?\\)?(?: ?(?:%|${CURRENCY}))?(?: ?(?:[-−–+)]|[CD][Rr]\\.?)| [SH])?)$`,
 );
-const HAS_MINUS = new RegExp(`${MINUS}|S$`);
+const HAS_MINUS = new RegExp(`${MINUS}| S$`);
 
 const wellFormed = (group: string, mark: string): RegExp =>
   new RegExp(
@@ -45,20 +45,23 @@ export function numeralOf(text: string): Numeral | null {
   if (after.includes('+') && !/[.,]\d\d$/.test(digits)) return null;
   const affixes = before + after;
   if (before.includes('(') !== after.includes(')') || /\).*\)/.test(after)) return null;
-  const signs = (
-    [
-      ['brackets', before.includes('(')],
-      ['minus', HAS_MINUS.test(before)],
-      ['minus', HAS_MINUS.test(after)],
-      ['plus', /\+| H$/.test(affixes)],
-      ['credit', /\bC[Rr]\.?$/.test(after)],
-      ['debit', /\bD[Rr]\.?$/.test(after)],
-    ] as const
-  ).filter(([, isShown]) => isShown);
+  const sign = affixes ? signOf(before, after) : 'none';
   // Nobody groups in lakhs with points: `1.12.345` is a version or a code.
   const marks = (['.', ','] as const).filter((mark) => FORMS[mark].test(digits) && !/\.\d\d\./.test(digits));
-  if (signs.length > 1 || marks.length === 0) return null;
-  return { digits, before, after, sign: signs[0]?.[0] ?? 'none', marks };
+  return sign && marks.length > 0 ? { digits, before, after, sign, marks } : null;
+}
+
+/** Null if there are two signs, as in `-5-`. */
+function signOf(before: string, after: string): Numeral['sign'] | null {
+  const signs: Numeral['sign'][] = [];
+  if (before.includes('(')) signs.push('brackets');
+  for (const affix of [before, after]) {
+    if (HAS_MINUS.test(affix)) signs.push('minus');
+    if (/\+| H$/.test(affix)) signs.push('plus');
+  }
+  if (/\bC[Rr]\.?$/.test(after)) signs.push('credit');
+  if (/\bD[Rr]\.?$/.test(after)) signs.push('debit');
+  return signs.length > 1 ? null : (signs[0] ?? 'none');
 }
 
 /** Like `1,234`: a thousand and more in one country, little over one in another. */
@@ -81,8 +84,8 @@ export function valueOfNumeral(numeral: Numeral, mark: DecimalMark, isNegative: 
   const plain = (/\D/.test(whole) ? '#,##0' : whole ? '0' : '#') + decimals;
   const dress = (pattern: string) => literal(before) + pattern + literal(after);
   const unsigned = (affix: string) =>
-    literal(affix.replace(/ ?(?:[-−–‐‑△▲+()]|\b[CD][Rr]\.?$|\b[SH]$) ?/, ''));
-  const bare = unsigned(before) + plain + unsigned(after);
+    literal(affix.replace(/ ?(?:[-−–‐‑△▲+()]|\b[CD][Rr]\.?$|(?<= )[SH]$) ?/, ''));
+  const bare = before || after ? unsigned(before) + plain + unsigned(after) : plain;
   if (isNegative && size > 0)
     return { number: -size, format: before === '-' ? bare : `${bare};${dress(plain)}` };
   if (sign !== 'none') return { number: size, format: `${dress(plain)};-${bare}` };

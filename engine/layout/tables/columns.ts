@@ -1,7 +1,7 @@
 import { centreX, overlapX } from '../../geometry';
 import { countOf, shareOf } from './shares';
 import { slotAt } from './sorted';
-import { isValue, type Phrase, phraseOf, phrasesOf, type Strip, stripOf } from './strips';
+import { isValue, type Phrase, phraseOf, phrasesOf, type Strip, stripOf } from './survey/strips';
 
 /** The stretch that a column's text covers. */
 export interface Column {
@@ -21,7 +21,7 @@ export const holdsValues = ({ phrases }: Column): boolean =>
 export const meets = (column: Pick<Column, 'left' | 'right'>, phrase: Phrase): boolean =>
   phrase.left < column.right && phrase.right > column.left;
 
-function columnOf(phrases: Phrase[]): Column {
+export function columnOf(phrases: Phrase[]): Column {
   let [left, right] = [Infinity, -Infinity];
   for (const phrase of phrases) [left, right] = [Math.min(left, phrase.left), Math.max(right, phrase.right)];
   return { left, right, phrases };

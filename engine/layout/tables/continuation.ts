@@ -1,8 +1,8 @@
 import { centreX, unionOf, widthOf } from '../../geometry';
 import { countOf } from './shares';
 import { slotAt } from './sorted';
+import { kindOf, startsInLowerCase } from './survey/text-kinds';
 import type { Table, TableCell } from './table';
-import { kindOf, startsInLowerCase } from './text-kinds';
 
 export interface Continuation {
   /** How many rows at the top only repeat the header. */

@@ -1,72 +1,80 @@
 import { areaOf, type Box, centreX, centreY, heightOf, holdsCentreOf, widthOf } from '../../geometry';
-import type { PageContent, Word } from '../../pdf/page-content';
-import { type Rule, type Rules, rulesBetween, SNAP } from './rules';
-import { PAPER, type Shading } from './shading';
-import { type Border, boxOfGrid, type Grid, type GridCell, type Table, type TableCell } from './table';
+import type { Shape } from '../../pdf/page-content';
+import { slotAt } from './sorted';
+import { type Rule, rulesNear, SNAP } from './survey/rules';
+import { PAPER } from './survey/shading';
+import type { Survey } from './survey/survey';
+import {
+  type Border,
+  boxOfGrid,
+  boxOfSpan,
+  type Grid,
+  type GridCell,
+  type Table,
+  type TableCell,
+} from './table';
+
+/** Points: a rectangle smaller than this, away from the borders, is a box to be ticked. */
+const TICK_BOX = 15;
 
 /** Gives a grid its empty cells, and every cell the borders and fill that the page draws for it. */
-export function dressGrid(
-  grid: Grid,
-  page: PageContent,
-  rules: Rules,
-  shading: Shading,
-  ornaments: Word[],
-): Table {
-  const { columnEdges, rowEdges } = grid;
+export function dressGrid(grid: Grid, survey: Survey): Table {
   const box = boxOfGrid(grid);
-  const isWithin = (shape: Box) =>
-    shape.left > box.left - SNAP &&
-    shape.right < box.right + SNAP &&
-    shape.top > box.top - SNAP &&
-    shape.bottom < box.bottom + SNAP;
-
-  const cells = withEmptyCells(grid).map((cell): TableCell => {
-    const [left, right] = [columnEdges[cell.column]!, columnEdges[cell.column + cell.columnSpan]!];
-    const [top, bottom] = [rowEdges[cell.row]!, rowEdges[cell.row + cell.rowSpan]!];
-    const place = { left, top, right, bottom };
-    const shade = shading(centreX(place), centreY(place));
-    const isFill = shade && shade.fill !== PAPER && isWithin(shade) && areaOf(shade) > areaOf(place) / 4;
-    const borders = {
-      left: borderAt(rules.posts, left, top, bottom),
-      top: borderAt(rules.rails, top, left, right),
-      right: borderAt(rules.posts, right, top, bottom),
-      bottom: borderAt(rules.rails, bottom, left, right),
-    };
-    const { row, column, rowSpan, columnSpan, words } = cell;
-    return {
-      left,
-      top,
-      right,
-      bottom,
-      row,
-      column,
-      rowSpan,
-      columnSpan,
-      words,
-      fill: isFill ? shade.fill : null,
-      borders,
-    };
-  });
-
-  const headerRows = grid.headerRows || Number(hasShadedHeader(cells));
-  const held = new Set(ornaments.length > 0 ? cells.flatMap((cell) => cell.words) : []);
-  const isOnEdge = (edges: number[], at: number) => edges.some((edge) => Math.abs(edge - at) <= SNAP);
-  const shapes = page.shapes.filter((shape) => {
-    if (shape.kind === 'path' || !isWithin(shape)) return false;
-    const [onRow, onColumn] = [isOnEdge(rowEdges, centreY(shape)), isOnEdge(columnEdges, centreX(shape))];
-    if (shape.kind === 'rule') return widthOf(shape) > heightOf(shape) ? onRow : onColumn;
-    const isTickBox = Math.max(widthOf(shape), heightOf(shape)) < 5 * SNAP && !onRow && !onColumn;
-    return !isTickBox;
-  });
+  const cells = withEmptyCells(grid).map((cell) => dressCell(cell, boxOfSpan(grid, cell), box, survey));
+  const ornaments = new Set([...survey.ornaments].filter((word) => holdsCentreOf(box, word)));
+  if (ornaments.size > 0) for (const cell of cells) for (const word of cell.words) ornaments.delete(word);
   return {
     ...box,
-    columnEdges,
-    rowEdges,
+    columnEdges: grid.columnEdges,
+    rowEdges: grid.rowEdges,
     cells,
-    headerRows,
-    shapes,
-    ornaments: ornaments.filter((word) => holdsCentreOf(box, word) && !held.has(word)),
+    headerRows: grid.headerRows || Number(hasShadedHeader(cells)),
+    shapes: survey.page.shapes.filter((shape) => isWithin(shape, box) && drawsGrid(shape, grid)),
+    ornaments: [...ornaments],
   };
+}
+
+const isWithin = (shape: Box, box: Box): boolean =>
+  Math.max(box.left - shape.left, box.top - shape.top, shape.right - box.right, shape.bottom - box.bottom) <
+  SNAP;
+
+function dressCell(cell: GridCell, place: Box, table: Box, { rules, shading }: Survey): TableCell {
+  const { row, column, rowSpan, columnSpan, words } = cell;
+  const { left, top, right, bottom } = place;
+  const shade = shading(centreX(place), centreY(place));
+  const isFill = shade && shade.fill !== PAPER && isWithin(shade, table) && areaOf(shade) > areaOf(place) / 4;
+  const borders = {
+    left: borderAt(rules.posts, left, top, bottom),
+    top: borderAt(rules.rails, top, left, right),
+    right: borderAt(rules.posts, right, top, bottom),
+    bottom: borderAt(rules.rails, bottom, left, right),
+  };
+  return {
+    left,
+    top,
+    right,
+    bottom,
+    row,
+    column,
+    rowSpan,
+    columnSpan,
+    words,
+    fill: isFill ? shade.fill : null,
+    borders,
+  };
+}
+
+function drawsGrid(shape: Shape, { rowEdges, columnEdges }: Grid): boolean {
+  const [onRow, onColumn] = [isOnEdge(rowEdges, centreY(shape)), isOnEdge(columnEdges, centreX(shape))];
+  if (shape.kind === 'rule') return widthOf(shape) > heightOf(shape) ? onRow : onColumn;
+  return (
+    shape.kind === 'rectangle' && (onRow || onColumn || Math.max(widthOf(shape), heightOf(shape)) > TICK_BOX)
+  );
+}
+
+function isOnEdge(edges: number[], at: number): boolean {
+  const slot = slotAt(edges, at);
+  return Math.min(Math.abs(edges[slot]! - at), Math.abs(edges[slot + 1]! - at)) <= SNAP;
 }
 
 /** A first row in a shade that the rows below do not repeat, as stripes would. */
@@ -95,5 +103,5 @@ function withEmptyCells({ cells, columnEdges, rowEdges }: Grid): GridCell[] {
 function borderAt(rules: Rule[], at: number, from: number, to: number): Border | null {
   const along = (rule: Rule) =>
     rule.border && Math.min(rule.to, to) - Math.max(rule.from, from) > (to - from) / 2;
-  return rulesBetween(rules, at - SNAP, at + SNAP).find(along)?.border ?? null;
+  return rulesNear(rules, at).find(along)?.border ?? null;
 }

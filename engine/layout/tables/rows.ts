@@ -1,10 +1,10 @@
 import { widthOf } from '../../geometry';
 import { quantile } from '../statistics';
 import { type Column, holdsValues, rangeOf } from './columns';
-import type { DrawingOrder } from './drawing-order';
 import { countOf, shareOf } from './shares';
-import { isValue, type Phrase, pitchOf, type Strip } from './strips';
-import { endsOpenly, isBullet, startsInLowerCase } from './text-kinds';
+import type { DrawingOrder } from './survey/drawing-order';
+import { isValue, type Phrase, pitchOf, type Strip } from './survey/strips';
+import { endsOpenly, isBullet, startsInLowerCase } from './survey/text-kinds';
 
 interface Drawn {
   place: number;

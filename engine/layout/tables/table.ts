@@ -1,4 +1,4 @@
-import type { Box } from '../../geometry';
+import { type Box, overlapX, overlapY } from '../../geometry';
 import type { Colour, Shape, Word } from '../../pdf/page-content';
 
 export interface Border {
@@ -47,9 +47,22 @@ export interface Grid {
   headerRows: number;
 }
 
-export const boxOfGrid = ({ columnEdges, rowEdges }: Pick<Grid, 'columnEdges' | 'rowEdges'>): Box => ({
+export const boxOfGrid = ({ columnEdges, rowEdges }: Grid): Box => ({
   left: columnEdges[0]!,
   top: rowEdges[0]!,
   right: columnEdges.at(-1)!,
   bottom: rowEdges.at(-1)!,
 });
+
+export const boxOfSpan = (
+  { columnEdges, rowEdges }: Grid,
+  { row, column, rowSpan, columnSpan }: Span,
+): Box => ({
+  left: columnEdges[column]!,
+  top: rowEdges[row]!,
+  right: columnEdges[column + columnSpan]!,
+  bottom: rowEdges[row + rowSpan]!,
+});
+
+/** By more than the thickness of a shared border. */
+export const overlaps = (a: Box, b: Box): boolean => overlapX(a, b) > 1 && overlapY(a, b) > 1;

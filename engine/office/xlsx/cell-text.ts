@@ -1,6 +1,6 @@
 import { groupLines } from '../../layout/lines';
 import type { Run } from '../../layout/model';
-import { isBullet } from '../../layout/tables/text-kinds';
+import { isBullet } from '../../layout/tables/survey/text-kinds';
 import { lineText, runsOf } from '../../layout/text';
 import type { Word } from '../../pdf/page-content';
 

@@ -1,6 +1,6 @@
 import { mainStyleOf } from '../../layout/lines';
+import { isCaption, isNote } from '../../layout/tables/survey/text-kinds';
 import type { Table, TableCell } from '../../layout/tables/table';
-import { isCaption, isNote } from '../../layout/tables/text-kinds';
 import { cellText } from './cell-text';
 import type { Look, Styles } from './styles';
 

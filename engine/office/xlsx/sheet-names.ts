@@ -1,6 +1,6 @@
 import { type Box, overlapX } from '../../geometry';
 import type { Line } from '../../layout/model';
-import { isCaption } from '../../layout/tables/text-kinds';
+import { isCaption } from '../../layout/tables/survey/text-kinds';
 import { lineText } from '../../layout/text';
 
 export const TEXT_SHEET = 'Text';

@@ -13,6 +13,7 @@ import {
 /** Headings of columns whose digits name things rather than count them. */
 const NAMES_THINGS =
   /\b(?:id|ref|reference|referenz|code|zip|postcode|plz|sku|ean|upc|isbn|iban|bsb|phone|tel|telephone|telefon|mobile|fax)\b|(?:\b(?:account|acct|a\/c|card|cheque|check|chq|invoice|order|serial|part|item|customer|policy)\.? ?(?:no|number|#))|\w(?:nummer|-?nr)\b|^(?:account|konto)$/i;
+const NETWORK_ADDRESS = /^\d{1,3}(?:\.(?:1\d\d|2[0-5]\d)){3}$/;
 const NAMES_DATES = /\b(?:date|datum|fecha|buchung|valuta|wert)\b/i;
 /** An unbroken run of this many digits is an account or phone number; from the second, if all are as long. */
 const ACCOUNT_DIGITS = 12;
@@ -93,6 +94,7 @@ export class ColumnReader {
       return digits.length === 1 && numeral.before === '(' && !this.document.bracketsNegatives;
     }
     if (numeral.before || numeral.after) return false;
+    if (NETWORK_ADDRESS.test(digits)) return true;
     if (dayLike === numerals && /^\d+\.\d+$/.test(digits))
       return padded > 0 || NAMES_DATES.test(this.heading);
     if (this.#namesThings && /^[\d ]+$/.test(digits) && digits.length >= MIN_CODE_DIGITS) return true;

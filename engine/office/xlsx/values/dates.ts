@@ -1,4 +1,4 @@
-import { monthNumber } from '../../../layout/tables/months';
+import { monthNumber } from '../../../layout/tables/survey/months';
 import type { Value } from './numbers';
 
 export type DayOrder = 'day-first' | 'month-first';

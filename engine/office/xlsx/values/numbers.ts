@@ -1,4 +1,4 @@
-import { CURRENCY } from '../../../layout/tables/text-kinds';
+import { CURRENCY } from '../../../layout/tables/survey/text-kinds';
 
 export type DecimalMark = '.' | ',';
 

@@ -1,8 +1,8 @@
-import { type Box, overlapX, overlapY, unionOf, widthOf } from '../../geometry';
-import { UNSPACED } from '../scripts';
-import { quantile } from '../statistics';
+import { type Box, overlapX, overlapY, unionOf, widthOf } from '../../../geometry';
+import { UNSPACED } from '../../scripts';
+import { quantile } from '../../statistics';
+import { countOf, shareOf } from '../shares';
 import type { DrawingOrder } from './drawing-order';
-import { countOf, shareOf } from './shares';
 import { keepPhrases, type Phrase, phrasesOf, type Strip } from './strips';
 import { startsInLowerCase } from './text-kinds';
 
@@ -73,6 +73,7 @@ function wrapsTo(upper: Phrase, lower: Phrase): boolean {
 
 /** Whether lines, from top to bottom, fill their measure and run on from each other. */
 export function readsAsProse(lines: Phrase[]): boolean {
+  if (lines.length < MIN_LINES) return false;
   const widths = lines.slice(0, -1).map(widthOf);
   const measure = quantile(widths, 0.9);
   if (!(measure > MIN_MEASURE * lines[0]!.style.size)) return false;

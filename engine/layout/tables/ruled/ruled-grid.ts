@@ -1,17 +1,17 @@
-import { centreX, centreY } from '../../geometry';
-import type { Word } from '../../pdf/page-content';
-import { quantile } from '../statistics';
-import type { DrawingOrder } from './drawing-order';
+import { centreX, centreY } from '../../../geometry';
+import type { Word } from '../../../pdf/page-content';
+import { quantile } from '../../statistics';
+import { countOf, shareOf } from '../shares';
+import { slotAt } from '../sorted';
+import type { DrawingOrder } from '../survey/drawing-order';
+import { readsAsProse } from '../survey/running-text';
+import { isValue, type Phrase, phrasesOf, type Strip } from '../survey/strips';
+import { endsOpenly, isYear, kindOf, startsInLowerCase } from '../survey/text-kinds';
+import type { Grid, GridCell } from '../table';
 import { edgesOf, type Fence, fencesOf, isDrawn, isImplied } from './fences';
 import { crosses, withImpliedColumns, withImpliedRows } from './implied-fences';
 import type { Lattice } from './lattices';
-import { readsAsProse } from './running-text';
-import { countOf, shareOf } from './shares';
-import { slotAt } from './sorted';
-import { isValue, type Phrase, phrasesOf, type Strip } from './strips';
-import type { Grid, GridCell } from './table';
-import { withTaggedFences } from './tagged';
-import { endsOpenly, isYear, kindOf, startsInLowerCase } from './text-kinds';
+import { withTaggedFences } from './tagged-fences';
 
 /** More slots than a page of print can hold: graph paper or a barcode. */
 const MAX_SLOTS = 40_000;

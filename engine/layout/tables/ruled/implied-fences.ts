@@ -1,12 +1,12 @@
-import { centreX, centreY, widthOf } from '../../geometry';
-import { type Column, columnsOf, holdsValues } from './columns';
-import type { DrawingOrder } from './drawing-order';
+import { centreX, centreY, widthOf } from '../../../geometry';
+import { type Column, columnsOf, holdsValues } from '../columns';
+import { rowsOf } from '../rows';
+import { countOf, shareOf } from '../shares';
+import { slotAt } from '../sorted';
+import type { DrawingOrder } from '../survey/drawing-order';
+import { isValue, keepPhrases, type Phrase, phrasesOf, type Strip } from '../survey/strips';
+import { isListLabel, startsInLowerCase } from '../survey/text-kinds';
 import { edgesOf, type Fence, isDrawn, withFences } from './fences';
-import { rowsOf } from './rows';
-import { countOf, shareOf } from './shares';
-import { slotAt } from './sorted';
-import { isValue, keepPhrases, type Phrase, phrasesOf, type Strip } from './strips';
-import { isListLabel, startsInLowerCase } from './text-kinds';
 
 const EVERYWHERE = [{ from: -Infinity, to: Infinity }];
 

@@ -1,8 +1,8 @@
-import { centreX, centreY, heightOf, widthOf } from '../../geometry';
-import type { PageContent } from '../../pdf/page-content';
+import { centreX, centreY, heightOf, widthOf } from '../../../geometry';
+import type { PageContent } from '../../../pdf/page-content';
+import { clusters, countBefore } from '../sorted';
+import type { Border } from '../table';
 import { PAPER, type Shading } from './shading';
-import { clusters, countBefore } from './sorted';
-import type { Border } from './table';
 import { isTypedRule } from './text-kinds';
 
 /** An upright line: `at` is its place across its direction, `from` and `to` are its ends. */
@@ -22,6 +22,8 @@ export interface Rules {
 
 /** Points by which lines may miss each other and still meet. */
 export const SNAP = 3;
+/** A rule along this share of a table runs right across it. */
+export const FULL_RAIL = 0.8;
 /** Points by which the pieces of one line may be out of true. */
 const SAME_LINE = 0.6;
 /** How far to each side of an edge, in points, its two colours are compared. */
@@ -86,6 +88,8 @@ export const placeOf = (rule: Rule): number => rule.at;
 
 export const rulesBetween = (rules: Rule[], low: number, high: number): Rule[] =>
   rules.slice(countBefore(rules, low, placeOf), countBefore(rules, high, placeOf));
+
+export const rulesNear = (rules: Rule[], at: number): Rule[] => rulesBetween(rules, at - SNAP, at + SNAP);
 
 /** The share of a stretch that the rules cover between them. */
 export function coverage(rules: Rule[], from: number, to: number): number {

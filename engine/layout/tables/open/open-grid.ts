@@ -1,12 +1,12 @@
-import { type Box, overlapX, unionOf } from '../../geometry';
-import { type Column, columnsOf, cutAtGutters, holdsValues, linesUp, meets, rangeOf } from './columns';
-import type { DrawingOrder } from './drawing-order';
-import { headerCells, headerLength } from './header';
-import { FULL_RAIL } from './regions';
-import { rowsOf } from './rows';
-import { coverage, type Rule, type Rules, rulesBetween, SNAP } from './rules';
-import { isValue, type Phrase, phrasesOf, railsBetween, type Strip } from './strips';
-import type { Grid, GridCell } from './table';
+import { type Box, overlapX, unionOf } from '../../../geometry';
+import { type Column, columnsOf, cutAtGutters, holdsValues, linesUp, meets, rangeOf } from '../columns';
+import { rowsOf } from '../rows';
+import type { DrawingOrder } from '../survey/drawing-order';
+import { coverage, FULL_RAIL, type Rule, type Rules, rulesBetween, rulesNear } from '../survey/rules';
+import { isValue, type Phrase, phrasesOf, railsBetween, type Strip } from '../survey/strips';
+import type { Grid, GridCell } from '../table';
+import { headerCells } from './header-cells';
+import { headerLength } from './header-length';
 
 /** A table that is held together by alignment, perhaps with a few rules. */
 export interface OpenTable extends Box {
@@ -80,7 +80,7 @@ export function openGridOf(table: OpenTable, rules: Rules): Grid {
   const rails = railsIn(rowEdges[0]! - 1, rowEdges.at(-1)! + 1);
   const isSide = (x: number, textEdge: number) =>
     Math.abs(x - textEdge) < SIDE_REACH * size ||
-    rulesBetween(rules.posts, x - SNAP, x + SNAP).some(
+    rulesNear(rules.posts, x).some(
       (post) =>
         post.from > rowEdges[0]! - size && post.to < rowEdges.at(-1)! + 3 * size && post.to > table.top,
     );

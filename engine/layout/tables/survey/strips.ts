@@ -1,11 +1,11 @@
-import { type Box, unionOf, widthOf } from '../../geometry';
-import type { TextStyle, Word } from '../../pdf/page-content';
-import { groupLines, mainStyleOf } from '../lines';
-import type { Line } from '../model';
-import { lineText } from '../text';
+import { type Box, unionOf, widthOf } from '../../../geometry';
+import type { TextStyle, Word } from '../../../pdf/page-content';
+import { groupLines, mainStyleOf } from '../../lines';
+import type { Line } from '../../model';
+import { lineText } from '../../text';
+import { countOf } from '../shares';
+import { clusters, slotAt } from '../sorted';
 import { type Rule, rulesBetween } from './rules';
-import { countOf } from './shares';
-import { clusters } from './sorted';
 import {
   isBullet,
   isCurrency,
@@ -86,6 +86,12 @@ export const isValue = (phrase: Phrase): boolean => phrase.kind !== 'text';
 /** From baseline to baseline, in ems. */
 export const pitchOf = (a: Strip, b: Strip): number =>
   Math.abs(b.baseline - a.baseline) / Math.max(a.size, b.size);
+
+/** Whether a strip fills most of the columns between these edges, with one phrase inside each. */
+export const keepsTo = (edges: number[], { phrases }: Strip): boolean =>
+  phrases.length > Math.max(1, (edges.length - 1) / 2) &&
+  phrases.every((phrase) => slotAt(edges, phrase.left + 1) === slotAt(edges, phrase.right - 1)) &&
+  new Set(phrases.map((phrase) => slotAt(edges, phrase.left + 1))).size === phrases.length;
 
 /** The rails that run between two strips. */
 export const railsBetween = (rails: Rule[], upper: Strip, lower: Strip): Rule[] =>

@@ -1,5 +1,5 @@
-import type { Box } from '../../geometry';
-import { type Rule, type Rules, rulesBetween, SNAP } from './rules';
+import type { Box } from '../../../geometry';
+import { type Rule, type Rules, rulesBetween, SNAP } from '../survey/rules';
 
 /** Rails and posts that touch each other. */
 export interface Lattice extends Rules, Box {}
@@ -53,7 +53,7 @@ export function joinedSideways(lattices: Lattice[]): Lattice[] {
     else
       joined[index] = latticeOf({
         rails: [...other.rails, ...lattice.rails].sort((a, b) => a.at - b.at),
-        posts: [...other.posts, ...lattice.posts],
+        posts: [...other.posts, ...lattice.posts].sort((a, b) => a.at - b.at),
       });
   }
   return joined;

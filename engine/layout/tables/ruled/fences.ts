@@ -1,5 +1,5 @@
-import { coverage, placeOf, type Rule } from './rules';
-import { clusters } from './sorted';
+import { clusters } from '../sorted';
+import { coverage, placeOf, type Rule } from '../survey/rules';
 
 /** A boundary between two rows or columns of a ruled table. */
 export interface Fence {

@@ -1,13 +1,8 @@
-import { centreX, overlapX, unionOf } from '../../geometry';
-import { type Column, holdsValues, linesUp, rangeOf } from './columns';
-import { FULL_RAIL } from './regions';
-import { coverage, type Rule, type Rules, rulesBetween } from './rules';
-import { countOf, shareOf } from './shares';
-import { isValue, type Phrase, pitchOf, railsBetween, type Strip } from './strips';
-import type { GridCell } from './table';
-import { isYear } from './text-kinds';
-
-const MAX_HEADER_LINES = 10;
+import { centreX, overlapX, unionOf } from '../../../geometry';
+import { type Column, holdsValues, linesUp, meets, rangeOf } from '../columns';
+import { type Rule, type Rules, rulesBetween } from '../survey/rules';
+import { type Phrase, pitchOf, railsBetween, type Strip } from '../survey/strips';
+import type { GridCell } from '../table';
 
 /** The lines of one heading, over the columns `first` to `last`. */
 interface Heading {
@@ -15,52 +10,6 @@ interface Heading {
   last: number;
   phrases: Phrase[];
   tier: number;
-}
-
-/** How many strips at the top of a table without a grid are its header. */
-export function headerLength(strips: Strip[], rails: Rule[]): number {
-  const { left, right } = unionOf(strips);
-  const isRecord = ({ phrases }: Strip) => {
-    const cells = phrases.length > 1 ? phrases.slice(1) : phrases;
-    const amounts = countOf(
-      cells,
-      (cell) => isValue(cell) && !isYear(cell.text) && !/^\(\D|^\W$/.test(cell.text),
-    );
-    return amounts > 0 && (3 * amounts >= cells.length || isValue(phrases.at(-1)!) || isValue(phrases[0]!));
-  };
-  const top = strips.slice(0, Math.min(MAX_HEADER_LINES, strips.length - 1));
-  const firstRecord = strips.findIndex(isRecord);
-  const mostPhrases = Math.max(...strips.map((strip) => strip.phrases.length));
-  const railed = top.findIndex(
-    (strip, index) =>
-      coverage(railsBetween(rails, strip, strips[index + 1]!), left, right) > FULL_RAIL &&
-      top.slice(0, index + 1).some(({ phrases }) => 2 * phrases.length >= mostPhrases),
-  );
-  if (railed >= 0) {
-    const records = top.slice(0, railed + 1).filter(isRecord);
-    const rulesEveryRow =
-      strips[railed + 2] && railsBetween(rails, strips[railed + 1]!, strips[railed + 2]!).length > 0;
-    const namesByNumber =
-      records.length === 1 && (railed > 0 || !rulesEveryRow) && countOf(strips, isRecord) > 3;
-    if (records.length === 0 && (firstRecord >= 0 || !rulesEveryRow || standsOut(strips))) return railed + 1;
-    if (namesByNumber) return railed + 1;
-  }
-  if (firstRecord < 0 || firstRecord > MAX_HEADER_LINES) return standsOut(strips) ? 1 : 0;
-  // Subheadings and the opening lines of the first row lie between the header and the first amount.
-  const last = strips
-    .slice(0, firstRecord)
-    .findLastIndex(
-      (strip) =>
-        strip.right > left + 0.6 * (right - left) &&
-        strip.phrases.at(-1)!.left > left + 0.4 * (right - left) &&
-        !(isValue(strip.phrases[0]!) && strip.left < left + strip.size),
-    );
-  return last + 1;
-}
-
-function standsOut([first, ...rest]: Strip[]): boolean {
-  const { style } = first!.phrases.at(-1)!;
-  return first!.phrases.length > 1 && shareOf(rest, (strip) => strip.phrases.at(-1)!.style === style) < 0.3;
 }
 
 /** The header's cells, in as many rows as it has tiers, and the top of each row after the first. */
@@ -170,7 +119,7 @@ function widen(
 
   const [column, isOverOne] = [
     columns[range[0]]!,
-    range[0] === range[1] && overlapsColumn(phrase, columns[range[0]]!),
+    range[0] === range[1] && meets(columns[range[0]]!, phrase),
   ];
   const wraps = pitchOf(strip, next) < 1.6 && next.phrases.some((other) => linesUp(other, phrase, size / 4));
   if (isOverOne && !underline && (wraps || linesUp(column, phrase, size / 2) || !holdsValues(column)))
@@ -187,6 +136,3 @@ function widen(
   }
   return best;
 }
-
-const overlapsColumn = (phrase: Phrase, column: Column): boolean =>
-  phrase.left < column.right && phrase.right > column.left;

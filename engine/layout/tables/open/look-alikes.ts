@@ -1,0 +1,62 @@
+import { type Box, heightOf, holdsCentreOf } from '../../../geometry';
+import type { PageContent } from '../../../pdf/page-content';
+import { type Column, holdsValues } from '../columns';
+import { countOf, shareOf } from '../shares';
+import { curvesIn, hasBars, isInside } from '../survey/artwork';
+import { type Phrase, phrasesOf } from '../survey/strips';
+import { isBullet, isListLabel } from '../survey/text-kinds';
+import type { OpenTable } from './open-grid';
+
+const OPERATORS = /^[=+*/&|[\]]$|[=;{}∑∫√∂≈⎛-⎭︸︷\ue000-\uf8ff].|[=;{}]$|^\/\/|\w\(.*[,)]/;
+const MATHS_FONT = /math|^cm(?:mi|sy|ex)|symbol/i;
+const PAGE_NUMBER = /^(?:\d{1,4}|[ivxl]+|[A-Z\d]{1,2}[-–]\d{1,3})$/i;
+const PAGE_HEADING = /^(?:page|seite|p[aá]gina)/i;
+
+/** Source code or mathematics. */
+export function isNotation({ header, rows }: OpenTable): boolean {
+  const isSymbolic = ({ text, words, style }: Phrase) =>
+    (OPERATORS.test(text) && (style.monospace || text.length < 4)) ||
+    words.some((word) => MATHS_FONT.test(word.style.font) && !isBullet(word.text));
+  return shareOf(phrasesOf([...header, ...rows.flat()]), isSymbolic) > 0.15;
+}
+
+/** Titles, each followed by a page number no smaller than the last. */
+export function isContents({ columns, header }: OpenTable): boolean {
+  const pages = columns.at(-1)!.phrases.map((phrase) => phrase.text);
+  const holdsData = (column: Column) =>
+    holdsValues(column) && !column.phrases.some(({ text }) => isListLabel(text));
+  if (columns.length > 4 || columns.slice(1, -1).some(holdsData)) return false;
+  if (shareOf(pages, (text) => PAGE_NUMBER.test(text)) < 0.85) return false;
+
+  const numbers = pages.map(Number).filter(Number.isFinite);
+  const rising = shareOf(numbers.slice(1), (number, index) => number >= numbers[index]!);
+  const titles = columns.slice(0, -1).flatMap((column) => column.phrases);
+  if (countOf(titles, (title) => title.hasLeader) > pages.length / 2)
+    return rising > 0.7 || numbers.length < 2;
+  const heading = phrasesOf(header).at(-1);
+  return (
+    rising > 0.85 &&
+    (!heading || PAGE_HEADING.test(heading.text)) &&
+    titles.some(({ kind }) => kind === 'text')
+  );
+}
+
+/** Labels scattered over curves, bars or a picture, or the evenly stepped numbers of an axis. */
+export function isChart(table: OpenTable, page: PageContent): boolean {
+  const { header, rows, columns } = table;
+  const filled = phrasesOf(rows.flat()).length / (rows.length * columns.length);
+  if (isAxis(columns[0]!) && (isAxis(columns.at(-1)!) || filled < 0.6)) return true;
+  // So solid a table is one even under a stamp or a watermark.
+  if (columns.length > 2 && filled > 0.65 && (header.length > 0 || rows.length > 12)) return false;
+  const { size } = rows[0]![0]!;
+  const isLabelled = (image: Box) =>
+    holdsCentreOf(table, image) && heightOf(image) > heightOf(table) / 2 && !isInside(table, image);
+  return curvesIn(table, page, size).length > 0 || hasBars(table, page, size) || page.images.some(isLabelled);
+}
+
+function isAxis({ phrases }: Column): boolean {
+  const numbers = phrases.map(({ text }) => Number.parseFloat(text.replace(/[^\d.-]/g, '')));
+  const step = numbers[0]! - numbers[1]!;
+  const isStep = (number: number, above: number) => Math.abs(numbers[above]! - number - step) < step / 50;
+  return numbers.length > 2 && step > 0 && shareOf(numbers.slice(1), isStep) > 0.7;
+}

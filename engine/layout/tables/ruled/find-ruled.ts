@@ -1,0 +1,80 @@
+import { areaOf, type Box, holdsCentreOf, unionOf } from '../../../geometry';
+import type { Word } from '../../../pdf/page-content';
+import { countOf } from '../shares';
+import { clusters } from '../sorted';
+import { coverage, FULL_RAIL, placeOf, rulesNear, SNAP } from '../survey/rules';
+import { keepsTo, type Strip } from '../survey/strips';
+import type { Survey } from '../survey/survey';
+import { boxOfGrid, type Grid } from '../table';
+import { isDiagram, isRuledTable } from './is-ruled-table';
+import { joinedSideways, type Lattice, latticesOf } from './lattices';
+import { ruledGridOf } from './ruled-grid';
+
+export interface RuledFinds {
+  whole: Grid[];
+  /** Tables in themselves, unless alignment shows them to be part of a larger one. */
+  fragments: Grid[];
+  diagrams: Box[];
+}
+
+/** In ems: how far outside its rules a table's body, header or row labels may lie. */
+const BODY_REACH = 4;
+const HEADER_REACH = 2.5;
+const LABEL_REACH = 4;
+const MAX_LABEL_WORDS = 6;
+
+export function findRuledGrids(survey: Survey, rowPerRecord: boolean): RuledFinds {
+  const { page, rules, order } = survey;
+  const finds: RuledFinds = { whole: [], fragments: [], diagrams: [] };
+  const lattices = rowPerRecord ? latticesOf(rules) : joinedSideways(latticesOf(rules));
+  // A slanting word is a watermark or a stamp.
+  let free = page.words.filter((word) => word.angle % 90 === 0);
+  for (const lattice of lattices.sort((a, b) => areaOf(b) - areaOf(a))) {
+    if (finds.diagrams.some((diagram) => holdsCentreOf(diagram, lattice))) continue;
+    const words = free.filter((word) => holdsCentreOf(lattice, word));
+    const grid =
+      words.length > 1 && ruledGridOf(lattice, survey.stripsOf(words), words, order, !rowPerRecord);
+    if (!grid) continue;
+    if (isDiagram(grid, lattice, page)) finds.diagrams.push(lattice);
+    else if (!isRuledTable(grid, lattice, page)) continue;
+    else if (grid.rowEdges.length === 2) {
+      // One row of boxes is a table in a form but not in a workbook, and a stripe of shading never is.
+      if (!rowPerRecord && isBoxed(grid, lattice)) finds.fragments.push(grid);
+    } else if (isFragment(grid, lattice, free, survey)) finds.fragments.push(grid);
+    else {
+      finds.whole.push(grid);
+      free = free.filter((word) => !holdsCentreOf(lattice, word));
+    }
+  }
+  return finds;
+}
+
+function isBoxed(grid: Grid, { posts }: Lattice): boolean {
+  const { top, bottom } = boxOfGrid(grid);
+  const drawn = posts.filter((post) => post.border).sort((a, b) => a.at - b.at);
+  return grid.columnEdges.every((x) => coverage(rulesNear(drawn, x), top, bottom) > FULL_RAIL);
+}
+
+/** Whether the rules leave out most of the columns, or the body, the header or the row labels. */
+function isFragment(grid: Grid, lattice: Lattice, words: Word[], survey: Survey): boolean {
+  const { rowEdges, columnEdges, cells, headerRows } = grid;
+  const { left, top, right, bottom } = lattice;
+  const inner = lattice.posts.filter((post) => post.at > left + SNAP && post.at < right - SNAP);
+  if (clusters(inner, placeOf, SNAP).length === 1 && columnEdges.length > 4) return true;
+
+  const height = rowEdges.length - 1;
+  const { size } = cells.find((cell) => cell.words.length > 0)!.words[0]!.style;
+  const stripsIn = (box: Box) => survey.stripsOf(words.filter((word) => holdsCentreOf(box, word)));
+  const hasRowIn = (from: number, to: number) =>
+    stripsIn({ left, right, top: from, bottom: to }).some((strip) => keepsTo(columnEdges, strip));
+  if (height <= 3 && headerRows >= height - 1 && hasRowIn(bottom, bottom + BODY_REACH * size)) return true;
+  if (headerRows === 0 && hasRowIn(top - HEADER_REACH * size, top)) return true;
+
+  const beside = stripsIn({ left: 0, right: left, top, bottom });
+  const isLabel = ({ phrases, baseline }: Strip) =>
+    phrases.length === 1 &&
+    phrases[0]!.words.length <= MAX_LABEL_WORDS &&
+    cells.some(({ words: [first] }) => first && Math.abs(first.baseline - baseline) < size / 4);
+  const isClose = left - unionOf(beside).right < LABEL_REACH * size;
+  return isClose && countOf(beside, isLabel) > 0.7 * Math.max(height, beside.length);
+}

@@ -1,0 +1,88 @@
+import { areaOf, holdsCentreOf } from '../../../geometry';
+import type { PageContent, Shape } from '../../../pdf/page-content';
+import { sumOf } from '../../statistics';
+import { countOf, shareOf } from '../shares';
+import { curvesIn, hasBars, isInside } from '../survey/artwork';
+import { coverage, FULL_RAIL, rulesNear } from '../survey/rules';
+import { boxOfGrid, boxOfSpan, type Grid, type GridCell, overlaps } from '../table';
+import type { Lattice } from './lattices';
+
+/** A cell with more words than this, and nearly all of them, is a page inside its frame. */
+const PAGE_WORDS = 60;
+const MIN_ARROWHEADS = 3;
+
+const isFilled = (cell: GridCell): boolean => cell.words.length > 0;
+
+/** Whether the cells of a lattice hold a table, rather than a chart or a page's furniture. */
+export function isRuledTable(grid: Grid, lattice: Lattice, page: PageContent): boolean {
+  const filled = grid.cells.filter(isFilled);
+  if (filled.length < 2 || grid.columnEdges.length < 3) return false;
+  return !isFurniture(grid, filled, lattice, page) && isPeopled(grid, filled) && !isChart(grid, filled, page);
+}
+
+/** A frame around the page's text, or the coloured bands of a slide. */
+function isFurniture({ rowEdges }: Grid, filled: GridCell[], lattice: Lattice, page: PageContent): boolean {
+  const total = sumOf(filled, (cell) => cell.words.length);
+  const holdsPage = ({ words }: GridCell) => words.length > Math.max(PAGE_WORDS, 0.8 * total);
+  if (filled.length <= 4 && filled.some(holdsPage)) return true;
+  const { left, top, right, bottom, rails, posts } = lattice;
+  if (posts.some((post) => post.border) && rails.some((rail) => rail.border)) return false;
+  const rowsWithCells = new Set(
+    filled.filter((cell, index) => cell.row === filled[index + 1]?.row).map((cell) => cell.row),
+  );
+  const bleeds = Math.min(left, top, page.width - right, page.height - bottom) < 1;
+  return rowsWithCells.size < (bleeds ? 3 : Math.min(2, rowEdges.length - 1));
+}
+
+/** Text fills a fair part of the cells, or labels the first row or column of a blank form. */
+function isPeopled(grid: Grid, filled: GridCell[]): boolean {
+  const isLabelled = (side: 'row' | 'column') => {
+    const line = grid.cells.filter((cell) => cell[side] === 0);
+    return line.length > 1 && shareOf(line, isFilled) >= 0.6;
+  };
+  const filledArea = sumOf(filled, (cell) => areaOf(boxOfSpan(grid, cell))) / areaOf(boxOfGrid(grid));
+  return (
+    (filled.length >= grid.cells.length / 3 && filledArea >= 0.3) || isLabelled('row') || isLabelled('column')
+  );
+}
+
+/** Labels that stray over the gridlines, bars, or curves that no one cell holds. */
+function isChart(grid: Grid, filled: GridCell[], page: PageContent): boolean {
+  const { cells } = grid;
+  const box = boxOfGrid(grid);
+  const { size } = filled[0]!.words[0]!.style;
+  const spills = (cell: GridCell) => {
+    const { left, right } = boxOfSpan(grid, cell);
+    return cell.words.some((word) => Math.max(left - word.left, word.right - right) > word.style.size / 2);
+  };
+  if (shareOf(filled, spills) > 0.25) return true;
+  if (shareOf(cells, (cell) => cell.rowSpan * cell.columnSpan > 1) > 0.3 && hasBars(box, page, size))
+    return true;
+  const touches = (shape: Shape) => shape.kind === 'path' && overlaps(shape, box) && !isInside(box, shape);
+  if (filled.length < 4) return page.shapes.some(touches);
+  // A stamp or a watermark may lie over a table that is well filled.
+  const curves = curvesIn(box, page, size).filter(
+    (curve) => !cells.some((cell) => isInside(curve, boxOfSpan(grid, cell))),
+  );
+  return (
+    curves.length > 0 &&
+    (filled.length < cells.length / 2 || filled.length <= Math.min(24, 4 * curves.length + 4))
+  );
+}
+
+/** Boxes and connectors: their lines make an irregular grid, with arrowheads or without an outline. */
+export function isDiagram(
+  { cells, columnEdges, rowEdges }: Grid,
+  lattice: Lattice,
+  page: PageContent,
+): boolean {
+  const isIrregular = (columnEdges.length - 1) * (rowEdges.length - 1) > 2 * cells.length;
+  if (!isIrregular) return false;
+  const { left, top, right, bottom, rails, posts } = lattice;
+  const sides = [
+    ...[top, bottom].map((y) => coverage(rulesNear(rails, y), left, right)),
+    ...[left, right].map((x) => coverage(rulesNear(posts, x), top, bottom)),
+  ];
+  const arrowheads = countOf(page.shapes, (shape) => shape.kind === 'path' && holdsCentreOf(lattice, shape));
+  return arrowheads >= MIN_ARROWHEADS || countOf(sides, (side) => side > FULL_RAIL) < 2;
+}

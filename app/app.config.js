@@ -26,6 +26,8 @@ module.exports = {
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
+      // Without it, "Save Image" in the share sheet ends the app.
+      NSPhotoLibraryAddUsageDescription: 'Pages that you save as pictures go to your photos.',
       CFBundleDocumentTypes: [
         { CFBundleTypeName: 'PDF', LSItemContentTypes: ['com.adobe.pdf'], LSHandlerRank: 'Alternate' },
         { CFBundleTypeName: 'Image', LSItemContentTypes: ['public.image'], LSHandlerRank: 'Alternate' },
@@ -71,7 +73,9 @@ module.exports = {
       },
     ],
     permissions: allFilesAccess ? ['android.permission.MANAGE_EXTERNAL_STORAGE'] : [],
-    blockedPermissions: ['android.permission.RECORD_AUDIO', 'android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: ['RECORD_AUDIO', 'SYSTEM_ALERT_WINDOW', 'VIBRATE', 'ACCESS_WIFI_STATE'].map(
+      (name) => `android.permission.${name}`,
+    ),
   },
   web: { output: 'single', favicon: `${ICONS}/web-icon.png` },
   extra: {

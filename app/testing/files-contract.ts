@@ -1,0 +1,61 @@
+// What both twins of `platform/files` must do. Jest runs it for phones, and Chromium for the browser.
+import type { Files } from '../src/platform/files.types';
+import { childUri, ownFolder } from '../src/storage/own-uri';
+
+const AWKWARD = 'Tax [2026] ^ 100% #1 é.pdf';
+
+async function put(files: Files, uri: string, bytes: number[], append = false) {
+  const writer = await files.openWriter(uri, { append });
+  await writer.write(Uint8Array.from(bytes));
+  await writer.close();
+}
+
+export async function observeFiles(files: Files) {
+  const folder = ownFolder('private', 'contract', 'deep');
+  const uri = childUri(folder, AWKWARD);
+  const other = childUri(ownFolder('cache', 'contract'), 'other');
+  const bytesOf = async (from: string) => [...(await files.readBytes(from, 0, 100))];
+  const seen: Record<string, unknown> = {
+    missing: await files.stat(uri),
+    notMadeYet: await files.list(folder),
+  };
+
+  await put(files, uri, [9, 9, 9, 9, 9, 9, 9]);
+  await put(files, uri, [1, 2, 3]);
+  await put(files, uri, [4, 5], true);
+  seen.size = (await files.stat(uri))?.size;
+  seen.pastTheEnd = [...(await files.readBytes(uri, 3, 100))];
+  seen.base64 = await files.readBase64(uri, 1, 3);
+  seen.listed = [await files.list(ownFolder('private', 'contract')), await files.list(files.folderOf(uri))];
+
+  await put(files, other, [7]);
+  await files.copy(uri, other);
+  seen.copied = await bytesOf(other);
+  await put(files, other, [8]);
+  await files.move(other, uri);
+  seen.moved = [await bytesOf(uri), await files.stat(other)];
+  seen.renamed = [await files.rename(uri, 'b c.pdf'), await files.stat(uri)];
+
+  await files.remove(other);
+  await files.remove(folder);
+  seen.removed = await files.list(ownFolder('private', 'contract'));
+  return seen;
+}
+
+const DEEP = 'app:/private/contract/deep/';
+
+export const EXPECTED_OF_FILES = {
+  missing: null,
+  notMadeYet: [],
+  size: 5,
+  pastTheEnd: [4, 5],
+  base64: 'AgME',
+  listed: [
+    [{ uri: DEEP, name: 'deep', isFolder: true }],
+    [{ uri: DEEP + encodeURIComponent(AWKWARD), name: AWKWARD, isFolder: false }],
+  ],
+  copied: [1, 2, 3, 4, 5],
+  moved: [[8], null],
+  renamed: [`${DEEP}b%20c.pdf`, null],
+  removed: [],
+};

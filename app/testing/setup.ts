@@ -1,0 +1,27 @@
+// React Native's own, which lacks much of what Node's has.
+import { AbortController, AbortSignal } from 'abort-controller/dist/abort-controller';
+import { installAbortSignalPatch } from 'expo/src/winter/AbortSignal';
+
+Object.assign(globalThis, { AbortController, AbortSignal: installAbortSignalPatch(AbortSignal) });
+
+jest.mock('expo-file-system', () => require('./stand-ins/expo-file-system'));
+jest.mock('expo-file-system/legacy', () => require('./stand-ins/expo-file-system'));
+jest.mock('expo-sqlite', () => require('./stand-ins/expo-sqlite'));
+jest.mock('expo-crypto', () => ({
+  getRandomBytes: (count) => new Uint8Array(require('node:crypto').randomBytes(count)),
+}));
+jest.mock('expo-intent-launcher', () => ({
+  ActivityAction: {
+    MANAGE_APP_ALL_FILES_ACCESS_PERMISSION: 'android.settings.MANAGE_APP_ALL_FILES_ACCESS_PERMISSION',
+  },
+  startActivityAsync: jest.fn(async () => ({ resultCode: 0 })),
+}));
+jest.mock('expo-network', () => ({
+  useNetworkState: () => ({ isConnected: true }),
+  addNetworkStateListener: () => ({ remove: () => undefined }),
+}));
+jest.mock('react-native-share', () => ({ open: jest.fn(async () => ({ success: true })) }));
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+jest.mock('@sentry/react-native', () => ({}));
+jest.mock('@/platform/bundled-files', () => ({ bundledFiles: { readText: async () => '[]' } }));

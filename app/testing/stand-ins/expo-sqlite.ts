@@ -1,0 +1,33 @@
+// Real SQLite in memory, behind the few async calls of expo-sqlite that the app makes.
+import initSqlite from 'sql.js/dist/sql-wasm-inline.js';
+
+export async function openDatabaseAsync() {
+  const sqlite = new (await initSqlite()).Database();
+  return {
+    execAsync: async (sql) => void sqlite.exec(sql),
+
+    async getFirstAsync(sql) {
+      const [{ columns, values }] = sqlite.exec(sql);
+      return Object.fromEntries(columns.map((column, index) => [column, values[0][index]]));
+    },
+
+    prepareAsync: async (sql) => ({
+      async executeForRawResultAsync(params) {
+        const rows = sqlite.exec(sql, params)[0]?.values ?? [];
+        return { getAllAsync: async () => rows };
+      },
+      finalizeAsync: async () => undefined,
+    }),
+
+    async withTransactionAsync(work) {
+      sqlite.exec('BEGIN');
+      try {
+        await work();
+        sqlite.exec('COMMIT');
+      } catch (error) {
+        sqlite.exec('ROLLBACK');
+        throw error;
+      }
+    },
+  };
+}

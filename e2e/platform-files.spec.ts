@@ -1,0 +1,12 @@
+import { build } from 'esbuild';
+import { EXPECTED_OF_FILES } from '../app/testing/files-contract';
+import { expect, test } from './support/test';
+
+test('the browser’s files keep the same contract as a phone’s', async ({ app }) => {
+  const contents = `import { files } from './src/platform/files.web';
+    import { observeFiles } from './testing/files-contract';
+    window.observed = observeFiles(files);`;
+  const { outputFiles } = await build({ stdin: { contents, resolveDir: 'app' }, bundle: true, write: false });
+  await app.page.evaluate(outputFiles[0].text);
+  expect(await app.page.evaluate('window.observed')).toEqual(EXPECTED_OF_FILES);
+});

@@ -1,0 +1,138 @@
+// Checks what can be checked of the phone builds without Apple's or Google's tools.
+import assert from 'node:assert/strict';
+import { copyFileSync, readFileSync, symlinkSync } from 'node:fs';
+import { basename, join, resolve } from 'node:path';
+import { scratchFolder } from '#testing/scratch';
+import { runExpo } from './expo';
+import { filesUnder } from './files-under';
+
+const ALL_FILES = 'MANAGE_EXTERNAL_STORAGE';
+/** Each has its reason in docs/native.md. */
+const PERMISSIONS = [
+  'ACCESS_NETWORK_STATE',
+  'CAMERA',
+  'INTERNET',
+  ALL_FILES,
+  'READ_EXTERNAL_STORAGE',
+  'WRITE_EXTERNAL_STORAGE',
+];
+/** The type checker knows these from Node's types, but Hermes, React Native and Expo do not provide them. */
+const NOT_ON_HERMES =
+  /\.throwIfAborted\(|signal\.reason|\bBuffer\.|\bcrypto\.|\bWebAssembly\.\w|Intl\.(Segmenter|RelativeTimeFormat|ListFormat|PluralRules|DisplayNames)|\.toSorted\(/;
+
+const read = (path: string): string => readFileSync(path, 'utf8');
+
+function checkSource(): void {
+  for (const file of [...filesUnder('app/src'), ...filesUnder('contract')]) {
+    if (/\.(web|test)\.|\/browser-/.test(file)) continue;
+    assert.equal(NOT_ON_HERMES.exec(read(file))?.[0], undefined, `${file} uses what Hermes lacks`);
+  }
+}
+
+function checkBundles(): void {
+  const output = scratchFolder();
+  // Hermes's compiler comes for Linux only on x64.
+  const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
+  runExpo(['export', '--platform', 'android', '--platform', 'ios', '--output-dir', output, ...bytecode]);
+  const { fileMetadata } = JSON.parse(read(join(output, 'metadata.json'))) as {
+    fileMetadata: Record<string, { bundle: string; assets: { path: string }[] }>;
+  };
+  for (const [platform, { bundle, assets }] of Object.entries(fileMetadata)) {
+    const shipped = assets.map(({ path }) => readFileSync(join(output, path)));
+    for (const file of filesUnder('app/assets/generated').filter((path) => /\.(html|bin)$/.test(path))) {
+      const bytes = readFileSync(file);
+      assert(
+        shipped.some((asset) => asset.equals(bytes)),
+        `${basename(file)} is not in the ${platform} bundle`,
+      );
+    }
+    const megabytes = (parts: Uint8Array[]): string =>
+      (parts.reduce((sum, { length }) => sum + length, 0) / 1e6).toFixed(1);
+    console.log(
+      `${platform}: ${megabytes([readFileSync(join(output, bundle))])} MB of code, ${megabytes(shipped)} MB of assets`,
+    );
+  }
+}
+
+/** In a scratch folder, because prebuilding rewrites package.json. */
+function prebuild(platform: string, env = {}): string[] {
+  const project = scratchFolder();
+  for (const name of ['package.json', 'app.config.js']) copyFileSync(join('app', name), join(project, name));
+  for (const name of ['node_modules', 'assets', 'plugins'])
+    symlinkSync(resolve('app', name), join(project, name));
+  runExpo(['prebuild', '--no-install', '--platform', platform], { cwd: project, env });
+  return filesUnder(join(project, platform));
+}
+
+function generated(files: string[], ending: string): string {
+  const file = files.find((path) => path.endsWith(ending));
+  assert(file, `Prebuild made no ${ending}`);
+  return read(file).replace(/>\s+</g, '><');
+}
+
+/** Gradle merges the libraries' manifests into ours, so theirs count too. */
+function permissionsOf(manifest: string): string[] {
+  const { dependencies } = JSON.parse(read('app/package.json')) as { dependencies: Record<string, string> };
+  const libraries = Object.keys(dependencies).flatMap((name) =>
+    filesUnder(`app/node_modules/${name}/android/src/main/AndroidManifest.xml`),
+  );
+  const entries = [manifest, ...libraries.map(read)].flatMap((xml) => [
+    ...xml.matchAll(/<uses-permission[^>]*?name="[\w.]*\.(\w+)"[^>]*>/g),
+  ]);
+  const removed = entries.filter(([entry]) => entry.includes('tools:node="remove"')).map(([, name]) => name);
+  return [...new Set(entries.map(([, name = '']) => name))].filter((name) => !removed.includes(name)).sort();
+}
+
+function assertHas(text: string, what: string, parts: string[]): void {
+  for (const part of parts) assert(text.includes(part), `${what} lacks ${part}`);
+}
+
+function checkAndroid(): void {
+  const manifest = generated(prebuild('android'), 'main/AndroidManifest.xml');
+  assert.deepEqual(permissionsOf(manifest), PERMISSIONS);
+  assertHas(manifest, 'The manifest', [
+    'android:allowBackup="false"',
+    'android:requestLegacyExternalStorage="true"',
+    '<data android:scheme="content"/>',
+    '<data android:mimeType="application/pdf"/>',
+    '<data android:mimeType="image/*"/>',
+    'android.intent.action.SEND"',
+    'android.intent.action.SEND_MULTIPLE"',
+  ]);
+  assert.doesNotMatch(manifest, /usesCleartextTraffic="true"/);
+
+  const forPlay = generated(prebuild('android', { PDFRC_ALL_FILES: '0' }), 'main/AndroidManifest.xml');
+  assert.deepEqual(
+    permissionsOf(forPlay),
+    PERMISSIONS.filter((name) => name !== ALL_FILES),
+  );
+}
+
+function checkIos(): void {
+  const files = prebuild('ios');
+  const plist = generated(files, 'PDFReaderConverter/Info.plist');
+  assertHas(plist, 'Info.plist', [
+    '<key>UIFileSharingEnabled</key><true/>',
+    '<key>LSSupportsOpeningDocumentsInPlace</key><false/>',
+    '<key>NSAllowsArbitraryLoads</key><false/>',
+    '<string>com.adobe.pdf</string>',
+    '<string>public.image</string>',
+  ]);
+  // The local-network text comes from the development client, whose build step strips it from a release.
+  const asked = [...plist.matchAll(/NS(\w+)UsageDescription/g)]
+    .map(([, name]) => name)
+    .filter((name) => name !== 'LocalNetwork');
+  assert.deepEqual(asked.sort(), ['Camera', 'PhotoLibrary', 'PhotoLibraryAdd']);
+  assertHas(generated(files, 'PDFReaderConverter/PrivacyInfo.xcprivacy'), 'The privacy manifest', [
+    '<key>NSPrivacyTracking</key><false/>',
+  ]);
+  assertHas(generated(files, 'expo-sharing-extension/Info.plist'), 'The share extension', [
+    'NSExtensionActivationSupportsFileWithMaxCount',
+  ]);
+}
+
+checkSource();
+checkAndroid();
+checkIos();
+checkBundles();
+console.log('The Android and iOS bundles, manifest and Info.plist are as they should be.');

@@ -181,7 +181,11 @@ function readsAsWrapped(rows: Row[], first: number, index: number, frame: Frame)
 /** Figures or repeated words one above the other, or an address under its label. */
 function areEntries(above: Row, row: Row): boolean {
   const isFigure = ({ text }: Row): boolean => text.length < 20 && !/\p{L}/u.test(text);
-  return (isFigure(above) && isFigure(row)) || above.text === row.text || (above.text.endsWith(':') && /^(https?:|www\.)\S+$/.test(row.text));
+  return (
+    (isFigure(above) && isFigure(row)) ||
+    above.text === row.text ||
+    (above.text.endsWith(':') && /^(https?:|www\.)\S+$/.test(row.text))
+  );
 }
 
 function startsItem(head: Row, above: Row, row: Row, frame: Frame): boolean {

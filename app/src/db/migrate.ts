@@ -3,9 +3,10 @@ import { library } from './migrations/001-library';
 import { reader } from './migrations/002-reader';
 import { textIndex } from './migrations/003-text-index';
 import { jobs } from './migrations/004-jobs';
+import { scans } from './migrations/005-scans';
 
 /** The database's `user_version` counts those that have run. A released one is never edited. */
-export const MIGRATIONS: string[] = [library, reader, textIndex, jobs];
+export const MIGRATIONS: string[] = [library, reader, textIndex, jobs, scans];
 
 export async function migrate(sqlite: SQLiteDatabase, migrations = MIGRATIONS): Promise<void> {
   const version =

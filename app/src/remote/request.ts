@@ -74,7 +74,7 @@ export async function sendOnce(
     const response = await fetch(serverUrl + path, {
       method,
       headers: { [INSTALL_ID_HEADER]: useSettings.getState().installId, ...headers },
-      body: body as BodyInit | undefined,
+      body: body as RequestInit['body'],
       signal: attempt.signal,
       credentials: 'omit',
       // A redirect could lead a file to another server, or off HTTPS.

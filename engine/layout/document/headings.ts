@@ -64,7 +64,12 @@ function isHeading(
   if (text.length > MAX_LENGTH || !/\p{L}.*\p{L}/u.test(text)) return false;
   if (taggedLevel(block)) return true;
   if (CAPTION.test(text)) return false;
-  if (block.tabs.some((tab) => tab.leader) || block.tabs.length > 1 || runs.every((run) => run.style.size < 0.9 * body.size)) return false;
+  if (
+    block.tabs.some((tab) => tab.leader) ||
+    block.tabs.length > 1 ||
+    runs.every((run) => run.style.size < 0.9 * body.size)
+  )
+    return false;
   const worded = runs.filter((run) => !run.script && /[\p{L}\d]/u.test(run.text));
   const isLarger = worded.every((run) => run.style.size >= LARGER * body.size);
   const isSentence = /[.,;。]$/.test(text) && text.length > 50;
@@ -76,8 +81,13 @@ function isHeading(
     (worded.every((run) => run.style.bold) && !body.bold) ||
     (worded.every((run) => run.style.colour !== body.colour) && style.size > body.size) ||
     (worded.every((run) => run.style.size > 1.04 * body.size) && text.length < 60 && !/[.:]$/.test(text)) ||
-    (marker !== undefined && worded.every((run) => run.style.italic) && text.length < 60 && !/[.:,;]$/.test(text) && next.kind === 'paragraph' && !next.marker) ||
-(isCapitals(text) && lines.length === 1 && !/[.:]$/.test(text));
+    (marker !== undefined &&
+      worded.every((run) => run.style.italic) &&
+      text.length < 60 &&
+      !/[.:,;]$/.test(text) &&
+      next.kind === 'paragraph' &&
+      !next.marker) ||
+    (isCapitals(text) && lines.length === 1 && !/[.:]$/.test(text));
   // One of several lines in the same type is an address or a list, and heads nothing.
   const isLike = (other: Block | undefined): boolean =>
     other?.kind === 'paragraph' &&

@@ -20,7 +20,8 @@ export interface Obstacle extends Box {
   wrap: number;
 }
 
-const isBeside = (line: Line, box: Box): boolean => overlapY(line, box) > (overlapX(line, box) > 0 ? 0.4 * heightOf(line) : 0);
+const isBeside = (line: Line, box: Box): boolean =>
+  overlapY(line, box) > (overlapX(line, box) > 0 ? 0.4 * heightOf(line) : 0);
 
 /** Undefined unless running text passes the box on one side and goes on above or below it. */
 export function wrapDistance(box: Box, lines: Line[]): number | undefined {

@@ -70,10 +70,10 @@ export class BlockWriter {
   }
 
   #addSpacer({ spaceBefore, breakBefore }: Block): void {
- this.write(spacerXml(spaceBefore, { before: breakBefore === 'page' ? '<w:pageBreakBefore/>' : '' }));
-}
+    this.write(spacerXml(spaceBefore, { before: breakBefore === 'page' ? '<w:pageBreakBefore/>' : '' }));
+  }
 
-#addRows(table: TableBlock): void {
+  #addRows(table: TableBlock): void {
     this.write(
       bookmarksXml(table, this.context) + tableRowsXml(table, (blocks) => blocksXml(blocks, this.context)),
     );

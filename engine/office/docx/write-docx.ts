@@ -73,8 +73,8 @@ class DocumentWriter {
       if (item.kind !== 'section') {
         // Some programs drop the space before the first paragraph of a section in or after columns.
         const { columns, startsPage } = this.#section!;
- const startsColumns = columns.length > 1 && (this.#isSectionEmpty || item.breakBefore === 'page');
- if (startsColumns || (this.#isSectionEmpty && !startsPage)) this.#blocks.addSpaceOf(item);
+        const startsColumns = columns.length > 1 && (this.#isSectionEmpty || item.breakBefore === 'page');
+        if (startsColumns || (this.#isSectionEmpty && !startsPage)) this.#blocks.addSpaceOf(item);
         this.#blocks.add(item);
       } else {
         if (this.#section) this.#blocks.end(await this.#sections.propertiesXml(this.#section));

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Share from 'lucide-react-native/icons/share';
@@ -6,6 +7,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { Document } from '@/db/library-tables';
 import { type MenuItem, showMenu } from '@/ui/dialogs';
 import { formatDate, formatSize } from '@/ui/format';
+import { useOcr } from '../ocr/ocr-queue';
 import { openWith } from '../share/send-files';
 import { showShareSheet } from '../share/share-sheet';
 import { TOOLS } from '../tools/tools';
@@ -27,10 +29,12 @@ export function toolItems(document: Document): MenuItem[] {
 }
 
 export function showDocumentMenu(document: Document): Promise<void> {
+  const ocr = useOcr.getState()[document.id];
   return showMenu({ title: document.name, detail: describeDocument(document) }, [
     { icon: Share, title: 'Share', onPress: () => showShareSheet([document]) },
     { icon: ExternalLink, title: 'Open with', onPress: () => openWith(document) },
     ...toolItems(document),
+    !!ocr && { icon: CircleStop, title: 'Stop reading text', onPress: ocr.cancel },
     { icon: PencilLine, title: 'Rename', onPress: () => askToRename(document) },
     { icon: Trash, title: 'Delete', danger: true, onPress: () => askToDelete([document]) },
   ]);

@@ -10,6 +10,7 @@ import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { space, useColours } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
+import { useOcr } from '../ocr/ocr-queue';
 import { describeDocument, showDocumentMenu } from './document-menu';
 import { DocumentThumbnail } from './document-thumbnail';
 import { updateDocument } from './documents';
@@ -36,6 +37,7 @@ export const DocumentRow = memo(function DocumentRow({
 }: DocumentRowProps): ReactNode {
   const colours = useColours();
   const { id, name, favourite } = document;
+  const ocr = useOcr((states) => states[id]);
   const isSelecting = isSelected !== undefined;
   return (
     <View testID="document-row" style={[styles.row, { borderColor: colours.rule }]}>
@@ -52,7 +54,8 @@ export const DocumentRow = memo(function DocumentRow({
             {name}
           </Text>
           <Text variant="detail" colour="muted" numberOfLines={2}>
-            {detail ?? describeDocument(document)}
+            {detail ??
+              (ocr ? `Reading text · ${Math.round(ocr.fraction * 100)}%` : describeDocument(document))}
           </Text>
         </View>
         {isSelecting && (

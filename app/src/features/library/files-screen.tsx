@@ -13,6 +13,7 @@ import { radius, space, useColours } from '@/ui/theme';
 import { showError } from '@/ui/toast';
 import { ContentHits } from '../content-search/content-hits';
 import { useContentHits } from '../content-search/find-in-documents';
+import { ResumeBanner } from '../scanner/resume-banner';
 import { useSettings } from '../settings/settings-store';
 import { AccessBanner } from './access-banner';
 import { refreshDeviceIndex } from './device-index';
@@ -92,6 +93,7 @@ export function FilesScreen(): ReactNode {
         ListHeaderComponent={
           <View style={styles.header}>
             <AccessBanner />
+            <ResumeBanner />
             <FilterBox placeholder="Search names and contents" value={filter} onChange={setFilter} />
             <ShelfTabs shelf={shelf} onChange={setShelf} />
           </View>

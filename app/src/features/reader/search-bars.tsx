@@ -11,6 +11,7 @@ import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
 import { space, useColours } from '@/ui/theme';
 import { attempt } from '@/ui/toast';
+import { SearchableOffer } from '../ocr/searchable-offer';
 import { Bar } from './bar';
 import { PageIndicator } from './page-indicator';
 import { closeSearch, stepHit } from './reader-actions';
@@ -26,6 +27,13 @@ function describe({ count, current, progress, hasText }: SearchStatus): string {
     return `${current === null ? '' : `${current + 1} of `}${count} ${count === 1 ? 'match' : 'matches'}`;
   if (progress < 1) return `Searching… ${Math.floor(progress * 100)}%`;
   return hasText ? 'No matches' : 'No searchable text';
+}
+
+function TextOffer({ query }: { query: string }): ReactNode {
+  const { document, password, place } = useReader();
+  return (
+    document && <SearchableOffer document={document} password={password} hit={{ page: place.page, query }} />
+  );
 }
 
 export function SearchBars(): ReactNode {
@@ -58,7 +66,10 @@ export function SearchBars(): ReactNode {
           />
         </View>
       </Bar>
-      <Bar edge="bottom" above={<PageIndicator />}>
+      <Bar
+        edge="bottom"
+        above={found?.progress === 1 && !found.hasText ? <TextOffer query={sought} /> : <PageIndicator />}
+      >
         <IconButton icon={List} label="List matches" disabled={!hasHits} onPress={showHitList} />
         <View style={styles.status}>
           <Text role="status" aria-live="polite" variant="detail" style={styles.words}>

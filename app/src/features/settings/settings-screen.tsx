@@ -1,7 +1,9 @@
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
+import Languages from 'lucide-react-native/icons/languages';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Server from 'lucide-react-native/icons/server';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactNode } from 'react';
 import { Choice } from '@/ui/choice';
 import { askForText } from '@/ui/dialogs';
@@ -10,6 +12,7 @@ import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { attempt } from '@/ui/toast';
 import { FoldersSection } from '../library/folders-section';
+import { chooseLanguage, describeLanguage } from '../ocr/ocr-language';
 import { PrivacySection } from '../privacy/privacy-section';
 import { PAGE_SIZE_OPTIONS } from './page-sizes';
 import { addressProblem, DEFAULT_SERVER_URL, tidyAddress, useServerUrl } from './server-address';
@@ -31,7 +34,7 @@ function editServerAddress(): Promise<boolean> {
 }
 
 export function SettingsScreen(): ReactNode {
-  const { defaultMode, defaultPageSize, theme } = useSettings();
+  const { defaultMode, defaultPageSize, theme, ocrLanguage } = useSettings();
   const serverUrl = useServerUrl();
   return (
     <Screen tab title="Settings">
@@ -60,6 +63,15 @@ export function SettingsScreen(): ReactNode {
         value={theme}
         onChange={(chosen) => attempt(() => saveSetting('theme', chosen))}
       />
+      <Section title="Scanning">
+        <Row
+          icon={Languages}
+          title="Language of scans"
+          detail={describeLanguage(ocrLanguage)}
+          leadsOn
+          onPress={chooseLanguage}
+        />
+      </Section>
       <FoldersSection />
       <Section title="Server" note="A file is uploaded only when you tap a button that says so.">
         <Row
@@ -72,6 +84,7 @@ export function SettingsScreen(): ReactNode {
       </Section>
       <PrivacySection />
       <Section title="About" note={`PDF Reader Converter ${Constants.expoConfig?.version ?? ''}`}>
+        <Row icon={Stethoscope} title="Self-check" leadsOn onPress={() => router.push('/self-check')} />
         <Row
           icon={ScrollText}
           title="Third-party licences"

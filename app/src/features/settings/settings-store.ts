@@ -1,6 +1,8 @@
+import { sql } from 'drizzle-orm';
 import * as v from 'valibot';
 import { create } from 'zustand';
 import { Ink } from '#contract/markup';
+import { OcrLanguageCode } from '#contract/ocr-languages';
 import { db } from '@/db/database';
 import { settings } from '@/db/library-tables';
 import { newId } from '@/storage/new-id';
@@ -17,6 +19,8 @@ const Settings = v.object({
   nightMode: v.optional(v.boolean(), false),
   /** No strokes until the user has drawn one. */
   signature: v.optional(Ink, { strokes: [], lineWidth: 0 }),
+  /** Read along with English. */
+  ocrLanguage: v.optional(v.nullable(OcrLanguageCode), null),
   grantedFolders: v.optional(v.array(v.string()), []),
 });
 export type Settings = v.InferOutput<typeof Settings>;
@@ -30,9 +34,11 @@ export async function loadSettings(): Promise<void> {
 }
 
 export async function saveSetting<Key extends keyof Settings>(key: Key, value: Settings[Key]): Promise<void> {
+  // As JSON text, because the query builder would store a null as no value at all.
+  const json = sql`${JSON.stringify(value)}`;
   await db
     .insert(settings)
-    .values({ key, value })
-    .onConflictDoUpdate({ target: settings.key, set: { value } });
+    .values({ key, value: json })
+    .onConflictDoUpdate({ target: settings.key, set: { value: json } });
   useSettings.setState({ [key]: value });
 }

@@ -4,9 +4,11 @@ import type { Document } from '@/db/library-tables';
 import { showMenu } from '@/ui/dialogs';
 import { countOf } from '@/ui/format';
 import { sendLinks } from '../links/send-links';
+import { readyToSend } from '../ocr/wait-for-text';
 import { sendFiles } from './send-files';
 
-export async function showShareSheet(documents: Document[]): Promise<void> {
+export async function showShareSheet(chosen: Document[]): Promise<void> {
+  const documents = await readyToSend(chosen);
   const only = documents.length === 1 ? documents[0] : undefined;
   await showMenu({ title: 'Share', detail: only?.name ?? countOf(documents.length, 'file') }, [
     {

@@ -9,6 +9,7 @@ import { resumeJobs } from '../jobs/job-runner';
 import { finishDeletions } from '../library/delete-documents';
 import { refreshDeviceIndex } from '../library/device-index';
 import { receiveFiles } from '../library/receive-files';
+import { resumeOcr } from '../ocr/ocr-queue';
 import { startCrashReports } from '../privacy/crash-reports';
 
 /** Started once at launch, after the database has opened. None of it holds up the first screen. */
@@ -19,6 +20,7 @@ export function startBackgroundWork(): void {
   removeOldDrafts().catch(reportError);
   finishDeletions().then(refreshDeviceIndex).catch(reportError);
   keepTextIndexed();
+  resumeOcr().catch(reportError);
   onFilesReceived((received) => attempt(() => receiveFiles(received)));
   environment.keepAppOffline().catch(reportError);
 }

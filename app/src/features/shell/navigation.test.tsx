@@ -17,7 +17,7 @@ test('every screen renders, and a file from another app is copied in once and op
   for (const { title, route } of TOOLS) {
     await tap('button', title);
     expect(screen).toHavePathname(route);
-    await tap('button', /^(Back|Close scanner)$/);
+    await tap('button', 'Back');
   }
   await tap('tab', 'Jobs');
   await find('heading', 'Jobs');

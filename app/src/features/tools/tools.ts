@@ -2,6 +2,7 @@ import Combine from 'lucide-react-native/icons/combine';
 import FileOutput from 'lucide-react-native/icons/file-output';
 import Images from 'lucide-react-native/icons/images';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { Glyph } from '@/ui/icon';
 
 export interface Tool {
@@ -14,6 +15,7 @@ export interface Tool {
 }
 
 export const TOOLS: Tool[] = [
+  { title: 'Scan', detail: 'Paper to a searchable PDF', icon: ScanLine, route: '/scanner' },
   { title: 'Images to PDF', detail: 'Photos become pages', icon: Images, route: '/images-to-pdf' },
   {
     title: 'Convert',

@@ -1,0 +1,140 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import X from 'lucide-react-native/icons/x';
+import { memo, type ReactNode, useEffect } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import Sortable from 'react-native-sortables';
+import type { ScanPage } from '@/db/scan-tables';
+import { FileImage } from '@/ui/file-image';
+import { Icon } from '@/ui/icon';
+import { HOLD_IS_NO_TAP } from '@/ui/sortable-list';
+import { Text } from '@/ui/text';
+import { radius, space, TOUCH_TARGET, useColours } from '@/ui/theme';
+import { attempt, showError } from '@/ui/toast';
+import { Touchable } from '@/ui/touchable';
+import { thumbnailOf } from './page-pictures';
+import { askToRemove, useRetake } from './scan-actions';
+import { reorderPages } from './scan-session';
+
+const TILE = { width: 68, height: 88 };
+/** How far the remove button stands out from its tile's corner. */
+const OVERHANG = 18;
+
+const Tile = memo(function Tile({ page, number }: { page: ScanPage; number: number }): ReactNode {
+  const colours = useColours();
+  const isRetaken = useRetake(({ pageId }) => pageId === page.id);
+  const { imageUri, isDetected, crop, rotation, filter } = page;
+  const { data: uri, error } = useQuery({
+    queryKey: ['scan-thumbnail', imageUri, isDetected, crop, rotation, filter],
+    queryFn: ({ signal }) =>
+      thumbnailOf(page, signal).catch((failure: unknown) => {
+        // Here rather than in an effect, since a photo that cannot be read takes its tile with it.
+        if (!signal.aborted || !isDetected) showError(failure);
+        throw failure;
+      }),
+    placeholderData: keepPreviousData,
+  });
+
+  return (
+    <View testID="scan-page" style={styles.cell}>
+      <Touchable
+        {...HOLD_IS_NO_TAP}
+        aria-label={`Page ${number}`}
+        onPress={() => router.push({ pathname: '/page-editor', params: { id: page.id } })}
+        style={[
+          styles.tile,
+          { backgroundColor: colours.surface, borderColor: isRetaken ? colours.accent : colours.rule },
+        ]}
+      >
+        <View aria-hidden style={styles.picture}>
+          {uri ? (
+            <FileImage testID="scan-thumbnail" uri={uri} style={StyleSheet.absoluteFill} />
+          ) : error ? (
+            <Icon glyph={CircleAlert} colour="danger" />
+          ) : (
+            <ActivityIndicator color={colours.accent} />
+          )}
+        </View>
+        <Text
+          variant="caption"
+          maxFontSizeMultiplier={1.3}
+          style={[styles.number, { backgroundColor: colours.ground }]}
+        >
+          {number}
+        </Text>
+      </Touchable>
+      <Touchable aria-label={`Remove page ${number}`} onPress={() => askToRemove(page)} style={styles.remove}>
+        <View style={[styles.badge, { backgroundColor: colours.rule }]}>
+          <Icon glyph={X} size={14} />
+        </View>
+      </Touchable>
+    </View>
+  );
+});
+
+/** The session's pages in a row, reordered by holding and dragging. */
+export function PageStrip({ pages }: { pages: ScanPage[] }): ReactNode {
+  const scrollableRef = useAnimatedRef<Animated.ScrollView>();
+  const count = pages.length;
+  useEffect(() => {
+    // The new tile is measured before the strip grows.
+    const timer = setTimeout(
+      () => count > 0 && scrollableRef.current?.scrollToEnd(),
+      HOLD_IS_NO_TAP.delayLongPress,
+    );
+    return () => clearTimeout(timer);
+  }, [count, scrollableRef]);
+
+  return (
+    <Animated.ScrollView
+      ref={scrollableRef}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.content}
+    >
+      <Sortable.Grid
+        data={pages}
+        rows={1}
+        rowHeight={TILE.height + OVERHANG}
+        scrollableRef={scrollableRef}
+        autoScrollDirection="horizontal"
+        dragActivationDelay={HOLD_IS_NO_TAP.delayLongPress}
+        activeItemShadowOpacity={0}
+        enableActiveItemSnap={false}
+        renderItem={({ item, index }) => <Tile page={item} number={index + 1} />}
+        onDragEnd={({ data, fromIndex, toIndex }) =>
+          fromIndex !== toIndex && attempt(() => reorderPages(data))
+        }
+      />
+    </Animated.ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, flexShrink: 0, height: TILE.height + OVERHANG },
+  content: { paddingLeft: space.margin },
+  cell: { paddingTop: OVERHANG, paddingRight: OVERHANG },
+  tile: { ...TILE, padding: 2, borderWidth: 1.5, borderRadius: radius.page },
+  // A browser would otherwise start its own drag of the image.
+  picture: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  number: {
+    position: 'absolute',
+    left: 0,
+    bottom: 0,
+    paddingHorizontal: 6,
+    paddingVertical: 1,
+    borderTopRightRadius: radius.page,
+  },
+  remove: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    width: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  badge: { padding: space.xs, borderRadius: radius.round },
+});

@@ -1,0 +1,136 @@
+import { useQuery } from '@tanstack/react-query';
+import { and, asc, eq, type SQL } from 'drizzle-orm';
+import PQueue from 'p-queue';
+import { CodedError } from '#contract/errors';
+import { MAX_SCAN_PAGES } from '#contract/workbench/scan';
+import { db, type Write, writeTogether } from '@/db/database';
+import { queryClient } from '@/db/query-client';
+import { type ScanPage, type ScanSession, scanPages, scanSessions } from '@/db/scan-tables';
+import { files } from '@/platform/files';
+import { newId } from '@/storage/new-id';
+import { childUri, ownFolder } from '@/storage/own-uri';
+
+export interface OpenScan {
+  session: ScanSession | null;
+  pages: ScanPage[];
+}
+export type PageEdit = Pick<ScanPage, 'crop' | 'rotation' | 'filter'>;
+
+const SCAN_KEY = ['scan'];
+/** Only one session is ever open, so these two folders are its own. */
+const PHOTOS = ownFolder('private', 'scan');
+export const THUMBNAILS = ownFolder('cache', 'scan');
+
+export async function readOpenScan(): Promise<OpenScan> {
+  const [session] = await db.select().from(scanSessions).where(eq(scanSessions.status, 'open'));
+  if (!session) return { session: null, pages: [] };
+  return {
+    session,
+    pages: await db
+      .select()
+      .from(scanPages)
+      .where(eq(scanPages.sessionId, session.id))
+      .orderBy(asc(scanPages.order)),
+  };
+}
+
+/** Undefined while it loads. */
+export function useOpenScan(): OpenScan | undefined {
+  return useQuery({ queryKey: SCAN_KEY, queryFn: readOpenScan, throwOnError: true }).data;
+}
+
+const changes = new PQueue({ concurrency: 1 });
+
+function changeScan<T>(change: (scan: OpenScan) => Promise<T>): Promise<T> {
+  return changes
+    .add(async () => change(await readOpenScan()), { throwOnTimeout: true })
+    .finally(() => queryClient.invalidateQueries({ queryKey: SCAN_KEY }));
+}
+
+async function openSession(): Promise<ScanSession> {
+  const session: ScanSession = { id: newId(), createdAt: Date.now(), status: 'open', layout: 'pages' };
+  await db.insert(scanSessions).values(session);
+  return session;
+}
+
+const update = (where: SQL | undefined, values: Partial<ScanPage>): Write =>
+  db.update(scanPages).set(values).where(where);
+
+const renumbering = (pages: ScanPage[]): Write[] =>
+  pages.map(({ id }, order) => update(eq(scanPages.id, id), { order }));
+
+/** Stores a photo durably, and only then makes it a page: the last one, or in the place of `retakenId`. */
+export function addPhoto(uri: string, retakenId?: string): Promise<void> {
+  return changeScan(async ({ session, pages }) => {
+    const retaken = pages.find(({ id }) => id === retakenId);
+    if (!retaken && pages.length >= MAX_SCAN_PAGES) {
+      throw new CodedError('too-large', `A scan holds at most ${MAX_SCAN_PAGES} pages`);
+    }
+    const imageUri = childUri(PHOTOS, newId());
+    const photo = { imageUri, rotation: 0, crop: null, isDetected: false, detectedCrop: null } as const;
+    try {
+      await files.copy(uri, imageUri);
+      const sessionId = (session ?? (await openSession())).id;
+      await (retaken
+        ? update(eq(scanPages.id, retaken.id), photo)
+        : db
+            .insert(scanPages)
+            .values({ ...photo, id: newId(), sessionId, order: pages.length, filter: 'colour' }));
+    } catch (error) {
+      await files.remove(imageUri);
+      throw error;
+    }
+    if (retaken) await files.remove(retaken.imageUri);
+  });
+}
+
+export function recordDetection(imageUri: string, crop: ScanPage['crop']): Promise<void> {
+  const waiting = and(eq(scanPages.imageUri, imageUri), eq(scanPages.isDetected, false));
+  return changeScan(() => writeTogether([update(waiting, { crop, detectedCrop: crop, isDetected: true })]));
+}
+
+export function editPage({ id, sessionId }: ScanPage, edit: PageEdit, filtersAll: boolean): Promise<void> {
+  const forAll = filtersAll ? [update(eq(scanPages.sessionId, sessionId), { filter: edit.filter })] : [];
+  return changeScan(() => writeTogether([update(eq(scanPages.id, id), edit), ...forAll]));
+}
+
+/** A shot that arrived during the drag stays last. */
+export function reorderPages(wanted: ScanPage[]): Promise<void> {
+  const placeOf = (page: ScanPage): number => {
+    const place = wanted.findIndex(({ id }) => id === page.id);
+    return place < 0 ? wanted.length : place;
+  };
+  return changeScan(({ pages }) =>
+    writeTogether(renumbering([...pages].sort((a, b) => placeOf(a) - placeOf(b)))),
+  );
+}
+
+export function removePage({ id, imageUri }: ScanPage): Promise<void> {
+  return changeScan(async ({ pages }) => {
+    await writeTogether([
+      db.delete(scanPages).where(eq(scanPages.id, id)),
+      ...renumbering(pages.filter((page) => page.id !== id)),
+    ]);
+    await files.remove(imageUri);
+  });
+}
+
+export function setLayout(layout: ScanSession['layout']): Promise<void> {
+  return changeScan(async ({ session }) => {
+    const { id } = session ?? (await openSession());
+    await db.update(scanSessions).set({ layout }).where(eq(scanSessions.id, id));
+  });
+}
+
+/** Deletes the session's photos too. */
+export function closeSession(status: 'saved' | 'discarded'): Promise<void> {
+  return changeScan(async ({ session }) => {
+    if (!session) return;
+    await db.batch([
+      db.delete(scanPages).where(eq(scanPages.sessionId, session.id)),
+      db.update(scanSessions).set({ status }).where(eq(scanSessions.id, session.id)),
+    ]);
+    await files.remove(PHOTOS);
+    await files.remove(THUMBNAILS);
+  });
+}

@@ -1,0 +1,139 @@
+import { useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import Flashlight from 'lucide-react-native/icons/flashlight';
+import IdCard from 'lucide-react-native/icons/id-card';
+import Images from 'lucide-react-native/icons/images';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactNode, useEffect, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { MAX_SCAN_PAGES } from '#contract/workbench/scan';
+import { Button, IconButton } from '@/ui/button';
+import { Loading } from '@/ui/empty-state';
+import { goBack, Screen } from '@/ui/screen';
+import { radius, SchemeContext, space, useColours } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
+import { CameraDenied } from './camera-denied';
+import { PageStrip } from './page-strip';
+import { saveScan } from './save-scan';
+import { askToDiscard, importPhotos, useRetake } from './scan-actions';
+import { type OpenScan, setLayout, useOpenScan } from './scan-session';
+import { useCamera } from './use-camera';
+import { Viewfinder } from './viewfinder';
+
+function hintFor({ session, pages }: OpenScan, retakenId: string | undefined): string | null {
+  const retaken = pages.find(({ id }) => id === retakenId);
+  if (retaken) return `Retake page ${retaken.order + 1}`;
+  if (pages.length >= MAX_SCAN_PAGES) return `A scan holds at most ${MAX_SCAN_PAGES} pages`;
+  if (session?.layout === 'cards') return `${pages.length % 2 === 0 ? 'Front' : 'Back'} of the card`;
+  return pages.length === 0 ? 'Fit the whole page in view' : null;
+}
+
+function Scanner({ scan }: { scan: OpenScan }): ReactNode {
+  const colours = useColours();
+  const camera = useCamera();
+  const isFocused = useIsFocused();
+  const { width, height } = useWindowDimensions();
+  const [hasTorchOn, setTorchOn] = useState(false);
+  const retakenId = useRetake(({ pageId }) => pageId);
+  useEffect(() => () => useRetake.setState({ pageId: undefined }), []);
+
+  const { pages } = scan;
+  const isCards = scan.session?.layout === 'cards';
+  const hasRoom = pages.length < MAX_SCAN_PAGES || !!retakenId;
+  const isWide = width > height;
+
+  return (
+    <Screen
+      title="Scan"
+      scrolls={false}
+      actions={
+        <>
+          <IconButton
+            icon={IdCard}
+            role="switch"
+            aria-checked={isCards}
+            label="Card: front and back on one page"
+            colour={isCards ? 'accent' : 'ink'}
+            style={isCards && [styles.on, { backgroundColor: colours.accentSoft }]}
+            onPress={() => setLayout(isCards ? 'pages' : 'cards')}
+          />
+          <IconButton
+            icon={Flashlight}
+            role="switch"
+            aria-checked={hasTorchOn}
+            label="Torch"
+            colour={hasTorchOn ? 'accent' : 'ink'}
+            style={hasTorchOn && [styles.on, { backgroundColor: colours.accentSoft }]}
+            disabled={camera.access !== 'granted'}
+            onPress={() => setTorchOn(!hasTorchOn)}
+          />
+          <IconButton
+            icon={Trash}
+            label="Discard"
+            disabled={pages.length === 0}
+            onPress={async () => (await askToDiscard(pages.length)) && goBack()}
+          />
+        </>
+      }
+    >
+      {isFocused && <StatusBar style="light" />}
+      <View style={[styles.fill, isWide && styles.sideBySide]}>
+        <View style={[styles.fill, { backgroundColor: colours.well }]}>
+          {camera.access === 'asking' && <Loading label="Starting the camera" />}
+          {camera.access === 'denied' && <CameraDenied />}
+          {camera.access === 'granted' && isFocused && (
+            <Viewfinder camera={camera} hasTorchOn={hasTorchOn} hint={hintFor(scan, retakenId)} />
+          )}
+        </View>
+        <View style={isWide && styles.panel}>
+          {pages.length > 0 && <PageStrip pages={pages} />}
+          <View style={styles.controls}>
+            <View style={styles.start}>
+              <IconButton
+                icon={Images}
+                label="Import photos"
+                disabled={!hasRoom}
+                onPress={importPhotos}
+                style={[styles.import, { backgroundColor: colours.surface }]}
+              />
+            </View>
+            <Touchable
+              aria-label="Take photo"
+              disabled={!camera.canShoot || !hasRoom}
+              onPress={camera.shoot}
+              style={[styles.shutter, { borderColor: colours.ink }]}
+            >
+              <View style={[styles.shutterFace, { backgroundColor: colours.ink }]} />
+            </Touchable>
+            <View style={styles.end}>
+              <Button label="Done" disabled={pages.length === 0} onPress={() => saveScan(scan)} />
+            </View>
+          </View>
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+export function ScannerScreen(): ReactNode {
+  const scan = useOpenScan();
+  return <SchemeContext value="dark">{scan && <Scanner scan={scan} />}</SchemeContext>;
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  sideBySide: { flexDirection: 'row' },
+  panel: { width: 320, justifyContent: 'center' },
+  on: { borderRadius: radius.control },
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.margin,
+    paddingVertical: space.l,
+  },
+  start: { flexGrow: 1, flexBasis: 0, alignItems: 'flex-start' },
+  end: { flexGrow: 1, flexBasis: 0, alignItems: 'flex-end' },
+  import: { width: 52, height: 52, borderRadius: radius.control },
+  shutter: { width: 72, height: 72, padding: space.xs, borderWidth: 3, borderRadius: radius.round },
+  shutterFace: { flex: 1, borderRadius: radius.round },
+});

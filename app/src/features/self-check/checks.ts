@@ -1,0 +1,103 @@
+import { toBase64 } from '@exodus/bytes/base64.js';
+import { sql } from 'drizzle-orm';
+import { createChannel, type Handlers } from '#contract/channel';
+import { viewerHostMethods, viewerMethods } from '#contract/viewer';
+import { db } from '@/db/database';
+import { files } from '@/platform/files';
+import { childUri } from '@/storage/own-uri';
+import { startLoan } from '@/workbench/lend-files';
+import { withWorkbench } from '@/workbench/workbench';
+import { saveSetting, useSettings } from '../settings/settings-store';
+import { SAMPLE_PDF, SAMPLE_WORD } from './sample';
+
+/** A viewer page of the check's own, started when this is called. */
+export type StartViewer = (receive: (text: string) => void) => Promise<(text: string) => void>;
+
+interface Bench {
+  /** An empty folder, removed afterwards. */
+  folder: string;
+  signal: AbortSignal;
+  startViewer: StartViewer;
+}
+
+function insist(isRight: unknown, otherwise: string): asserts isRight {
+  if (!isRight) throw new Error(otherwise);
+}
+
+async function writeSample(folder: string): Promise<{ uri: string; name: string }> {
+  // The brackets and the accent are what phones' file libraries get wrong.
+  const name = 'Check [é].pdf';
+  const uri = childUri(folder, name);
+  const writer = await files.openWriter(uri);
+  await writer.write(SAMPLE_PDF).finally(writer.close);
+  return { uri, name };
+}
+
+async function checkFiles({ folder }: Bench): Promise<void> {
+  const uri = await files.rename((await writeSample(folder)).uri, 'Renamed #1.pdf');
+  insist(
+    (await files.list(folder)).some((entry) => entry.uri === uri),
+    'A renamed file is not listed',
+  );
+  insist(
+    (await files.readBase64(uri, 5, 30)) === toBase64(SAMPLE_PDF.subarray(5, 35)),
+    'A file reads back changed',
+  );
+  await files.remove(uri);
+  insist(!(await files.stat(uri)), 'A deleted file is still there');
+}
+
+async function checkDatabase(): Promise<void> {
+  await saveSetting('installId', useSettings.getState().installId);
+  const [[verdict] = []] = await db.values<[string]>(sql`PRAGMA quick_check`);
+  insist(verdict === 'ok', `The database is damaged: ${verdict}`);
+}
+
+async function checkViewer({ folder, signal, startViewer }: Bench): Promise<void> {
+  const loan = startLoan();
+  const unheeded = Object.fromEntries(Object.keys(viewerHostMethods).map((name) => [name, () => undefined]));
+  const handlers = { ...unheeded, ...loan.handlers } as Handlers<typeof viewerHostMethods>;
+  try {
+    const channel = createChannel({
+      local: viewerHostMethods,
+      remote: viewerMethods,
+      handlers,
+      send: (text) => send(text),
+    });
+    const send = await startViewer(channel.receive);
+    const file = await loan.lend(await writeSample(folder));
+    await channel.call('open', { file, mode: 'single', place: { page: 1, offset: 0, zoom: 1 } }, { signal });
+    insist(
+      await channel.call('thumbnail', { page: 1, width: 64, height: 64 }, { signal }),
+      'No page was drawn',
+    );
+    await channel.call('close', undefined, { signal });
+  } finally {
+    await loan.end();
+  }
+}
+
+/** Draws the sample, scans the picture and reads it again: PDF.js, PDFium, the codecs and OCR in turn. */
+function checkWorkbench({ folder, signal }: Bench): Promise<void> {
+  return withWorkbench({ urgency: 'work', signal }, async ({ call, lend }) => {
+    const { image } = await call('renderPage', {
+      file: await lend(await writeSample(folder)),
+      page: 1,
+      width: 1200,
+      height: 1200,
+    });
+    const page = { photo: image, corners: null, turn: 0, filter: 'bw' } as const;
+    const [file] = (await call('exportScan', { pages: [page], paper: 'a4', cards: false, format: 'pdf' }))
+      .files;
+    insist(file, 'No PDF was made');
+    const { text } = await call('recognisePage', { file, index: 0 });
+    insist(text.lines[0]?.words[0]?.text === SAMPLE_WORD, 'The text of a scan was misread');
+  });
+}
+
+export const CHECKS: Record<string, (bench: Bench) => Promise<void>> = {
+  Files: checkFiles,
+  Database: checkDatabase,
+  Viewer: checkViewer,
+  Workbench: checkWorkbench,
+};

@@ -1,0 +1,7 @@
+import { Linking } from 'react-native';
+import type { CameraHelp } from './camera.types';
+
+export const cameraHelp: CameraHelp = {
+  openSettings: () => Linking.openSettings().then(() => undefined),
+  askForFullResolution: async () => undefined,
+};

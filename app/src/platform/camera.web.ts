@@ -1,0 +1,13 @@
+import type { CameraHelp } from './camera.types';
+
+export const cameraHelp: CameraHelp = {
+  openSettings: async () =>
+    'Open this site’s settings from the icon beside its address, and allow the camera.',
+
+  // expo-camera asks for no size, and browsers then give 640 by 480.
+  async askForFullResolution() {
+    const stream = document.querySelector('video')?.srcObject;
+    const [track] = stream instanceof MediaStream ? stream.getVideoTracks() : [];
+    await track?.applyConstraints({ width: { ideal: 4096 }, height: { ideal: 3072 } });
+  },
+};

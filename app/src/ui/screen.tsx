@@ -1,11 +1,12 @@
-import { router } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import type { ReactNode } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { Text } from './text';
 import { column, space, useColours } from './theme';
+import { useFootHeight } from './toast';
 
 /** A screen opened by its address has nothing behind it. */
 export function goBack(): void {
@@ -25,6 +26,26 @@ interface ScreenProps {
   /** Off for content that scrolls by itself; it then gets no margins either. */
   scrolls?: boolean;
   children: ReactNode;
+}
+
+/** Tells toasts its height, so that none covers the main action. */
+function Footer({ children }: { children: ReactNode }): ReactNode {
+  const { rule } = useColours();
+  const [height, setHeight] = useState(0);
+  useFocusEffect(
+    useCallback(() => {
+      useFootHeight.setState(height, true);
+      return () => useFootHeight.setState(0, true);
+    }, [height]),
+  );
+  return (
+    <View
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      style={{ borderTopWidth: StyleSheet.hairlineWidth, borderColor: rule }}
+    >
+      <View style={[column, styles.margins, styles.footer]}>{children}</View>
+    </View>
+  );
 }
 
 export function Screen({
@@ -66,11 +87,7 @@ export function Screen({
         ) : (
           <View style={[column, styles.fill]}>{children}</View>
         )}
-        {footer && (
-          <View style={{ borderTopWidth: StyleSheet.hairlineWidth, borderColor: colours.rule }}>
-            <View style={[column, styles.margins, styles.footer]}>{footer}</View>
-          </View>
-        )}
+        {footer && <Footer>{footer}</Footer>}
       </KeyboardAvoidingView>
     </View>
   );

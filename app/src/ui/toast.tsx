@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { create } from 'zustand';
 import { errorCodeOf, messageOf } from '#contract/errors';
 import { reportError } from '@/platform/report-error';
 import { Icon } from './icon';
@@ -65,12 +66,15 @@ function NoticeView({ message, isError, action }: Notice): ReactNode {
 
 const config: ToastConfig = { notice: ({ props, isVisible }) => isVisible && <NoticeView {...props} /> };
 
-/** Clears the tab bar, or a screen's main button. */
-const FOOT_CLEARANCE = 84;
+const TAB_BAR_HEIGHT = 72;
+
+/** The height of what stands at the foot of the screen in front. */
+export const useFootHeight = create<number>(() => 0);
 
 export function ToastHost(): ReactNode {
+  const foot = Math.max(TAB_BAR_HEIGHT, useFootHeight());
   return (
-    <Toast config={config} position="bottom" bottomOffset={useSafeAreaInsets().bottom + FOOT_CLEARANCE} />
+    <Toast config={config} position="bottom" bottomOffset={useSafeAreaInsets().bottom + foot + space.m} />
   );
 }
 

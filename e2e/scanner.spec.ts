@@ -1,0 +1,189 @@
+import sharp from 'sharp';
+import { imagePdf } from '#testing/image-pdf';
+import { readBack } from '#testing/read-back';
+import type { App } from './support/app';
+import { fakeCamera, sheetOnDesk } from './support/fake-camera';
+import { LAUNCH_OPTIONS } from './support/phone';
+import { Reader } from './support/reader';
+import { expect, test } from './support/test';
+import { centreOf, holdAndDrag, moveFingers } from './support/touch';
+
+const camera = fakeCamera();
+test.use({
+  launchOptions: { ...LAUNCH_OPTIONS, args: [...LAUNCH_OPTIONS.args, ...camera.args] },
+  permissions: ['camera'],
+});
+
+const tiles = (app: App) => app.page.getByTestId('scan-page');
+const photo = (title: string) => sheetOnDesk(title).jpeg().toBuffer();
+
+async function shoot(app: App, title: string, pageCount: number) {
+  await camera.show(app.page, title);
+  await app.tap('Take photo');
+  await expect(tiles(app)).toHaveCount(pageCount);
+}
+
+async function save(app: App, ...choices: string[]) {
+  await app.tap('Done');
+  await app.control('textbox', 'File name').fill('Receipts');
+  for (const choice of choices) await app.choose(choice);
+  await app.tap('Save');
+  await expect(app.control('dialog', 'Saved')).toBeVisible();
+}
+
+const storedPhotos = (app: App) =>
+  app.page.evaluate(async () => {
+    const own = await (await navigator.storage.getDirectory()).getDirectoryHandle('private');
+    return (await Array.fromAsync((await own.getDirectoryHandle('scan', { create: true })).keys())).length;
+  });
+
+test('acceptance check 5: scan to PDF', async ({ app }) => {
+  await app.tap('Scan');
+  await expect(app.button('Done')).toBeDisabled();
+  for (const [index, title] of ['Apple', 'Banana', 'Cherry'].entries()) await shoot(app, title, index + 1);
+  await expect(app.page.getByTestId('scan-thumbnail').locator('img')).toHaveCount(3);
+  await holdAndDrag(app.button('Page 3'), app.button('Page 1'));
+  await app.tap('Page 1');
+  await app.tap('Rotate');
+  await app.tap('Apply');
+  await save(app, 'Fit to image');
+
+  await app.tap('Share');
+  await app.tap('Wait for the text');
+  await expect(app.button(/^Send file/)).toBeVisible({ timeout: 90_000 });
+  const pdf = readBack((await app.received(() => app.tap(/^Send file/))).bytes);
+  expect(pdf.texts().map((text) => /Apple|Banana|Cherry/.exec(text)?.[0])).toEqual([
+    'Cherry',
+    'Apple',
+    'Banana',
+  ]);
+  // Each is the sheet, not the photo, and the first lies on its side.
+  expect(pdf.sizes().map(([width, height]) => Math.round((10 * width) / height))).toEqual([14, 7, 7]);
+  expect(await storedPhotos(app)).toBe(0);
+});
+
+test('acceptance check 6: camera denied', async ({ app, context }) => {
+  await context.clearPermissions();
+  await context.grantPermissions([]);
+  await app.tap('Scan');
+  await expect(app.text(/^Scanning needs the camera/)).toBeVisible();
+  await app.tap('Open settings');
+  await expect(app.text(/allow the camera/)).toBeVisible();
+});
+
+test('a session and its OCR each survive a restart, with a retaken page in black and white', async ({
+  app,
+}) => {
+  await app.tap('Scan');
+  await shoot(app, 'Apple', 1);
+  await shoot(app, 'Banana', 2);
+  await app.open();
+  await expect(app.text(/^2 pages/)).toBeVisible();
+  await app.tap('Resume');
+
+  await app.tap('Page 1');
+  await app.choose('Black & white');
+  await app.control('switch', 'Use this filter on all pages').tap();
+  await app.tap('Apply');
+  await app.tap('Page 1');
+  await app.tap('More');
+  await app.tap('Retake');
+  await shoot(app, 'Damson', 2);
+  await expect(app.text('Retake page 1')).toBeHidden();
+  await save(app);
+
+  await app.open();
+  await app.control('textbox', 'Filter').fill('damson');
+  await expect(app.text(/^Page 1 · Damson/)).toBeVisible({ timeout: 90_000 });
+  await app.control('textbox', 'Filter').fill('');
+  const pdf = readBack(await app.readBack('Receipts.pdf'));
+  expect(pdf.images().map(({ bits }) => bits)).toEqual([1, 1]);
+  expect(pdf.sizes()).toEqual([
+    [595, 842],
+    [595, 842],
+  ]);
+});
+
+test('a dragged corner changes the crop, Reset undoes it, and pages save as JPEGs', async ({ app }) => {
+  await app.tap('Scan');
+  await app.pick('Import photos', {
+    'a.jpg': await photo('Apple'),
+    'b.jpg': await photo('Apple'),
+    'c.jpg': Buffer.from('no'),
+  });
+  await expect(app.text(/^Page 3: This image is damaged/)).toBeVisible();
+  await expect(tiles(app)).toHaveCount(2);
+
+  for (const number of [1, 2]) {
+    await app.tap(`Page ${number}`);
+    await app.tap('Crop');
+    for (const corner of ['Bottom left corner', 'Bottom right corner']) {
+      const from = await centreOf(app.button(corner));
+      await moveFingers(app.page, [[from, { x: from.x, y: from.y - 180 }]], { holdMs: 250, steps: 5 });
+    }
+    if (number === 2) await app.tap('Reset');
+    await app.tap('Apply');
+  }
+  await save(app, 'JPEG');
+  await app.tap('Close');
+
+  const shapeOf = async (name) => {
+    const { width, height } = await sharp(await app.readBack(name)).metadata();
+    return width / height;
+  };
+  expect(await shapeOf('Receipts 1.jpg')).toBeGreaterThan(1);
+  expect(await shapeOf('Receipts 2.jpg')).toBeCloseTo(720 / 1018, 1);
+});
+
+test('a card’s two sides share a page, and removing or discarding deletes the photos', async ({ app }) => {
+  await app.tap('Scan');
+  await app.pick('Import photos', { 'a.jpg': await photo('Apple'), 'b.jpg': await photo('Banana') });
+  await app.tap('Remove page 2');
+  await app.tap('Remove');
+  await expect.poll(() => storedPhotos(app)).toBe(1);
+  await app.tap('Discard');
+  await app.tap('Discard');
+  await expect(app.text('No PDFs yet')).toBeVisible();
+  expect(await storedPhotos(app)).toBe(0);
+
+  await app.tap('Scan');
+  await app.control('switch', /^Card/).tap();
+  await app.pick('Import photos', { 'a.jpg': await photo('Apple'), 'b.jpg': await photo('Banana') });
+  await expect(tiles(app)).toHaveCount(2);
+  await app.tap('Done');
+  await expect(app.text(/^1 page · about \d+ KB$/)).toBeVisible();
+});
+
+test('a PDF with no text gets a searchable copy, in a language fetched from the server', async ({ app }) => {
+  await app.tab('Settings');
+  await app.tap(/^Language of scans/);
+  await app.tap('More languages');
+  await app.tap(/^French/);
+  await expect(app.text('French and English')).toBeVisible();
+  await app.tab('Files');
+
+  const sheet = await sheetOnDesk('Reçu du château', 228).jpeg().toBuffer();
+  const entries = {
+    Width: 1080,
+    Height: 1440,
+    ColorSpace: 'DeviceRGB',
+    BitsPerComponent: 8,
+    Filter: 'DCTDecode',
+  };
+  const reader = await Reader.open(app, 'Old.pdf', await imagePdf([{ bytes: sheet, entries }]));
+  await reader.search('gate');
+  await expect(app.text('No searchable text')).toBeVisible();
+  await app.tap('Make a searchable copy');
+  await expect(app.text('Saved Old (searchable).pdf')).toBeVisible({ timeout: 90_000 });
+  await app.open();
+  expect(readBack(await app.readBack('Old (searchable).pdf')).texts()[0]).toContain('Reçu du château');
+});
+
+test('the self-check passes', async ({ app }) => {
+  await app.tab('Settings');
+  await app.tap('Self-check');
+  await app.tap('Run the check');
+  await expect(app.page.getByText(/^(Works|Failed)/)).toHaveText(Array(4).fill(/^Works/), {
+    timeout: 90_000,
+  });
+});

@@ -3,13 +3,14 @@ import { kindOf } from '../../layout/tables/survey/text-kinds';
 import type { Cell, Row } from './rows';
 import { ColumnReader } from './values/column-reader';
 import type { Conventions } from './values/conventions';
+import { printedDateOf } from './values/dates';
 
 export interface BlockColumn {
   /** Absent where everything is to stay text. */
   reader?: ColumnReader;
   /** In characters. */
   width: number;
-  /** Values less other texts. */
+  /** Numbers less other texts: above 0, the column is set flush right. */
   lean: number;
 }
 
@@ -88,7 +89,7 @@ export class Block {
           );
         if (isHeader || !column.reader) continue;
         column.reader.learn(text);
-        column.lean += kindOf(text) === 'text' ? -1 : 1;
+        column.lean += kindOf(text) === 'text' || printedDateOf(text) ? -1 : 1;
       }
     }
     if (this.#open.length > 0) this.#packed.push(JSON.stringify(this.#open));

@@ -1,4 +1,6 @@
+import { unionOf } from '../../geometry';
 import { mainStyleOf } from '../../layout/lines';
+import { clusters } from '../../layout/tables/sorted';
 import { isCaption, isNote } from '../../layout/tables/survey/text-kinds';
 import type { Table, TableCell } from '../../layout/tables/table';
 import { cellText } from './cell-text';
@@ -10,6 +12,9 @@ export type Row = Cell[];
 
 /** A row right across a table with more words than this is a title or a note. */
 const LONG_TEXT_WORDS = 7;
+/** Points. */
+const SAME_INDENT = 2;
+const MAX_LEVELS = 5;
 
 /** Takes titles and notes out of a table's frame, where they would get in the way of sorting. */
 export function withoutCaptions(table: Table): Table {
@@ -47,6 +52,7 @@ export function rowsOf(
   const keptBefore = [0];
   for (let row = 0; row < table.rowEdges.length - 1; row++)
     keptBefore.push(keptBefore[row]! + Number(filled.has(row)));
+  const indents = indentsOf(table);
   const rows = Array.from(filled, (): Row => []);
   const headerRows = first > 0 ? 0 : table.headerRows;
   for (const cell of table.cells) {
@@ -56,7 +62,7 @@ export function rowsOf(
       columns?.[column] ?? column,
       columns?.[column + columnSpan - 1] ?? column + columnSpan - 1,
     ];
-    const look = styles.lookIndex(lookOf(cell, row < headerRows));
+    const look = styles.lookIndex(lookOf(cell, row < headerRows, indents.get(cell) ?? 0));
     rows[keptBefore[row]!]!.push([
       start,
       cellText(words),
@@ -68,11 +74,22 @@ export function rowsOf(
   return { rows, headerRows: keptBefore[headerRows]! };
 }
 
-function lookOf({ words, fill, borders }: TableCell, isHeader: boolean): Look {
+/** The depth of each row label, where labels start at a few places rather than being centred. */
+function indentsOf({ cells, headerRows }: Table): Map<TableCell, number> {
+  const labels = cells.filter(
+    (cell) => cell.column === 0 && cell.row >= headerRows && /\p{L}/u.test(cell.words[0]?.text ?? ''),
+  );
+  const levels = clusters(labels, (cell) => unionOf(cell.words).left, SAME_INDENT);
+  if (levels.length > Math.min(MAX_LEVELS, labels.length / 2)) return new Map();
+  return new Map(levels.flatMap((level, depth) => level.map((cell) => [cell, depth] as const)));
+}
+
+function lookOf({ words, fill, borders }: TableCell, isHeader: boolean, indent: number): Look {
   const style = words.length > 0 ? mainStyleOf(words) : undefined;
   return {
     bold: isHeader || !!style?.bold,
     italic: !!style?.italic,
+    indent,
     // Pale text is legible only on the fill that it was set on.
     colour: (fill && style?.colour) ?? '000000',
     fill,

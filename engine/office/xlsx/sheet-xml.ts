@@ -97,21 +97,18 @@ function cellXml(
 ): string {
   const { reader, lean } = block.columns[index]!;
   const value = isHeader && /^[\d()]+$/.test(text) ? null : reader?.read(text);
-  if (value) {
-    const style = styles.styleIndex(look, {
-      format: value.format,
-      align: columnSpan > 1 ? 'center' : 'general',
-      wrap: false,
-      quoted: false,
-    });
-    return `<c r="${place}" s="${style}"><v>${value.number}</v></c>`;
-  }
-  const isValueLike = text !== '' && kindOf(text) !== 'text';
-  let align: Setting['align'] = lean > 0 && (isHeader || isValueLike) ? 'right' : 'general';
-  if (isHeader && columnSpan > 1) align = 'center';
+  let align: Setting['align'] = lean > 0 && (columnSpan === 1 || index > 0) ? 'right' : 'left';
+  if (columnSpan > 1 && (isHeader || value)) align = 'center';
+  else if (value && !value.format.includes('yy')) align = 'right';
   // The text format keeps an id as it is when the user edits it.
-  const format = isValueLike && /\d/.test(text) ? '@' : 'General';
-  const style = styles.styleIndex(look, { format, align, wrap, quoted: /^[=+\-@]/.test(text) });
+  const format = value?.format ?? (kindOf(text) === 'value' ? '@' : 'General');
+  const style = styles.styleIndex(look, {
+    format,
+    align,
+    wrap: wrap && !value,
+    quoted: !value && /^[=+\-@]/.test(text),
+  });
+  if (value) return `<c r="${place}" s="${style}"><v>${value.number}</v></c>`;
   if (!text) return look > 0 ? `<c r="${place}" s="${style}"/>` : '';
   return `<c r="${place}" s="${style}" t="inlineStr"><is><t>${stringXml(text)}</t></is></c>`;
 }

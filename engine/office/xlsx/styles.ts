@@ -5,6 +5,8 @@ import { escapeXml } from '../ooxml/xml';
 export interface Look {
   bold: boolean;
   italic: boolean;
+  /** How deep a row label is in its hierarchy. */
+  indent: number;
   colour: Colour;
   fill: Colour | null;
   /** Left, right, top and bottom. */
@@ -13,7 +15,7 @@ export interface Look {
 
 export interface Setting {
   format: string;
-  align: 'general' | 'right' | 'center';
+  align: 'left' | 'right' | 'center';
   wrap: boolean;
   /** Keeps text that looks like a formula from becoming one when the user edits it. */
   quoted: boolean;
@@ -23,6 +25,7 @@ export const SPREADSHEET = 'http://schemas.openxmlformats.org/spreadsheetml/2006
 export const PLAIN_LOOK: Look = {
   bold: false,
   italic: false,
+  indent: 0,
   colour: '000000',
   fill: null,
   borders: [null, null, null, null],
@@ -69,7 +72,7 @@ class Register {
 /** The workbook's style sheet, built up as cells ask for styles. */
 export class Styles {
   readonly #lookKeys = new Register();
-  readonly #looks: string[] = [];
+  readonly #looks: { attributes: string; indent: number }[] = [];
   readonly #fonts = new Register();
   readonly #fills = new Register(
     ...['none', 'gray125'].map((type) => `<fill><patternFill patternType="${type}"/></fill>`),
@@ -82,7 +85,7 @@ export class Styles {
   constructor() {
     this.styleIndex(this.lookIndex(PLAIN_LOOK), {
       format: 'General',
-      align: 'general',
+      align: 'left',
       wrap: false,
       quoted: false,
     });
@@ -91,10 +94,10 @@ export class Styles {
   lookIndex(look: Look): number {
     const index =
       this.#lookKeys.indexOf(
-        `${look.bold}${look.italic}${look.colour}${look.fill}${look.borders}`,
+        `${look.bold}${look.italic}${look.colour}${look.fill}${look.borders} ${look.indent}`,
         MAX_LOOKS,
       ) ?? 0;
-    this.#looks[index] ??= this.#attributesOf(look);
+    this.#looks[index] ??= { attributes: this.#attributesOf(look), indent: look.indent };
     return index;
   }
 
@@ -112,9 +115,15 @@ export class Styles {
     const key = `${look} ${align} ${wrap} ${quoted} ${format}`;
     let index = this.#known.get(key);
     if (index === undefined) {
-      const alignment = `<alignment horizontal="${align}" vertical="top"${wrap ? ' wrapText="1"' : ''}/>`;
+      const { attributes, indent } = this.#looks[look]!;
+      // Left to itself, text starts on the side that its script does, and numbers typed in later go right.
+      const side =
+        align === 'left' && indent === 0 && !format.includes('yy')
+          ? ''
+          : ` horizontal="${align}" indent="${align === 'left' ? indent : 0}"`;
+      const alignment = `<alignment${side} vertical="top"${wrap ? ' wrapText="1"' : ''}/>`;
       const applied = 'applyNumberFormat="1" applyFont="1" applyFill="1" applyBorder="1" applyAlignment="1"';
-      const xml = `<xf numFmtId="${this.#formatId(format)}" ${this.#looks[look]} xfId="0"${quoted ? ' quotePrefix="1"' : ''} ${applied}>${alignment}</xf>`;
+      const xml = `<xf numFmtId="${this.#formatId(format)}" ${attributes} xfId="0"${quoted ? ' quotePrefix="1"' : ''} ${applied}>${alignment}</xf>`;
       index = this.#cellFormats.indexOf(xml, MAX_CELL_FORMATS) ?? 0;
       this.#known.set(key, index);
     }

@@ -3,7 +3,7 @@ import { type Column, columnsOf, cutAtGutters, holdsValues, linesUp, meets, rang
 import { rowsOf } from '../rows';
 import type { DrawingOrder } from '../survey/drawing-order';
 import { coverage, FULL_RAIL, type Rule, type Rules, rulesBetween, rulesNear } from '../survey/rules';
-import { isValue, type Phrase, phrasesOf, railsBetween, type Strip } from '../survey/strips';
+import { isValue, type Phrase, phraseOf, phrasesOf, railsBetween, type Strip } from '../survey/strips';
 import type { Grid, GridCell } from '../table';
 import { headerCells } from './header-cells';
 import { headerLength } from './header-length';
@@ -130,6 +130,8 @@ function edgeAfter(index: number, table: OpenTable, posts: Rule[]): number {
 
 function cellsOf(strips: Strip[], row: number, columns: Column[]): GridCell[] {
   const placed = strips.flatMap(({ phrases }) => {
+    const total = phrases.length === 1 && asLabelledTotal(phrases[0]!, columns);
+    if (total) return total;
     const ranges = phrases.map((phrase) => rangeOf(columns, phrase));
     return phrases.map((phrase, index) => ({ phrase, range: clearOfNeighbours(ranges, index, phrase) }));
   });
@@ -147,6 +149,27 @@ function cellsOf(strips: Strip[], row: number, columns: Column[]): GridCell[] {
     }
   }
   return cells;
+}
+
+/** `Total: 12.50` set as one phrase under the amounts is a label in the column before, and an amount. */
+function asLabelledTotal(
+  phrase: Phrase,
+  columns: Column[],
+): { phrase: Phrase; range: [number, number] }[] | null {
+  const [, column] = rangeOf(columns, phrase);
+  const { words } = phrase;
+  const start = words.findIndex(
+    (_, index) => index >= words.length - 3 && isValue(phraseOf(words.slice(index))),
+  );
+  if (column === 0 || start <= 0 || !holdsValues(columns[column]!)) return null;
+  const [label, amount] = [phraseOf(words.slice(0, start)), phraseOf(words.slice(start))];
+  if (!/\d[.,]\d\d\b/.test(amount.text) || !linesUp(columns[column]!, amount, amount.style.size / 2))
+    return null;
+  const first = Math.min(rangeOf(columns, label)[0], column - 1);
+  return [
+    { phrase: label, range: [first, column - 1] },
+    { phrase: amount, range: [column, column] },
+  ];
 }
 
 /** A long label may reach over a column that another phrase of its line fills; an amount keeps to one. */

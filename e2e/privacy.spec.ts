@@ -114,7 +114,7 @@ test('crash reports wait to be switched on, and hold no name, path or key', asyn
     const dsn = `${app.url.replace('//', '//public@')}/1`;
     await route.fulfill({
       contentType: 'text/javascript',
-      body: bundle.replace(/(sentryDsn\\?":\\?")/g, `$1${dsn}`),
+      body: bundle.replace(/\\"router\\":\{\}/, `\\"sentryDsn\\":\\"${dsn}\\",$&`),
     });
   });
   const envelopes: string[] = [];

@@ -32,7 +32,7 @@ async function buildServiceWorker(): Promise<void> {
   });
 }
 
-const hash = createHash('sha256');
+const hash = createHash('sha256').update(`${process.env.PDFRC_SERVER_URL} ${process.env.PDFRC_SENTRY_DSN}`);
 for (const file of INPUTS.flatMap(filesUnder))
   if (!file.includes('.test.')) hash.update(file).update(readFileSync(file));
 const inputs = hash.digest('hex');

@@ -5,7 +5,7 @@ import { showError, showToast } from '@/ui/toast';
 import { jobsOnScreen } from './job-records';
 
 export function showJob({ id, kind }: Job): void {
-  router.push({ pathname: kind === 'convert' ? '/convert' : '/compress/result', params: { job: id } });
+  router.push({ pathname: `/${kind}`, params: { job: id } });
 }
 
 /** Tells the user that a job has ended, unless they are watching it. */

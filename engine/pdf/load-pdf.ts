@@ -46,7 +46,7 @@ export async function loadPdf(source: ByteSource, options: LoadOptions = {}): Pr
   if (!header) throw openingError('not-pdf', source.name);
   const bytes = file.subarray(header.index);
   const { passwords = [], context = PDFContext.create() } = options;
-  const indexHome: ObjectHome = { context, names: new Map(), reference: () => PDFNull };
+  const indexHome: ObjectHome = { context, words: new Map(), reference: () => PDFNull };
 
   const load = (index: ObjectIndex): LoadedPdf => {
     const store = new ObjectStore(bytes, index, context);

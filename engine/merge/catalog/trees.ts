@@ -1,4 +1,4 @@
-import { type PDFContext, type PDFDict, PDFNumber, type PDFObject } from '@cantoo/pdf-lib';
+import { type PDFContext, type PDFDict, PDFNumber, type PDFObject, PDFString } from '@cantoo/pdf-lib';
 import { binaryText } from '../../pdf/file/syntax-reader';
 import { asNumber, asString, binaryString, dictsAt, rawItemsAt } from '../../pdf/objects';
 
@@ -25,6 +25,7 @@ function readTree<Key>(
 }
 
 export function treeKeyOf(value: unknown): string | undefined {
+  if (value instanceof PDFString && !value.asString().includes('\\')) return value.asString();
   const string = asString(value);
   return string && binaryText(string.asBytes());
 }

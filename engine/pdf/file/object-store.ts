@@ -1,12 +1,4 @@
-import {
-  type PDFContext,
-  PDFDict,
-  type PDFName,
-  PDFNull,
-  type PDFObject,
-  PDFRawStream,
-  PDFRef,
-} from '@cantoo/pdf-lib';
+import { type PDFContext, PDFDict, PDFNull, type PDFObject, PDFRawStream, PDFRef } from '@cantoo/pdf-lib';
 import { decodeStream } from '../decode-stream';
 import {
   asDict,
@@ -31,7 +23,7 @@ interface ObjectStream {
 
 /** Reads one file's objects into a context, under new numbers, as they are referred to. */
 export class ObjectStore implements ObjectHome {
-  readonly names = new Map<string, PDFName>();
+  readonly words: ObjectHome['words'] = new Map();
   readonly dicts: PDFDict[] = [];
   lock?: Lock;
   /** How many references led nowhere. */

@@ -15,9 +15,8 @@ import type { AnyString } from '../objects';
 /** Real files nest fewer than 20 deep. */
 const MAX_NESTING = 200;
 const SPREAD_LIMIT = 8192;
-
-/** Most of a file's numbers are glyph widths and coordinates, and the library's are costly to make. */
-const SMALL_INTEGERS = Array<PDFNumber | undefined>(4096).fill(undefined);
+/** Also bounds how many words are remembered. */
+const HASH_MASK = 0xffff;
 
 const SPACE = 1;
 const DELIMITER = 2;
@@ -34,8 +33,8 @@ export const isDigit = (byte: number | undefined): boolean => byte! >= 48 && byt
 /** What the objects being read belong to. */
 export interface ObjectHome {
   readonly context: PDFContext;
-  /** Names by their spelling, since the library's own look-up is slow. */
-  readonly names: Map<string, PDFName>;
+  /** Names and numbers by a hash of their spelling. Most recur, and the library's are costly to make. */
+  readonly words: Map<number, { spelling: string; value: PDFObject }>;
   /** Collects every dictionary that is read. */
   readonly dicts?: PDFDict[];
   reference(objectNumber: number): PDFObject;
@@ -92,8 +91,6 @@ export class SyntaxReader {
     switch (byte) {
       case undefined:
         throw new SyntaxError('The file ends inside an object');
-      case SLASH:
-        return this.takeName();
       case OPEN_BRACKET:
         return this.takeArray(depth);
       case OPEN_PAREN:
@@ -102,50 +99,36 @@ export class SyntaxReader {
         if (this.bytes[this.position + 1] === LESS) return this.takeDict(depth);
         return this.finishString(this.takeHexString());
       default:
-        return (isDigit(byte) && this.takeReferenceOrSmallInteger()) || this.takeWordValue();
+        return (isDigit(byte) && this.takeReference()) || this.takeWord();
     }
   }
 
-  private takeWord(): string {
-    let word = '';
-    while (KINDS[this.bytes[this.position]!] === 0) word += String.fromCharCode(this.bytes[this.position++]!);
-    return word;
+  /** A name, a number or a keyword. It takes at least one byte, so that a stray delimiter is passed. */
+  private takeWord(): PDFObject {
+    const { bytes, position: start } = this;
+    let hash = bytes[start]!;
+    let end = start + 1;
+    if (KINDS[hash] === 0 || hash === SLASH) {
+      while (KINDS[bytes[end]!] === 0) hash = (hash * 31 + bytes[end++]!) & HASH_MASK;
+    }
+    this.position = end;
+    const known = this.home.words.get(hash);
+    if (known?.spelling.length === end - start && hasTextAt(bytes, start, known.spelling)) return known.value;
+    const spelling = binaryText(bytes.subarray(start, end));
+    const value = valueSpelt(spelling);
+    this.home.words.set(hash, { spelling, value });
+    return value;
   }
 
-  private takeWordValue(): PDFObject {
-    const word = this.takeWord();
-    const number = Number.parseFloat(word);
-    if (Number.isFinite(number)) return PDFNumber.of(number);
-    if (word === 'true') return PDFBool.True;
-    if (word === 'false') return PDFBool.False;
-    if (word === '') this.position++;
-    return word.startsWith('-') || word === '.' ? PDFNumber.of(0) : PDFNull;
-  }
-
-  private takeReferenceOrSmallInteger(): PDFObject | undefined {
+  private takeReference(): PDFObject | undefined {
     const start = this.position;
     const number = this.takeInteger()!;
-    const end = this.position;
     if (this.takeInteger() !== undefined && this.peek() === UPPER_R) {
       this.position++;
       return this.home.reference(number);
     }
-    const isSmallInteger = number < SMALL_INTEGERS.length && KINDS[this.bytes[end]!] !== 0;
-    this.position = isSmallInteger ? end : start;
-    if (!isSmallInteger) return undefined;
-    SMALL_INTEGERS[number] ??= PDFNumber.of(number);
-    return SMALL_INTEGERS[number];
-  }
-
-  private takeName(): PDFName {
-    this.position++;
-    const spelling = this.takeWord();
-    let name = this.home.names.get(spelling);
-    if (!name) {
-      name = nameSpelt(spelling);
-      this.home.names.set(spelling, name);
-    }
-    return name;
+    this.position = start;
+    return undefined;
   }
 
   /** An array or dictionary that was never closed ends with its object. */
@@ -199,6 +182,15 @@ export class SyntaxReader {
   private finishString(string: AnyString): PDFObject {
     return this.mapString ? this.mapString(string) : string;
   }
+}
+
+function valueSpelt(word: string): PDFObject {
+  if (word.startsWith('/')) return nameSpelt(word.slice(1));
+  const number = Number.parseFloat(word);
+  if (Number.isFinite(number)) return PDFNumber.of(number);
+  if (word === 'true') return PDFBool.True;
+  if (word === 'false') return PDFBool.False;
+  return word.startsWith('-') || word === '.' ? PDFNumber.of(0) : PDFNull;
 }
 
 /** The library decodes only upper-case escapes. */

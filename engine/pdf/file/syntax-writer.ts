@@ -1,4 +1,13 @@
-import { PDFArray, PDFDict, PDFName, PDFNull, type PDFObject, PDFRef } from '@cantoo/pdf-lib';
+import {
+  PDFArray,
+  PDFBool,
+  PDFDict,
+  PDFName,
+  PDFNull,
+  PDFNumber,
+  type PDFObject,
+  PDFRef,
+} from '@cantoo/pdf-lib';
 import { type AnyString, asString } from '../objects';
 
 export interface Spelling {
@@ -7,31 +16,34 @@ export interface Spelling {
   mapString?(string: AnyString): PDFObject;
 }
 
-const LEADING_DELIMITERS = '/[(<';
-const TRAILING_DELIMITERS = '])>';
+/** Numbers, references and keywords need a space to part them from a name or from each other. */
+const isBare = (value: PDFObject): boolean =>
+  value instanceof PDFNumber || value instanceof PDFRef || value instanceof PDFBool || value === PDFNull;
 
 /** A value's syntax with no needless space, one character for each byte. */
 export function spell(value: PDFObject, spelling: Spelling): string {
-  if (value instanceof PDFName) return value.toString();
+  if (value instanceof PDFName || value instanceof PDFNumber) return value.toString();
   if (value instanceof PDFRef) {
     const number = spelling.numberOf(value);
     return number === undefined ? 'null' : `${number} 0 R`;
   }
   if (value instanceof PDFDict) {
     let text = '<<';
-    for (const [key, entry] of value.entries()) {
-      const spelt = entry === PDFNull ? 'null' : spell(entry, spelling);
-      if (spelt !== 'null') text += LEADING_DELIMITERS.includes(spelt[0]!) ? key + spelt : `${key} ${spelt}`;
+    for (const key of value.keys()) {
+      const entry = value.get(key);
+      const spelt = entry ? spell(entry, spelling) : 'null';
+      if (entry && spelt !== 'null') text += key.toString() + (isBare(entry) ? ' ' : '') + spelt;
     }
     return `${text}>>`;
   }
   if (value instanceof PDFArray) {
     let text = '[';
     let isOpen = false;
-    for (const item of value.asArray()) {
-      const spelt = spell(item, spelling);
-      text += isOpen && !LEADING_DELIMITERS.includes(spelt[0]!) ? ` ${spelt}` : spelt;
-      isOpen = !TRAILING_DELIMITERS.includes(spelt.at(-1)!);
+    for (let index = 0; index < value.size(); index++) {
+      const item = value.get(index);
+      const bare = isBare(item);
+      text += (isOpen && bare ? ' ' : '') + spell(item, spelling);
+      isOpen = bare || item instanceof PDFName;
     }
     return `${text}]`;
   }

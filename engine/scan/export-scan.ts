@@ -1,13 +1,12 @@
 import type { ByteSource, Host, OutputFile, Raster, Task } from '../host';
-import { singleImagePage } from '../merge/images/image-page';
-import { PAPERS, type PaperChoice } from '../merge/images/page-layout';
+import { layOutImage, PAPERS, type PaperChoice } from '../merge/images/page-layout';
 import { readImageFile } from '../merge/images/read-image';
 import { NewDocument } from '../merge/new-document';
 import { pace } from '../pace';
 import type { PageSize } from '../pdf/render-page';
 import { cardSheet, cardSize } from './card-sheet';
 import { findCorners } from './corners/find-corners';
-import { type Sheet, sheetAsJpeg, sheetAsPdfImage } from './encode-scan';
+import { type Sheet, sheetAsJpeg, sheetAsPdfImages } from './encode-scan';
 import type { Quad } from './quad';
 import { naturalSize, renderScan, type ScanEdit, type ScanFilter, withinPixels } from './scan-page';
 
@@ -80,8 +79,10 @@ async function renderSheet({ pages, paper, cards }: Scan, index: number, task: T
 export async function writeScanPdf(scan: Scan, output: OutputFile, task: Task): Promise<void> {
   const document = new NewDocument(output, task);
   for (let index = 0; index < sheetCount(scan); index++) {
-    const image = await sheetAsPdfImage(await renderSheet(scan, index, task), task.host.codec);
-    await document.addImagePage(singleImagePage(image, scan.paper));
+    const sheet = await renderSheet(scan, index, task);
+    const { size, box } = layOutImage(sheet.raster, scan.paper);
+    const images = await sheetAsPdfImages(sheet, task.host.codec);
+    await document.addImagePage({ size, images: images.map((image) => ({ image, box })) });
     task.progress((index + 1) / sheetCount(scan));
   }
   await document.finish();
@@ -107,13 +108,13 @@ export async function expectedBytes(scan: Scan, format: 'pdf' | 'jpeg', task: Ta
         indices[Math.floor(((sample + 0.5) * indices.length) / count)]!,
         task,
       );
-      const { codec } = task.host;
-      const bytes =
-        format === 'pdf'
-          ? (await sheetAsPdfImage(sheet, codec)).data.length + PDF_PAGE_BYTES
-          : (await sheetAsJpeg(sheet, codec)).length;
-      total += (bytes * indices.length) / count;
+      total += ((await storedBytes(sheet, format, task.host)) * indices.length) / count;
     }
   }
   return Math.round(total);
+}
+
+async function storedBytes(sheet: Sheet, format: 'pdf' | 'jpeg', { codec }: Host): Promise<number> {
+  if (format === 'jpeg') return (await sheetAsJpeg(sheet, codec)).length;
+  return (await sheetAsPdfImages(sheet, codec)).reduce((sum, { data }) => sum + data.length, PDF_PAGE_BYTES);
 }

@@ -1,66 +1,83 @@
 import type { Raster } from '../host';
+import { concatBytes } from '../memory-file';
 import { blankRaster } from '../raster';
 import { clamp } from './plane';
 import { distance, type Perspective, perspectiveOnto, type Quad } from './quad';
 
 /** Up to this many source pixels to one, plain interpolation drops no stroke. */
-const MOST_SHRINK_PER_SAMPLE = 1.5;
+const MOST_SHRINK_PER_SAMPLE = 1.7;
 const MAX_SAMPLES = 3;
+/** A pixel is read as one word and worked on two channels at a time, each with a byte to spare. */
+const PAIR = 0x00ff00ff;
+const HALVES = 0x00800080;
 
-/** Resamples the part of a photo inside `quad`, in pixels, to an RGB rectangle. Alpha is flattened onto white. */
+/** Resamples the part of a colour photo inside `quad`, in pixels, to an RGB rectangle. Alpha is flattened onto white. */
 export function flatten(photo: Raster, quad: Quad, width: number, height: number): Raster {
   const [a, b, c, d] = quad;
   const shrink =
     Math.max((distance(a, b) + distance(d, c)) / width, (distance(a, d) + distance(b, c)) / height) / 2;
   const samples = Math.min(MAX_SAMPLES, Math.ceil(shrink / MOST_SHRINK_PER_SAMPLE));
   const perspective = perspectiveOnto(quad);
+  const bytes = photo.channels === 4 ? photo.data : concatBytes([photo.data, Uint8Array.of(0)]);
+  const words = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
   const page = blankRaster(width, height, 3);
-  const row = new Float32Array(width * 3);
-  const share = 1 / samples ** 2;
+  const sums = new Int32Array(2 * width);
   for (let y = 0; y < height; y++) {
-    row.fill(0);
+    sums.fill(0);
     for (let sample = 0; sample < samples * samples; sample++) {
       const u = ((sample % samples) + 0.5) / samples / width;
       const v = (y + (Math.floor(sample / samples) + 0.5) / samples) / height;
-      addRow(photo, perspective, u, v, row);
+      addRow(photo, words, perspective, u, v, sums);
     }
-    const { data } = page;
-    for (let i = 0, to = y * row.length; i < row.length; i++) data[to++] = row[i]! * share + 0.5;
+    writeRow(sums, samples * samples, photo.channels === 4, page.data.subarray(3 * y * width));
   }
   return page;
 }
 
-/** Adds one bilinear sample to each pixel of `row`. Beyond the photo, its border carries on. */
+const mix = (from: number, to: number, share: number): number =>
+  ((Math.imul(from & PAIR, 256 - share) + Math.imul(to & PAIR, share) + HALVES) >> 8) & PAIR;
+
+/** Adds a bilinear sample to each pixel's sums: red with blue, then green with alpha. The photo's border carries on. */
 function addRow(
-  photo: Raster,
+  { width, height, channels }: Raster,
+  words: DataView,
   { a, b, c, d, e, f, g, h }: Perspective,
   firstU: number,
   v: number,
-  row: Float32Array,
+  sums: Int32Array,
 ): void {
-  const { width, height, channels, data } = photo;
-  const stepU = 3 / row.length;
-  const nextChannel = channels === 1 ? 0 : 1;
-  for (let to = 0, u = firstU; to < row.length; u += stepU) {
-    const w = 1 / (g * u + h * v + 1);
-    let x = (a * u + b * v + c) * w - 0.5;
-    let y = (d * u + e * v + f) * w - 0.5;
-    if (!(x >= 0 && y >= 0 && x < width - 1 && y < height - 1)) {
-      x = clamp(x, 0, width - 1);
-      y = clamp(y, 0, height - 1);
-    }
-    const left = x | 0;
-    const top = y | 0;
-    const across = x - left;
-    const down = y - top;
-    const right = left < width - 1 ? channels : 0;
-    const below = top < height - 1 ? width * channels : 0;
-    let at = (top * width + left) * channels;
-    const opacity = channels === 4 ? data[at + 3]! * (1 / 255) : 1;
-    for (let channel = 0; channel < 3; channel++, at += nextChannel) {
-      const upper = data[at]! + (data[at + right]! - data[at]!) * across;
-      const lower = data[at + below]! + (data[at + below + right]! - data[at + below]!) * across;
-      row[to++]! += 255 + (upper + (lower - upper) * down - 255) * opacity;
-    }
+  const stepU = 2 / sums.length;
+  const [lastX, lastY] = [(width - 1) << 8, (height - 1) << 8];
+  const [startX, startY, startW] = [b * v + c, e * v + f, h * v + 1];
+  for (let to = 0, u = firstU; to < sums.length; to += 2, u += stepU) {
+    const nearness = 256 / (g * u + startW);
+    const x = clamp(((a * u + startX) * nearness - 127.5) | 0, 0, lastX);
+    const y = clamp(((d * u + startY) * nearness - 127.5) | 0, 0, lastY);
+    const at = ((y >> 8) * width + (x >> 8)) * channels;
+    const right = x < lastX ? channels : 0;
+    const below = y < lastY ? width * channels : 0;
+    const topLeft = words.getInt32(at, true);
+    const topRight = words.getInt32(at + right, true);
+    const bottomLeft = words.getInt32(at + below, true);
+    const bottomRight = words.getInt32(at + below + right, true);
+    const across = x & 255;
+    sums[to]! += mix(mix(topLeft, topRight, across), mix(bottomLeft, bottomRight, across), y & 255);
+    sums[to + 1]! += mix(
+      mix(topLeft >> 8, topRight >> 8, across),
+      mix(bottomLeft >> 8, bottomRight >> 8, across),
+      y & 255,
+    );
+  }
+}
+
+function writeRow(sums: Int32Array, count: number, hasAlpha: boolean, target: Uint8Array): void {
+  const full = 255 * count;
+  const opaqueShare = Math.floor(2 ** 16 / count);
+  for (let from = 0, to = 0; from < sums.length; from += 2) {
+    const alpha = sums[from + 1]! >> 16;
+    const share = hasAlpha && alpha < full ? ((opaqueShare * alpha) / full) | 0 : opaqueShare;
+    target[to++] = 255 - (((full - (sums[from]! & 0xffff)) * share) >> 16);
+    target[to++] = 255 - (((full - (sums[from + 1]! & 0xffff)) * share) >> 16);
+    target[to++] = 255 - (((full - (sums[from]! >> 16)) * share) >> 16);
   }
 }

@@ -77,23 +77,33 @@ export type RowReader = (y: number) => Float32Array;
 export function enlargedRows(plane: Plane, width: number, height: number): RowReader {
   const placeOf = (at: number, size: number, own: number): number =>
     clamp(((at + 0.5) * own) / size - 0.5, 0, own - 1);
-  const places = Float32Array.from({ length: width }, (_, x) => placeOf(x, width, plane.width));
+  const lefts = new Int32Array(width);
+  const shares = new Float32Array(width);
+  for (let x = 0; x < width; x++) {
+    lefts[x] = placeOf(x, width, plane.width);
+    shares[x] = placeOf(x, width, plane.width) - lefts[x]!;
+  }
   const blend = new Float32Array(plane.width + 1);
   const row = new Float32Array(width);
-  const { data } = plane;
   return (y) => {
-    const place = placeOf(y, height, plane.height);
-    const upper = Math.floor(place) * plane.width;
-    const lower = Math.ceil(place) * plane.width;
-    const down = place % 1;
-    for (let x = 0; x < plane.width; x++)
-      blend[x] = data[upper + x]! + (data[lower + x]! - data[upper + x]!) * down;
-    for (let x = 0; x < width; x++) {
-      const left = places[x]! | 0;
-      row[x] = blend[left]! + (blend[left + 1]! - blend[left]!) * (places[x]! - left);
-    }
+    blendRows(plane, placeOf(y, height, plane.height), blend);
+    stretchRow(blend, lefts, shares, row);
     return row;
   };
+}
+
+function blendRows({ width, data }: Plane, y: number, target: Float32Array): void {
+  const upper = Math.floor(y) * width;
+  const lower = Math.ceil(y) * width;
+  const down = y - Math.floor(y);
+  for (let x = 0; x < width; x++) target[x] = data[upper + x]! + (data[lower + x]! - data[upper + x]!) * down;
+}
+
+function stretchRow(row: Float32Array, lefts: Int32Array, shares: Float32Array, target: Float32Array): void {
+  for (let x = 0; x < target.length; x++) {
+    const left = lefts[x]!;
+    target[x] = row[left]! + (row[left + 1]! - row[left]!) * shares[x]!;
+  }
 }
 
 /** The median and its kin, from an even sample: exact enough for a picture, and much quicker. */

@@ -1,13 +1,16 @@
 import type { Raster } from '../../host';
 import { blankRaster, toGrey } from '../../raster';
-import { clamp, enlargedRows, type Plane, ramp } from '../plane';
+import { blankPlane, clamp, enlargedRows, type Plane, type RowReader, ramp } from '../plane';
 import { usualInkDepth } from './ink-depth';
 import { estimatePaper } from './paper';
 
 /** Anything this bright against blank paper becomes white, and the grain of the paper with it. */
-const WHITE_POINT = 0.935;
+const [LOWEST_WHITE, HIGHEST_WHITE] = [0.87, 0.94];
+/** The grain reaches this many times as far below the paper's middle level as its lower third does. */
+const GRAIN_REACH = 3.5;
 /** The darkest print is stretched towards black, but never from lighter than this, which would blacken pencil. */
 const HIGHEST_BLACK_POINT = 0.3;
+const SAMPLE_STEP = 7;
 const BLACK_SHARE = 0.002;
 /** Mid-tones on paper are deepened until the page's usual ink is this light, by a gamma within these bounds. */
 const INK_TONE = 0.25;
@@ -25,8 +28,8 @@ export function whiten(page: Raster): Raster {
   const even = evenLight(page, blank);
   const { width, height, data } = even;
   const grey = toGrey(even).data;
-  const blackPoint = blackPointOf(grey);
-  const stretch = (level: number): number => ramp(level, blackPoint, WHITE_POINT);
+  const { blackPoint, whitePoint } = levelsOf(grey);
+  const stretch = (level: number): number => ramp(level, blackPoint, whitePoint);
   const ink = stretch(1 - usualInkDepth(width, height, (at) => 1 - grey[at]! / 255));
   const gamma = clamp(Math.log(INK_TONE) / Math.log(Math.min(ink, 0.99)), LEAST_GAMMA, MOST_GAMMA);
   const pictureTones = Float32Array.from({ length: 256 }, (_, level) => 255 * stretch(level / 255));
@@ -36,7 +39,7 @@ export function whiten(page: Raster): Raster {
     { length: 256 },
     (_, tint) => SATURATION * ramp(tint, NOISE_TINT, REAL_TINT),
   );
-  const white = Math.round(255 * WHITE_POINT);
+  const white = Math.round(255 * whitePoint);
   const target = new Uint8ClampedArray(data.buffer);
   for (let y = 0; y < height; y++) {
     const onPaper = bareAt(y);
@@ -69,30 +72,47 @@ export function whiten(page: Raster): Raster {
   return even;
 }
 
+/** Paper lies on both sides of white, so a branch here would be mispredicted at every other pixel. */
+function atMostWhite(level: number): number {
+  const excess = (level | 0) - 255;
+  return 255 + (excess & (excess >> 31));
+}
+
 /** Divides each channel by what blank paper would show there. */
 function evenLight(page: Raster, blank: Plane[]): Raster {
   const { width, height, data } = page;
   const even = blankRaster(width, height, 3);
   const target = even.data;
-  const gainsAt = blank.map((plane) =>
-    enlargedRows({ ...plane, data: plane.data.map((level) => 255 / Math.max(level, 1)) }, width, height),
-  );
+  const [redAt, greenAt, blueAt] = blank.map((plane) => {
+    const gains = blankPlane(plane.width, plane.height);
+    for (let at = 0; at < gains.data.length; at++) gains.data[at] = 255 / Math.max(plane.data[at]!, 1);
+    return enlargedRows(gains, width, height);
+  }) as [RowReader, RowReader, RowReader];
   for (let y = 0; y < height; y++) {
-    for (const [channel, gainAt] of gainsAt.entries()) {
-      const gains = gainAt(y);
-      for (let x = 0, at = 3 * y * width + channel; x < width; x++, at += 3) {
-        const excess = ((data[at]! * gains[x]!) | 0) - 255;
-        target[at] = 255 + (excess & (excess >> 31));
-      }
+    const [red, green, blue] = [redAt(y), greenAt(y), blueAt(y)];
+    for (let x = 0, at = 3 * y * width; x < width; x++, at += 3) {
+      target[at] = atMostWhite(data[at]! * red[x]!);
+      target[at + 1] = atMostWhite(data[at + 1]! * green[x]!);
+      target[at + 2] = atMostWhite(data[at + 2]! * blue[x]!);
     }
   }
   return even;
 }
 
-function blackPointOf(grey: Uint8Array): number {
+function levelsOf(grey: Uint8Array): { blackPoint: number; whitePoint: number } {
   const counts = new Uint32Array(256);
-  for (let at = 0; at < grey.length; at++) counts[grey[at]!]!++;
-  let darkest = 0;
-  for (let seen = counts[0]!; seen < BLACK_SHARE * grey.length; seen += counts[darkest]!) darkest++;
-  return Math.min(darkest / 255, HIGHEST_BLACK_POINT);
+  for (let at = 0; at < grey.length; at += SAMPLE_STEP) counts[grey[at]!]! += SAMPLE_STEP;
+  const levelAt = (share: number): number => {
+    let level = 0;
+    for (let seen = counts[0]!; seen < share * grey.length; seen += counts[level]!) level++;
+    return level / 255;
+  };
+  // Print takes up the darkest tenth or so of the pixels.
+  const [middle, lowerThird] = [levelAt(0.55), levelAt(0.4)];
+  const whitePoint =
+    middle < LOWEST_WHITE ? HIGHEST_WHITE : middle - GRAIN_REACH * (middle - lowerThird) - 0.02;
+  return {
+    blackPoint: Math.min(levelAt(BLACK_SHARE), HIGHEST_BLACK_POINT),
+    whitePoint: clamp(whitePoint, LOWEST_WHITE, HIGHEST_WHITE),
+  };
 }

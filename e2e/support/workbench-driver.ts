@@ -1,0 +1,68 @@
+import { createChannel, type Params } from '#contract/channel';
+import { fileAccessMethods, type LentFile } from '#contract/file-access';
+import { PAGE_READY } from '#contract/page-signals';
+import { engineMethods } from '#contract/workbench/engine-methods';
+import { onLane, splitLane } from '#contract/workbench/lanes';
+
+const files = new Map<string, { name: string; blob: Blob }>();
+const fetchBlob = async (path: string) => (await fetch(path)).blob();
+
+function lend(name: string, blob: Blob): LentFile {
+  const handle = `${files.size}`;
+  files.set(handle, { name, blob });
+  return { handle, name, size: blob.size };
+}
+
+function base64Of(blob: Blob) {
+  return new Promise<string>((resolve) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve((reader.result as string).split(',')[1] ?? '');
+    reader.readAsDataURL(blob);
+  });
+}
+
+const frame = Object.assign(document.createElement('iframe'), {
+  sandbox: 'allow-scripts',
+  src: '/workbench.html',
+});
+const channel = createChannel({
+  local: fileAccessMethods,
+  remote: engineMethods,
+  send: (text) => frame.contentWindow!.postMessage(onLane('work', text), '*'),
+  handlers: {
+    readFile: ({ handle, position, length }) =>
+      base64Of(files.get(handle)!.blob.slice(position, position + length)),
+    readAsset: async ({ name, position, length }) =>
+      base64Of((await fetchBlob(name)).slice(position, position + length)),
+    createFile: ({ name }) => lend(name, new Blob()).handle,
+    async appendFile({ handle, base64 }) {
+      const file = files.get(handle)!;
+      file.blob = new Blob([file.blob, await fetchBlob(`data:;base64,${base64}`)]);
+    },
+    finishFile: ({ handle }) => ({
+      handle,
+      name: files.get(handle)!.name,
+      size: files.get(handle)!.blob.size,
+    }),
+  },
+});
+const ready = new Promise<void>((resolve) =>
+  addEventListener('message', ({ data }) =>
+    data === PAGE_READY ? resolve() : channel.receive(splitLane(data)[1]),
+  ),
+);
+document.body.append(frame);
+
+/** Runs in the browser, and stands in for the app around the real workbench page. */
+const driver = {
+  lend: async (name: string) => lend(name, await fetchBlob(name)),
+  read: ({ handle }: LentFile) => base64Of(files.get(handle)!.blob),
+  async call(method: keyof typeof engineMethods, params: Params<typeof engineMethods, typeof method>) {
+    await ready;
+    const start = performance.now();
+    const result = await channel.call(method, params);
+    return { result, milliseconds: performance.now() - start };
+  },
+};
+Object.assign(window, { driver });
+export type Driver = typeof driver;

@@ -1,4 +1,5 @@
 import type { LoadedPage, PdfDocument } from './open-document';
+import { boxAround } from './outline';
 import { floatOut, type Pdfium, withCString } from './pdfium';
 
 const SUBTYPE = { note: 1, link: 2, popup: 16, attachment: 17, widget: 20 };
@@ -51,7 +52,10 @@ function prepareAnnotations(pdfium: Pdfium, page: number): boolean {
       if (subtype === SUBTYPE.widget) {
         if (!hasAppearance || hidesItsValue(pdfium, annotation))
           calls.EPDFAnnot_GenerateFormFieldAP(annotation);
-      } else if (!hasAppearance) calls.EPDFAnnot_GenerateAppearance(annotation);
+      } else if (!hasAppearance) {
+        fitToQuadrilaterals(pdfium, annotation);
+        calls.EPDFAnnot_GenerateAppearance(annotation);
+      }
     }
     calls.FPDFPage_CloseAnnot(annotation);
     if (subtype !== SUBTYPE.link && unwanted) calls.FPDFPage_RemoveAnnot(page, index);
@@ -74,4 +78,17 @@ function hidesItsValue(pdfium: Pdfium, widget: number): boolean {
     if (calls.FPDFPageObj_GetType(calls.FPDFAnnot_GetObject(widget, index)) === TEXT_OBJECT) return false;
   }
   return true;
+}
+
+/** A highlight's appearance is drawn from its quadrilaterals but placed by its rectangle, which may be wrong. */
+function fitToQuadrilaterals(pdfium: Pdfium, annotation: number): void {
+  const { calls, memory, out } = pdfium;
+  const corners = Array.from({ length: calls.FPDFAnnot_CountAttachmentPoints(annotation) }, (_, index) => {
+    calls.FPDFAnnot_GetAttachmentPoints(annotation, index, out);
+    return [0, 2, 4, 6].map((slot) => ({ x: floatOut(pdfium, slot), y: floatOut(pdfium, slot + 1) }));
+  });
+  if (corners.length === 0) return;
+  const { left, top, right, bottom } = boxAround(corners.flat());
+  memory.HEAPF32.set([left, bottom, right, top], out >>> 2);
+  calls.FPDFAnnot_SetRect(annotation, out);
 }

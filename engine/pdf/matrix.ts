@@ -51,3 +51,6 @@ export function turnToShown(
   ];
   return byRotation[quarters & 3]!;
 }
+
+export const scaleBox = ({ left, top, right, bottom }: Box, scale: number): Box =>
+  mapRectangle([scale, 0, 0, scale, 0, 0], left, top, right, bottom);

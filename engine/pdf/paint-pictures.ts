@@ -9,6 +9,7 @@ import { frameOf, listObjects, type PageFrame, type PageObject } from './page-ob
 import { type PictureSource, type Placement, type Probe, readBitmap, readDrawing } from './read-pictures';
 
 const JPEG_QUALITY = 90;
+const EXIF_WINDOW_BYTES = 4096;
 /** A picture is encoded while the next is drawn, up to this many at once. */
 const MAX_ENCODING = 3;
 
@@ -70,13 +71,19 @@ export class PicturePainter {
     const asJpeg = 'jpeg' in content || (content.lossy && isOpaque(content.raster));
     const name = `image${this.#names.size + 1}.${asJpeg ? 'jpeg' : 'png'}`;
     this.#names.set(key, name);
-    if ('jpeg' in content) return { ...placement, name, bytes: content.jpeg };
+    if ('jpeg' in content) return { ...placement, name, bytes: await withoutExif(content.jpeg) };
     const { codec } = this;
     const bytes = await (asJpeg
       ? codec.encodeJpeg(content.raster, JPEG_QUALITY)
       : codec.encodePng(content.raster));
     return { ...placement, name, bytes };
   }
+}
+
+/** Office obeys an orientation tag that PDF ignores. The JPEG reader is slow to load and seldom needed. */
+async function withoutExif(jpeg: Uint8Array): Promise<Uint8Array> {
+  if (!new TextDecoder('latin1').decode(jpeg.subarray(0, EXIF_WINDOW_BYTES)).includes('Exif\0')) return jpeg;
+  return (await import('../merge/images/jpeg')).jpegImage(jpeg)?.data ?? jpeg;
 }
 
 function isOpaque({ data }: Raster): boolean {

@@ -1,8 +1,10 @@
 import type { PageContent } from '../../pdf/page-content';
 import { clustersOf } from '../figures/clusters';
 import { figureOf } from '../figures/figure';
+import { groupLines } from '../lines';
 import { markWords } from '../marks';
 import type { MarkedWord } from '../model';
+import { tabGapsOf } from '../tab-stops';
 import { findTables } from '../tables/find-tables';
 import type { Table } from '../tables/table';
 import { artworkOf } from './artwork';
@@ -49,6 +51,9 @@ function suitsSlide(table: Table): boolean {
     words.some(({ angle }) => angle !== 0) ||
     words.every(({ style }) => style.monospace)
   )
+    return false;
+  // The cells of a printed form hold text that no row of paragraphs reproduces, and would grow.
+  if (table.cells.some((cell) => groupLines(cell.words).some((line) => tabGapsOf(line).length > 1)))
     return false;
   const [rows, columns] = [table.rowEdges.length - 1, table.columnEdges.length - 1];
   const isDrawn = table.shapes.length >= rows - 1 && !table.shapes.some((shape) => shape.cornerRadius);

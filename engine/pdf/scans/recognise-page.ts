@@ -1,10 +1,10 @@
 import { areaOf, type Box, centreX, centreY, heightOf, holdsCentreOf, widthOf } from '../../geometry';
-import type { Task } from '../../host';
+import type { Raster, Task } from '../../host';
 import { quantile, sumOf } from '../../layout/statistics';
 import type { OcrLine } from '../../ocr/ocr-page';
 import { addTurns, type Turn, toGrey, turnRaster } from '../../raster';
 import { colourOf } from '../colour';
-import { type Matrix, mapRectangle } from '../matrix';
+import { type Matrix, mapRectangle, scaleBox } from '../matrix';
 import type { PdfDocument } from '../open-document';
 import type { PageContent, Shape } from '../page-content';
 import { type DrawnPage, stylesOf } from '../read-page';
@@ -13,6 +13,7 @@ import { type PageKind, textLayerOf } from './page-kind';
 import { findArtwork, paperOf } from './scanned-artwork';
 import { eraseRules, findRules } from './scanned-rules';
 import { linesOfLayer, wordsOf } from './scanned-words';
+import { readOverlooked } from './second-look';
 import { skewOf, straighten } from './skew';
 
 /** Out of 100. A line below the first is no text that OCR knows; a page below the second deserves a look. */
@@ -40,19 +41,20 @@ export async function recognisePage(
   const rules = findRules(straight, scale);
   eraseRules(straight, rules);
 
-  const toPixels = (box: Box): Box => scaled(swung(box, -skew, page), scale);
+  const ocr = (raster: Raster, findTurn: boolean) =>
+    task.host.ocr.read({ raster, dpi: 72 * scale, findTurn }, task.signal);
+  const toPixels = (box: Box): Box => scaleBox(swung(box, -skew, page), scale);
   const { turn, lines: read } =
     kind === 'layered'
       ? { turn: 0 as Turn, lines: linesOfLayer(textLayerOf(page), toPixels, scale) }
-      : await task.host.ocr.read(
-          { raster: straight, dpi: 72 * scale, findTurn: kind === 'scan' },
-          task.signal,
-        );
+      : await ocr(straight, kind === 'scan');
   const lines = legibleOf(read);
   const letters = lines.flatMap((line) => line.words).flatMap(({ text }) => text.match(/[\p{L}\d]/gu) ?? []);
   if (letters.length < MIN_LETTERS) return { ...page, doubtful: read.length > 0 || page.words.length > 0 };
 
   const raster = turnRaster(straight, turn);
+  if (kind !== 'layered')
+    lines.push(...(await readOverlooked(raster, scale, lines, (sheet) => ocr(sheet, false))));
   const words = wordsOf(lines, raster, scale, stylesOf(document));
   const recognised = { ...page, origin: 'ocr' as const, doubtful: confidenceOf(read) < CONFIDENCE.sure };
   if (kind === 'drawn') {
@@ -62,7 +64,8 @@ export async function recognisePage(
     const isLetter = (shape: Shape): boolean =>
       (shape.kind === 'path' || widthOf(shape) < 12) &&
       lines.some(
-        (line) => heightOf(shape) * scale < 1.3 * heightOf(line) && holdsCentreOf(line, scaled(shape, scale)),
+        (line) =>
+          heightOf(shape) * scale < 1.3 * heightOf(line) && holdsCentreOf(line, scaleBox(shape, scale)),
       );
     return {
       ...recognised,
@@ -87,7 +90,7 @@ export async function recognisePage(
     ],
     shapes: [
       ...tints.map(({ grey, ...box }) => filled('rectangle', box, grey)),
-      ...rules.map((rule) => filled('rule', upright(scaled(rule, 1 / scale)), 0)).filter(isFree),
+      ...rules.map((rule) => filled('rule', upright(scaleBox(rule, 1 / scale)), 0)).filter(isFree),
     ],
     images: pictures.map((box, at) => ({
       ...box,
@@ -117,9 +120,6 @@ function confidenceOf(lines: OcrLine[]): number {
     sumOf(words, (word) => word.confidence * word.text.length) / sumOf(words, (word) => word.text.length)
   );
 }
-
-const scaled = ({ left, top, right, bottom }: Box, scale: number): Box =>
-  mapRectangle([scale, 0, 0, scale, 0, 0], left, top, right, bottom);
 
 /** Moves a box as a small turn about the page's centre moves its middle. */
 function swung(box: Box, radians: number, { width, height }: { width: number; height: number }): Box {

@@ -2,6 +2,7 @@ import { areaOf, type Box, heightOf, holdsCentreOf, unionOf, widthOf } from '../
 import type { Raster } from '../../host';
 import { clustersOf } from '../../layout/figures/clusters';
 import { quantile, sumOf } from '../../layout/statistics';
+import { scaleBox } from '../matrix';
 
 // Lengths are in points.
 const CELL = 2;
@@ -64,6 +65,40 @@ export function findArtwork(raster: Raster, scale: number, words: Box[]): Scanne
   return artwork;
 }
 
+/** The tight boxes, in pixels, of the patches of ink that lie outside `words` and less than a space apart. */
+export function findMarks(raster: Raster, scale: number, words: Box[], textHeight: number): Box[] {
+  const paper = paperOf(raster).grey;
+  const inked = markedCells(
+    raster,
+    scale,
+    paper,
+    words.map((word) => scaleBox(word, 1 / scale)),
+  ).filter((cell) => cell.isInked);
+  return clustersOf(inked, (0.3 * textHeight) / scale).map((cells) => {
+    const loose = scaleBox(unionOf(cells), scale);
+    const tight = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
+    const slack = CELL * scale;
+    for (
+      let y = Math.max(0, Math.round(loose.top - slack));
+      y < Math.min(raster.height, loose.bottom + slack);
+      y++
+    ) {
+      for (
+        let x = Math.max(0, Math.round(loose.left - slack));
+        x < Math.min(raster.width, loose.right + slack);
+        x++
+      ) {
+        if (raster.data[y * raster.width + x]! >= paper - CONTRAST.ink) continue;
+        tight.left = Math.min(tight.left, x);
+        tight.right = Math.max(tight.right, x + 1);
+        tight.top = Math.min(tight.top, y);
+        tight.bottom = y + 1;
+      }
+    }
+    return tight;
+  });
+}
+
 function markedCells({ width, height, data }: Raster, scale: number, paper: number, words: Box[]) {
   const side = Math.max(1, Math.round(CELL * scale));
   const size = side / scale;
@@ -78,7 +113,7 @@ function markedCells({ width, height, data }: Raster, scale: number, paper: numb
       underWord.fill(1, row * columns + from, row * columns + to);
     }
   }
-  const cells: (Box & { grey: number })[] = [];
+  const cells: (Box & { grey: number; isInked: boolean })[] = [];
   for (let row = 0; row < rows; row++) {
     for (let column = 0; column < columns; column++) {
       if (underWord[row * columns + column]) continue;
@@ -98,6 +133,7 @@ function markedCells({ width, height, data }: Raster, scale: number, paper: numb
           right: (column + 1) * size,
           bottom: (row + 1) * size,
           grey,
+          isInked: inked >= side,
         });
       }
     }

@@ -8,7 +8,7 @@ export interface FontName {
 
 const SUBSET_PREFIX = /^(?:[A-Z]{6}\+|CIDFont\+|\*)+/;
 const ENCODING_SUFFIX = /(?:-\d{4,})?(?:-(?:Identity|Uni[A-Z]|GBK|90ms|KSC|ETen).*)?$/;
-const SERIAL_NAME = /^(?:[A-Z]{1,3}|Font|MSTT|TTE|T3Font|Unnamed|Generic)[-_]?(?:[\dA-Fa-f]*\d[\w-]*)?$|^$/;
+const SERIAL_NAME = /^(?:[A-Z]|TT|Font|MSTT|TTE|T3Font|Unnamed|Generic)[-_]?(?:[\dA-Fa-f]*\d[\w-]*)?$|^$/;
 const STYLE_WORDS = /(?:[ _]?(?:Semi|Demi|Extra)?(?:[Bb]old|Italic|Oblique|Regular)|PS|MT)+$/;
 /** Weights and widths that are families of their own in Office, as in Calibri Light and Arial Narrow. */
 const FAMILY_VARIANT = /^(?:Light|Narrow|Black|Gothic|Mincho|PGothic|PMincho|UIGothic)/;

@@ -70,6 +70,8 @@ export interface Word extends Box {
   /** Vertical writing: the word runs down the page, but its glyphs stand upright. */
   upright?: boolean;
   tag?: Tag;
+  /** From 0 to 100, for a word that OCR read. */
+  confidence?: number;
 }
 
 /** Vector artwork. Paths made only of upright lines and rectangles are split into those. */

@@ -62,6 +62,7 @@ export function wordsOf(lines: OcrLine[], raster: Raster, scale: number, styles:
         angle: 0,
         spaceAfter: word.text.charCodeAt(0) < 0x2e80,
         z: z++,
+        confidence: word.confidence,
       };
     });
   });

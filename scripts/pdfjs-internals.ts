@@ -5,7 +5,7 @@ import type { Plugin } from 'esbuild';
 const INTERNALS: Record<string, string> = {
   'pdf.mjs': 'CanvasGraphics',
   'pdf.worker.mjs': `bidi, Catalog, ChunkedStream, Dict, EvaluatorPreprocessor, normalizeUnicode,
-    PartialEvaluator, Ref, StateManager, TextState`,
+    PartialEvaluator, Ref, StateManager, Stream, TextState`,
 };
 
 /** Exports the private PDF.js classes that webview/pdfjs/worker adjusts. A renamed one fails the build. */

@@ -77,16 +77,16 @@ for (const engine of ['Chromium', 'WebKit']) {
     });
 
     test('searches a long document in several workers, or from the index', async () => {
-      const long = await numberedPdf(150);
+      const long = await numberedPdf(400);
       await app.open(long, { place: { page: 75, offset: 0, zoom: 1 } });
       await app.call('search', 'sheet');
-      expect(app.told.searchChanged).toMatchObject({ count: 150, current: 74 });
+      expect(app.told.searchChanged).toMatchObject({ count: 400, current: 74 });
 
       await app.open(long);
-      app.index = Array(150).fill('only in the index');
+      app.index = Array(400).fill('only in the index');
       await app.call('search', 'index');
       app.index = null;
-      expect(app.told.searchChanged).toMatchObject({ count: 150, progress: 1 });
+      expect(app.told.searchChanged).toMatchObject({ count: 400, progress: 1 });
     });
 
     test('lets text be selected', async () => {
@@ -97,12 +97,12 @@ for (const engine of ['Chromium', 'WebKit']) {
     test('pinches about the fingers, from 50% to 500%, within a cap on pixels', async () => {
       await app.open(await numberedPdf(5), { place: { page: 3, offset: 0, zoom: 1 } });
       const pinch = (from: number, to: number) => {
-        const fingers = (span: number) => [-1, 1].map((side): [number, number] => [150 + side * span, 300]);
+        const fingers = (span: number) => [-1, 1].map((side): [number, number] => [400 + side * span, 300]);
         return browser.run(inPage.touch, { from: fingers(from), to: fingers(to) });
       };
       const underFingers = async () => {
         const { x, y, width, height } = await boxOf('[data-page="3"]');
-        return [(150 - x) / width, (300 - y) / height];
+        return [(400 - x) / width, (300 - y) / height];
       };
       const before = await underFingers();
       await pinch(10, 140);

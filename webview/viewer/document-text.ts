@@ -11,8 +11,8 @@ export type ReadIndex = (firstPage: number, count: number) => Promise<string[] |
 const INDEX_BATCH = 250;
 const EXTRACTION_BATCH = 10;
 /** Starting a worker costs about as much as extracting this many pages. */
-const PAGES_WORTH_A_WORKER = 60;
-const MOST_WORKERS = 3;
+const PAGES_WORTH_A_WORKER = 300;
+const MOST_HELPERS = 2;
 
 /** The text of every page, gathered once: from the library's index if it has it, else by extraction. */
 export class DocumentText {
@@ -65,11 +65,10 @@ export class DocumentText {
       }
     }
     const worthwhile = Math.floor((batches.length * EXTRACTION_BATCH) / PAGES_WORTH_A_WORKER);
-    const workers = Math.min(worthwhile, MOST_WORKERS, navigator.hardwareConcurrency - 1);
-    // Workers of their own leave the painting one free while a long document is searched.
-    const helpers = Array.from({ length: workers }, () => new RangedDocument(this.document.source));
+    const count = Math.min(worthwhile, MOST_HELPERS, navigator.hardwareConcurrency - 1);
+    const helpers = Array.from({ length: count }, () => new RangedDocument(this.document.source));
     try {
-      await Promise.all((helpers.length > 0 ? helpers : [this.document]).map(extractWith));
+      await Promise.all([this.document, ...helpers].map(extractWith));
     } finally {
       for (const helper of helpers) helper.close();
     }

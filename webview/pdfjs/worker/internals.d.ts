@@ -20,11 +20,17 @@ declare module 'pdfjs-dist/legacy/build/pdf.worker.mjs' {
     getPageIndex(ref: Ref): Promise<number>;
   }
 
-  export class ChunkedStream {
+  export class Stream {
+    constructor(bytes: Uint8Array, start: number, length: number, dict?: Dict | null);
+    bytes: Uint8Array;
     end: number;
+    getBaseStreams(): Stream[] | null;
+  }
+
+  export class ChunkedStream extends Stream {
     manager: { requestRange(begin: number, end: number): Promise<void> };
-    makeSubStream(start: number, length: number, dict?: Dict | null): ChunkedStream;
-    getBaseStreams(): ChunkedStream[] | null;
+    ensureRange(begin: number, end: number): void;
+    makeSubStream(start: number, length: number, dict?: Dict | null): Stream;
   }
 
   interface Glyph {

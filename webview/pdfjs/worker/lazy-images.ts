@@ -1,6 +1,6 @@
 // PDF.js loads every image that a page's resources name, even to extract text, so searching a scan
 // would read all of it. Here an image's bytes are fetched only when it is about to be drawn.
-import { ChunkedStream, type Dict, PartialEvaluator } from 'pdfjs-dist/legacy/build/pdf.worker.mjs';
+import { ChunkedStream, type Dict, PartialEvaluator, Stream } from 'pdfjs-dist/legacy/build/pdf.worker.mjs';
 
 const loaders = new WeakMap<Dict, () => Promise<void>>();
 const { makeSubStream } = ChunkedStream.prototype;
@@ -8,7 +8,12 @@ const { buildPaintImageXObject } = PartialEvaluator.prototype;
 
 ChunkedStream.prototype.makeSubStream = function (start, length, dict) {
   const subtype = dict?.get('Subtype') as { name?: string } | undefined;
-  if (!dict || !length || subtype?.name !== 'Image') return makeSubStream.call(this, start, length, dict);
+  if (!length) return makeSubStream.call(this, start, length, dict);
+  if (!dict || subtype?.name !== 'Image') {
+    // PDF.js would make a new class for each stream and check every byte again, which slows all parsing.
+    this.ensureRange(start, start + length);
+    return new Stream(this.bytes, start, length, dict);
+  }
 
   // Without a length, only the first byte has to be there.
   const stream = makeSubStream.call(this, start, 0, dict);

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { Animated, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { type Glyph, Icon } from '@/ui/icon';
@@ -26,15 +26,18 @@ export function Bar({ edge, isAway = false, above, children }: BarProps): ReactN
   const [height, setHeight] = useState(BAR_HEIGHT);
   const [translateY] = useState(() => new Animated.Value(0));
   const isTop = edge === 'top';
+  const toValue = isAway ? (isTop ? -height : height) : 0;
+  const headingFor = useRef(0);
 
   useEffect(() => {
-    const toValue = isAway ? (isTop ? -height : height) : 0;
+    if (headingFor.current === toValue) return;
+    headingFor.current = toValue;
     Animated.timing(translateY, {
       toValue,
       duration: SLIDE_MS,
       useNativeDriver: Platform.OS !== 'web',
     }).start();
-  }, [isAway, isTop, height, translateY]);
+  }, [toValue, translateY]);
 
   return (
     <Animated.View pointerEvents="box-none" style={[styles.edge, { [edge]: 0, transform: [{ translateY }] }]}>

@@ -2,7 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import FileX from 'lucide-react-native/icons/file-x';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '@/ui/button';
 import { EmptyState, Loading } from '@/ui/empty-state';
@@ -17,12 +17,24 @@ import { ReadingBars } from './reading-bars';
 import { SearchBars } from './search-bars';
 import { useViewerLink } from './viewer-link';
 
+/** Most documents are open sooner, and a spinner would only flash. */
+const SPINNER_DELAY_MS = 400;
+
+function Opening(): ReactNode {
+  const [isSlow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), SPINNER_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isSlow && <Loading label="Opening" />;
+}
+
 function Obstacle(): ReactNode {
   const phase = useReader((state) => state.phase);
   const problem = useReader((state) => state.problem);
   const unavailable = useViewerLink((link) => link.unavailable);
   if (phase === 'locked') return <PasswordPrompt />;
-  if (phase !== 'failed' && !unavailable) return <Loading label="Opening" />;
+  if (phase !== 'failed' && !unavailable) return <Opening />;
   const explanation = unavailable
     ? { icon: RefreshCw, title: 'An update is needed', message: unavailable.message }
     : { icon: FileX, title: "This file can't be opened", message: problem ?? undefined };

@@ -4,7 +4,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import List from 'lucide-react-native/icons/list';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useEffect } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { SearchStatus } from '#contract/viewer';
 import { IconButton } from '@/ui/button';
 import { Text } from '@/ui/text';
@@ -70,12 +70,14 @@ export function SearchBars(): ReactNode {
         edge="bottom"
         above={found?.progress === 1 && !found.hasText ? <TextOffer query={sought} /> : <PageIndicator />}
       >
+        {found && found.progress < 1 && (
+          <View style={[styles.progress, { width: `${found.progress * 100}%`, backgroundColor: accent }]} />
+        )}
         <IconButton icon={List} label="List matches" disabled={!hasHits} onPress={showHitList} />
         <View style={styles.status}>
           <Text role="status" aria-live="polite" variant="detail" style={styles.words}>
             {found && describe(found)}
           </Text>
-          {found && found.progress < 1 && <ActivityIndicator aria-label="Searching" color={accent} />}
         </View>
         <IconButton icon={ChevronUp} label="Previous match" disabled={!hasHits} onPress={() => stepHit(-1)} />
         <IconButton icon={ChevronDown} label="Next match" disabled={!hasHits} onPress={() => stepHit(1)} />
@@ -85,6 +87,7 @@ export function SearchBars(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  progress: { position: 'absolute', top: 0, left: 0, height: 2 },
   field: { flex: 1, marginRight: space.s },
   status: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.s, paddingHorizontal: space.s },
   words: { flexShrink: 1 },

@@ -1,6 +1,6 @@
 import { useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useCallback, useRef } from 'react';
-import { startVisit } from './visit';
+import { joinVisit } from './visit';
 
 /** Draws nothing: it tells `ReaderHost`, which lies over the routes, what to show while this is in front. */
 export function ViewerRoute(): ReactNode {
@@ -10,7 +10,7 @@ export function ViewerRoute(): ReactNode {
     useCallback(() => {
       const isAtHit = !hasShownHit.current && /^[1-9]\d*$/.test(page ?? '');
       hasShownHit.current = true;
-      return startVisit({ id, hit: isAtHit ? { page: Number(page), query } : undefined });
+      return joinVisit({ id, hit: isAtHit ? { page: Number(page), query } : undefined });
     }, [id, page, query]),
   );
   return null;

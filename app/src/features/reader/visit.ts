@@ -14,6 +14,8 @@ import { callViewer, useViewerLink } from './viewer-link';
 /** A page that the system ends this often within a minute is taken to be ended by the document. */
 const LOSSES_TOLERATED = 2;
 const LOSS_MEMORY_MS = 60_000;
+/** The write redraws the library, which must not hold up the first page. */
+const NOTE_OPENED_AFTER_MS = 800;
 
 interface Visit {
   loan: Loan;
@@ -35,7 +37,6 @@ async function openInPage(here: Visit, document: Document, password?: string): P
   const page = Math.min(place.page, pageCount);
   useReader.setState({ phase: 'reading', problem: null, password, pageCount, place: { ...place, page } });
   attempt(() => resumeFilling(document.id));
-  if (document.pageCount !== pageCount) updateDocument(document.id, { pageCount }).catch(reportError);
 }
 
 /** Opens the document in the page once both are there: at first, with a password, or after the page was lost. */
@@ -61,8 +62,14 @@ export function notePageLost(): void {
   else useReader.setState({ phase: 'opening' });
 }
 
-async function load(here: Visit, { id, hit }: ReaderRequest): Promise<void> {
-  const [document, view] = await Promise.all([getDocument(id), loadView(id)]);
+function noteOpened(id: string): Promise<void> {
+  const { document, pageCount } = useReader.getState();
+  const isCounted = document?.id === id && pageCount > 0;
+  return updateDocument(id, { lastOpenedAt: Date.now(), ...(isCounted && { pageCount }) });
+}
+
+async function load(here: Visit, { id, hit }: ReaderRequest, known?: Document): Promise<void> {
+  const [document, view] = await Promise.all([known ?? getDocument(id), loadView(id)]);
   if (visit !== here) return;
   if (!document) throw new Error('It is no longer in your library.');
   const place = hit ? { ...view.place, page: hit.page, offset: 0 } : view.place;
@@ -71,12 +78,13 @@ async function load(here: Visit, { id, hit }: ReaderRequest): Promise<void> {
 }
 
 /** Returns how to end the visit. */
-export function startVisit(request: ReaderRequest): () => void {
+function startVisit(request: ReaderRequest, known?: Document): () => void {
   const here: Visit = { loan: startLoan(), lostAt: [] };
   visit = here;
+  load(here, request, known).catch((error) => visit === here && fail(messageOf(error)));
   leaveFilling();
   useReader.setState({ ...CLOSED, request });
-  load(here, request).catch((error) => visit === here && fail(messageOf(error)));
+  setTimeout(() => noteOpened(request.id).catch(reportError), NOTE_OPENED_AFTER_MS);
 
   const write = latestWriter(reportError);
   const stopSaving = useReader.subscribe(({ phase, mode, place }, before) => {
@@ -93,4 +101,21 @@ export function startVisit(request: ReaderRequest): () => void {
     useReader.setState(CLOSED);
     attempt(() => callViewer('close', undefined));
   };
+}
+
+let headStart: { id: string; end(): void } | undefined;
+
+/** Starts opening at the tap itself, so that the file is read while the route is still being drawn. */
+export function prepareVisit(document: Document, hit?: ReaderRequest['hit']): void {
+  headStart?.end();
+  headStart = { id: document.id, end: startVisit({ id: document.id, hit }, document) };
+}
+
+/** For the route: takes over a prepared visit, or starts one. Returns how to end it. */
+export function joinVisit(request: ReaderRequest): () => void {
+  const prepared = headStart;
+  headStart = undefined;
+  if (prepared?.id === request.id) return prepared.end;
+  prepared?.end();
+  return startVisit(request);
 }

@@ -1,10 +1,10 @@
 import { build } from 'esbuild';
-import { EXPECTED_OF_FILES } from '../app/testing/files-contract';
+import { EXPECTED_OF_FILES } from '#testing/files-contract';
 import { expect, test } from './support/test';
 
 test('the browser’s files keep the same contract as a phone’s', async ({ app }) => {
   const contents = `import { files } from './src/platform/files.web';
-    import { observeFiles } from './testing/files-contract';
+    import { observeFiles } from '../testing/files-contract';
     window.observed = observeFiles(files);`;
   const { outputFiles } = await build({ stdin: { contents, resolveDir: 'app' }, bundle: true, write: false });
   await app.page.evaluate(outputFiles[0].text);

@@ -43,6 +43,7 @@ test('acceptance check 5: scan to PDF', async ({ app }) => {
   for (const [index, title] of ['Apple', 'Banana', 'Cherry'].entries()) await shoot(app, title, index + 1);
   await expect(app.page.getByTestId('scan-thumbnail').locator('img')).toHaveCount(3);
   await holdAndDrag(app.button('Page 3'), app.button('Page 1'));
+  await expect.poll(async () => (await centreOf(app.button('Page 1'))).x < (await centreOf(app.button('Page 3'))).x).toBe(true);
   await app.tap('Page 1');
   await app.tap('Rotate');
   await app.tap('Apply');

@@ -1,4 +1,4 @@
-import { EXPECTED_OF_FILES, observeFiles } from '../../testing/files-contract';
+import { EXPECTED_OF_FILES, observeFiles } from '../../../testing/files-contract';
 import { disk } from '../../testing/stand-ins/expo-file-system';
 import { files } from './files';
 

@@ -1,7 +1,8 @@
 // What both twins of `platform/files` must do. Jest runs it for phones, and Chromium for the browser.
-import type { Files } from '../src/platform/files.types';
-import { childUri, ownFolder } from '../src/storage/own-uri';
+import type { Files } from '../app/src/platform/files.types';
 
+const ABOVE = 'app:/private/contract/';
+const DEEP = `${ABOVE}deep/`;
 const AWKWARD = 'Tax [2026] ^ 100% #1 é.pdf';
 
 async function put(files: Files, uri: string, bytes: number[], append = false) {
@@ -11,13 +12,12 @@ async function put(files: Files, uri: string, bytes: number[], append = false) {
 }
 
 export async function observeFiles(files: Files) {
-  const folder = ownFolder('private', 'contract', 'deep');
-  const uri = childUri(folder, AWKWARD);
-  const other = childUri(ownFolder('cache', 'contract'), 'other');
+  const uri = DEEP + encodeURIComponent(AWKWARD);
+  const other = 'app:/cache/contract/other';
   const bytesOf = async (from: string) => [...(await files.readBytes(from, 0, 100))];
   const seen: Record<string, unknown> = {
     missing: await files.stat(uri),
-    notMadeYet: await files.list(folder),
+    notMadeYet: await files.list(DEEP),
   };
 
   await put(files, uri, [9, 9, 9, 9, 9, 9, 9]);
@@ -26,7 +26,7 @@ export async function observeFiles(files: Files) {
   seen.size = (await files.stat(uri))?.size;
   seen.pastTheEnd = [...(await files.readBytes(uri, 3, 100))];
   seen.base64 = await files.readBase64(uri, 1, 3);
-  seen.listed = [await files.list(ownFolder('private', 'contract')), await files.list(files.folderOf(uri))];
+  seen.listed = [await files.list(ABOVE), await files.list(files.folderOf(uri))];
 
   await put(files, other, [7]);
   await files.copy(uri, other);
@@ -37,12 +37,10 @@ export async function observeFiles(files: Files) {
   seen.renamed = [await files.rename(uri, 'b c.pdf'), await files.stat(uri)];
 
   await files.remove(other);
-  await files.remove(folder);
-  seen.removed = await files.list(ownFolder('private', 'contract'));
+  await files.remove(DEEP);
+  seen.removed = await files.list(ABOVE);
   return seen;
 }
-
-const DEEP = 'app:/private/contract/deep/';
 
 export const EXPECTED_OF_FILES = {
   missing: null,

@@ -1,4 +1,5 @@
 import { textPdf } from '#testing/text-pdf';
+import { Reader } from './support/reader';
 import { expect, test } from './support/test';
 
 test('the filter box finds text inside documents, but not in locked or deleted ones', async ({ app }) => {
@@ -18,6 +19,10 @@ test('the filter box finds text inside documents, but not in locked or deleted o
   ]);
   await expect(app.text(/^Still reading/)).toBeHidden();
   await expect(hits).toHaveCount(2);
+  await app.openFile('Lease.pdf');
+  await expect(app.text('1 of 1 match')).toBeVisible();
+  await new Reader(app).expectSharp(31);
+  await app.page.goBack();
   await filter.fill('CREME');
   await expect(hits).toHaveText([/^Menu.pdfPage 1/]);
 

@@ -1,5 +1,7 @@
+import { plainCard } from '#testing/colour-cards';
 import { textPdf } from '#testing/text-pdf';
 import { grantDeviceFolder } from './support/device-folder';
+import { Reader } from './support/reader';
 import { expect, test } from './support/test';
 
 const pages = (count) => textPdf(Array.from({ length: count }, (_, index) => `Page ${index + 1}`));
@@ -8,6 +10,17 @@ test('acceptance check 1: empty start', async ({ app }) => {
   await expect(app.text('No PDFs yet')).toBeVisible();
   await expect(app.button('Pick files')).toBeVisible();
   await expect(app.button('Scan')).toBeVisible();
+});
+
+test('acceptance check 2: device index', async ({ app }) => {
+  const folder = await grantDeviceFolder(app);
+  await expect(app.text('No PDFs yet')).toBeVisible();
+  await folder.put('Manual.pdf', await pages(20));
+  await app.pullToRefresh();
+  await app.openFile('Manual.pdf');
+  const reader = new Reader(app);
+  await reader.expectSharp(1);
+  await expect(reader.indicator).toHaveText('1 / 20');
 });
 
 test('picked PDFs get thumbnails, sort, filter and star, and survive a restart', async ({ app }) => {
@@ -124,14 +137,22 @@ test('renaming or deleting a device file says that the original is affected', as
   await expect.poll(folder.names).toEqual([]);
 });
 
-test('a PDF dropped on the window is added', async ({ app }) => {
-  await app.page.evaluate(
-    (bytes) => {
-      const dataTransfer = new DataTransfer();
-      dataTransfer.items.add(new File([new Uint8Array(bytes)], 'Dropped.pdf'));
-      window.dispatchEvent(new DragEvent('drop', { dataTransfer }));
-    },
-    [...(await pages(1))],
-  );
-  await expect(app.names).toHaveText(['Dropped.pdf']);
+test('a PDF handed to the app opens, and a photo leads to Images to PDF', async ({ app }) => {
+  const drop = (name, bytes) =>
+    app.page.evaluate(
+      ([name, bytes]) => {
+        const dataTransfer = new DataTransfer();
+        dataTransfer.items.add(new File([new Uint8Array(bytes)], name));
+        window.dispatchEvent(new DragEvent('drop', { dataTransfer }));
+      },
+      [name, [...bytes]],
+    );
+  await drop('attachment', await pages(2));
+  await expect(new Reader(app).indicator).toHaveText('1 / 2');
+  await app.tap('Back');
+  await expect(app.names).toHaveText(['attachment.pdf']);
+
+  await drop('photo.png', await plainCard('red').png().toBuffer());
+  await expect(app.page.getByTestId('page-tile')).toHaveCount(1);
+  await expect(app.button('Convert to PDF')).toBeEnabled();
 });

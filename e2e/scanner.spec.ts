@@ -43,7 +43,9 @@ test('acceptance check 5: scan to PDF', async ({ app }) => {
   for (const [index, title] of ['Apple', 'Banana', 'Cherry'].entries()) await shoot(app, title, index + 1);
   await expect(app.page.getByTestId('scan-thumbnail').locator('img')).toHaveCount(3);
   await holdAndDrag(app.button('Page 3'), app.button('Page 1'));
-  await expect.poll(async () => (await centreOf(app.button('Page 1'))).x < (await centreOf(app.button('Page 3'))).x).toBe(true);
+  await expect
+    .poll(async () => (await centreOf(app.button('Page 1'))).x < (await centreOf(app.button('Page 3'))).x)
+    .toBe(true);
   await app.tap('Page 1');
   await app.tap('Rotate');
   await app.tap('Apply');
@@ -112,7 +114,7 @@ test('a dragged corner changes the crop, Reset undoes it, and pages save as JPEG
     'b.jpg': await photo('Apple'),
     'c.jpg': Buffer.from('no'),
   });
-  await expect(app.text(/^Page 3: This image is damaged/)).toBeVisible();
+  await expect(app.text(/^Page 3: This file is not/)).toBeVisible();
   await expect(tiles(app)).toHaveCount(2);
 
   for (const number of [1, 2]) {

@@ -1,8 +1,11 @@
 // React Native's own, which lacks much of what Node's has.
 import { AbortController, AbortSignal } from 'abort-controller/dist/abort-controller';
 import { installAbortSignalPatch } from 'expo/src/winter/AbortSignal';
+import { Platform } from 'react-native';
 
 Object.assign(globalThis, { AbortController, AbortSignal: installAbortSignalPatch(AbortSignal) });
+
+Object.defineProperty(Platform, 'Version', { value: Platform.OS === 'android' ? 34 : '18.0' });
 
 jest.mock('expo-file-system', () => require('./stand-ins/expo-file-system'));
 jest.mock('expo-file-system/legacy', () => require('./stand-ins/expo-file-system'));

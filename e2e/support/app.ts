@@ -14,7 +14,7 @@ export class App {
 
   async open(path = '/') {
     await this.page.goto(this.url + path);
-    await expect(this.page.getByRole('heading').first()).toBeVisible();
+    await this.page.getByRole('heading').first().waitFor();
   }
 
   /** In the topmost sheet if one is open, else on the screen. */
@@ -56,7 +56,7 @@ export class App {
 
   /** From the Files tab. */
   async addPdfs(files: Picked) {
-    await expect(this.button(/^(Add|Pick files)$/)).toBeVisible();
+    await this.button(/^(Add|Pick files)$/).waitFor();
     if (await this.button('Add').isVisible()) await this.tap('Add');
     await this.pick(/^Pick files/, files);
     const names = Array.isArray(files) ? files.map((path) => path.split('/').at(-1)!) : Object.keys(files);

@@ -3,5 +3,5 @@ import type { CameraHelp } from './camera.types';
 
 export const cameraHelp: CameraHelp = {
   openSettings: () => Linking.openSettings().then(() => undefined),
-  askForFullResolution: async () => undefined,
+  setUpForPages: async () => undefined,
 };

@@ -3,5 +3,5 @@ export interface CameraHelp {
   /** Leads to where the user can allow the camera. Returns directions where an app cannot open that place. */
   openSettings(): Promise<string | undefined>;
   /** Call when the preview is running. */
-  askForFullResolution(): Promise<void>;
+  setUpForPages(): Promise<void>;
 }

@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     maxWidth: '100%',
     justifyContent: 'center',
-    paddingHorizontal: space.m,
+    paddingHorizontal: 6,
     borderWidth: 1.5,
     borderRadius: radius.control,
   },

@@ -9,8 +9,6 @@ import { listDocuments } from './document-list';
 import { updateDocument } from './documents';
 import { renameDocument } from './rename-document';
 
-jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34);
-
 async function refreshed() {
   await refreshDeviceIndex();
   return listDocuments({ shelf: 'all', sort: 'name', filter: '' }, 100);

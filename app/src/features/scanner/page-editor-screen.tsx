@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import { Redirect, Stack, useLocalSearchParams } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import Crop from 'lucide-react-native/icons/crop';
@@ -72,10 +73,7 @@ function PageEditor({ page, pages }: { page: ScanPage; pages: ScanPage[] }): Rea
   const onDismiss = useEffectEvent(() => attempt(leave));
   useEffect(() => environment.onDismissRequest(() => onDismiss()), []);
 
-  async function apply(): Promise<void> {
-    await editPage(page, edit, filtersAll);
-    goBack();
-  }
+  const apply = useMutation({ mutationFn: () => editPage(page, edit, filtersAll), onSuccess: goBack });
 
   return (
     <Screen
@@ -83,7 +81,7 @@ function PageEditor({ page, pages }: { page: ScanPage; pages: ScanPage[] }): Rea
       scrolls={false}
       onBack={leave}
       actions={<IconButton icon={EllipsisVertical} label="More" onPress={() => showPageMenu(page, pages)} />}
-      footer={<Button label="Apply" onPress={apply} />}
+      footer={<Button label="Apply" busy={apply.isPending} onPress={apply.mutateAsync} />}
     >
       <View style={[styles.fill, width > height && styles.row]}>
         <View style={[styles.fill, { backgroundColor: colours.well }]}>

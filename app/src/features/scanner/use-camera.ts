@@ -54,7 +54,7 @@ export function useCamera(): Camera {
     canShoot: isReady && !isShooting,
     onReady: () =>
       void cameraHelp
-        .askForFullResolution()
+        .setUpForPages()
         .catch(reportError)
         .finally(() => setReady(true)),
     onStopped: () => setReady(false),

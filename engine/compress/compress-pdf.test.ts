@@ -12,6 +12,7 @@ import { textPdf } from '#testing/text-pdf';
 import { EngineError } from '../errors';
 import type { ImageCodec } from '../host';
 import { memoryOutput, memorySource } from '../memory-file';
+import { setEntries } from '../pdf/objects';
 import { compressPdf } from './compress-pdf';
 
 /** Two photographs at 300 DPI, each on a page of 4 by 3 inches. */
@@ -65,12 +66,34 @@ test.each(['RC4, 128 bits', 'AES, 256 bits'] as const)(
   },
 );
 
+test('drops a press profile and keeps the colours that used it', async () => {
+  const document = await PDFDocument.create();
+  const { context } = document;
+  const profile = context.register(context.stream(photos[0]!.bytes, { N: 4 }));
+  const Contents = context.register(context.stream('/Press cs 0 1 1 0 sc 0 0 50 50 re f'));
+  setEntries(document.addPage([100, 100]).node, {
+    Contents,
+    Resources: { ColorSpace: { Press: ['ICCBased', profile] } },
+  });
+  setEntries(document.catalog, { OutputIntents: [{ S: 'GTS_PDFX', DestOutputProfile: profile }] });
+  const { resultBytes, shift } = await compressed(await document.save());
+  expect(resultBytes).toBeLessThan(2000);
+  expect(shift().largest).toBeLessThan(20);
+});
+
 test('says when a signature no longer holds', async () => {
   expect((await compressed(await withPhoto(await signedPdf()))).breaksSignature).toBe(true);
   expect((await compressed(album)).breaksSignature).toBe(false);
 });
 
-test('keeps the original of an image that came out wrong, and compresses the rest', async () => {
+test.each([
+  ['small', 0],
+  ['too large to hold', 35e6],
+])('keeps the original of an image that came out wrong, in a file that is %s', async (_, padding) => {
+  const padded = photos.map((photo) => ({
+    ...photo,
+    bytes: Buffer.concat([photo.bytes, Buffer.alloc(padding)]),
+  }));
   let spoilt = false;
   const codec: ImageCodec = {
     ...nodeHost.codec,
@@ -81,7 +104,9 @@ test('keeps the original of an image that came out wrong, and compresses the res
     },
   };
   const task = { ...testTask(), host: { ...nodeHost, codec } };
-  const { after, resultBytes, bytes } = await compressed(album, undefined, { task });
+  const { after, resultBytes, bytes } = await compressed(await imagePdf(padded, [288, 216]), undefined, {
+    task,
+  });
   expect(
     after
       .images()

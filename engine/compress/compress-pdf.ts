@@ -25,8 +25,8 @@ export interface CompressReport {
   mostChangedPage?: number;
 }
 
-/** A smaller saving than this would be shown as 0%. */
-const LEAST_SAVING = 0.005;
+/** A smaller saving than either would be shown as none, and is not worth a second file. */
+const LEAST_SAVING = { share: 0.005, bytes: 1000 };
 
 /** Bisects the ladder for the best quality that fits; failing that, it stops on the lowest rung. */
 async function saveUnder(maxBytes: number, draft: Draft, output: OutputFile, task: Task): Promise<number> {
@@ -64,7 +64,7 @@ export async function compressPdf(
 
   let size: number;
   if ('level' in goal) {
-    const usefulBelow = source.size * (1 - LEAST_SAVING);
+    const usefulBelow = source.size - Math.max(LEAST_SAVING.bytes, source.size * LEAST_SAVING.share);
     await draft.setQuality(LEVELS[goal.level], subtask(work, 0, 0.6));
     size = await draft.save(output, usefulBelow, subtask(work, 0.6, 1));
     if (size >= usefulBelow) return { ...unchanged, outcome: 'already-optimised' };

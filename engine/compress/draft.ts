@@ -7,6 +7,7 @@ import { changedPages } from './compare-pages';
 import { dropPressProfiles } from './drop-press-profiles';
 import type { Edit } from './edit';
 import { shrinkFonts } from './fonts/shrink-fonts';
+import { ImageShelf } from './images/image-shelf';
 import { type ImageEdit, isImage, type ListedImage, listImages, shrinkImages } from './images/shrink-images';
 import type { ImageQuality } from './levels';
 import { mergeDuplicates } from './merge-duplicates';
@@ -25,7 +26,7 @@ export class Draft {
   private constructor(
     readonly pdf: LoadedPdf,
     private readonly source: ByteSource,
-    private readonly imageSpans: WrittenFile['imageSpans'],
+    private readonly shelf: ImageShelf,
     private images: ListedImage[],
     /** In the order in which they are suspected. */
     private otherEdits: Edit[][],
@@ -38,6 +39,8 @@ export class Draft {
     dropClutter(pdf);
     mergeDuplicates(pdf.context, pdf.trailer);
     const survey = await surveyPdf(pdf, subtask(task, 0, 0.3));
+    const images = listImages(pdf, survey);
+    const shelf = new ImageShelf(source, file, pdf.context, images);
     const unused = dropUnusedResources(pdf, survey);
     const originals = new Set(streamsOf(pdf.context).map(([, stream]) => stream));
     const contents = await shrinkContents(pdf, survey, subtask(task, 0.3, 0.8));
@@ -45,27 +48,13 @@ export class Draft {
     // PDF/A depends on its profiles.
     const profiles = archivalPart(pdf) > 0 ? [] : dropPressProfiles(pdf);
     await repackStreams(pdf, (stream) => isImage(stream) || !originals.has(stream), task);
-    const images = listImages(pdf, survey);
-    // Decrypted images are copies, and have no place in the file.
-    const stored = images
-      .map(({ image }) => image.stream.contents)
-      .filter((data) => data.buffer === file.buffer);
-    const spans = stored.map(
-      ({ byteOffset, length }) =>
-        [byteOffset - file.byteOffset, byteOffset - file.byteOffset + length] as const,
-    );
-    return new Draft(pdf, memorySource(source.name, file), spans, images, [
-      profiles,
-      fonts,
-      contents,
-      unused,
-    ]);
+    return new Draft(pdf, source, shelf, images, [profiles, fonts, contents, unused]);
   }
 
   /** Undefined quality changes no pixel. */
   async setQuality(quality: ImageQuality | undefined, task: Task): Promise<void> {
     for (const edit of this.imageEdits.splice(0)) edit.undo();
-    this.imageEdits = await shrinkImages(this.images, quality, task);
+    this.imageEdits = await shrinkImages(this.images, this.shelf, quality, task);
   }
 
   /** The size that the file would have. */
@@ -94,7 +83,11 @@ export class Draft {
       const written = await this.write(output, task);
       if (written.size >= usefulBelow) return written.size;
 
-      this.original ??= await withStandIns(this.source, this.imageSpans, subtask(round, 0, 0.3));
+      this.original ??= await withStandIns(
+        this.source,
+        [...this.shelf.spans.values()],
+        subtask(round, 0, 0.3),
+      );
       const result = await withStandIns(await output.reopen(), written.imageSpans, subtask(round, 0.3, 0.5));
       const withNewImages = new Set(this.imageEdits.flatMap((edit) => [...edit.pages]));
       const comparison = {
@@ -106,7 +99,7 @@ export class Draft {
       };
       pages = await changedPages(comparison, subtask(round, 0.5, 1));
       if (pages.length === 0) return written.size;
-      this.takeBack(pages);
+      await this.takeBack(pages);
     }
   }
 
@@ -116,7 +109,7 @@ export class Draft {
     return writePdf(this.pdf, sink, { signal, lock: this.pdf.lock, objectStreams });
   }
 
-  private takeBack(pages: number[]): void {
+  private async takeBack(pages: number[]): Promise<void> {
     const blamed = new Set<Edit>();
     for (const page of pages) {
       const kinds = [this.imageEdits, ...this.otherEdits];
@@ -134,6 +127,7 @@ export class Draft {
     }
     for (const edit of blamed) edit.undo();
     const kept = new Set(this.imageEdits.filter((edit) => blamed.has(edit)).map((edit) => edit.original));
+    for (const stream of kept) await this.shelf.bringBack(stream);
     this.images = this.images.filter(({ image }) => !kept.has(image.stream));
     this.imageEdits = this.imageEdits.filter((edit) => !blamed.has(edit));
     this.otherEdits = this.otherEdits.map((edits) => edits.filter((edit) => !blamed.has(edit)));

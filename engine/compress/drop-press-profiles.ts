@@ -1,6 +1,6 @@
 import { PDFArray, PDFName, type PDFObject, PDFRawStream } from '@cantoo/pdf-lib';
 import type { LoadedPdf } from '../pdf/load-pdf';
-import { asName, dictsAt, forEachDict, numberAt, streamAt } from '../pdf/objects';
+import { asName, dictsAt, numberAt, streamAt } from '../pdf/objects';
 import { type Edit, replaceEntries } from './edit';
 
 const INKS = 4;
@@ -15,7 +15,7 @@ const isPressSpace = (value: PDFObject | undefined): boolean =>
  * Design programs embed a CMYK profile for the printing press, which at 400 KB or more often outweighs the
  * document. Its colours become plain CMYK, which readers show in much the same way.
  */
-export function dropPressProfiles({ context, catalog, pages }: LoadedPdf): Edit[] {
+export function dropPressProfiles({ context, catalog, pages, dicts }: LoadedPdf): Edit[] {
   const everyPage = new Set(pages.keys());
   const plain = PDFName.of('DeviceCMYK');
   const edits: Edit[] = [];
@@ -24,11 +24,11 @@ export function dropPressProfiles({ context, catalog, pages }: LoadedPdf): Edit[
     context.assign(ref, plain);
     edits.push({ pages: everyPage, undo: () => context.assign(ref, space) });
   }
-  forEachDict(context, (dict) => {
+  for (const dict of dicts) {
     for (const [key, value] of dict.entries()) {
       if (isPressSpace(value)) edits.push(replaceEntries(dict, { [key.decodeText()]: plain }, everyPage));
     }
-  });
+  }
   const intents = dictsAt(catalog, 'OutputIntents');
   const others = intents.filter((intent) => !isPressProfile(streamAt(intent, 'DestOutputProfile')));
   if (others.length < intents.length) {

@@ -122,18 +122,5 @@ export function releaseObjects(context: PDFContext): void {
 /** To a ten-thousandth of a point, which is also short of where JavaScript writes exponents. */
 export const rounded = (value: number): number => Math.round(value * 1e4) / 1e4;
 
-/** Visits every dictionary in the context, those inside others and those of streams included. */
-export function forEachDict(context: PDFContext, visit: (dict: PDFDict) => void): void {
-  const walk = (value: PDFObject): void => {
-    if (value instanceof PDFRawStream) walk(value.dict);
-    else if (value instanceof PDFArray) value.asArray().forEach(walk);
-    else if (value instanceof PDFDict) {
-      visit(value);
-      value.values().forEach(walk);
-    }
-  };
-  for (const [, object] of context.enumerateIndirectObjects()) walk(object);
-}
-
 /** An array's items as they are stored, references included. */
 export const rawItemsAt = (dict: Holder, key: string): PDFObject[] => arrayAt(dict, key)?.asArray() ?? [];

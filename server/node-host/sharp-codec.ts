@@ -3,7 +3,12 @@ import { EngineError } from '#engine/errors';
 import type { ImageCodec, Raster } from '#engine/host';
 
 /** Loaded on first use: many documents have no image to touch, and libvips is slow to start. */
-const loadSharp = async () => (await import('sharp')).default;
+async function loadSharp(): Promise<typeof import('sharp').default> {
+  const { default: sharp } = await import('sharp');
+  // No image is asked for twice, so the cache would only hold memory.
+  sharp.cache(false);
+  return sharp;
+}
 
 async function fromRaster({ data, width, height, channels }: Raster): Promise<Sharp> {
   const image = (await loadSharp())(data, { raw: { width, height, channels }, limitInputPixels: false });

@@ -58,6 +58,8 @@ async function pdfShowing(
   const Contents = context.register(context.stream(`BT /F 36 Tf 45 Tc 20 40 Td ${string} Tj ET`));
   setEntries(document.addPage([600, 100]).node, { Resources: { Font }, Contents });
   if (isInForm) setEntries(document.catalog, { AcroForm: { Fields: [], DR: { Font } } });
+  // Something to save, however small the font.
+  setEntries(document.getPage(0).node, { Thumb: context.register(context.stream(new Uint8Array(2000))) });
   return document.save();
 }
 

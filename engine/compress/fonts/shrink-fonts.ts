@@ -2,7 +2,7 @@ import type { PDFDict, PDFRawStream } from '@cantoo/pdf-lib';
 import type { Task } from '../../host';
 import { pace } from '../../pace';
 import type { LoadedPdf } from '../../pdf/load-pdf';
-import { asDict, dictAt, type Entries, forEachDict, nameAt, streamAt, valueAt } from '../../pdf/objects';
+import { asDict, dictAt, type Entries, nameAt, streamAt, valueAt } from '../../pdf/objects';
 import { type Edit, replaceEntries } from '../edit';
 import { plainData, withPlainData } from '../streams';
 import type { Survey } from '../survey';
@@ -54,9 +54,7 @@ const REWRITERS: Record<string, Rewriter> = {
 const descriptorOf = (font: PDFDict): PDFDict | undefined => dictAt(glyphFontOf(font), 'FontDescriptor');
 
 /** Every font, with undefined strings for those in which the user of a form may type anything. */
-function fontUsers({ context, catalog }: LoadedPdf, survey: Survey): FontUser[] {
-  const dicts: PDFDict[] = [];
-  forEachDict(context, (dict) => dicts.push(dict));
+function fontUsers({ dicts, catalog }: LoadedPdf, survey: Survey): FontUser[] {
   const form = dictAt(catalog, 'AcroForm');
   const typedIn = new Set(
     dicts.flatMap((holder) => {

@@ -8,6 +8,7 @@ import type { ImageQuality } from '../levels';
 import { streamsOf } from '../streams';
 import type { Survey } from '../survey';
 import type { ImageJob } from './image-job';
+import type { ImageShelf } from './image-shelf';
 import { shrinkImage } from './shrink-image';
 import { describeImage } from './stored-image';
 
@@ -33,16 +34,19 @@ export function listImages({ context }: LoadedPdf, survey: Survey): ListedImage[
 /** Replaces each image by its best form at the quality. */
 export async function shrinkImages(
   images: ListedImage[],
+  shelf: ImageShelf,
   quality: ImageQuality | undefined,
   task: Task,
 ): Promise<ImageEdit[]> {
   const edits: ImageEdit[] = [];
   await inParallel(images, task, async (listed) => {
+    const original = listed.image.stream;
+    await shelf.bringBack(original);
     const stream = await shrinkImage(listed, quality, task.host);
     if (!stream) return;
-    const original = listed.image.stream;
     const edit = replaceStream(listed.ref, stream, listed.placement.pages);
     edits.push({ ...edit, original, savedBytes: original.contents.length - stream.contents.length });
+    shelf.putAway(original);
   });
   return edits;
 }

@@ -17,6 +17,8 @@ interface PreviewProps extends IncomingFile {
   page?: number;
   password?: string;
   turn?: Turn;
+  edgePixels?: number;
+  onPageCount?(pageCount: number): void;
   onFailure?(error: unknown): void;
 }
 
@@ -27,6 +29,8 @@ export const Preview = memo(function Preview({
   page,
   password,
   turn = 0,
+  edgePixels = EDGE_PIXELS,
+  onPageCount,
   onFailure,
 }: PreviewProps): ReactNode {
   const [picture, setPicture] = useState<{ uri: string } | 'failed'>();
@@ -34,16 +38,18 @@ export const Preview = memo(function Preview({
     setPicture('failed');
     onFailure?.(error);
   });
+  const tellPageCount = useEffectEvent((pageCount: number) => onPageCount?.(pageCount));
 
   useEffect(() => {
     const cancellation = new AbortController();
     const { signal } = cancellation;
     const made = withWorkbench({ urgency: 'quick', signal }, async ({ call, lend, keep }) => {
       const file = await lend({ uri, name });
-      if (!page) return keep(await call('shrinkImage', { file, maxEdge: EDGE_PIXELS }));
-      return keep(
-        (await call('renderPage', { file, password, page, width: EDGE_PIXELS, height: EDGE_PIXELS })).image,
-      );
+      if (!page) return keep(await call('shrinkImage', { file, maxEdge: edgePixels }));
+      const size = { width: edgePixels, height: edgePixels };
+      const { image, pageCount } = await call('renderPage', { file, password, page, ...size });
+      tellPageCount(pageCount);
+      return keep(image);
     }).then(
       (draftUri) => {
         setPicture({ uri: draftUri });
@@ -55,7 +61,7 @@ export const Preview = memo(function Preview({
       cancellation.abort();
       made.then((draftUri) => (draftUri ? files.remove(draftUri) : undefined)).catch(reportError);
     };
-  }, [uri, name, page, password]);
+  }, [uri, name, page, password, edgePixels]);
 
   if (picture === 'failed') {
     return (

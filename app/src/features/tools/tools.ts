@@ -3,6 +3,7 @@ import FileOutput from 'lucide-react-native/icons/file-output';
 import Images from 'lucide-react-native/icons/images';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import ScanLine from 'lucide-react-native/icons/scan-line';
+import Shrink from 'lucide-react-native/icons/shrink';
 import type { Glyph } from '@/ui/icon';
 
 export interface Tool {
@@ -24,6 +25,7 @@ export const TOOLS: Tool[] = [
     route: '/convert',
     takesDocument: true,
   },
+  { title: 'Compress', detail: 'Make a PDF smaller', icon: Shrink, route: '/compress', takesDocument: true },
   { title: 'Merge', detail: 'Join PDFs and images', icon: Combine, route: '/merge', takesDocument: true },
   {
     title: 'Organise pages',

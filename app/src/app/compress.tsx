@@ -1,0 +1,1 @@
+export { CompressScreen as default } from '@/features/compress/compress-screen';

@@ -1,0 +1,28 @@
+import { router } from 'expo-router';
+import type { CompressGoal } from '#contract/workbench/compress';
+import type { Document } from '@/db/library-tables';
+import { hostOf } from '@/remote/network';
+import { confirm } from '@/ui/dialogs';
+import { startJob } from '../jobs/job-runner';
+import { openLockedPdf } from '../jobs/open-locked-pdf';
+import { currentServerUrl } from '../settings/server-address';
+
+/** The workbench holds the PDF, its new images and the result in memory together. */
+export const PHONE_MEGABYTES = 50;
+
+export const needsServer = ({ sizeBytes }: Document): boolean => sizeBytes > PHONE_MEGABYTES * 2 ** 20;
+
+const agreeToUpload = (input: Document): Promise<boolean> =>
+  confirm({
+    title: `Upload ${input.name}?`,
+    message: `It will be compressed on ${hostOf(currentServerUrl() ?? 'the server')}, and deleted there as soon as the result is back.`,
+    action: 'Upload and compress',
+  });
+
+/** Starts the job and shows it. Nothing is uploaded until the user has agreed. */
+export async function startCompression(input: Document, goal: CompressGoal): Promise<void> {
+  const place = needsServer(input) ? 'server' : 'phone';
+  if (place === 'server' && !(await agreeToUpload(input))) return;
+  const { password } = await openLockedPdf(input, place, 'compress');
+  router.setParams({ job: await startJob({ input, order: { kind: 'compress', ...goal }, place, password }) });
+}

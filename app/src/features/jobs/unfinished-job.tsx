@@ -1,0 +1,45 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import type { Job } from '@/db/job-tables';
+import { Button } from '@/ui/button';
+import { Notice } from '@/ui/notice';
+import { Row } from '@/ui/row';
+import { Screen } from '@/ui/screen';
+import { DocumentThumbnail } from '../library/document-thumbnail';
+import { useDocument } from '../library/documents';
+import { retryJob } from './job-actions';
+import { JobProgress } from './job-progress';
+import { isActive } from './job-records';
+import { cancelJob } from './job-runner';
+
+export const backToForm = ({ inputDocumentId }: Job): void =>
+  router.setParams({ id: inputDocumentId, job: undefined });
+
+/** A tool's screen while its job runs, and after it has failed or been cancelled. `detail` says what was asked for. */
+export function UnfinishedJob({
+  job,
+  title,
+  detail,
+}: {
+  job: Job;
+  title: string;
+  detail: string;
+}): ReactNode {
+  const input = useDocument(job.inputDocumentId);
+  const footer = isActive(job) ? (
+    <Button label="Cancel" kind="secondary" onPress={() => cancelJob(job.id)} />
+  ) : (
+    <>
+      <Button label="Retry" onPress={async () => router.setParams({ job: await retryJob(job.id) })} />
+      <Button label="Change options" kind="plain" onPress={() => backToForm(job)} />
+    </>
+  );
+  return (
+    <Screen title={title} footer={footer}>
+      <Row leading={input && <DocumentThumbnail document={input} />} title={job.inputName} detail={detail} />
+      {isActive(job) && <JobProgress job={job} />}
+      {job.error && <Notice danger title={job.error} detail="Your PDF is unchanged." />}
+      {job.state === 'cancelled' && <Notice title="Cancelled" detail="Your PDF is unchanged." />}
+    </Screen>
+  );
+}

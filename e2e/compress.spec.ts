@@ -1,0 +1,119 @@
+import { compressed } from '#testing/compress';
+import { imagePdf } from '#testing/image-pdf';
+import { lockedPdf } from '#testing/locked-pdf';
+import { storedPhotos } from '#testing/photos';
+import { readBack } from '#testing/read-back';
+import { textPdf } from '#testing/text-pdf';
+import type { App } from './support/app';
+import { expect, test } from './support/test';
+import { centreOf, moveFingers } from './support/touch';
+
+const album = await imagePdf(await storedPhotos(2, 1200, 900), [288, 216]);
+
+async function openCompress(app: App, name: string, bytes: Uint8Array) {
+  await app.addPdfs({ [name]: bytes });
+  await app.menu(name, 'Compress');
+}
+
+async function keep(app: App, name: string) {
+  await app.tap('Keep');
+  await app.tap('Close');
+  return app.readBack(name);
+}
+
+test('acceptance 12: an already small PDF at Low is "Already optimised", and no new file is kept', async ({
+  app,
+}) => {
+  const bytes = await textPdf(['A short note']);
+  await openCompress(app, 'Note.pdf', bytes);
+  await app.choose(/^Low/);
+  await app.tap('Compress');
+  await expect(app.text('Already optimised')).toBeVisible();
+  await app.tap('Discard');
+  await expect(app.names).toHaveText(['Note.pdf']);
+  expect(Buffer.compare(await app.readBack('Note.pdf'), bytes)).toBe(0);
+});
+
+test('with no upload, shows the saving and a before-and-after that zooms, then keeps what the command would make', async ({
+  app,
+  page,
+}) => {
+  await openCompress(app, 'Album.pdf', album);
+  page.on('request', (request) => expect(request.method()).toBe('GET'));
+  await app.tap('Compress');
+  await expect(page.getByRole('group', { name: /^Saved: \d\d%$/ })).toBeVisible();
+
+  const frame = page.getByRole('img', { name: 'The page before and after' });
+  const pictures = frame.locator('img');
+  await expect(pictures).toHaveCount(2);
+  const widths = () =>
+    pictures.evaluateAll((images) =>
+      images.map((image) => Math.round(image.getBoundingClientRect().width / 100)),
+    );
+  const { x, y } = await centreOf(frame);
+  await moveFingers(
+    page,
+    [-1, 1].map((side) => [
+      { x: x + 60, y: y + 30 * side },
+      { x: x + 60, y: y + 150 * side },
+    ]),
+  );
+  await expect.poll(async () => Math.min(...(await widths()))).toBeGreaterThan(7);
+  const line = page.getByTestId('dividing-line');
+  await moveFingers(page, [
+    [
+      { x, y },
+      { x: x - 100, y },
+    ],
+  ]);
+  await expect.poll(async () => (await centreOf(line)).x).toBeLessThan(x - 70);
+
+  const kept = await keep(app, 'Album compressed.pdf');
+  expect(
+    readBack(kept)
+      .images()
+      .map(({ dpi }) => dpi),
+  ).toEqual([110, 110]);
+  expect(Math.abs(kept.length / (await compressed(album)).resultBytes - 1)).toBeLessThan(0.1);
+});
+
+test('a size that cannot be met leads to the smallest that can, and a locked PDF stays locked', async ({
+  app,
+  page,
+}) => {
+  await openCompress(app, 'Passport.pdf', lockedPdf(album, 'secret'));
+  await app.choose(/^Under a size/);
+  await expect(app.text('This PDF is already under that size')).toBeVisible();
+  await app.choose('KB');
+  const unlock = async () => {
+    await page.getByLabel('Password', { exact: true }).fill('secret');
+    await app.tap('Unlock');
+  };
+  await app.tap('Compress');
+  await unlock();
+  await expect(app.text("It won't fit under 2 KB")).toBeVisible();
+  const limit = Number(/\d+/.exec(await app.button(/^Compress to/).innerText())) * 1000;
+  await app.tap(/^Compress to/);
+  await unlock();
+  await expect(app.text('1 / 2').or(app.text('2 / 2'))).toBeVisible();
+
+  const kept = await keep(app, 'Passport compressed.pdf');
+  expect(kept.length).toBeLessThanOrEqual(limit);
+  expect(readBack(kept, 'secret').isEncrypted()).toBe(true);
+});
+
+test('a PDF over 50 MB goes to the server only after the user agrees', async ({ app, page }) => {
+  const uploads: string[] = [];
+  page.on('request', (request) => request.method() === 'POST' && uploads.push(request.url()));
+  const path = readBack(Buffer.concat([album, Buffer.alloc(53e6, '\n'), album.subarray(-40)])).path;
+  await app.addPdfs([path]);
+  await app.menu('file.pdf', 'Compress');
+  await app.tap('Compress');
+  await app.tap('Cancel');
+  expect(uploads).toEqual([]);
+
+  await app.tap('Compress');
+  await app.tap('Upload and compress');
+  await expect(app.button('Keep')).toBeVisible({ timeout: 90_000 });
+  expect(readBack(await keep(app, 'file compressed.pdf')).images()).toHaveLength(2);
+});

@@ -15,11 +15,15 @@ export function addJobOptions(command: Command): Command {
     .addOption(setting('--sentry-dsn <dsn>', 'send crash reports, free of names and paths, to Sentry'));
 }
 
+/** Closing the queue waits for Redis, which may never answer. */
+const STOP_DEADLINE_MS = 20_000;
+
 /** The first Ctrl-C or SIGTERM stops the service gracefully; a second ends the process at once. */
 export function stopOnSignal(service: { stop(): Promise<void> }): Promise<void> {
   return new Promise((resolve) => {
     const stop = (): void => {
       process.off('SIGINT', stop).off('SIGTERM', stop);
+      setTimeout(() => process.exit(1), STOP_DEADLINE_MS).unref();
       resolve(service.stop());
     };
     process.on('SIGINT', stop).on('SIGTERM', stop);

@@ -53,7 +53,11 @@ export function createApp(services: Services, settings: ServerSettings, publicUr
   const { behindProxy, requestsPerMinute, startsPerHour } = settings;
   return (
     new Hono()
-      .use(logRequests, secureHeaders({ xFrameOptions: 'DENY' }), strictUnlessSet)
+      .use(
+        logRequests,
+        secureHeaders({ xFrameOptions: 'DENY', strictTransportSecurity: 'max-age=31536000' }),
+        strictUnlessSet,
+      )
       // tus has its own answer to an OPTIONS that is not a preflight.
       .use((c, next) => (c.req.header('Origin') ? anyOrigin(c, next) : next()))
       .use(rateLimit(requestsPerMinute, 60, behindProxy))

@@ -33,7 +33,9 @@ const progress = (fraction: number): void => {
   reported = Math.max(reported, percent);
 };
 try {
-  const task = { host: nodeHost, signal: new AbortController().signal, progress };
+  // The PDF is parsed on this thread alone: Node confines no other, and the other cores have jobs of their own.
+  const host = { ...nodeHost, openOnThreads: undefined };
+  const task = { host, signal: new AbortController().signal, progress };
   send({ type: 'end', result: await performOrder(assignment as Assignment, task) });
 } catch (error) {
   send(describeFailure(error));

@@ -65,7 +65,10 @@ export class JobWorker {
     const order = await jobs.order(id);
     if (!order) return;
     const interrupted = (await jobs.attempt(id))?.workspace;
-    if (interrupted) await remove(join(folder.work, interrupted));
+    if (interrupted) {
+      await jobs.recordAttempt(id, { state: 'queued', progress: 0 });
+      await remove(join(folder.work, interrupted));
+    }
 
     const started = Date.now();
     const mustWait = entry.data.long && !this.#takeLongPlace(id);
@@ -107,6 +110,7 @@ export class JobWorker {
       await files.adopt(sandbox.output, derivedKey('result', id));
       return { ...outcome, resultBytes: result.size };
     } catch (error) {
+      if (error instanceof DelayedError) throw error;
       reportError('job', error);
       return failure('internal', 'The server could not run this job');
     } finally {
@@ -130,6 +134,8 @@ export class JobWorker {
 
     for (;;) {
       await Promise.race([running, setTimeout(CHECK_EVERY_MS)]);
+      // This worker was paused for so long that another has the job. This error leaves the queue as it is.
+      if ((await jobs.attempt(id))?.workspace !== sandbox.workspace) throw new DelayedError();
       const cancelled = await jobs.outcome(id);
       if (cancelled) return cancelled;
       if (!(await files.find(order.fileKey))) return INPUT_GONE;

@@ -51,20 +51,26 @@ function codePaths(entry: string): string[] {
   return paths;
 }
 
+/** Node's flags for a process that may read only its code and its input, and write only beside its output. */
+export function confinement(entry: string, input: string, output: string): string[] {
+  return [
+    process.allowedNodeEnvironmentFlags.has('--permission') ? '--permission' : '--experimental-permission',
+    ...[...codePaths(entry), `${dirname(input)}/*`].map((path) => `--allow-fs-read=${path}`),
+    `--allow-fs-write=${dirname(output)}/*`,
+    // For the image codec, and for the watchdog's and OCR's threads.
+    '--allow-addons',
+    '--allow-worker',
+  ];
+}
+
 export function startSandbox(workFolder: string, { jobMemory, jobTimeout }: JobSettings): Sandbox {
   const entry = packageFile('#dist/job-process.js');
   const workspace = randomKey();
   const input = join(workFolder, workspace, 'input.pdf');
   const output = join(workFolder, workspace, 'out', 'result');
-  const flags = process.allowedNodeEnvironmentFlags;
   const child = fork(entry, [String(jobMemory), String(process.pid)], {
     execArgv: [
-      flags.has('--permission') ? '--permission' : '--experimental-permission',
-      ...[...codePaths(entry), `${dirname(input)}/*`].map((path) => `--allow-fs-read=${path}`),
-      `--allow-fs-write=${dirname(output)}/*`,
-      // For the image codec, and for the watchdog's and OCR's threads.
-      '--allow-addons',
-      '--allow-worker',
+      ...confinement(entry, input, output),
       `--max-old-space-size=${Math.ceil(jobMemory / 2 ** 20)}`,
     ],
     env: {},

@@ -39,10 +39,10 @@ export async function deleteUpload(fileKey: string): Promise<boolean> {
   await updateUpload(fileKey, { state: 'deleting' });
   if (upload.unlockedUri) await files.remove(upload.unlockedUri);
   try {
-    if (isOnServer(upload)) await deleteFromServer(upload);
+    await deleteFromServer(upload);
   } catch (error) {
-    if (errorCodeOf(error) === 'unreachable') return false;
-    throw error;
+    if (errorCodeOf(error) !== 'unreachable') throw error;
+    if (isOnServer(upload)) return false;
   }
   await updateUpload(fileKey, { state: 'gone' });
   return true;

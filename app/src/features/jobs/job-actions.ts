@@ -8,13 +8,21 @@ import { getJob, resultUriOf, updateJob } from './job-records';
 import { passwordOf, restartJob } from './job-runner';
 import { openLockedPdf } from './open-locked-pdf';
 
-/** Resolves to the fresh job's id. Asks again for a password that a restart has lost. */
-export async function retryJob(id: string): Promise<string> {
+async function prepareRetry(id: string): Promise<string> {
   const job = await getJob(id);
   const input = job && (await getDocument(job.inputDocumentId));
   if (!job || !input) throw new CodedError('not-found', 'The PDF is no longer on this device');
   const place = job.serverUrl ? 'server' : 'phone';
   return restartJob(job, passwordOf(job) ?? (await openLockedPdf(input, place, job.kind)).password);
+}
+
+const retrying = new Map<string, Promise<string>>();
+
+/** Resolves to the fresh job's id, one for a double tap. Asks again for a password that a restart has lost. */
+export function retryJob(id: string): Promise<string> {
+  const retry = retrying.get(id) ?? prepareRetry(id).finally(() => retrying.delete(id));
+  retrying.set(id, retry);
+  return retry;
 }
 
 /** Puts a compressed file in the library. */

@@ -1,4 +1,4 @@
-import { and, desc, eq } from 'drizzle-orm';
+import { and, desc, eq, notInArray } from 'drizzle-orm';
 import { router } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
 import type { CallContext } from '#contract/channel';
@@ -24,11 +24,8 @@ import { currentServerUrl } from '../settings/server-address';
 import { formatExpiry } from './format-expiry';
 
 async function interruptedUpload({ id }: Document): Promise<string | undefined> {
-  const isUnfinished = and(
-    eq(uploads.documentId, id),
-    eq(uploads.purpose, 'link'),
-    eq(uploads.state, 'partial'),
-  );
+  const unlinked = notInArray(uploads.fileKey, db.select({ fileKey: sharedLinks.fileKey }).from(sharedLinks));
+  const isUnfinished = and(eq(uploads.documentId, id), eq(uploads.purpose, 'link'), unlinked);
   return (await db.select().from(uploads).where(isUnfinished).orderBy(desc(uploads.createdAt)))[0]?.fileKey;
 }
 

@@ -22,6 +22,9 @@ test('every screen renders, and a file from another app is copied in once and op
   await tap('tab', 'Jobs');
   await find('heading', 'Jobs');
   await tap('tab', 'Settings');
+  await tap('button', /^What left this phone/);
+  await find('heading', 'Nothing is on a server');
+  await tap('button', 'Back');
   await tap('button', 'Third-party licences');
   await tap('button', 'Back');
   await tap('tab', 'Files');

@@ -22,6 +22,10 @@ const FIT_ALLOWANCE = 0.6;
 /** How many lines on either side tell where the text's own right edge is. */
 const NEIGHBOURS = 6;
 
+/** A line of an address or a form, such as `Phone: 555 0100`. */
+const LABELLED = /^\p{L}[\p{L}.-]*( \p{L}+)?: /u;
+const SHORT_LINE = 16;
+
 export const SENTENCE_END = /[.!?:。！？：؟]["'”’)\]）」]*\d{0,2}$/;
 
 /** A line with what the break rules ask about it. Right-to-left lines are mirrored within the frame. */
@@ -149,6 +153,11 @@ function readsAsWrapped(rows: Row[], first: number, index: number, frame: Frame)
   if (!continues && index - first === 1 && above.line.words.every((word) => word.style.monospace))
     return false;
   if (!continues && changesVoice(above.line, row.line)) return false;
+  if (
+    LABELLED.test(row.text) &&
+    (LABELLED.test(above.text) || (!continues && above.end - above.start < SHORT_LINE * size))
+  )
+    return false;
 
   const hangs = above.tabStarts.some((start) => isNear(start, row.start, edge));
   const isTabular = row.tabStarts.length > 0 || (above.tabStarts.length > 0 && !hangs);
@@ -189,7 +198,7 @@ function areEntries(above: Row, row: Row): boolean {
 }
 
 function startsItem(head: Row, above: Row, row: Row, frame: Frame): boolean {
-  if (!row.marker) return false;
+  if (!row.marker) return /^(\d{1,2}\.){2,}\p{L}/u.test(row.text) && /[.:;]$/.test(above.text);
   const { size } = row.line;
   if (row.marker === 'bullet' && !/^[-–—−*+]/.test(row.text)) return true;
   if (head.marker && row.start < head.textStart - EDGE * size) return true;

@@ -1,8 +1,8 @@
-import type { Block, Float } from '../blocks';
+import type { Block } from '../blocks';
 import { wordsOf } from '../page/items';
 import type { PageLayout } from '../page/page-layout';
 import { sumOf } from '../statistics';
-import { paragraphsIn } from './walk';
+import { blocksIn, paragraphsIn } from './walk';
 
 /** Counts letters, and leaves out the ASCII digits and punctuation that page numbers, labels and leaders change. */
 function weigh({ text }: { text: string }): number {
@@ -24,11 +24,6 @@ function weighBlocks(blocks: Block[]): number {
   return sumOf(paragraphsIn(blocks), ({ runs, marker }) => sumOf(runs, weigh) + (marker ? weigh(marker) : 0));
 }
 
-function blocksOf({ content }: Float): Block[] {
-  if (content.kind === 'text') return content.blocks;
-  return content.kind === 'table' ? [content.table] : [];
-}
-
 /** Footnote labels such as `iv` are written by Word and not by us. */
 const ALLOWANCE = 12;
 
@@ -39,7 +34,7 @@ export function keepsText({ page, bands, heads, floats }: PageLayout): boolean {
     ...bands.flat().flatMap((column) => column.blocks),
     ...(heads.header?.blocks ?? []),
     ...(heads.footer?.blocks ?? []),
-    ...floats.flatMap(blocksOf),
+    ...floats.flatMap(blocksIn),
   ];
   return weighBlocks(blocks) >= printed - Math.min(ALLOWANCE, printed / 50);
 }

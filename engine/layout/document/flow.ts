@@ -23,6 +23,9 @@ export interface PageContext {
 
 const widthOf = ({ frame }: Column): number => frame.right - frame.left;
 
+const roomIn = ({ bottom, notes }: Column, { body }: PageSetup): number =>
+  body.bottom - bottom - (notes ? notes.bottom - notes.top : 0);
+
 /** A blank page has no band, and suits any. */
 export function haveSameColumns(a: Column[] | undefined, b: Column[] | undefined): boolean {
   if (!a || !b) return (a ?? b ?? []).length <= 1;
@@ -39,7 +42,7 @@ export class Flow {
   /** Returns what is now final. */
   add({ bands: printed, number, page }: PageLayout, context: PageContext): (Section | Block)[] {
     const { setup, heads, mirrors, em, hyphenRule } = context;
-    const roomIn = (column: Column): number => setup.body.bottom - column.bottom - column.notesHeight;
+
     const bands = [...printed];
     const first = bands[0]![0]!.blocks[0];
     if (first) first.startsPages = [page.index];
@@ -53,18 +56,18 @@ export class Flow {
       haveSameColumns(previous.band, bands[0]);
     if (carriesOn) {
       const last = previous.band.at(-1)!;
-      joinColumns(last, bands[0]![0]!, { kind: 'page', room: roomIn(last), em, hyphenRule });
+      joinColumns(last, bands[0]![0]!, { kind: 'page', room: roomIn(last, setup), em, hyphenRule });
     }
     for (const band of printed) {
       const isLast = band === printed.at(-1);
       const joinsEarly = band.slice(1).map((column, at) => {
-        const room = isLast ? roomIn(band[at]!) : Infinity;
+        const room = isLast ? roomIn(band[at]!, setup) : Infinity;
         return joinColumns(band[at]!, column, { kind: 'column', room, em, hyphenRule }) && room > FULL * em;
       });
       // Word balances columns only when another section follows them on the page.
       if (isLast && joinsEarly.includes(true)) {
         const bottom = Math.max(...band.map((column) => column.bottom));
-        bands.push([{ frame: setup.body, blocks: [emptyBlock(setup.body, bottom)], bottom, notesHeight: 0 }]);
+        bands.push([{ frame: setup.body, blocks: [emptyBlock(setup.body, bottom)], bottom }]);
       }
     }
 
@@ -96,9 +99,9 @@ export class Flow {
   #leaveRoom(): void {
     if (!this.#previous) return;
     const { context, band } = this.#previous;
-    const { blocks, bottom, notesHeight } = band.at(-1)!;
-    const wanted = SAFE_ROOM * context.em - (context.setup.body.bottom - bottom - notesHeight);
-    const paragraphs = blocks.slice(1).filter((block) => block.kind === 'paragraph');
+    const column = band.at(-1)!;
+    const wanted = SAFE_ROOM * context.em - roomIn(column, context.setup);
+    const paragraphs = column.blocks.slice(1).filter((block) => block.kind === 'paragraph');
     if (wanted <= 0 || paragraphs.some((block) => block.floats.length > 0)) return;
     const share = Math.min(
       MAX_SQUEEZE,

@@ -19,14 +19,15 @@ const LOOSE_SLACK = 4;
 const HIGHER = 0.8;
 
 const startOf = ({ blocks }: Column): number => (blocks[0] ? topOf(blocks[0]) : Infinity);
-const endOf = ({ blocks, notesHeight }: Column): number =>
-  blocks[0] ? bottomOf(blocks.at(-1)!) + notesHeight : 0;
+const endOf = ({ blocks, notes }: Column): number =>
+  notes?.bottom ?? (blocks[0] ? bottomOf(blocks.at(-1)!) : 0);
 const pageTop = ({ bands }: PageLayout): number => Math.min(...(bands[0] ?? []).map(startOf));
 const pageBottom = ({ bands }: PageLayout): number => Math.max(0, ...(bands.at(-1) ?? []).map(endOf));
 
-/** Word turns the text of such a page, but would leave its pictures and floats lying on their side. */
+/** Word turns the text of such a page, but would leave its pictures lying on their side. */
 const isVertical = ({ page, floats }: PageLayout): boolean =>
-  page.figures.length + floats.length === 0 &&
+  page.figures.length === 0 &&
+  floats.every(({ content }) => content.kind === 'shape') &&
   page.items.some((item) => item.kind === 'text' && item.line.words[0]!.upright);
 
 export interface SetupContext {
@@ -97,6 +98,9 @@ function bottomMargin(run: PageLayout[], top: number, em: number): number {
   const usual = Math.min(floor, height - Math.min(top, USUAL_MARGIN));
   const fullPages = bottoms.slice(0, -1).filter((bottom) => bottom > lowest - 2 * em).length;
   if (fullPages > 0 && lowest > usual - (fullPages > 1 ? 12 : 6) * em) return lowest + TIGHT_SLACK * em;
+  // Footnotes stand on the margin, so they show where it is.
+  const hasNotes = run.some(({ bands }) => bands.at(-1)?.some((column) => column.notes));
+  if (hasNotes && lowest > usual - FULL * em) return lowest + COLUMN_SLACK * em;
   const endsInColumns = (run.at(-1)!.bands.at(-1)?.length ?? 0) > 1;
   if (endsInColumns && lowest > usual - FULL * em) return lowest + COLUMN_SLACK * em;
   return Math.max(usual, lowest + TIGHT_SLACK * em, Math.min(floor, lowest + LOOSE_SLACK * em));

@@ -1,4 +1,4 @@
-import type { Block, TextBlock } from '../blocks';
+import type { Block, Float, TextBlock } from '../blocks';
 
 /** Every paragraph of some blocks in reading order, with those in their cells, floats and footnotes. */
 export function paragraphsIn(blocks: readonly Block[], found: TextBlock[] = []): TextBlock[] {
@@ -7,11 +7,15 @@ export function paragraphsIn(blocks: readonly Block[], found: TextBlock[] = []):
       for (const row of block.rows) for (const cell of row.cells) paragraphsIn(cell.blocks, found);
       continue;
     }
-    for (const { content } of block.floats)
-      if (content.kind === 'table') paragraphsIn([content.table], found);
+    for (const float of block.floats) paragraphsIn(blocksIn(float), found);
     found.push(block);
     for (const { note } of block.runs)
       if (note && !note.blocks.includes(block)) paragraphsIn(note.blocks, found);
   }
   return found;
+}
+
+export function blocksIn({ content }: Float): Block[] {
+  if (content.kind === 'text') return content.blocks;
+  return content.kind === 'table' ? [content.table] : [];
 }

@@ -1,8 +1,9 @@
 import { type Box, heightOf, overlapY, unionOf } from '../../geometry';
 import type { Block, Cell, Float, TableBlock, TextBlock } from '../blocks';
+import { clustersOf } from '../figures/clusters';
 import type { Figure } from '../figures/figure';
-import { groupLines, lineOf } from '../lines';
-import type { Frame, Line } from '../model';
+import { groupLines, lineOf, splitAtGaps, wordsOfLines } from '../lines';
+import type { Frame, Line, MarkedWord } from '../model';
 import { findParagraphs, paragraphOf } from '../paragraphs';
 import type { HyphenRule } from '../text';
 import { findColumns, type Slice } from './columns';
@@ -42,7 +43,16 @@ function plainBlocks(items: Item[], frame: Frame, context: BlockContext): Block[
     dropCaps.length > 0 ? words.filter((word) => !dropCaps.some((cap) => cap.word === word)) : words,
   );
   const { solid, obstacles } = placeObjects(items, printed, frame, context);
-  const lines = withoutObstacles(printed, [...dropCaps, ...obstacles], frame);
+  // Text that stands beside a table and could not be made a column has no place in the flow.
+  const isStranded = (line: Line): boolean =>
+    solid.some((block) => block.kind === 'table' && overlapY(block, line) > 0.7 * heightOf(line)) &&
+    mayBeBoxed(line.words);
+  context.floats.push(...textBoxes(printed.filter(isStranded), context));
+  const lines = withoutObstacles(
+    printed.filter((line) => !isStranded(line)),
+    [...dropCaps, ...obstacles],
+    frame,
+  );
 
   const blocks: Block[] = [];
   let next = 0;
@@ -70,8 +80,25 @@ function placeObjects(
   const tables = items.flatMap((item) =>
     item.kind === 'table' ? [tableBlockOf(item.table, frame, context)] : [],
   );
-  const solid: Block[] = [...tables];
+  const solid: Block[] = [];
   const floats: Float[] = [];
+  for (const { members } of rowsOf(tables)) {
+    const [tallest, ...others] = members.sort((a, b) => heightOf(b) - heightOf(a));
+    solid.push(tallest!);
+    for (const table of others) {
+      if (
+        overlapY(table, tallest!) < OVERHANG ||
+        !table.source!.cells.every((cell) => mayBeBoxed(cell.words))
+      )
+        solid.push(table);
+      else
+        context.floats.push({
+          ...boxOf(table),
+          content: { kind: 'text', blocks: [{ ...table, frame: table }], angle: 0 },
+          z: 0,
+        });
+    }
+  }
   for (const item of items.filter((candidate) => candidate.kind === 'inset')) {
     const [only] = item.items;
     const table =
@@ -99,6 +126,28 @@ function placeObjects(
     solid,
     obstacles: floats.flatMap((float) => (float.wrap === undefined ? [] : [{ ...float, wrap: float.wrap }])),
   };
+}
+
+/** Word allows no footnote reference in a text box. */
+const mayBeBoxed = (words: MarkedWord[]): boolean => words.every((word) => !word.marks?.note);
+
+function textBoxes(lines: Line[], { em, hyphenRule }: BlockContext): Float[] {
+  return clustersOf(
+    lines.flatMap((line) => splitAtGaps(line, 2)),
+    em / 2,
+  ).map((pieces) => {
+    const box = unionOf(pieces);
+    const frame = { left: box.left, right: box.right + em / 2 };
+    const blocks = findParagraphs(groupLines(wordsOfLines(pieces)), frame, hyphenRule).map(textBlockOf);
+    const bottom = stack(blocks, box.top) + em;
+    return {
+      ...frame,
+      top: box.top,
+      bottom,
+      content: { kind: 'text', blocks, angle: 0 },
+      z: pieces[0]!.words[0]!.z,
+    };
+  });
 }
 
 function fitsInLine(figures: Figure[], frame: Frame): boolean {

@@ -1,4 +1,4 @@
-import { heightOf, overlapX, overlapY } from '../../geometry';
+import { type Box, heightOf, overlapX, overlapY } from '../../geometry';
 import type { Shape } from '../../pdf/page-content';
 import type { Block, Float, PageSetup, TextBlock } from '../blocks';
 import type { Figure } from '../figures/figure';
@@ -55,12 +55,20 @@ export function emptyBlock(frame: Frame, top: number, height = 1): TextBlock {
 }
 
 /** Ties each float to the nearest of a page's paragraphs, of which there must be one. */
-export function anchorFloats(floats: Float[], columns: Block[][], { body, height }: PageSetup): void {
+export function anchorFloats(
+  floats: Float[],
+  columns: Block[][],
+  { body, height, isVertical }: PageSetup,
+): void {
   const paragraphs = columns.flat().filter((block) => block.kind === 'paragraph');
   // A column's first paragraph may turn out to have started in the column before.
   const settled = paragraphs.filter(
     (block) => !block.dropLines && block.runs.length > 0 && !columns.some((column) => column[0] === block),
   );
+  if (isVertical) {
+    paragraphs[0]?.floats.push(...floats.map((float) => ({ ...float, ...turnedBack(float, height) })));
+    return;
+  }
   for (const float of floats) {
     const distanceTo = (block: TextBlock): number =>
       Math.abs(float.top - block.top) +
@@ -87,3 +95,11 @@ export function anchorFloats(floats: Float[], columns: Block[][], { body, height
       ).floats.push(float);
   }
 }
+
+/** Where a box lies on a page of vertical writing, which was laid out turned anticlockwise to this height. */
+export const turnedBack = ({ left, top, right, bottom }: Box, height: number): Box => ({
+  left: height - bottom,
+  top: left,
+  right: height - top,
+  bottom: right,
+});

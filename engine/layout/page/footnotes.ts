@@ -5,33 +5,38 @@ import { groupLines, lineOf, scriptOf } from '../lines';
 import type { Frame, Line, MarkedWord } from '../model';
 import { findParagraphs } from '../paragraphs';
 import type { BlockContext } from './column-blocks';
-import { type Item, linesIn, wordsIn } from './items';
+import { type Item, wordsIn } from './items';
 import { stack, textBlockOf } from './stack';
 
 const LABEL = /^(\d{1,3}|[*∗†‡§¶]{1,3}|[ivx]{1,4})[).]?$/;
 /** Notes without a rule above them are set at most this large, in ems of the body. */
 const NOTE_SIZE = 0.93;
 
+/** In points: what the rule above the notes takes. */
+export const SEPARATOR_HEIGHT = 6;
+
 export interface Footnotes {
   /** The column without its notes. */
   items: Item[];
-  /** The height that the notes take from the column. */
-  height: number;
+  /** Where the notes stand, with room for the rule above them. */
+  zone?: { top: number; bottom: number };
   separator?: Shape;
 }
 
-/** The raised numbers and signs in a page's text, by label. */
-export function referencesIn(items: Item[]): Map<string, MarkedWord> {
-  const cellLines = items.flatMap((item) =>
-    item.kind === 'table'
-      ? item.table.cells.flatMap((cell) => (cell.words.length > 1 ? groupLines(cell.words) : []))
-      : [],
-  );
+/** The raised numbers and signs in some columns, by label. */
+export function referencesIn(columns: Item[][]): Map<string, MarkedWord> {
+  const cells = columns
+    .flat()
+    .flatMap((item) => (item.kind === 'table' ? item.table.cells.map((cell) => cell.words) : []));
   const references = new Map<string, MarkedWord>();
-  for (const line of [...linesIn(items), ...cellLines]) {
-    for (const word of line.words.slice(1)) {
-      const label = scriptOf(word, line) === 'super' && LABEL.exec(word.text)?.[1];
-      if (label && !references.has(label)) references.set(label, word);
+  for (const words of [...columns.map(wordsIn), ...cells]) {
+    const largest = words.reduce((size, word) => Math.max(size, word.style.size), 0);
+    if (!words.some((word) => word.style.size < NOTE_SIZE * largest && LABEL.test(word.text))) continue;
+    for (const line of groupLines(words)) {
+      for (const word of line.words.slice(1)) {
+        const label = scriptOf(word, line) === 'super' && LABEL.exec(word.text)?.[1];
+        if (label && !references.has(label)) references.set(label, word);
+      }
     }
   }
   return references;
@@ -45,7 +50,7 @@ export function takeFootnotes(
   shapes: Shape[],
   context: BlockContext,
 ): Footnotes {
-  const none = { items, height: 0 };
+  const none = { items };
   if (references.size === 0) return none;
   const lines = groupLines(wordsIn(items));
   const floor = unionOf(items.filter((item) => item.kind !== 'text')).bottom;
@@ -94,7 +99,7 @@ export function takeFootnotes(
   const taken = new Set(lines.slice(start).flatMap((line) => line.words));
   return {
     items: items.filter((item) => item.kind !== 'text' || !taken.has(item.line.words[0]!)),
-    height: lines.at(-1)!.bottom - lines[start]!.top,
+    zone: { top: lines[start]!.top - SEPARATOR_HEIGHT, bottom: lines.at(-1)!.bottom },
     separator: ruleAbove(start),
   };
 }

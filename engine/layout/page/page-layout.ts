@@ -6,7 +6,7 @@ import { isRightToLeft } from '../scripts';
 import { type BlockContext, sliceBlocks, slicesOf } from './column-blocks';
 import { decorate, joinStackedFills } from './decorations';
 import { anchorFloats, emptyBlock, pictureFloat, shapeFloats } from './floats';
-import { referencesIn, takeFootnotes } from './footnotes';
+import { type Footnotes, referencesIn, takeFootnotes } from './footnotes';
 import { type Item, rowsOf, wordsIn, wordsOf } from './items';
 import type { PreparedPage } from './prepare-page';
 import type { PageParts } from './running-heads';
@@ -19,8 +19,7 @@ export interface Column {
   blocks: Block[];
   /** Where its last block ends. */
   bottom: number;
-  /** What its footnotes take from the foot of the page. */
-  notesHeight: number;
+  notes?: Footnotes['zone'];
 }
 
 /** One page as blocks, before it is joined to its neighbours. */
@@ -60,14 +59,14 @@ export function layOutPage(
     // Word sets a note under the column that refers to it, so one that is printed elsewhere stays ordinary text.
     const isPlain = groups.every(({ columns }) => columns.length === 1);
     const references = referencesIn(
-      isPlain ? parts.body : group.columns.flatMap(({ slices }) => slices.flat(2)),
+      (isPlain ? groups : [group]).flatMap(({ columns }) => columns.flatMap(({ slices }) => slices.flat())),
     );
     return group.columns.map(({ frame: own, slices }): Column => {
       const foot = at === groups.length - 1 && slices.at(-1)?.length === 1 ? slices.at(-1)![0]! : [];
       const notes = takeFootnotes(foot, own, references, shapes, context);
-      if (notes.height > 0) slices[slices.length - 1] = [notes.items];
+      if (notes.zone) slices[slices.length - 1] = [notes.items];
       shapes = shapes.filter((shape) => shape !== notes.separator);
-      return { frame: own, blocks: [], bottom: 0, notesHeight: notes.height && notes.height + shared.em };
+      return { frame: own, blocks: [], bottom: 0, notes: notes.zone };
     });
   });
   // Blocks come second, since their runs must know which words refer to notes.
@@ -134,7 +133,7 @@ function keyOf(item: Item): string {
 /** Spaces the page's blocks within its margins, and gives its floats their paragraphs. Returns by how much they overrun it. */
 export function settlePage({ bands, heads, floats }: PageLayout, setup: PageSetup): number {
   let top = Math.max(setup.body.top, heads.header ? bottomOf(heads.header.blocks.at(-1)!) : 0);
-  if (bands.length === 0) bands.push([{ frame: setup.body, blocks: [], bottom: 0, notesHeight: 0 }]);
+  if (bands.length === 0) bands.push([{ frame: setup.body, blocks: [], bottom: 0 }]);
   const columns = bands.flat();
   const blocks = columns.flatMap((column) => column.blocks);
   if (blocks.length === 0 || (floats.length > 0 && blocks.every((block) => block.kind === 'table'))) {

@@ -1,6 +1,6 @@
-import { type Box, unionOf, widthOf } from '../../geometry';
+import { type Box, heightOf, unionOf, widthOf } from '../../geometry';
 import type { Frame } from '../model';
-import { isNear } from '../statistics';
+import { isNear, sumOf } from '../statistics';
 import { slicesOf } from './column-blocks';
 import type { Slice } from './columns';
 import { type Item, linesIn, rowsOf } from './items';
@@ -25,9 +25,16 @@ function textBoxOf(column: Item[]): Box {
   return text.length > 0 && widthOf(unionOf(text)) > 0.8 * widthOf(whole) ? unionOf(text) : whole;
 }
 
+function isMostlyTable(column: Item[]): boolean {
+  return (
+    sumOf(column, (item) => (item.kind === 'table' ? heightOf(item) : 0)) > heightOf(unionOf(column)) / 2
+  );
+}
+
 function isColumnar(slice: Slice, em: number): boolean {
   return (
     slice.length > 1 &&
+    !slice.some(isMostlyTable) &&
     slice.every((column) => widthOf(unionOf(column)) >= MIN_COLUMN_WIDTH * em) &&
     slice.some((column) => rowsOf(linesIn(column)).length >= MIN_COLUMN_LINES)
   );

@@ -13,6 +13,7 @@ export interface Context {
   relationships: Relationships;
   /** The style of its plain paragraphs. */
   plainStyle: 'Normal' | 'Header' | 'Footer' | 'FootnoteText';
+
   office: OfficePackage;
   fonts: FontBook;
   styles: Styles;

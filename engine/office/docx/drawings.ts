@@ -108,5 +108,5 @@ export function floatXml(float: Float, context: Context, blocksXml: (blocks: Blo
   const distance = emu(wrap ?? 0);
   const position = `<wp:simplePos x="0" y="0"/><wp:positionH relativeFrom="page"><wp:posOffset>${emu(frame.left)}</wp:posOffset></wp:positionH><wp:positionV relativeFrom="${offset === undefined ? 'page' : 'paragraph'}"><wp:posOffset>${emu(top)}</wp:posOffset></wp:positionV>`;
   const wrapping = wrap === undefined ? '<wp:wrapNone/>' : '<wp:wrapSquare wrapText="bothSides"/>';
-  return `<w:r><w:drawing><wp:anchor distT="0" distB="0" distL="${distance}" distR="${distance}" simplePos="0" relativeHeight="${float.z + 2}" behindDoc="${Number(wrap === undefined)}" locked="0" layoutInCell="1" allowOverlap="1">${position}${extent}${wrapping}${floatGraphicXml(float, context, blocksXml)}</wp:anchor></w:drawing></w:r>`;
+  return `<w:r><w:drawing><wp:anchor distT="0" distB="0" distL="${distance}" distR="${distance}" simplePos="0" relativeHeight="${float.z + 2}" behindDoc="${Number(wrap === undefined && content.kind !== 'text')}" locked="0" layoutInCell="1" allowOverlap="1">${position}${extent}${wrapping}${floatGraphicXml(float, context, blocksXml)}</wp:anchor></w:drawing></w:r>`;
 }

@@ -1,11 +1,10 @@
 import type { Note } from '../../layout/blocks';
+import { SEPARATOR_HEIGHT } from '../../layout/page/footnotes';
 import type { OfficePackage, OpenPart } from '../ooxml/office-package';
 import { escapeXml } from '../ooxml/xml';
 import { NAMESPACES, setting, spacerXml } from './wordml';
 
 export const FOOTNOTES_PATH = 'word/footnotes.xml';
-/** In points. */
-const SEPARATOR_HEIGHT = 6;
 
 const REFERENCE_STYLE = `<w:rPr>${setting('rStyle', 'FootnoteReference')}</w:rPr>`;
 

@@ -1,4 +1,5 @@
-import type { PageSetup, RunningHead, Section } from '../../layout/blocks';
+import type { RunningHead, Section } from '../../layout/blocks';
+import { turnedBack } from '../../layout/page/floats';
 import { blocksXml } from './block-writer';
 import type { Context } from './context';
 import { NAMESPACES, setting, spacerXml, twips, wrapped } from './wordml';
@@ -20,7 +21,9 @@ export class Sections {
 
   async propertiesXml(section: Section): Promise<string> {
     const { setup, heads, columns, number } = section;
-    const { width, height, body } = setup.isVertical ? turnedBack(setup) : setup;
+    const { width, height, body } = setup.isVertical
+      ? { width: setup.height, height: setup.width, body: turnedBack(setup.body, setup.height) }
+      : setup;
     let xml = await this.#referencesXml(section);
     xml += wrapped('footnotePr', this.context.footnotes.numberingXml);
     xml += setting('type', section.startsPage ? 'nextPage' : 'continuous');
@@ -66,16 +69,6 @@ export class Sections {
     await office.addPart(path, `wordprocessingml.${edge}`, `<w:${root} ${NAMESPACES}>${content}</w:${root}>`);
     return this.context.relationships.toPart(edge, path);
   }
-}
-
-function turnedBack(setup: PageSetup): PageSetup {
-  const { width, height, body } = setup;
-  return {
-    ...setup,
-    width: height,
-    height: width,
-    body: { left: height - body.bottom, top: body.left, right: height - body.top, bottom: body.right },
-  };
 }
 
 function columnsXml({ columns }: Section): string {

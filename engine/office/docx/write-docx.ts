@@ -1,14 +1,15 @@
 import type { Section } from '../../layout/blocks';
-import { type DocumentPart, layOutDocument } from '../../layout/document/lay-out-document';
+import { type DocumentPart, layOutDocument, type SourcePage } from '../../layout/document/lay-out-document';
 import { FontBook } from '../../layout/fonts/font-book';
+import { unshrinkFigure } from '../../layout/page/oversize';
 import type { Writer } from '../conversion';
 import type { OfficePackage, OpenPart } from '../ooxml/office-package';
+import type { StoredPicture } from '../pictures';
 import { BlockWriter } from './block-writer';
 import type { Context } from './context';
 import { fontTableXml } from './font-table';
 import { FOOTNOTES_PATH, Footnotes } from './footnotes';
 import { Numbering } from './numbering';
-import { PagePictures } from './page-pictures';
 import { formatOf } from './run-format';
 import { Sections } from './sections';
 import { Styles } from './styles';
@@ -18,24 +19,22 @@ const DOCUMENT_PATH = 'word/document.xml';
 
 export const writeDocx: Writer = async (conversion) => {
   const fonts = new FontBook();
-  const pictures = new PagePictures(conversion.pictures);
+  const pictures: Context['pictures'] = new WeakMap();
+  const requests = new WeakMap<SourcePage, Promise<StoredPicture[]>>();
+  // Pictures are painted while later pages are laid out.
+  const requestPictures = (page: SourcePage): void => {
+    const figures = page.prepared.figures.map((figure) => unshrinkFigure(figure, page.factor));
+    requests.set(page, conversion.pictures.store(page.content, figures));
+  };
   let writer: DocumentWriter | undefined;
-  try {
-    for await (const { pages, items, body } of layOutDocument(conversion.pages, fonts, (page) =>
-      pictures.request(page),
-    )) {
-      writer ??= new DocumentWriter(
-        conversion.office,
-        fonts,
-        new Styles(formatOf(body, fonts)),
-        pictures.stored,
-      );
-      for (const page of pages) if (page.isDoubtful) conversion.markDoubtful(page.content.index);
-      await pictures.waitFor(pages);
-      await writer.add(items);
+  for await (const { pages, items, body } of layOutDocument(conversion.pages, fonts, requestPictures)) {
+    for (const page of pages) {
+      const stored = await requests.get(page)!;
+      for (const [at, figure] of page.prepared.figures.entries()) pictures.set(figure, stored[at]!);
+      if (page.isDoubtful) conversion.markDoubtful(page.content.index);
     }
-  } finally {
-    await pictures.settle();
+    writer ??= new DocumentWriter(conversion.office, fonts, new Styles(formatOf(body, fonts)), pictures);
+    await writer.add(items);
   }
   await writer?.finish();
 };

@@ -192,7 +192,7 @@ function areEntries(above: Row, row: Row): boolean {
   const isFigure = ({ text }: Row): boolean => text.length < 20 && !/\p{L}/u.test(text);
   return (
     (isFigure(above) && isFigure(row)) ||
-    above.text === row.text ||
+    (above.text === row.text && above.line.words.length < 3) ||
     (above.text.endsWith(':') && /^(https?:|www\.)\S+$/.test(row.text))
   );
 }

@@ -99,7 +99,12 @@ function alignmentOf(
     spreadOf(some.map(edge)) <= tolerance;
   const starts = (line: Line): number => line[natural];
   const ends = (line: Line): number => line[opposite];
-  if (areAligned(lines, centreX) && !areAligned(lines, starts)) return 'centre';
+  // An indented line can be centred over the next by chance.
+  const mayBeIndent =
+    lines.length === 2 &&
+    isNear(starts(lines[1]!), frame[natural], tolerance) &&
+    isNear(starts(first), frame[natural], 3 * first.size);
+  if (areAligned(lines, centreX) && !areAligned(lines, starts) && !mayBeIndent) return 'centre';
   const isIndented =
     lines.length === 2 &&
     (isNear(starts(first), starts(lines[1]!), 4 * first.size) ||

@@ -39,7 +39,8 @@ export function findFormulas(words: MarkedWord[], shapes: Shape[]): Figure[] {
           (Math.abs(line.left - piece.left) < 2 * em && overlapY(line, piece) > -0.4 * em)),
     );
   const loose = pieces.filter((piece) => !isProse(piece) && !touchesProse(piece));
-  return clustersOf(loose, STOREY_GAP * em).flatMap((cluster) => {
+  const widened = loose.map((piece) => ({ ...piece, right: piece.right + (PIECE_GAP * em) / 2 }));
+  return clustersOf(widened, STOREY_GAP * em).flatMap((cluster) => {
     const own = cluster.flatMap((piece) => piece.words);
     const box = unionOf(own);
     const bars = shapes.filter(

@@ -1,0 +1,197 @@
+import { PDFString } from '@cantoo/pdf-lib';
+import sharp from 'sharp';
+import { describe, expect, it } from 'vitest';
+import { validationErrors } from '#testing/office';
+import { PAGE, paragraphsOf, prose, Typesetter } from '#testing/typesetter';
+
+const textsOf = (paragraphs: { text: string }[]) => paragraphs.map(({ text }) => text);
+const photo = () =>
+  sharp({ create: { width: 60, height: 40, channels: 3, background: '#38a' } })
+    .jpeg()
+    .toBuffer();
+
+describe('flow', () => {
+  it('joins paragraphs over page ends, with no forced break, across batches of pages', async () => {
+    const pdf = await Typesetter.create();
+    const texts = Array.from({ length: 290 }, (_, at) => prose(60 + ((at * 13) % 70), at));
+    for (const text of texts) pdf.paragraph(text);
+    const { paragraphs, body, report } = await pdf.toWord();
+    expect(report.pageCount).toBeGreaterThan(32);
+    expect(textsOf(paragraphs)).toEqual(texts);
+    expect(body.match(/<w:sectPr>|<w:pageBreakBefore|<w:br /g)).toEqual(['<w:sectPr>']);
+    expect(report.doubtfulPages).toEqual([]);
+  });
+
+  it('forces a break after a page that ends early, and starts a section for another size', async () => {
+    const pdf = await Typesetter.create();
+    pdf
+      .paragraph(prose(40))
+      .newPage()
+      .paragraph(prose(40, 1))
+      .newPage(PAGE.height, PAGE.width)
+      .paragraph(prose(40, 2));
+    const { paragraphs, body } = await pdf.toWord();
+    expect(paragraphs.map(({ xml }) => xml.includes('pageBreakBefore'))).toEqual([false, true, false]);
+    expect(body.match(/<w:pgSz[^>]*>/g)).toEqual([
+      '<w:pgSz w:w="11900" w:h="16840"/>',
+      '<w:pgSz w:w="16840" w:h="11900" w:orient="landscape"/>',
+    ]);
+  });
+
+  it('reads columns one after the other, as a section of two', async () => {
+    const pdf = await Typesetter.create();
+    const texts = [prose(50), prose(70, 1), prose(60, 2), prose(65, 3)];
+    pdf.paragraph(texts[0]!, { spaceAfter: 20 });
+    const top = pdf.y;
+    pdf.paragraph(texts[1]!, { right: 285 }).paragraph(texts[2]!, { right: 285 });
+    pdf.y = top;
+    const { paragraphs, body } = await pdf.paragraph(texts[3]!, { x: 310 }).toWord();
+    expect(textsOf(paragraphs)).toEqual(texts);
+    expect(body).toMatch(/"continuous".*<w:cols w:num="2"/);
+  });
+
+  it('lets text wrap around a picture that is set into it', async () => {
+    const pdf = await Typesetter.create();
+    const jpeg = await photo();
+    pdf.page.drawImage(await pdf.document.embedJpg(new Uint8Array(jpeg)), {
+      x: 403,
+      y: PAGE.height - 130,
+      width: 120,
+      height: 55,
+    });
+    const lines = [prose(42).slice(0, -1), prose(40, 1).toLowerCase()];
+    pdf.paragraph(lines[0]!, { right: 393, spaceAfter: 0 }).paragraph(lines[1]!);
+    const { body, parts } = await pdf.toWord();
+    expect(body).toContain('<wp:wrapSquare');
+    expect(
+      Object.entries(parts).flatMap(([path, bytes]) => (path.includes('media') ? [Buffer.from(bytes)] : [])),
+    ).toEqual([jpeg]);
+  });
+
+  it('shrinks a page that is larger than Word allows', async () => {
+    const pdf = await Typesetter.create();
+    pdf.newPage(3168, 1584).text('Site plan', 400, { size: 60 });
+    const { body } = await pdf.toWord();
+    expect(body).toContain('<w:pgSz w:w="31680" w:h="15840"');
+    expect(body).toContain('Site plan');
+  });
+});
+
+describe('structure', () => {
+  it('gives headings their styles and levels', async () => {
+    const pdf = await Typesetter.create();
+    pdf
+      .paragraph('River survey', { size: 24 })
+      .paragraph('Methods', { size: 16, bold: true })
+      .paragraph(prose(50));
+    pdf
+      .paragraph('Gauges', { bold: true })
+      .paragraph(prose(50, 1))
+      .paragraph('Results', { size: 16, bold: true })
+      .paragraph(prose(50, 2));
+    const { paragraphs } = await pdf.toWord();
+    expect(paragraphs.map(({ style }) => style)).toEqual([
+      'Title',
+      'Heading1',
+      undefined,
+      'Heading2',
+      undefined,
+      'Heading1',
+      undefined,
+    ]);
+  });
+
+  it('numbers nested lists as printed, and leaves an initial alone', async () => {
+    const pdf = await Typesetter.create();
+    for (const [marker, x] of [
+      ['1.', 90],
+      ['a)', 126],
+      ['b)', 126],
+      ['2.', 90],
+      ['a)', 126],
+    ] as const)
+      pdf.paragraph(prose(24, x), { marker, x });
+    pdf
+      .paragraph('J. Miller wrote the notes.')
+      .paragraph(prose(8), { marker: '1.', x: 90 })
+      .paragraph(prose(8), { marker: '2.', x: 90 });
+    const { paragraphs, xml } = await pdf.toWord();
+    const places = paragraphs.map((paragraph) =>
+      /ilvl w:val="(\d)"\/><w:numId w:val="(\d)"/.exec(paragraph.xml)?.slice(1).join(' in '),
+    );
+    expect(places).toEqual(['0 in 1', '1 in 1', '1 in 1', '0 in 1', '1 in 1', undefined, '0 in 2', '0 in 2']);
+    expect(paragraphs[5]!.text).toBe('J. Miller wrote the notes.');
+    expect(xml('word/numbering.xml')).toContain('<w:numFmt w:val="lowerLetter"/><w:lvlText w:val="%2)"/>');
+  });
+
+  it('moves running heads into a header and a footer with a page field', async () => {
+    const pdf = await Typesetter.create();
+    for (const number of [7, 8, 9]) {
+      if (number > 7) pdf.newPage();
+      pdf.text('River Trust', 40, { size: 9 });
+      pdf.paragraph(prose(60, number)).text(`Page ${number}`, 810, { size: 9 });
+    }
+    const { paragraphs, body, xml } = await pdf.toWord();
+    expect(paragraphs).toHaveLength(3);
+    expect(textsOf(paragraphsOf(xml('word/header1.xml')))).toEqual(['River Trust']);
+    expect(xml('word/footer2.xml')).toMatch(/Page .*<w:fldSimple w:instr=" PAGE ">/);
+    expect(body).toContain('<w:pgNumType w:start="7"/>');
+  });
+
+  it('carries a table over a page end, and repeats its header', async () => {
+    const pdf = await Typesetter.create();
+    const rows = Array.from({ length: 40 }, (_, at) => [`Gauge ${at}`, `${at}.5`]);
+    const header = ['Place', 'Depth'];
+    const { body, paragraphs } = await pdf
+      .table([header, ...rows.slice(0, 33)])
+      .newPage()
+      .table([header, ...rows.slice(33)])
+      .toWord();
+    expect(body.match(/<w:tbl>|<w:tblHeader\/>/g)).toEqual(['<w:tbl>', '<w:tblHeader/>']);
+    expect(textsOf(paragraphs)).toEqual([header, ...rows].flat());
+  });
+
+  it('writes footnotes, links, underlines and tables into a valid file', async () => {
+    const pdf = await Typesetter.create();
+    pdf
+      .paragraph('Survey <&> notes', { size: 18 })
+      .paragraph(prose(60))
+      .paragraph(prose(6), { marker: '•', x: 90 });
+    pdf.text('1', pdf.y - 4, { x: pdf.text('Levels fell', pdf.y), size: 7 });
+    const end = pdf.text('See the map', pdf.y + 24);
+    pdf.rule(PAGE.left, pdf.y + 25.5, end, pdf.y + 25.5);
+    const { context } = pdf.document;
+    const Rect = [PAGE.left, PAGE.height - pdf.y - 27, end, PAGE.height - pdf.y - 14];
+    pdf.page.node.addAnnot(
+      context.register(
+        context.obj({
+          Subtype: 'Link',
+          Rect,
+          A: { S: 'URI', URI: PDFString.of('https://example.com/?a=1&b=2') },
+        }),
+      ),
+    );
+    pdf.y += 50;
+    pdf
+      .table([
+        ['Place', 'Depth'],
+        ['Weir', ''],
+      ])
+      .paragraph(prose(30, 4));
+    pdf.rule(PAGE.left, 745, 200, 745);
+    pdf.text('Measured at the weir.', 760, { x: pdf.text('1', 757, { size: 6 }) + 2, size: 9 });
+
+    const { paragraphs, body, xml, bytes } = await pdf.toWord();
+    expect(paragraphs.find(({ text }) => text === 'Levels fell')!.xml).toContain(
+      '<w:footnoteReference w:id="1"/>',
+    );
+    expect(textsOf(paragraphsOf(xml('word/footnotes.xml')))).toEqual([' Measured at the weir.']);
+    expect(paragraphs.find(({ text }) => text === 'See the map')!.xml).toMatch(
+      /<w:hyperlink .*<w:u w:val="single"/,
+    );
+    expect(xml('word/_rels/document.xml.rels')).toContain('https://example.com/?a=1&amp;b=2');
+    // The validator lets a cell without a closing paragraph pass; Word does not.
+    expect(body).not.toMatch(/(?<!<\/w:p>|<w:p\/>)<\/w:tc>/);
+    expect(await validationErrors(bytes, 'docx')).toEqual([]);
+  });
+});

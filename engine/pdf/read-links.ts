@@ -4,7 +4,8 @@ import { intOut, type Pdfium, readString } from './pdfium';
 
 const ACTION_URI = 3;
 /** Office opens whatever a link names, so links to local files and programs are left out. */
-const SAFE_SCHEME = /^(https?|mailto|tel|ftp):/i;
+const WEB_ADDRESS =
+  /^(?:(?:https?|ftp):\/\/[\p{L}\d][\p{L}\d._-]*(?::\d{1,5})?(?:[/?#]|$)|mailto:[^@]+@[\w.-]+(?:\?|$)|tel:.)/iu;
 
 export function readLinks({ pdfium, page, toShown }: PageFrame, document: number): Link[] {
   const { calls, memory, out } = pdfium;
@@ -28,7 +29,7 @@ function targetOf(pdfium: Pdfium, document: number, link: number): Link['target'
       calls.FPDFAction_GetURIPath(document, action, buffer, length),
     ).trim();
     const url = written.startsWith('www.') ? `https://${written}` : written;
-    return SAFE_SCHEME.test(url) && URL.canParse(url) ? { url: new URL(url).href } : null;
+    return WEB_ADDRESS.test(url) ? { url: url.replace(/[^!#-;=?-[\]_a-z~]/gu, encodeURIComponent) } : null;
   }
   const destination = calls.FPDFLink_GetDest(document, link);
   const page = destination ? calls.FPDFDest_GetDestPageIndex(document, destination) : -1;

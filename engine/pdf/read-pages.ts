@@ -35,7 +35,8 @@ export async function* readPages(
       ahead.filter(({ isSlow }) => isSlow).length <= task.host.ocr.concurrency);
   const nextDrawnPage = drawnPagesOf(document, service, options);
   const stopped = new AbortController();
-  const ocrTask = { ...task, signal: AbortSignal.any([task.signal, stopped.signal]) };
+  task.signal.addEventListener('abort', () => stopped.abort(task.signal.reason), { signal: stopped.signal });
+  const ocrTask = { ...task, signal: stopped.signal };
   try {
     for (let done = 0, next = 0; done < document.pageCount; done++) {
       while (next < document.pageCount && hasRoom()) {

@@ -1,6 +1,5 @@
-import type { PageContent } from '../../pdf/page-content';
-import { clustersOf } from '../figures/clusters';
-import { figureOf } from '../figures/figure';
+import { areaOf, holdsCentreOf } from '../../geometry';
+import type { PageContent, Shape } from '../../pdf/page-content';
 import { groupLines } from '../lines';
 import { markWords } from '../marks';
 import type { MarkedWord } from '../model';
@@ -8,20 +7,19 @@ import { tabGapsOf } from '../tab-stops';
 import { findTables } from '../tables/find-tables';
 import type { Table } from '../tables/table';
 import { artworkOf } from './artwork';
+import { findInsets } from './insets';
 import type { Slide, SlideItem } from './slide';
 import { findTextBoxes } from './text-boxes';
 
-/** Fonts of icons and of the pieces of tall brackets. No other font has their glyphs. */
-const PICTORIAL_FONT = /^(CMEX|LMMath ?Extension|Font ?Awesome|Material (Icons|Symbols))/;
-
 export function layOutSlide(content: PageContent): Slide {
-  // PowerPoint underlines linked text, which would spoil a menu, so links to other slides become hot spots.
-  const page = markWords({ ...content, links: content.links.filter(({ target }) => 'url' in target) });
-  const glyphs = page.words.filter(({ style }) => PICTORIAL_FONT.test(style.font));
-  const taken = new Set<object>(glyphs);
+  const insets = findInsets(content);
+  const taken = new Set<object>(insets.flatMap(({ words, shapes }) => [...words, ...shapes]));
   const free = <Part extends object>(parts: Part[]): Part[] => parts.filter((part) => !taken.has(part));
+  // PowerPoint underlines linked text, which would spoil a menu, so links to other slides become hot spots.
+  const links = content.links.filter(({ target }) => 'url' in target);
+  const page = markWords({ ...content, words: free(content.words), shapes: free(content.shapes), links });
 
-  const tables = findTables({ ...page, words: free(page.words) }).filter(suitsSlide);
+  const tables = findTables(page).filter((table) => suitsSlide(table, page.shapes));
   for (const table of tables)
     for (const part of [...table.shapes, ...table.ornaments, ...wordsOf(table)]) taken.add(part);
   const rest = { ...page, words: free(page.words), shapes: free(page.shapes) };
@@ -31,9 +29,7 @@ export function layOutSlide(content: PageContent): Slide {
   const others: SlideItem[] = [
     ...findTextBoxes({ ...rest, shapes: items.flatMap((item) => (item.kind === 'shape' ? item.shape : [])) }),
     ...tables.map((table) => ({ kind: 'table' as const, table, z: wordsOf(table)[0]!.z })),
-    ...clustersOf(glyphs, 1)
-      .map((words) => figureOf({ words: words.map(withRoomForInk) }))
-      .map((figure) => ({ kind: 'picture' as const, figure, z: figure.z })),
+    ...insets.map((figure) => ({ kind: 'picture' as const, figure, z: figure.z })),
     ...content.links
       .filter(({ target }) => !linked.has(target))
       .map((link) => ({ kind: 'link' as const, link, z: Number.MAX_SAFE_INTEGER })),
@@ -44,7 +40,7 @@ export function layOutSlide(content: PageContent): Slide {
 const wordsOf = (table: Table): MarkedWord[] => table.cells.flatMap((cell) => cell.words);
 
 /** On a slide, text that merely lines up is more often cards, labels or code than a table. */
-function suitsSlide(table: Table): boolean {
+function suitsSlide(table: Table, shapes: Shape[]): boolean {
   const words = wordsOf(table);
   if (
     words.length === 0 ||
@@ -56,12 +52,12 @@ function suitsSlide(table: Table): boolean {
   if (table.cells.some((cell) => groupLines(cell.words).some((line) => tabGapsOf(line).length > 1)))
     return false;
   const [rows, columns] = [table.rowEdges.length - 1, table.columnEdges.length - 1];
+  const arePanels =
+    rows <= 4 &&
+    shapes.some(
+      (shape) => shape.kind === 'path' && holdsCentreOf(table, shape) && areaOf(shape) < areaOf(table),
+    );
+  if (arePanels) return false;
   const isDrawn = table.shapes.length >= rows - 1 && !table.shapes.some((shape) => shape.cornerRadius);
   return isDrawn || (rows >= 4 && columns >= 3 && words.length > 0.8 * rows * columns);
 }
-
-/** A tall bracket hangs up to three ems below its baseline. */
-const withRoomForInk = (word: MarkedWord): MarkedWord => ({
-  ...word,
-  bottom: word.baseline + 3 * word.style.size,
-});

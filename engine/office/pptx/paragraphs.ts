@@ -2,7 +2,7 @@ import type { Frame, Paragraph } from '../../layout/model';
 import { tabGapsOf } from '../../layout/tab-stops';
 import { Bullets } from './bullets';
 import type { Canvas } from './canvas';
-import { fitOf, runXml } from './runs';
+import { fitOf, runXml, squeezeOf } from './runs';
 
 /** In ems: PowerPoint's single line spacing, whatever the font, and the part of it below the baseline. */
 const SINGLE_LINE = 1.2;
@@ -53,9 +53,10 @@ export function setParagraphs(
       bullet === null
         ? [{ text: `${paragraph.marker!.text}\t`, style: paragraph.marker!.style }, ...paragraph.runs]
         : paragraph.runs;
+    const setting = { paragraph, squeeze: squeezeOf(paragraph, frame, canvas), isSlideNumber };
     const spaceXml = `<a:lnSpc><a:spcPct val="${Math.round(spacing * 100_000)}"/></a:lnSpc><a:spcBef><a:spcPts val="${Math.min(158_400, Math.round(before * canvas.scale * 100))}"/></a:spcBef>`;
     const properties = `<a:pPr ${indentAttributes(paragraph, frame, canvas)} lvl="${level}" algn="${ALIGNMENTS[paragraph.align]}"${paragraph.rightToLeft ? ' rtl="1"' : ''}>${spaceXml}${bullet ?? '<a:buNone/>'}${tabsXml(paragraph, frame, canvas)}</a:pPr>`;
-    set.xml += `<a:p>${properties}${runs.map((run) => runXml(run, paragraph, canvas, isSlideNumber)).join('')}</a:p>`;
+    set.xml += `<a:p>${properties}${runs.map((run) => runXml(run, setting, canvas)).join('')}</a:p>`;
   }
   return set;
 }

@@ -1,5 +1,6 @@
 import { get, set } from 'idb-keyval';
 import { isOwn } from '@/storage/own-uri';
+import { pickedBlobs } from './picked-blobs';
 
 declare global {
   interface Window {
@@ -58,9 +59,11 @@ export async function fileHandle(uri: string, create = false): Promise<FileSyste
 
 let lastFetched: { uri: string; blob: Promise<Blob> } | undefined;
 
-/** Pickers, the camera and bundled data give addresses to fetch; the last one is kept for ranged reads. */
+/** The camera and bundled data give addresses to fetch; the last one is kept for ranged reads. */
 export async function blobOf(uri: string): Promise<Blob> {
   if (isStored(uri)) return (await fileHandle(uri)).getFile();
+  const picked = pickedBlobs.get(uri);
+  if (picked) return picked;
   if (lastFetched?.uri !== uri) lastFetched = { uri, blob: fetch(uri).then((reply) => reply.blob()) };
   return lastFetched.blob;
 }

@@ -38,11 +38,15 @@ const sumPass: Pass = (samples, span, stride) => {
     samples[at] = (samples[at]! - samples[at + step]!) | 0;
 };
 
+/** Fresh memory costs more than filtering a small plane does, so those share this. */
+const scratch = new Int32Array(2 ** 18);
+
 /** Runs each pass across and then down, over a square window. The plane's border carries on beyond it. */
 function filter({ width, height, data }: Plane, radius: number, passes: Pass[], divisor = 1): Plane {
   const margin = radius * passes.length;
   const stride = width + 2 * margin;
-  const samples = new Int32Array(stride * (height + 2 * margin));
+  const length = stride * (height + 2 * margin);
+  const samples = length <= scratch.length ? scratch.subarray(0, length) : new Int32Array(length);
   for (let y = -margin, to = 0; y < height + margin; y++) {
     const from = clamp(y, 0, height - 1) * width;
     for (let x = 0; x < margin; x++) samples[to++] = data[from]! * UNIT;

@@ -16,40 +16,48 @@ export const blankPlane = (width: number, height: number): Plane => ({
 /** More samples than this, each way, add time and no accuracy to a shrunken pixel. */
 const MAX_SAMPLES = 3;
 
-/** The colour channels of a raster (one, or three), averaged down to a given size. */
-export function shrinkToPlanes(raster: Raster, width: number, height: number): Plane[] {
+/** The red, green and blue of a raster, averaged down to a given size. */
+export function shrinkToPlanes(raster: Raster, width: number, height: number): [Plane, Plane, Plane] {
   const { channels, data } = raster;
   const samples = Math.min(MAX_SAMPLES, Math.ceil(raster.width / width));
   const offsets = (count: number, size: number, stride: number): Int32Array =>
-    Int32Array.from(
-      { length: count * samples },
-      (_, i) => Math.floor(((i + 0.5) * size) / (count * samples)) * stride,
-    );
+    new Int32Array(count * samples).map((_, i) => Math.floor(((i + 0.5) * size) / (count * samples)) * stride);
   const columns = offsets(width, raster.width, channels);
   const rows = offsets(height, raster.height, raster.width * channels);
-  const planes = Array.from({ length: Math.min(channels, 3) }, () => blankPlane(width, height));
+  const [red, green, blue] = [blankPlane(width, height), blankPlane(width, height), blankPlane(width, height)];
+  const sums = new Int32Array(3 * width);
   const share = 1 / samples ** 2;
-  const sums = new Int32Array(columns.length);
   for (let y = 0; y < height; y++) {
-    for (let channel = 0; channel < planes.length; channel++) {
-      sums.fill(0);
-      for (let row = y * samples; row < (y + 1) * samples; row++) {
-        const from = rows[row]! + channel;
-        for (let column = 0; column < sums.length; column++) sums[column]! += data[from + columns[column]!]!;
-      }
-      const target = planes[channel]!.data;
-      for (let to = y * width, column = 0; column < sums.length; to++) {
-        let sum = 0;
-        for (let i = 0; i < samples; i++) sum += sums[column++]!;
-        target[to] = sum * share;
-      }
+    sums.fill(0);
+    for (let row = y * samples; row < (y + 1) * samples; row++) addSamples(data, rows[row]!, columns, channels === 1 ? 0 : 1, sums);
+    for (let from = 0, to = y * width; from < sums.length; to++) {
+      red.data[to] = sums[from++]! * share;
+      green.data[to] = sums[from++]! * share;
+      blue.data[to] = sums[from++]! * share;
     }
   }
-  return planes;
+  return [red, green, blue];
+}
+
+function addSamples(data: Uint8Array, start: number, columns: Int32Array, nextChannel: number, sums: Int32Array): void {
+  const samples = ((3 * columns.length) / sums.length) | 0;
+  for (let to = 0, column = 0; to < sums.length; to += 3) {
+    let red = 0;
+    let green = 0;
+    let blue = 0;
+    for (const end = column + samples; column < end; column++) {
+      const at = start + columns[column]!;
+      red += data[at]!;
+      green += data[at + nextChannel]!;
+      blue += data[at + 2 * nextChannel]!;
+    }
+    sums[to]! += red;
+    sums[to + 1]! += green;
+    sums[to + 2]! += blue;
+  }
 }
 
 export function lumaPlane(planes: Plane[]): Plane {
-  if (planes.length === 1) return planes[0]!;
   const [{ width, height, data: red }, { data: green }, { data: blue }] = planes as [Plane, Plane, Plane];
   const result = blankPlane(width, height);
   for (let i = 0; i < red.length; i++) result.data[i] = 0.3 * red[i]! + 0.59 * green[i]! + 0.11 * blue[i]!;

@@ -7,6 +7,16 @@ const FOCAL_SPREAD = 1.5;
 /** How far from square, as a cosine, a sheet looks through curl and misplaced corners alone. */
 const SKEW_SPREAD = 0.02;
 
+/** The long side over the short of A4, Letter and Legal sheets, and of bank cards. */
+const STANDARD_ASPECTS = [Math.SQRT2, 11 / 8.5, 14 / 8.5, 85.6 / 53.98];
+const ASPECT_TOLERANCE = 0.019;
+
+/** The standard shape, as long side over short, that a measured one is close enough to be. */
+export function standardAspect(aspect: number): number | undefined {
+  const long = Math.max(aspect, 1 / aspect);
+  return STANDARD_ASPECTS.find((standard) => Math.abs(long / standard - 1) < ASPECT_TOLERANCE);
+}
+
 export interface SheetShape {
   /** Width over height. */
   aspect: number;

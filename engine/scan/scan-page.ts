@@ -5,7 +5,7 @@ import { toBlackAndWhite } from './clean/black-and-white';
 import { trimDesk } from './clean/trim-desk';
 import { whiten } from './clean/whiten';
 import { flatten } from './flatten';
-import { sheetShape } from './proportions';
+import { sheetShape, standardAspect } from './proportions';
 import { areaOfQuad, isConvex, orderCorners, type Quad, scaleQuad, startAt, WHOLE_PHOTO } from './quad';
 
 export type ScanFilter = 'original' | 'colour' | 'grey' | 'bw';
@@ -18,10 +18,6 @@ export interface ScanEdit {
   filter: ScanFilter;
 }
 
-/** The long side over the short of A4, Letter and Legal sheets, and of bank cards. */
-const STANDARD_ASPECTS = [Math.SQRT2, 11 / 8.5, 14 / 8.5, 85.6 / 53.98];
-/** A measured shape this close to a standard one is that one. */
-const ASPECT_TOLERANCE = 0.025;
 /** Corners dragged almost into a line would otherwise give a page millions of pixels long. */
 const MOST_ASPECT = 50;
 
@@ -44,8 +40,7 @@ export function naturalSize(photo: PageSize, edit: ScanEdit): PageSize {
   const quad = keptQuad(photo, edit);
   const { aspect } = sheetShape(quad, photo);
   const long = Math.max(aspect, 1 / aspect);
-  const standard = STANDARD_ASPECTS.find((other) => Math.abs(long / other - 1) < ASPECT_TOLERANCE);
-  const shape = edit.corners ? (standard ?? Math.min(long, MOST_ASPECT)) : long;
+  const shape = edit.corners ? (standardAspect(aspect) ?? Math.min(long, MOST_ASPECT)) : long;
   const width = Math.sqrt(areaOfQuad(quad) * (aspect > 1 ? shape : 1 / shape));
   return { width, height: areaOfQuad(quad) / width };
 }

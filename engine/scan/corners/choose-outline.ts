@@ -1,16 +1,19 @@
 import { mean, ramp } from '../plane';
 import { depthBehind, depthInside, sidesOf } from './lines';
 import { supportOf } from './outline';
-import type { RatedOutline } from './rate-outline';
+import type { RatedOutline, SideEvidence } from './rate-outline';
 import { lightAt, printAt, type Scene } from './scene';
 
-const LEAST_SCORE = 1.22;
+const LEAST_SCORE = 1.25;
 const SMALLEST_AREA = 0.045;
 /** Points this close to a side are on it. */
 const ON_SIDE = 4;
 const LEAST_GROWTH = 1.04;
 const LEAST_GROWTH_SUPPORT = 0.35;
 const MOST_ADDED_SKEW = 0.05;
+/** A side this weak may be a fold or a rule in a page that runs out of the photo. */
+const FOLD_EDGE = 0.55;
+const FOLD_STEP = 0.25;
 /** An edge and a change of surface this plain need no other proof. */
 const PLAIN_EDGE = 0.88;
 const PLAIN_STEP = 0.55;
@@ -35,10 +38,12 @@ export function chooseOutline(scene: Scene, outlines: RatedOutline[]): RatedOutl
 
 const bordersOf = ({ paths }: RatedOutline): number => paths.filter((path) => path.length === 0).length;
 
+const mayBeFold = ({ edge, step }: SideEvidence): boolean => edge < FOLD_EDGE && step < FOLD_STEP;
+
 /** A coloured header or panel scores worse than the white part alone, but the same sides run on around it. */
 function carriesOn(outer: RatedOutline, inner: RatedOutline): boolean {
   if (outer.area < inner.area * LEAST_GROWTH || outer.skew > inner.skew + MOST_ADDED_SKEW) return false;
-  if (bordersOf(outer) > bordersOf(inner)) return false;
+  if (bordersOf(outer) > bordersOf(inner) && !inner.sides.some(mayBeFold)) return false;
   const [outerSides, innerSides] = [sidesOf(outer.quad), sidesOf(inner.quad)];
   const shared = outerSides.filter(
     (side) => inner.quad.filter(([x, y]) => depthBehind(side, x, y) < ON_SIDE).length >= 2,

@@ -1,16 +1,15 @@
 import type { Point, Quad } from '../quad';
 import type { Scene } from './scene';
 
-const MAX_LINES = 48;
+const MAX_LINES = 64;
 const ANGLES = 180;
 const CELL = 2;
 /** An edge's own direction is good to about this many degrees. */
 const ANGLE_SLACK = 4;
 const WEAKEST_EDGE = 0.1;
-const LEAST_VOTES = 9;
-/** A line takes up the edges within this distance and cosine, so that they found no other. */
-const CLAIM_DISTANCE = 2;
-const CLAIM_ALIGNMENT = 0.97;
+const LEAST_VOTES = 7;
+/** A line takes up the edges within a cell and this angle of it, so that they found no other. */
+const CLAIM_DEGREES = 14;
 
 /** A point on the line and its unit direction. */
 export interface Line {
@@ -29,53 +28,77 @@ export interface WeightedPoint {
 const COS = Float32Array.from({ length: ANGLES }, (_, angle) => Math.cos((angle * Math.PI) / ANGLES));
 const SIN = Float32Array.from({ length: ANGLES }, (_, angle) => Math.sin((angle * Math.PI) / ANGLES));
 
-/** The scene's straight edges, strongest first, by a Hough transform in which each edge votes near its own angle. */
-export function findLines({ width, height, edge, normalX, normalY }: Scene): Line[] {
-  const reach = Math.hypot(width, height) / 2 + CELL;
-  const cells = Math.ceil((2 * reach) / CELL) + 1;
-  const votes = new Float32Array(ANGLES * cells);
-  const points: (WeightedPoint & { at: number; angle: number })[] = [];
-  const offsetOf = (x: number, y: number, angle: number): number =>
-    (x - width / 2) * COS[angle]! + (y - height / 2) * SIN[angle]! + reach;
-  const vote = ({ x, y, angle }: (typeof points)[number], weight: number): void => {
-    for (let turn = -ANGLE_SLACK; turn <= ANGLE_SLACK; turn++) {
-      const near = (angle + turn + ANGLES) % ANGLES;
-      const place = offsetOf(x, y, near) / CELL;
-      const cell = place | 0;
-      votes[near * cells + cell]! += weight * (cell + 1 - place);
-      votes[near * cells + cell + 1]! += weight * (place - cell);
-    }
-  };
-  for (let at = 0; at < edge.length; at++) {
-    if (edge[at]! < WEAKEST_EDGE) continue;
-    const angle = (Math.round((Math.atan2(normalY[at]!, normalX[at]!) * ANGLES) / Math.PI) + ANGLES) % ANGLES;
-    const point = { x: (at % width) + 0.5, y: Math.floor(at / width) + 0.5, weight: edge[at]!, at, angle };
-    points.push(point);
-    vote(point, point.weight);
+interface EdgePoint extends WeightedPoint {
+  /** Of its normal, in whole degrees below 180. */
+  angle: number;
+}
+
+/** A Hough transform in which each edge votes only near its own angle. */
+class Ballot {
+  readonly votes: Float32Array;
+  readonly cells: number;
+  private readonly reach: number;
+
+  constructor(width: number, height: number) {
+    this.reach = Math.ceil(Math.hypot(width, height)) + CELL;
+    this.cells = Math.ceil((2 * this.reach) / CELL) + 1;
+    this.votes = new Float32Array(ANGLES * this.cells);
   }
 
-  let peaks: number[] = [];
-  for (let i = 0; i < votes.length; i++) if (votes[i]! >= LEAST_VOTES) peaks.push(i);
+  /** In cells. */
+  offsetOf({ x, y }: EdgePoint, angle: number): number {
+    return (x * COS[angle]! + y * SIN[angle]! + this.reach) / CELL;
+  }
+
+  cast(point: EdgePoint, weight: number): void {
+    for (let turn = -ANGLE_SLACK; turn <= ANGLE_SLACK; turn++) {
+      const angle = (point.angle + turn + ANGLES) % ANGLES;
+      const offset = this.offsetOf(point, angle);
+      const cell = offset | 0;
+      this.votes[angle * this.cells + cell]! += weight * (cell + 1 - offset);
+      this.votes[angle * this.cells + cell + 1]! += weight * (offset - cell);
+    }
+  }
+}
+
+/** The scene's straight edges, strongest first. */
+export function findLines({ width, height, edge, normalX, normalY }: Scene): Line[] {
+  const ballot = new Ballot(width, height);
+  const byAngle = Array.from({ length: ANGLES }, (): EdgePoint[] => []);
+  for (let at = 0; at < edge.length; at++) {
+    if (edge[at]! < WEAKEST_EDGE) continue;
+    const angle = (Math.floor((Math.atan2(normalY[at]!, normalX[at]!) * ANGLES) / Math.PI + 0.5) + ANGLES) % ANGLES;
+    const point = { x: (at % width) + 0.5, y: Math.floor(at / width) + 0.5, weight: edge[at]!, angle };
+    byAngle[angle]!.push(point);
+    ballot.cast(point, point.weight);
+  }
+
+  const { votes, cells } = ballot;
+  const peaks: number[] = [];
+  for (let at = 0; at < votes.length; at++) if (votes[at]! >= LEAST_VOTES) peaks.push(at);
   const lines: Line[] = [];
   while (lines.length < MAX_LINES && peaks.length > 0) {
     let peak = peaks[0]!;
-    for (const other of peaks) if (votes[other]! > votes[peak]!) peak = other;
-    const angle = Math.floor(peak / cells);
-    const offset = (peak % cells) * CELL;
-    const claimed = points.filter(
-      ({ x, y, at, weight }) =>
-        Math.abs(offsetOf(x, y, angle) - offset) <= CLAIM_DISTANCE &&
-        weight > 0 &&
-        Math.abs(normalX[at]! * COS[angle]! + normalY[at]! * SIN[angle]!) > CLAIM_ALIGNMENT,
-    );
+    for (let i = 0; i < peaks.length; i++) if (votes[peaks[i]!]! > votes[peak]!) peak = peaks[i]!;
+    if (votes[peak]! < LEAST_VOTES) break;
+    const claimed = pointsOn(ballot, byAngle, Math.floor(peak / cells), peak % cells);
     lines.push(fitLine(claimed));
     for (const point of claimed) {
-      vote(point, -point.weight);
+      ballot.cast(point, -point.weight);
       point.weight = 0;
     }
-    peaks = peaks.filter((other) => votes[other]! >= LEAST_VOTES);
   }
   return lines;
+}
+
+function pointsOn(ballot: Ballot, byAngle: EdgePoint[][], angle: number, cell: number): EdgePoint[] {
+  const points: EdgePoint[] = [];
+  for (let turn = -CLAIM_DEGREES; turn <= CLAIM_DEGREES; turn++) {
+    for (const point of byAngle[(angle + turn + ANGLES) % ANGLES]!) {
+      if (point.weight > 0 && Math.abs(ballot.offsetOf(point, angle) - cell) <= 1) points.push(point);
+    }
+  }
+  return points;
 }
 
 export function fitLine(points: WeightedPoint[]): Line {

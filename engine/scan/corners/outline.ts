@@ -6,7 +6,9 @@ import { traceSide } from './trace-side';
 
 /** A curled sheet's corner is where the ends of two sides meet, so only this share of each places it. */
 const END_SHARE = 0.2;
-const LEAST_END_SUPPORT = 5;
+const LEAST_END_SUPPORT = 3;
+/** A curl is one unbroken edge. A weaker path has hopped between the edges of several things. */
+const LEAST_CURL_SUPPORT = 0.5;
 
 /** A proposal after its sides have been followed along the photo's edges. */
 export interface Outline {
@@ -38,6 +40,7 @@ function isOnBorder({ width, height }: Scene, from: Point, to: Point): boolean {
 }
 
 function startOf(path: WeightedPoint[]): Line | undefined {
+  if (supportOf(path) < LEAST_CURL_SUPPORT) return undefined;
   let wanted = Math.max(LEAST_END_SUPPORT, END_SHARE * path.length * supportOf(path));
   for (const [i, { weight }] of path.entries()) {
     wanted -= weight;

@@ -11,21 +11,23 @@ import {
 import { type Line, meetingAlong, pointAlong, sidesOf } from './lines';
 import { edgeSupport, pixelAt, type Scene } from './scene';
 
-const MAX_PROPOSALS = 30;
-const SHORTLIST = 600;
+const MAX_PROPOSALS = 36;
+const SHORTLIST = 300;
+/** Tracing is slow, and never lifts a proposal that is this far behind the best. */
+const RIVAL_MARGIN = 1.15;
 /** Neighbouring sides meet at 50 to 130 degrees even in a steep shot. */
 const MAX_CORNER_COSINE = 0.65;
-const SHORTEST_SIDE = 32;
+const SHORTEST_SIDE = 26;
 const SMALLEST_AREA_SHARE = 0.04;
 /** A corner may lie this far outside the photo. */
-const OUTSIDE_REACH = 40;
+const OUTSIDE_REACH = 36;
 /** Sides with less of their length on an edge are not worth trying. */
 const LEAST_SUPPORT = 0.18;
 /** A side is worth the share of it that lies on an edge, and a little more for being long. */
 const SIZE_WORTH = 0.12;
 const BORDER_WORTH = 0.1;
 /** Proposals whose corners are all this close are one. */
-const SAME_CORNER = 6;
+const SAME_CORNER = 5;
 
 /** Outlines that the lines, and the photo's own borders, can form: those best borne out by edges first. */
 export function proposeQuads(scene: Scene, found: Line[]): Quad[] {
@@ -82,7 +84,8 @@ export function proposeQuads(scene: Scene, found: Line[]): Quad[] {
     }
   }
   trim();
-  return distinct(shortlist.map(({ quad }) => quad));
+  const rivals = shortlist.filter(({ worth }) => worth > shortlist[0]!.worth - RIVAL_MARGIN);
+  return distinct(rivals.map(({ quad }) => quad));
 }
 
 /** How far along `line` it makes a corner with `other`; NaN when the two make none in or near the photo. */
@@ -97,7 +100,8 @@ function cornerAlong({ width, height }: Scene, line: Line, other: Line): number 
 function supportSums(scene: Scene, { x, y, dx, dy }: Line, reach: number): Float32Array {
   const sums = new Float32Array(2 * reach + 1);
   for (let step = 0; step < 2 * reach; step++) {
-    const [atX, atY] = [x + (step - reach) * dx, y + (step - reach) * dy];
+    const atX = x + (step - reach) * dx;
+    const atY = y + (step - reach) * dy;
     let support = 0;
     if (pixelAt(scene, atX, atY) >= 0) {
       for (let aside = -2; aside <= 2; aside++) {

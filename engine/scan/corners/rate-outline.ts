@@ -1,5 +1,5 @@
 import { mean, quantile, ramp } from '../plane';
-import { sheetShape } from '../proportions';
+import { sheetShape, standardAspect } from '../proportions';
 import { areaOfQuad, type Point, perspectiveOnto, project, type Quad } from '../quad';
 import { type Line, sidesOf, type WeightedPoint } from './lines';
 import type { Outline } from './outline';
@@ -58,14 +58,15 @@ export function rateOutline(scene: Scene, outline: Outline): RatedOutline {
   });
   const overall = (trait: keyof SideEvidence): number => mean(sides.map((side) => side[trait]));
   const area = areaOfQuad(quad) / (scene.width * scene.height);
-  const { skew } = sheetShape(quad, scene);
+  const { skew, aspect } = sheetShape(quad, scene);
   const printed = mean(inside.map((at) => ramp(printAt(scene, at), 0.03, 0.1)));
 
+  // The weights are rough, and the choice changes little with them: the edges decide, and the rest breaks ties.
   const outlineScore =
     overall('edge') + 0.3 * Math.min(...sides.map((side) => side.edge)) - 0.6 * overall('overrun');
   const rimScore = 0.3 * overall('margin') + 0.1 * overall('step') - 0.5 * overall('lostPrint');
   const faceScore = 0.3 * mean(inside.map(likeness)) + 0.3 * ramp(printed, 0, 0.05);
-  const shapeScore = 0.12 * Math.log(area) - Math.max(0, skew - USUAL_SKEW);
+  const shapeScore = 0.12 * Math.log(area) - Math.max(0, skew - USUAL_SKEW) + (standardAspect(aspect) ? 0.08 : 0);
   return { ...outline, sides, area, skew, light, score: outlineScore + rimScore + faceScore + shapeScore };
 }
 

@@ -4,7 +4,7 @@ import { blur, eraseMarks } from '../plane-filters';
 import { type Edges, findEdges } from './edges';
 
 /** Every length in this folder is in pixels of a picture this long. */
-const SCENE_EDGE = 400;
+const SCENE_EDGE = 320;
 const PRINT_RADIUS = 2;
 /** Tints differ less than brightness does, and shadows leave them alone, so they count for more. */
 const TINT_GAIN = 1.5;

@@ -2,7 +2,7 @@ import { distance, type Point } from '../quad';
 import { lineThrough, type WeightedPoint } from './lines';
 import { edgeSupport, pixelAt, type Scene } from './scene';
 
-const STEP = 3;
+const STEP = 4;
 /** Curled and folded sheets stray from a straight side by up to this share of its length. */
 const STRAY_SHARE = 0.04;
 const LEAST_STRAY = 3;
@@ -28,13 +28,16 @@ export function traceSide(scene: Scene, from: Point, to: Point): WeightedPoint[]
     y + ((step + 0.5) / steps) * length * dy + (lane - stray) * dx;
 
   for (let step = 0, cell = 0; step < steps; step++) {
+    let laneX = xAt(step, -0.5);
+    let laneY = yAt(step, -0.5);
+    let before = edgeSupport(scene, pixelAt(scene, laneX, laneY), -dy, dx);
     for (let lane = 0; lane < lanes; lane++, cell++) {
       // Two looks, half a pixel to each side, so that a slanting crest is never stepped over.
-      const laneX = xAt(step, lane);
-      const laneY = yAt(step, lane);
-      const signed =
-        edgeSupport(scene, pixelAt(scene, laneX - dy / 2, laneY + dx / 2), -dy, dx) ||
-        edgeSupport(scene, pixelAt(scene, laneX + dy / 2, laneY - dx / 2), -dy, dx);
+      laneX -= dy;
+      laneY += dx;
+      const after = edgeSupport(scene, pixelAt(scene, laneX, laneY), -dy, dx);
+      const signed = after || before;
+      before = after;
       support[cell] = signed < 0 ? -signed * DARKER_INSIDE : signed;
       let best = 0;
       if (step > 0) {

@@ -20,20 +20,33 @@ const notice = await printedSheet((page) => writeProse(page, 3, 11), SIZE);
 async function picturePdf(picture: Raster, finish: (pdf: PDFDocument) => void = () => undefined) {
   const pdf = await PDFDocument.create();
   const [width, height] = picture.width > picture.height ? SIZE : [SIZE[1], SIZE[0]];
-  pdf.addPage([width, height]).drawImage(await pdf.embedPng(await nodeHost.codec.encodePng(picture)), { width, height });
+  pdf
+    .addPage([width, height])
+    .drawImage(await pdf.embedPng(await nodeHost.codec.encodePng(picture)), { width, height });
   finish(pdf);
   return pdf.save();
 }
 
-async function searchable(bytes: Uint8Array, { password, language }: { password?: string; language?: OcrLanguage } = {}) {
+async function searchable(
+  bytes: Uint8Array,
+  { password, language }: { password?: string; language?: OcrLanguage } = {},
+) {
   const output = memoryOutput('copy.pdf');
-  const added = await makeSearchable({ source: memorySource('scan.pdf', bytes), password }, output, testTask(), language);
+  const added = await makeSearchable(
+    { source: memorySource('scan.pdf', bytes), password },
+    output,
+    testTask(),
+    language,
+  );
   const pdf = readBack(output.bytes(), password);
   return { added, ...pdf, text: pdf.texts().join(' ').replace(/\s+/g, ' ') };
 }
 
 function boxOf(path: string, word: string) {
-  const line = execFileSync('pdftotext', ['-bbox', path, '-']).toString().split('\n').find((line) => line.includes(`>${word}<`))!;
+  const line = execFileSync('pdftotext', ['-bbox', path, '-'])
+    .toString()
+    .split('\n')
+    .find((line) => line.includes(`>${word}<`))!;
   const [left, top, right, bottom] = [...line.matchAll(/"([\d.]+)"/g)].map(([, value]) => Number(value));
   return { left: left!, top: top!, right: right!, bottom: bottom! };
 }
@@ -42,7 +55,9 @@ function expectTextOverPicture(pdf: Awaited<ReturnType<typeof searchable>>) {
   expect(pdf.text).toBe(PROSE.repeat(3).trim());
   expect(pdf.sizes()).toEqual([SIZE]);
   const { left, top, right, bottom } = boxOf(pdf.path, 'The');
-  expect(Math.max(Math.abs(left - 60), Math.abs(right - 77), Math.abs(top - 82), Math.abs(bottom - 92))).toBeLessThan(2);
+  expect(
+    Math.max(Math.abs(left - 60), Math.abs(right - 77), Math.abs(top - 82), Math.abs(bottom - 92)),
+  ).toBeLessThan(2);
 }
 
 test('words lie invisibly on their pictures', async () => {
@@ -82,12 +97,16 @@ test('another language is read with its own data', async () => {
   const sentence = 'Le château où je suis né est très âgé, ça se voit.';
   const picture = await printedSheet((page) => page.drawText(sentence, { x: 40, y: 200, size: 14 }), SIZE);
   const data = readFileSync(packageFile('@tesseract.js-data/fra/4.0.0_best_int/fra.traineddata.gz'));
-  expect((await searchable(await picturePdf(picture), { language: { code: 'fra', data } })).text).toBe(sentence);
+  expect((await searchable(await picturePdf(picture), { language: { code: 'fra', data } })).text).toBe(
+    sentence,
+  );
 });
 
 test('words in any script, and PDF syntax among them, stay text', async () => {
   const texts = ['Привет', ')>Tj\\', '𠮷野家'];
-  const lines = [{ size: 12, angle: 0, words: texts.map((text, i) => ({ text, x: 50 + 50 * i, y: 400, width: 44 })) }];
+  const lines = [
+    { size: 12, angle: 0, words: texts.map((text, i) => ({ text, x: 50 + 50 * i, y: 400, width: 44 })) },
+  ];
   const output = memoryOutput('copy.pdf');
   const source = memorySource('blank.pdf', await textPdf(['']));
   await writeSearchableCopy({ source }, [{ index: 0, turn: 0, lines }], output, testTask());

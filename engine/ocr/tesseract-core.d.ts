@@ -9,7 +9,10 @@ declare module 'tesseract.js-core/tesseract-core-simd-lstm.js' {
     Clear(): void;
   }
 
-  export default function createCore(options: { wasmBinary: Uint8Array }): Promise<{
+  export default function createCore(options: {
+    wasmBinary: Uint8Array;
+    printErr(line: string): void;
+  }): Promise<{
     FS: { writeFile(path: string, data: Uint8Array): void; unlink(path: string): void };
     TessBaseAPI: new () => TessBaseApi;
   }>;

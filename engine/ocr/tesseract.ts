@@ -34,7 +34,8 @@ export async function startTesseract(
     loadAsset('tesseract.wasm'),
     loadAsset('eng.traineddata.gz'),
   ]);
-  const { FS, TessBaseAPI } = await createCore({ wasmBinary });
+  // Leptonica prints notes on pages that it goes on to read well; real failures show in the return codes.
+  const { FS, TessBaseAPI } = await createCore({ wasmBinary, printErr: () => undefined });
   const languages = [...(language ? [language] : []), { code: 'eng', data: english }];
   for (const { code, data } of languages) FS.writeFile(`${code}.traineddata`, gunzipSync(data));
   const api = new TessBaseAPI();

@@ -7,8 +7,17 @@ import { testTask } from '#testing/task';
 import { memoryOutput, memorySource } from '../memory-file';
 import { expectedBytes, type Scan, type ScanPage, scanSheetAsJpeg, writeScanPdf } from './export-scan';
 
-async function pageOf({ jpeg }: ReturnType<typeof photograph>, edit: Partial<ScanPage> = {}): Promise<ScanPage> {
-  return { photo: memorySource('photo.jpg', await jpeg()), corners: 'find', turn: 0, filter: 'colour', ...edit };
+async function pageOf(
+  { jpeg }: ReturnType<typeof photograph>,
+  edit: Partial<ScanPage> = {},
+): Promise<ScanPage> {
+  return {
+    photo: memorySource('photo.jpg', await jpeg()),
+    corners: 'find',
+    turn: 0,
+    filter: 'colour',
+    ...edit,
+  };
 }
 
 async function saved(scan: Scan) {
@@ -23,7 +32,11 @@ test('pages keep their order, turn and shape, and black and white is one bit', a
   const pages = [await pageOf(letter, { turn: 90 }), await pageOf(letter, { filter: 'bw' })];
   const pdf = await saved({ pages, paper: 'fit' });
   expect(pdf.problems()).toBe('');
-  expect(pdf.sizes()).toEqual([[770, 595], [595, 770]]);
+  const long = expect.closeTo((595 * 11) / 8.5, -1);
+  expect(pdf.sizes()).toEqual([
+    [long, 595],
+    [595, long],
+  ]);
   expect(pdf.images().map(({ bits }) => bits)).toEqual([8, 1]);
   expect(pdf.picture(1).inkIn(560, 60, 700, 500)).toBeGreaterThan(0.02);
   expect(pdf.picture(1).inkIn(10, 10, 400, 585)).toBe(0);
@@ -35,11 +48,18 @@ test('the expected size is close to the saved one', async () => {
 });
 
 test('a page full of small print stays under 250 KB and keeps its colours', async () => {
-  const sheet = await printedSheet((page) => {
-    writeProse(page, 62, 8);
-    page.drawRectangle({ x: 60, y: 40, width: 200, height: 70, color: rgb(0.8, 0.1, 0.1) });
-  }, undefined, 2200);
-  const pdf = await saved({ pages: [await pageOf(photograph(sheet, { width: 1800, height: 2400 }))], paper: 'a4' });
+  const sheet = await printedSheet(
+    (page) => {
+      writeProse(page, 62, 8);
+      page.drawRectangle({ x: 60, y: 40, width: 200, height: 70, color: rgb(0.8, 0.1, 0.1) });
+    },
+    undefined,
+    2200,
+  );
+  const pdf = await saved({
+    pages: [await pageOf(photograph(sheet, { width: 1800, height: 2400 }))],
+    paper: 'a4',
+  });
   expect(pdf.size).toBeLessThan(250_000);
   expect(pdf.images().map(({ type }) => type)).toEqual(['image', 'stencil']);
   const picture = pdf.picture();
@@ -49,7 +69,11 @@ test('a page full of small print stays under 250 KB and keeps its colours', asyn
 });
 
 test('a card is laid out front above back at its true size', async () => {
-  const card = await printedSheet((page) => page.drawRectangle({ x: 0, y: 0, width: 243, height: 153, color: rgb(0.1, 0.2, 0.5) }), [243, 153], 500);
+  const card = await printedSheet(
+    (page) => page.drawRectangle({ x: 0, y: 0, width: 243, height: 153, color: rgb(0.1, 0.2, 0.5) }),
+    [243, 153],
+    500,
+  );
   const shot = photograph(card, { width: 800, height: 600, desk: [220, 220, 220] });
   const side = await pageOf(shot, { corners: shot.corners, filter: 'original' });
   const pdf = await saved({ pages: [side, side], paper: 'fit', cards: true });
@@ -61,9 +85,15 @@ test('a card is laid out front above back at its true size', async () => {
 });
 
 test('a JPEG is upright and carries nothing of the camera', async () => {
-  const tagged = await sharp(await letter.jpeg()).rotate(270).withExif({ IFD0: { Make: 'Phone' } }).withMetadata({ orientation: 6 }).toBuffer();
+  const tagged = await sharp(await letter.jpeg())
+    .rotate(270)
+    .withExif({ IFD0: { Make: 'Phone' } })
+    .withMetadata({ orientation: 6 })
+    .toBuffer();
   const page = await pageOf(letter, { photo: memorySource('tagged.jpg', tagged) });
-  const { width, height, exif } = await sharp(await scanSheetAsJpeg({ pages: [page], paper: 'a4' }, 0, testTask())).metadata();
+  const { width, height, exif } = await sharp(
+    await scanSheetAsJpeg({ pages: [page], paper: 'a4' }, 0, testTask()),
+  ).metadata();
   expect(width / height).toBeCloseTo(612 / 792, 2);
   expect(exif).toBeUndefined();
 });

@@ -21,15 +21,22 @@ export function shrinkToPlanes(raster: Raster, width: number, height: number): [
   const { channels, data } = raster;
   const samples = Math.min(MAX_SAMPLES, Math.ceil(raster.width / width));
   const offsets = (count: number, size: number, stride: number): Int32Array =>
-    new Int32Array(count * samples).map((_, i) => Math.floor(((i + 0.5) * size) / (count * samples)) * stride);
+    new Int32Array(count * samples).map(
+      (_, i) => Math.floor(((i + 0.5) * size) / (count * samples)) * stride,
+    );
   const columns = offsets(width, raster.width, channels);
   const rows = offsets(height, raster.height, raster.width * channels);
-  const [red, green, blue] = [blankPlane(width, height), blankPlane(width, height), blankPlane(width, height)];
+  const [red, green, blue] = [
+    blankPlane(width, height),
+    blankPlane(width, height),
+    blankPlane(width, height),
+  ];
   const sums = new Int32Array(3 * width);
   const share = 1 / samples ** 2;
   for (let y = 0; y < height; y++) {
     sums.fill(0);
-    for (let row = y * samples; row < (y + 1) * samples; row++) addSamples(data, rows[row]!, columns, channels === 1 ? 0 : 1, sums);
+    for (let row = y * samples; row < (y + 1) * samples; row++)
+      addSamples(data, rows[row]!, columns, channels === 1 ? 0 : 1, sums);
     for (let from = 0, to = y * width; from < sums.length; to++) {
       red.data[to] = sums[from++]! * share;
       green.data[to] = sums[from++]! * share;
@@ -39,7 +46,13 @@ export function shrinkToPlanes(raster: Raster, width: number, height: number): [
   return [red, green, blue];
 }
 
-function addSamples(data: Uint8Array, start: number, columns: Int32Array, nextChannel: number, sums: Int32Array): void {
+function addSamples(
+  data: Uint8Array,
+  start: number,
+  columns: Int32Array,
+  nextChannel: number,
+  sums: Int32Array,
+): void {
   const samples = ((3 * columns.length) / sums.length) | 0;
   for (let to = 0, column = 0; to < sums.length; to += 3) {
     let red = 0;

@@ -10,7 +10,12 @@ import { naturalSize, renderScan, type ScanFilter } from './scan-page';
 
 const sheet = await printedSheet((page) => {
   writeProse(page, 8);
-  page.drawText('A note in pencil, far lighter than the print', { x: 60, y: 480, size: 18, color: rgb(0.72, 0.72, 0.72) });
+  page.drawText('A note in pencil, far lighter than the print', {
+    x: 60,
+    y: 480,
+    size: 18,
+    color: rgb(0.72, 0.72, 0.72),
+  });
   page.drawCircle({ x: 150, y: 330, size: 50, borderWidth: 6, borderColor: rgb(0.85, 0.1, 0.15) });
   page.drawRectangle({ x: 300, y: 250, width: 220, height: 160, color: rgb(0.55, 0.55, 0.55) });
   page.drawRectangle({ x: 300, y: 120, width: 220, height: 70, color: rgb(0.1, 0.15, 0.3) });
@@ -20,7 +25,11 @@ const { photo, corners } = photograph(sheet, { shadow: 0.5 });
 
 /** The page at two pixels a point, addressed in points from the bottom left as it was drawn. */
 function scanned(filter: ScanFilter) {
-  const { data, width, channels } = renderScan(photo, { corners, turn: 0, filter }, { width: 1190, height: 1684 });
+  const { data, width, channels } = renderScan(
+    photo,
+    { corners, turn: 0, filter },
+    { width: 1190, height: 1684 },
+  );
   const at = (x: number, y: number) => {
     const start = (2 * (842 - y) * width + 2 * x) * channels;
     return [...data.subarray(start, start + channels)];
@@ -45,14 +54,20 @@ describe('the colour clean-up', () => {
     expect(Math.abs(at(410, 330)[1]! - 140)).toBeLessThan(35);
   });
 
-  test('leaves a dark card dark', async () => {
-    const card = await printedSheet((page) => {
-      page.drawRectangle({ x: 0, y: 0, width: 243, height: 153, color: rgb(0.08, 0.12, 0.3) });
-      page.drawText('Harbour Office\nPier 4, open daily', { x: 20, y: 100, size: 20, color: rgb(1, 1, 1) });
-    }, [243, 153], 500);
+  test('leaves a dark card dark, where black and white shows its print on white', async () => {
+    const card = await printedSheet(
+      (page) => {
+        page.drawRectangle({ x: 0, y: 0, width: 243, height: 153, color: rgb(0.08, 0.12, 0.3) });
+        page.drawText('Harbour Office\nPier 4, open daily', { x: 20, y: 100, size: 20, color: rgb(1, 1, 1) });
+      },
+      [243, 153],
+      500,
+    );
     const shot = photograph(card, { width: 600, height: 450, desk: [200, 200, 200] });
-    const { data } = renderScan(shot.photo, { corners: shot.corners, turn: 0, filter: 'colour' }, { width: 486, height: 306 });
-    expect(data[3 * (270 * 486 + 400)]).toBeLessThan(70);
+    const pixels = (filter: ScanFilter) =>
+      renderScan(shot.photo, { corners: shot.corners, turn: 0, filter }, { width: 486, height: 306 }).data;
+    expect(pixels('colour')[3 * (270 * 486 + 400)]).toBeLessThan(70);
+    expect(pixels('bw').filter((level) => level === 0).length / (486 * 306)).toBeCloseTo(0.05, 1);
   });
 });
 
@@ -68,7 +83,10 @@ test('greyscale has one channel', () => {
 });
 
 test('a sheet keeps its true proportions however the camera leans', () => {
-  const lean = fc.record({ tilt: fc.integer({ min: -35, max: 35 }), spin: fc.integer({ min: -35, max: 35 }) });
+  const lean = fc.record({
+    tilt: fc.integer({ min: -35, max: 35 }),
+    spin: fc.integer({ min: -35, max: 35 }),
+  });
   fc.assert(
     fc.property(lean, fc.integer({ min: 30, max: 100 }), (shot, width) => {
       const frame = { width: 30, height: 40 };
@@ -80,14 +98,21 @@ test('a sheet keeps its true proportions however the camera leans', () => {
   );
 });
 
-test.each([0, 90, 180, 270] as const)('the original filter, uncropped and turned by %i, changes no pixel', async (turn) => {
-  const picture = await photoPixels(41, 30);
-  const edit = { corners: null, turn, filter: 'original' } as const;
-  expect(renderScan(picture, edit, naturalSize(picture, edit))).toEqual(turnRaster(picture, turn));
-});
+test.each([0, 90, 180, 270] as const)(
+  'the original filter, uncropped and turned by %i, changes no pixel',
+  async (turn) => {
+    const picture = await photoPixels(41, 30);
+    const edit = { corners: null, turn, filter: 'original' } as const;
+    expect(renderScan(picture, edit, naturalSize(picture, edit))).toEqual(turnRaster(picture, turn));
+  },
+);
 
 test('a transparent photo lies on white', () => {
-  const { data } = renderScan(blankRaster(4, 4, 4), { corners: null, turn: 0, filter: 'original' }, { width: 2, height: 2 });
+  const { data } = renderScan(
+    blankRaster(4, 4, 4),
+    { corners: null, turn: 0, filter: 'original' },
+    { width: 2, height: 2 },
+  );
   expect(new Set(data)).toEqual(new Set([255]));
 });
 

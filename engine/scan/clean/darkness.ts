@@ -34,9 +34,16 @@ export interface Darkness {
   mottling: number;
 }
 
+/** Light print on a dark card or a blackboard is measured in its negative. */
 export function measureDarkness(page: Raster): Darkness {
-  const { width, height, data } = toGrey(page);
   const paper = estimatePaper(page);
+  const grey = toGrey(page);
+  if (!paper.isLightOnDark) return darknessOn(paper, grey);
+  const negative = { ...grey, data: grey.data.map((level) => 255 - level) };
+  return darknessOn(estimatePaper(negative), negative);
+}
+
+function darknessOn(paper: Paper, { width, height, data }: Raster): Darkness {
   const groundAt = enlargedRows(groundOf(paper), width, height);
   const softAt = softenedRows(data, width, height);
   const darkness = blankPlane(width, height);

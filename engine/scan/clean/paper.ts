@@ -20,6 +20,7 @@ export interface Paper {
   bare: Plane;
   /** What blank paper would look like under this photo's light and shadows, for each colour channel. */
   blank: Plane[];
+  isLightOnDark: boolean;
 }
 
 export function estimatePaper(page: Raster): Paper {
@@ -31,37 +32,44 @@ export function estimatePaper(page: Raster): Paper {
   const { width, height } = light;
   const pictures = spreadHighs({ width, height, data: Float32Array.from(findPictures(surface, light)) }, 2);
   const bare = { width, height, data: pictures.data.map((covered) => 1 - covered) };
-  if (planeQuantile(bare, 1 - LEAST_PAPER_SHARE) === 0 || !looksLikePaper(surface, printed, light)) {
+  const isLightOnDark = hasLightPrint(printed);
+  if (planeQuantile(bare, 1 - LEAST_PAPER_SHARE) === 0 || isLightOnDark || isVivid(surface)) {
     const white = Math.max(planeQuantile(light, 0.995), DIMMEST_WHITE);
     return {
       printed,
+      isLightOnDark,
       light,
       bare: blankPlane(width, height),
       blank: surface.map(() => ({ width: 1, height: 1, data: Float32Array.of(white) })),
     };
   }
-  return { printed, light, bare, blank: surface.map((plane) => blur(fillGaps(plane, bare), 1)) };
+  return {
+    printed,
+    isLightOnDark,
+    light,
+    bare,
+    blank: surface.map((plane) => blur(fillGaps(plane, bare), 1)),
+  };
 }
 
 /** A page with no paper is brightened no further than if this were white. */
 const DIMMEST_WHITE = 200;
 /** Paper under the yellowest lamp still returns this share of its strongest channel in its weakest. */
 const LEAST_NEUTRALITY = 0.4;
-/** Light print on a dark card outshines its ground by this factor. */
-const LIGHT_PRINT = 1.35;
+/** Ground darker than this share of the brightest print may be a dark card. */
+const DARK_GROUND = 0.6;
 
-/** A dark or strongly coloured card must keep its colour. */
-function looksLikePaper(surface: Plane[], printed: Plane, light: Plane): boolean {
+/** A strongly coloured card must keep its colour. */
+function isVivid(surface: Plane[]): boolean {
   const levels = surface.map((plane) => planeQuantile(plane, 0.7));
-  if (Math.min(...levels) < LEAST_NEUTRALITY * Math.max(...levels)) return false;
+  return Math.min(...levels) < LEAST_NEUTRALITY * Math.max(...levels);
+}
+
+function hasLightPrint(printed: Plane): boolean {
+  if (planeQuantile(printed, 0.5) > DARK_GROUND * planeQuantile(printed, 0.997)) return false;
+  // Print is the rare extreme, so the skew of the differences from the ground says whether it is dark or light.
   const ground = blur(printed, 2 * STROKE_RADIUS).data;
-  let balance = 0;
-  for (let at = 0; at < ground.length; at += 7) {
-    const ratio = (printed.data[at]! + 20) / (ground[at]! + 20);
-    if (ratio > LIGHT_PRINT) balance--;
-    else if (ratio < 1 / LIGHT_PRINT) balance++;
-  }
-  return balance > -ground.length / 7000 || planeQuantile(light, 0.5) > 0.6 * planeQuantile(light, 0.995);
+  return ground.reduce((skew, level, at) => skew + (printed.data[at]! - level) ** 3, 0) > 0;
 }
 
 /** Carries the known part of a plane smoothly across the rest, through ever smaller copies. */

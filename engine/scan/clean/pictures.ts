@@ -10,6 +10,8 @@ const LEAST_TINT = 0.09;
 /** The change, over `RIM` pixels each way, that marks a printed edge. Shadows and dents are softer. */
 const PRINTED_EDGE = 0.09;
 const RIM = 2;
+/** A crease is sharp on one side only, so no more than this share of an outline may be soft. */
+const SOFT_SHARE = 0.3;
 /** Added to brightness before dividing by it, so that noise in the dark is not magnified. */
 const DARK_FLOOR = 12;
 
@@ -43,7 +45,7 @@ export function findPictures(colours: Plane[], light: Plane): Uint8Array {
         );
       }
     }
-    if (quantile(changes, 0.6) > PRINTED_EDGE) for (const at of pixels) pictures.data[at] = 1;
+    if (quantile(changes, SOFT_SHARE) > PRINTED_EDGE) for (const at of pixels) pictures.data[at] = 1;
   });
   return withLightPatches(pictures);
 }
@@ -61,13 +63,24 @@ function tintFromPaper(colours: Plane[], { data: light }: Plane, lighterPart: nu
   return tint;
 }
 
-/** The brightness that shuts each pixel in on all four sides: its own, where a dark way leads straight out. */
+/** A shadow changes the light by less than this factor from one pixel to the next. */
+const SHADOW_SLOPE = 1.06;
+
+/**
+ * The brightness of the paper that shuts each pixel in on all four sides: its own, where a dark way leads straight
+ * out. It is judged both as if the light were even, and as if every gentle change on the way were the light's.
+ */
 function levelAround({ width, height, data }: Plane): Float32Array {
-  const level = new Float32Array(data.length).fill(255);
+  const [even, uneven] = [new Float32Array(data.length).fill(255), new Float32Array(data.length).fill(255)];
   const sweep = (start: number, step: number, count: number): void => {
-    for (let i = 0, at = start, highest = 0; i < count; i++, at += step) {
-      if (data[at]! > highest) highest = data[at]!;
-      if (highest < level[at]!) level[at] = highest;
+    for (let i = 0, at = start, highest = 0, carried = 0, before = 1; i < count; i++, at += step) {
+      const here = data[at]! + 1;
+      if (here < before * SHADOW_SLOPE && before < here * SHADOW_SLOPE) carried *= here / before;
+      before = here;
+      if (here > carried) carried = here;
+      if (here > highest) highest = here;
+      if (carried < uneven[at]!) uneven[at] = carried;
+      if (highest < even[at]!) even[at] = highest;
     }
   };
   for (let y = 0; y < height; y++) {
@@ -78,7 +91,8 @@ function levelAround({ width, height, data }: Plane): Float32Array {
     sweep(x, width, height);
     sweep((height - 1) * width + x, -width, height);
   }
-  return level;
+  for (let at = 0; at < even.length; at++) even[at] = Math.max(even[at]!, uneven[at]!) - 1;
+  return even;
 }
 
 /** An island of paper smaller than this share of the page is a light patch of the picture around it. */

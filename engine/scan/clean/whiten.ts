@@ -5,7 +5,7 @@ import { usualInkDepth } from './ink-depth';
 import { estimatePaper } from './paper';
 
 /** Anything this bright against blank paper becomes white, and the grain of the paper with it. */
-const [LOWEST_WHITE, HIGHEST_WHITE] = [0.87, 0.94];
+const [LOWEST_WHITE, HIGHEST_WHITE] = [0.9, 0.945];
 /** The grain reaches this many times as far below the paper's middle level as its lower third does. */
 const GRAIN_REACH = 3.5;
 /** The darkest print is stretched towards black, but never from lighter than this, which would blacken pencil. */

@@ -16,7 +16,9 @@ function missOf({ photo, corners }: { photo: Raster; corners: Quad }) {
   const inPixels = (quad: Quad) => orderCorners(scaleQuad(quad, photo.width, photo.height));
   const found = findCorners(photo);
   if (!found) return Infinity;
-  return Math.max(...inPixels(found).map((corner, i) => distance(corner, inPixels(corners)[i]!))) / photo.height;
+  return (
+    Math.max(...inPixels(found).map((corner, i) => distance(corner, inPixels(corners)[i]!))) / photo.height
+  );
 }
 
 describe('finds the page', () => {
@@ -63,14 +65,25 @@ describe('keeps the whole photo', () => {
   test('of a form that fills the frame, whatever boxes it has', async () => {
     const form = await printedSheet((page) => {
       writeProse(page, 7);
-      page.drawRectangle({ x: 50, y: 240, width: 495, height: 320, borderWidth: 1.5, borderColor: rgb(0, 0, 0) });
+      page.drawRectangle({
+        x: 50,
+        y: 240,
+        width: 495,
+        height: 320,
+        borderWidth: 1.5,
+        borderColor: rgb(0, 0, 0),
+      });
       writeProse(page, 8, 14, 520);
       writeProse(page, 4, 14, 200);
     });
     expect(findCorners(photograph(form, { ...SMALL, fill: 1.2, tilt: 3, spin: 2 }).photo)).toBeNull();
   });
 
-  test.each([[1, 1], [2000, 1], [3, 900]])('of %i by %i pixels', (width, height) => {
+  test.each([
+    [1, 1],
+    [2000, 1],
+    [3, 900],
+  ])('of %i by %i pixels', (width, height) => {
     expect(findCorners(blankRaster(width, height, 3))).toBeNull();
   });
 });

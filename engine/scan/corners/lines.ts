@@ -67,7 +67,8 @@ export function findLines({ width, height, edge, normalX, normalY }: Scene): Lin
   const byAngle = Array.from({ length: ANGLES }, (): EdgePoint[] => []);
   for (let at = 0; at < edge.length; at++) {
     if (edge[at]! < WEAKEST_EDGE) continue;
-    const angle = (Math.floor((Math.atan2(normalY[at]!, normalX[at]!) * ANGLES) / Math.PI + 0.5) + ANGLES) % ANGLES;
+    const angle =
+      (Math.floor((Math.atan2(normalY[at]!, normalX[at]!) * ANGLES) / Math.PI + 0.5) + ANGLES) % ANGLES;
     const point = { x: (at % width) + 0.5, y: Math.floor(at / width) + 0.5, weight: edge[at]!, angle };
     byAngle[angle]!.push(point);
     ballot.cast(point, point.weight);

@@ -66,7 +66,8 @@ export function rateOutline(scene: Scene, outline: Outline): RatedOutline {
     overall('edge') + 0.3 * Math.min(...sides.map((side) => side.edge)) - 0.6 * overall('overrun');
   const rimScore = 0.3 * overall('margin') + 0.1 * overall('step') - 0.5 * overall('lostPrint');
   const faceScore = 0.3 * mean(inside.map(likeness)) + 0.3 * ramp(printed, 0, 0.05);
-  const shapeScore = 0.12 * Math.log(area) - Math.max(0, skew - USUAL_SKEW) + (standardAspect(aspect) ? 0.08 : 0);
+  const shapeScore =
+    0.12 * Math.log(area) - Math.max(0, skew - USUAL_SKEW) + (standardAspect(aspect) ? 0.08 : 0);
   return { ...outline, sides, area, skew, light, score: outlineScore + rimScore + faceScore + shapeScore };
 }
 

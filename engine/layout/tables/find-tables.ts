@@ -30,10 +30,10 @@ export function findTables(
   const free = page.words.filter((word) => !taken.some((box) => holdsCentreOf(box, word)));
   let open = findOpenGrids(survey, free, [...taken, ...diagrams], previous);
 
-  // A fragment gives way to an open table that takes in at least as much.
+  // A fragment gives way to an open table that takes in most of it, its title perhaps excepted.
   for (const fragment of fragments) {
     const isRival = (grid: Grid) => overlaps(boxOfGrid(grid), boxOfGrid(fragment));
-    if (whole.some(isRival) || sumOf(open.filter(isRival), wordCount) >= wordCount(fragment)) continue;
+    if (whole.some(isRival) || sumOf(open.filter(isRival), wordCount) >= 0.8 * wordCount(fragment)) continue;
     open = open.filter((grid) => !isRival(grid));
     whole.push(fragment);
   }

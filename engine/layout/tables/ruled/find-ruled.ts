@@ -1,11 +1,11 @@
 import { areaOf, type Box, holdsCentreOf, unionOf } from '../../../geometry';
 import type { Word } from '../../../pdf/page-content';
-import { countOf } from '../shares';
+import { countOf, shareOf } from '../shares';
 import { clusters } from '../sorted';
 import { coverage, FULL_RAIL, placeOf, rulesNear, SNAP } from '../survey/rules';
 import { keepsTo, type Strip } from '../survey/strips';
 import type { Survey } from '../survey/survey';
-import { boxOfGrid, type Grid } from '../table';
+import { boxOfGrid, type Grid, type GridCell } from '../table';
 import { isDiagram, isRuledTable } from './is-ruled-table';
 import { joinedSideways, type Lattice, latticesOf } from './lattices';
 import { ruledGridOf } from './ruled-grid';
@@ -55,12 +55,18 @@ function isBoxed(grid: Grid, { posts }: Lattice): boolean {
   return grid.columnEdges.every((x) => coverage(rulesNear(drawn, x), top, bottom) > FULL_RAIL);
 }
 
+const holdsSeveralAmounts = ({ words }: GridCell): boolean =>
+  words.length > 2 &&
+  words.every(({ text, baseline }) => /^\W?\d+[.,]\d[\d.,]*$/.test(text) && baseline === words[0]!.baseline);
+
 /** Whether the rules leave out most of the columns, or the body, the header or the row labels. */
 function isFragment(grid: Grid, lattice: Lattice, words: Word[], survey: Survey): boolean {
   const { rowEdges, columnEdges, cells, headerRows } = grid;
   const { left, top, right, bottom } = lattice;
   const inner = lattice.posts.filter((post) => post.at > left + SNAP && post.at < right - SNAP);
   if (clusters(inner, placeOf, SNAP).length === 1 && columnEdges.length > 4) return true;
+
+  if (shareOf(cells, holdsSeveralAmounts) > 0.1) return true;
 
   const height = rowEdges.length - 1;
   const { size } = cells.find((cell) => cell.words.length > 0)!.words[0]!.style;

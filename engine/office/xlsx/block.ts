@@ -76,7 +76,7 @@ export class Block {
   pack(): void {
     for (const row of this.#open) {
       const isHeader = this.height++ < this.headerRows;
-      for (const [index, text, , span] of row) {
+      for (const [index, text, , span, , isUnsure] of row) {
         while (this.columns.length <= index) this.#addColumn([]);
         if (!text) continue;
         const column = this.columns[index]!;
@@ -87,7 +87,7 @@ export class Block {
             column.width,
             isHeader && width > HEADING_WIDTH ? Math.max(HEADING_WIDTH, longestWord()) : width,
           );
-        if (isHeader || !column.reader) continue;
+        if (isHeader || isUnsure || !column.reader) continue;
         column.reader.learn(text);
         column.lean += kindOf(text) === 'text' || printedDateOf(text) ? -1 : 1;
       }

@@ -8,7 +8,7 @@ import type { Table } from '../../layout/tables/table';
 import type { PageContent } from '../../pdf/page-content';
 import { Block } from './block';
 import { cellText } from './cell-text';
-import { type Cell, type Row, rowsOf, withoutCaptions } from './rows';
+import { type Cell, isUnsure, type Row, rowsOf, withoutCaptions } from './rows';
 import { TEXT_SHEET, titleOf } from './sheet-names';
 import { PLAIN_LOOK, type Styles } from './styles';
 import { Conventions } from './values/conventions';
@@ -39,13 +39,18 @@ export class Gatherer {
   readonly #conventions = new Conventions();
   #unfinished: Unfinished | undefined;
 
-  constructor(readonly styles: Styles) {}
+  constructor(
+    readonly styles: Styles,
+    readonly markDoubtful: (pageIndex: number) => void,
+  ) {}
 
   addPage(page: PageContent): void {
     const found = findTables(page, { rowPerRecord: true, previous: this.#unfinished?.last }).filter(
       fitsExcel,
     );
     const tables = found.map(withoutCaptions);
+    if (page.origin === 'ocr' && tables.some((table) => table.cells.some(isUnsure)))
+      this.markDoubtful(page.index);
     const taken = new Set(tables.flatMap((table) => table.ornaments));
     for (const table of tables)
       for (const cell of table.cells) for (const word of cell.words) taken.add(word);
@@ -143,8 +148,11 @@ const fitsExcel = ({ cells }: Table): boolean =>
   );
 
 function finishRow(last: Row, rest: Row): void {
-  for (const [column, text] of rest) {
+  for (const [column, text, look, , , unsure] of rest) {
     const cell = last.findLast((each) => each[0] <= column) ?? last[0];
-    if (cell && text) cell[1] = `${cell[1]} ${text}`.trim();
+    if (!cell || !text) continue;
+    // A line break keeps two runs of digits from being read as one number.
+    cell[1] = `${cell[1]}${/\d$/.test(cell[1]) ? '\n' : ' '}${text}`.trim();
+    if (unsure) [cell[2], cell[5]] = [look, unsure];
   }
 }

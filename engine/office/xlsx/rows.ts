@@ -4,10 +4,17 @@ import { clusters } from '../../layout/tables/sorted';
 import { isCaption, isNote } from '../../layout/tables/survey/text-kinds';
 import type { Table, TableCell } from '../../layout/tables/table';
 import { cellText } from './cell-text';
-import type { Look, Styles } from './styles';
+import { type Look, PLAIN_LOOK, type Styles } from './styles';
 
 /** A cell as it waits for the end of the document. `look` is an index into the workbook's looks. */
-export type Cell = [column: number, text: string, look: number, columnSpan: number, rowSpan: number];
+export type Cell = [
+  column: number,
+  text: string,
+  look: number,
+  columnSpan: number,
+  rowSpan: number,
+  isUnsure?: 1,
+];
 export type Row = Cell[];
 
 /** A row right across a table with more words than this is a title or a note. */
@@ -15,6 +22,8 @@ const LONG_TEXT_WORDS = 7;
 /** Points. */
 const SAME_INDENT = 2;
 const MAX_LEVELS = 5;
+const SURE_CONFIDENCE = 70;
+const UNSURE_FILL = 'FFF2B3';
 
 /** Takes titles and notes out of a table's frame, where they would get in the way of sorting. */
 export function withoutCaptions(table: Table): Table {
@@ -63,13 +72,15 @@ export function rowsOf(
       columns?.[column + columnSpan - 1] ?? column + columnSpan - 1,
     ];
     const look = styles.lookIndex(lookOf(cell, row < headerRows, indents.get(cell) ?? 0));
-    rows[keptBefore[row]!]!.push([
+    const made: Cell = [
       start,
       cellText(words),
       look,
       end - start + 1,
       keptBefore[row + rowSpan]! - keptBefore[row]!,
-    ]);
+    ];
+    if (isUnsure(cell)) made.push(1);
+    rows[keptBefore[row]!]!.push(made);
   }
   return { rows, headerRows: keptBefore[headerRows]! };
 }
@@ -84,7 +95,15 @@ function indentsOf({ cells, headerRows }: Table): Map<TableCell, number> {
   return new Map(levels.flatMap((level, depth) => level.map((cell) => [cell, depth] as const)));
 }
 
-function lookOf({ words, fill, borders }: TableCell, isHeader: boolean, indent: number): Look {
+/** OCR doubts its digits. */
+export const isUnsure = ({ words }: TableCell): boolean =>
+  words.some(
+    ({ confidence, text }) => confidence !== undefined && confidence < SURE_CONFIDENCE && /\d/.test(text),
+  );
+
+function lookOf(cell: TableCell, isHeader: boolean, indent: number): Look {
+  const { words, fill, borders } = cell;
+  if (isUnsure(cell)) return { ...PLAIN_LOOK, fill: UNSURE_FILL };
   const style = words.length > 0 ? mainStyleOf(words) : undefined;
   return {
     bold: isHeader || !!style?.bold,

@@ -91,12 +91,12 @@ interface Place {
 }
 
 function cellXml(
-  [index, text, look, columnSpan]: Cell,
+  [index, text, look, columnSpan, , isUnsure]: Cell,
   place: string,
   { block, styles, isHeader, wrap }: Place,
 ): string {
   const { reader, lean } = block.columns[index]!;
-  const value = isHeader && /^[\d()]+$/.test(text) ? null : reader?.read(text);
+  const value = isUnsure || (isHeader && /^[\d()]+$/.test(text)) ? null : reader?.read(text);
   let align: Setting['align'] = lean > 0 && (columnSpan === 1 || index > 0) ? 'right' : 'left';
   if (columnSpan > 1 && (isHeader || value)) align = 'center';
   else if (value && !value.format.includes('yy')) align = 'right';

@@ -5,6 +5,7 @@ import { sketchedPage } from '#testing/sketched-page';
 import { TABLE_PDF_SENTENCE, tablePdf } from '#testing/table-pdf';
 import { textPdf } from '#testing/text-pdf';
 import { memoryOutput } from '../../memory-file';
+import type { PageContent } from '../../pdf/page-content';
 import type { Conversion } from '../conversion';
 import { OfficePackage } from '../ooxml/office-package';
 import { writeXlsx } from './write-xlsx';
@@ -26,13 +27,16 @@ function sheetsOf(bytes: Uint8Array) {
   );
 }
 
-async function workbookOf(...sketches: string[]) {
+const workbookOf = (...sketches: string[]) =>
+  workbookOfPages(sketches.map((sketch, index) => sketchedPage(sketch, index)));
+
+async function workbookOfPages(list: PageContent[], markDoubtful?: (index: number) => void) {
   const output = memoryOutput('out.xlsx');
   const office = new OfficePackage(output, 'in.pdf');
   async function* pages() {
-    yield* sketches.map((sketch, index) => sketchedPage(sketch, index));
+    yield* list;
   }
-  await writeXlsx({ pages: pages(), office, notify: () => undefined } as unknown as Conversion);
+  await writeXlsx({ pages: pages(), office, markDoubtful, notify: () => undefined } as unknown as Conversion);
   await office.finish('in');
   return output.bytes();
 }
@@ -161,4 +165,13 @@ test('after 500 tables the rest share a sheet', async () => {
   expect(Object.keys(sheets)).toHaveLength(501);
   // The first table of each page carries on the last of the page before.
   expect(sheets['More tables']!.filter((row) => row[0] === 'Item')).toHaveLength(6 + 101 * 5 - 500);
+});
+
+test('a number that OCR doubts stays text, and its page is reported', async () => {
+  const page = sketchedPage('Item      Cost !\nPaper     4.50\nToner    80.00\nStamps    9.20');
+  for (const word of page.words) word.confidence = word.text === '80.00' ? 40 : 95;
+  const doubtful: number[] = [];
+  const bytes = await workbookOfPages([{ ...page, origin: 'ocr' }], (index) => doubtful.push(index));
+  expect(Object.values(sheetsOf(bytes))[0]!.map((row) => row[1])).toEqual(['Cost', 4.5, '80.00', 9.2]);
+  expect(doubtful).toEqual([0]);
 });

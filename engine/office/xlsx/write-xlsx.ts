@@ -12,9 +12,9 @@ const STYLES = 'xl/styles.xml';
 const MAX_OWN_SHEETS = 500;
 
 /** One sheet for each table, then the rest of the text. */
-export const writeXlsx: Writer = async ({ pages, office, notify }) => {
+export const writeXlsx: Writer = async ({ pages, office, notify, markDoubtful }) => {
   const styles = new Styles();
-  const gatherer = new Gatherer(styles);
+  const gatherer = new Gatherer(styles, markDoubtful);
   for await (const page of pages) gatherer.addPage(page);
   const { tables, texts } = gatherer;
   if (tables.length === 0) notify('no-table');

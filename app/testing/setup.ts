@@ -23,6 +23,7 @@ jest.mock('expo-network', () => ({
   useNetworkState: () => ({ isConnected: true }),
   addNetworkStateListener: () => ({ remove: () => undefined }),
 }));
+jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
 jest.mock('react-native-share', () => ({ open: jest.fn(async () => ({ success: true })) }));
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));

@@ -37,6 +37,7 @@ export class PdfWorker {
   private constructor() {
     const { port1, port2 } = new MessageChannel();
     this.#thread.postMessage({}, [port2]);
+    this.#thread.onerror = ({ message }) => this.#failCalls(new Error(message || 'PDF.js could not start'));
     this.#service = wrap(port1);
   }
 
@@ -83,6 +84,10 @@ export class PdfWorker {
       return;
     }
     this.#thread.terminate();
-    for (const reject of this.#calls.values()) reject(new CodedError('cancelled', 'Cancelled'));
+    this.#failCalls(new CodedError('cancelled', 'Cancelled'));
+  }
+
+  #failCalls(reason: Error): void {
+    for (const reject of this.#calls.values()) reject(reason);
   }
 }

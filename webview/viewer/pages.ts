@@ -17,9 +17,11 @@ let nextPaintId = 1;
 /** Keeps the pages near the view in the DOM, and has the worker paint them, most needed first. */
 export class Pages {
   readonly views = new Map<number, PageView>();
-  /** Called once for each page, when it is painted and the view is at rest. */
+  /** Each is called once for a page in view: when it has a picture, and when the view then comes to rest. */
+  onPainted?: (view: PageView) => void;
   onReady?: (view: PageView) => void;
   onRest?: () => void;
+  readonly #painted = new WeakSet<PageView>();
   readonly #ready = new WeakSet<PageView>();
   #painting?: { view: PageView; cancel(): void };
   #restTimer?: ReturnType<typeof setTimeout>;
@@ -47,8 +49,8 @@ export class Pages {
     return [...this.views.values()].find(({ element }) => element.contains(target as Node | null));
   }
 
-  readyViews(): PageView[] {
-    return [...this.views.values()].filter((view) => this.#ready.has(view));
+  paintedViews(): PageView[] {
+    return [...this.views.values()].filter((view) => this.#painted.has(view));
   }
 
   destroy(): void {
@@ -145,7 +147,12 @@ export class Pages {
     const isVisible = this.#isVisible(view);
     if (!isVisible) view.dropDetail();
     view.element.ariaBusy = String(!view.whole || this.#jobFor(view) !== undefined);
-    if (isVisible && view.whole && this.#motion === 'rest' && !this.#ready.has(view)) {
+    if (!isVisible || !view.whole) return;
+    if (!this.#painted.has(view)) {
+      this.#painted.add(view);
+      this.onPainted?.(view);
+    }
+    if (this.#motion === 'rest' && !this.#ready.has(view)) {
       this.#ready.add(view);
       this.onReady?.(view);
     }

@@ -54,6 +54,10 @@ export class Reading {
 
     viewport.onChange = (cause) => this.#moved(cause);
     this.#text.onPages = (numbers) => this.search?.count(numbers);
+    this.#pages.onPainted = (view) => {
+      void this.search?.highlight(view);
+      void this.editor.draw(view);
+    };
     this.#pages.onReady = (view) => this.#addLayers(view);
     this.#pages.onRest = () => {
       this.#restingAt = viewport.view.y;
@@ -109,8 +113,6 @@ export class Reading {
       link: (target) => this.#follow(target),
       field: () => void this.call('touched', 'form-field'),
     });
-    void this.search?.highlight(view);
-    void this.editor.draw(view);
   }
 
   #follow(target: LinkTarget): void {

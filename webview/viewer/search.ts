@@ -39,7 +39,7 @@ export class Search {
   }
 
   begin(): void {
-    for (const view of this.around.pages.readyViews()) void this.highlight(view);
+    for (const view of this.around.pages.paintedViews()) void this.highlight(view);
     this.count([...this.around.text.pages.keys()]);
   }
 

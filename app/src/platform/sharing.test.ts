@@ -1,4 +1,5 @@
 import { startActivityAsync } from 'expo-intent-launcher';
+import { printAsync } from 'expo-print';
 import { Platform } from 'react-native';
 import SystemShare from 'react-native-share';
 import { disk, File, Paths, SHARED } from '../../testing/stand-ins/expo-file-system';
@@ -29,4 +30,12 @@ test('"Open with" grants another app a read of the file', async () => {
     type: 'application/pdf',
     flags: 1,
   });
+});
+
+test('printing gets a copy, and closing the print sheet is no failure', async () => {
+  printAsync.mockRejectedValueOnce(
+    Object.assign(new Error('Printing did not complete'), { code: 'ERR_PRINT_INCOMPLETE' }),
+  );
+  await sharing.print(deviceFile('Lease.pdf', 'application/pdf'));
+  expect(printAsync.mock.lastCall[0].uri.startsWith(Paths.cache.uri)).toBe(true);
 });

@@ -90,7 +90,7 @@ export class MarkupEditor {
   }
 
   #redraw(): void {
-    for (const view of this.pages.readyViews()) void this.draw(view);
+    for (const view of this.pages.paintedViews()) void this.draw(view);
   }
 
   #select(id: string | undefined): void {

@@ -29,7 +29,9 @@ export function PageIndicator({ barsAway = false }: { barsAway?: boolean }): Rea
   const cameFrom = useReader((state) => state.cameFrom.at(-1));
   return (
     <View pointerEvents="box-none" style={styles.row}>
-      {cameFrom && <Chip icon={Undo2} text={`Back to page ${cameFrom.page}`} onPress={jumpBack} />}
+      {cameFrom && !barsAway && (
+        <Chip icon={Undo2} text={`Back to page ${cameFrom.page}`} onPress={jumpBack} />
+      )}
       <Chip
         text={`${page} / ${pageCount}`}
         aria-label={`Page ${page} of ${pageCount}. ${barsAway ? 'Show controls' : 'Go to page'}`}

@@ -3,11 +3,12 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import FileX from 'lucide-react-native/icons/file-x';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { type ReactNode, useEffect, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '@/ui/button';
 import { EmptyState, Loading } from '@/ui/empty-state';
 import { goBack } from '@/ui/screen';
 import { useColours, useScheme } from '@/ui/theme';
+import { BackEdge } from './back-edge';
 import { BAR_HEIGHT, Bar, BarTitle } from './bar';
 import { FillBars } from './fill/fill-bars';
 import { useFill } from './fill/fill-state';
@@ -75,6 +76,7 @@ export function ReaderScreen(): ReactNode {
   return (
     <>
       <StatusBar style={useScheme() === 'dark' ? 'light' : 'dark'} />
+      {Platform.OS === 'ios' && <BackEdge />}
       <Controls />
     </>
   );

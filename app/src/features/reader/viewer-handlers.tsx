@@ -21,7 +21,7 @@ export const viewerHandlers: Handlers<typeof viewerHostMethods> = {
   },
 
   touched(how) {
-    if (how === 'form-field') startFilling();
+    if (how === 'form-field') attempt(startFilling);
     else useReader.setState(({ barsShown }) => ({ barsShown: how === 'tap' && !barsShown }));
   },
 

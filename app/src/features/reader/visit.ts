@@ -6,7 +6,7 @@ import { attempt } from '@/ui/toast';
 import { type Loan, startLoan } from '@/workbench/lend-files';
 import { getDocument, updateDocument } from '../library/documents';
 import { leaveFilling, resumeFilling } from './fill/fill-state';
-import { latestWriter } from './latest-write';
+import { latestWriter } from './latest-writer';
 import { CLOSED, type ReaderRequest, useReader } from './reader-state';
 import { loadView, saveView } from './view-state';
 import { callViewer, useViewerLink } from './viewer-link';

@@ -5,7 +5,8 @@ import { Markup, NO_MARKUP } from '#contract/markup';
 import { db } from '@/db/database';
 import { markupDrafts } from '@/db/reader-tables';
 import { attempt, showError, showToast } from '@/ui/toast';
-import { latestWriter } from '../latest-write';
+import { assertFitsOnPhone } from '../../assemble/inspect-file';
+import { latestWriter } from '../latest-writer';
 import { useReader } from '../reader-state';
 import { callViewer } from '../viewer-link';
 
@@ -50,6 +51,10 @@ function show(markup: Markup | null, history: FillState['history']): void {
 }
 
 export function startFilling(): void {
+  const { document } = useReader.getState();
+  if (!document || useFill.getState().markup) return;
+  // Said now, and not after the work has been done.
+  assertFitsOnPhone(document.name, document.sizeBytes);
   useReader.setState({ query: null, found: null });
   show(NO_MARKUP, []);
 }

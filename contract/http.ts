@@ -4,7 +4,7 @@ import { CompressionReport, ConversionReport, Level, Target } from './jobs';
 import { OcrLanguageCode } from './ocr-languages';
 
 export const INSTALL_ID_HEADER = 'X-Install-Id';
-/** Sent with `POST /jobs`, so that repeating a request whose reply was lost makes no second job. */
+/** Sent with a `POST`, so that repeating one whose reply was lost makes no second upload or job. */
 export const IDEMPOTENCY_HEADER = 'Idempotency-Key';
 export const TUS_HEADERS = { 'Tus-Resumable': '1.0.0' };
 

@@ -47,6 +47,14 @@ describe('files', () => {
     expect(storedIn(server.data, 'uploads')).toEqual([]);
   });
 
+  test('a repeated start makes no second upload, and loses no byte', async () => {
+    const once = { 'Idempotency-Key': 'ab'.repeat(16) };
+    const key = await api.createUpload(10, once);
+    await api.append(key, 0, bytes.subarray(0, 4));
+    expect([await api.createUpload(10, once), await api.offset(key)]).toEqual([key, 4]);
+    await api.append(key, 4, bytes.subarray(4));
+  });
+
   test('an upload whose last byte arrived just before a crash is completed', async () => {
     const key = await api.createUpload(10);
     appendFileSync(join(server.data, 'uploads', key), bytes);

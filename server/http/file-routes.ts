@@ -1,10 +1,12 @@
 import { ERRORS, Server } from '@tus/server';
 import bytes from 'bytes';
 import { type Context, Hono } from 'hono';
+import * as v from 'valibot';
 import { CodedError, type ErrorCode } from '#contract/errors';
+import { IDEMPOTENCY_HEADER, Key } from '#contract/http';
 import type { Services } from '../services';
 import type { ServerSettings } from '../settings';
-import { randomKey } from '../store/keys';
+import { derivedKey, randomKey } from '../store/keys';
 import { StorageBudget } from '../store/storage-budget';
 import { UploadStore } from '../store/upload-store';
 import { describeError, fileGone, keyParam, serverFull } from './replies';
@@ -21,6 +23,13 @@ function describeTusError(error: Error | { status_code: number; body: string }) 
   return { status_code: error.status_code, body: JSON.stringify({ error: error.body.trim(), code }) };
 }
 
+/** A repeat of an empty `POST` gets the same upload, if its idempotency key is as hard to guess as a file's. */
+function keyFor({ headers }: Request): string {
+  const attempt = headers.get(IDEMPOTENCY_HEADER);
+  const carriesBytes = headers.get('Content-Type') === 'application/offset+octet-stream';
+  return v.is(Key, attempt) && !carriesBytes ? derivedKey('upload', attempt) : randomKey();
+}
+
 export function fileRoutes(services: Services, settings: ServerSettings, publicUrl: () => string): Hono {
   const { files, folder } = services;
   const uploads = new UploadStore(services);
@@ -32,7 +41,7 @@ export function fileRoutes(services: Services, settings: ServerSettings, publicU
     relativeLocation: true,
     // A client that comes back after a dropped connection waits this long for its old request to let go.
     lockDrainTimeout: 250,
-    namingFunction: randomKey,
+    namingFunction: keyFor,
     async onUploadCreate(_request, { id, size = 0 }) {
       if (size > (settings.maxFileSize ?? Infinity)) {
         const limit = bytes.format(settings.maxFileSize ?? 0, { unitSeparator: ' ' });

@@ -43,7 +43,15 @@ export const openApiDocument = {
             ...json(http.UploadReply),
           },
         },
-        { parameters: [tus, header('Upload-Length', 'Size in bytes'), installId], requestBody: chunk },
+        {
+          parameters: [
+            tus,
+            header('Upload-Length', 'Size in bytes'),
+            header(http.IDEMPOTENCY_HEADER, '32 random hexadecimal digits; repeats share one upload', false),
+            installId,
+          ],
+          requestBody: chunk,
+        },
       ),
     },
     '/files/{fileKey}': {

@@ -14,10 +14,11 @@ export class UploadStore extends TusFileStore {
     this.extensions = ['creation', 'creation-with-upload', 'termination'];
   }
 
-  /** Clients put file names in the metadata, so it is not kept. */
-  override create(upload: Upload): Promise<Upload> {
+  override async create(upload: Upload): Promise<Upload> {
+    const isRepeat = (await this.configstore.get(upload.id)) ?? (await this.services.files.find(upload.id));
+    // Clients put file names in the metadata, so it is not kept.
     upload.metadata = undefined;
-    return super.create(upload);
+    return isRepeat ? upload : super.create(upload);
   }
 
   /** Also completes an upload whose last byte arrived just before a crash. */

@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 import { CodedError, errorCodeOf } from '#contract/errors';
-import { Key, TUS_HEADERS } from '#contract/http';
+import { IDEMPOTENCY_HEADER, Key, TUS_HEADERS } from '#contract/http';
 import { files } from '@/platform/files';
+import { newId } from '@/storage/new-id';
 import { type Connection, type Reply, send, sendOnce, strangeReply, withRetries } from './request';
 
 /** Even at 50 kbit/s the smallest chunk is answered before a reply counts as slow. */
@@ -37,7 +38,7 @@ function offsetIn({ headers }: Reply): number {
 }
 
 export async function createUpload(connection: Connection, size: number): Promise<string> {
-  const headers = { ...TUS_HEADERS, 'Upload-Length': String(size) };
+  const headers = { ...TUS_HEADERS, 'Upload-Length': String(size), [IDEMPOTENCY_HEADER]: newId() };
   return keyIn((await send(connection, { method: 'POST', path: '/files', headers })).headers.get('Location'));
 }
 

@@ -13,13 +13,15 @@ export const blankPlane = (width: number, height: number): Plane => ({
   data: new Float32Array(width * height),
 });
 
-/** More samples than this, each way, add time and no accuracy to a shrunken pixel. */
-const MAX_SAMPLES = 3;
-
-/** The red, green and blue of a raster, averaged down to a given size. */
-export function shrinkToPlanes(raster: Raster, width: number, height: number): [Plane, Plane, Plane] {
+/** The red, green and blue of a raster, shrunk by averaging at most `mostSamples` pixels each way. */
+export function shrinkToPlanes(
+  raster: Raster,
+  width: number,
+  height: number,
+  mostSamples: number,
+): [Plane, Plane, Plane] {
   const { channels, data } = raster;
-  const samples = Math.min(MAX_SAMPLES, Math.ceil(raster.width / width));
+  const samples = Math.min(mostSamples, Math.ceil(raster.width / width));
   const offsets = (count: number, size: number, stride: number): Int32Array =>
     new Int32Array(count * samples).map(
       (_, i) => Math.floor(((i + 0.5) * size) / (count * samples)) * stride,

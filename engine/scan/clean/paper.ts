@@ -5,6 +5,7 @@ import { findPictures } from './pictures';
 
 /** Light changes slowly, so it is worked out on a copy with this many pixels. */
 const PAPER_PIXELS = 120_000;
+const SAMPLES = 3;
 /** On an A4 page this erases strokes up to 7 mm wide. */
 const STROKE_RADIUS = 5;
 /** With less bare paper than this, the page is a picture and has none to go by. */
@@ -25,7 +26,12 @@ export interface Paper {
 
 export function estimatePaper(page: Raster): Paper {
   const scale = Math.min(1, Math.sqrt(PAPER_PIXELS / (page.width * page.height)));
-  const colours = shrinkToPlanes(page, Math.ceil(page.width * scale), Math.ceil(page.height * scale));
+  const colours = shrinkToPlanes(
+    page,
+    Math.ceil(page.width * scale),
+    Math.ceil(page.height * scale),
+    SAMPLES,
+  );
   const surface = colours.map((plane) => eraseMarks(plane, STROKE_RADIUS));
   const light = lumaPlane(surface);
   const printed = lumaPlane(colours);

@@ -10,8 +10,6 @@ const LEAST_TINT = 0.09;
 /** The change, over `RIM` pixels each way, that marks a printed edge. Shadows and dents are softer. */
 const PRINTED_EDGE = 0.09;
 const RIM = 2;
-/** A crease is sharp on one side only, so no more than this share of an outline may be soft. */
-const SOFT_SHARE = 0.3;
 /** Added to brightness before dividing by it, so that noise in the dark is not magnified. */
 const DARK_FLOOR = 12;
 
@@ -45,7 +43,7 @@ export function findPictures(colours: Plane[], light: Plane): Uint8Array {
         );
       }
     }
-    if (quantile(changes, SOFT_SHARE) > PRINTED_EDGE) for (const at of pixels) pictures.data[at] = 1;
+    if (quantile(changes, 0.6) > PRINTED_EDGE) for (const at of pixels) pictures.data[at] = 1;
   });
   return withLightPatches(pictures);
 }

@@ -1,7 +1,7 @@
 import type { Raster } from '../../host';
 
 /** A curled or slightly misplaced side lets in a sliver of desk up to this share of the page's shorter side. */
-const WIDEST_SLIVER = 0.03;
+const WIDEST_SLIVER = 0.04;
 /** Paper must follow the sliver for this share, or it is part of something printed. */
 const CLEAR_PAPER = 0.006;
 const PAPER_LEVEL = 240;

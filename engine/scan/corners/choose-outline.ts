@@ -4,7 +4,7 @@ import { supportOf } from './outline';
 import type { RatedOutline, SideEvidence } from './rate-outline';
 import { lightAt, printAt, type Scene } from './scene';
 
-const LEAST_SCORE = 1.25;
+const LEAST_SCORE = 1.18;
 const SMALLEST_AREA = 0.045;
 /** Points this close to a side are on it. */
 const ON_SIDE = 4;
@@ -36,14 +36,17 @@ export function chooseOutline(scene: Scene, outlines: RatedOutline[]): RatedOutl
   return page.area >= SMALLEST_AREA && !mayBePartOfPage(scene, page) ? page : undefined;
 }
 
-const bordersOf = ({ paths }: RatedOutline): number => paths.filter((path) => path.length === 0).length;
-
 const mayBeFold = ({ edge, step }: SideEvidence): boolean => edge < FOLD_EDGE && step < FOLD_STEP;
 
 /** A coloured header or panel scores worse than the white part alone, but the same sides run on around it. */
 function carriesOn(outer: RatedOutline, inner: RatedOutline): boolean {
   if (outer.area < inner.area * LEAST_GROWTH || outer.skew > inner.skew + MOST_ADDED_SKEW) return false;
-  if (bordersOf(outer) > bordersOf(inner) && !inner.sides.some(mayBeFold)) return false;
+  if (
+    outer.paths.some(
+      (path, i) => path.length === 0 && inner.paths[i]!.length > 0 && !mayBeFold(inner.sides[i]!),
+    )
+  )
+    return false;
   const [outerSides, innerSides] = [sidesOf(outer.quad), sidesOf(inner.quad)];
   const shared = outerSides.filter(
     (side) => inner.quad.filter(([x, y]) => depthBehind(side, x, y) < ON_SIDE).length >= 2,
@@ -73,7 +76,8 @@ function mayBePartOfPage(scene: Scene, outline: RatedOutline): boolean {
     };
   };
   const [asLight, lighter] = [surfaceFrom(0.85), surfaceFrom(1.15)];
-  const isPlain = edge >= PLAIN_EDGE || mean(traced.map((side) => side.step)) >= PLAIN_STEP;
+  const isPlain =
+    (traced.length === 4 && edge >= PLAIN_EDGE) || mean(traced.map((side) => side.step)) >= PLAIN_STEP;
   return (
     (lighter.share > 0.85 && lighter.print > FULL_PRINT) ||
     (!isPlain && asLight.share > 0.5 && asLight.print > SPARSE_PRINT)

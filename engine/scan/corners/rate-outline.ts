@@ -2,7 +2,7 @@ import { mean, quantile, ramp } from '../plane';
 import { sheetShape, standardAspect } from '../proportions';
 import { areaOfQuad, type Point, perspectiveOnto, project, type Quad } from '../quad';
 import { type Line, sidesOf, type WeightedPoint } from './lines';
-import type { Outline } from './outline';
+import { type Outline, supportOf } from './outline';
 import { edgeSupport, lightAt, pixelAt, printAt, type Scene } from './scene';
 
 const GRID = 14;
@@ -15,6 +15,7 @@ const TINT_SPREAD = 0.08;
 const LIGHT_SPREAD = Math.log(1.4);
 /** An edge this strong is as good as any. */
 const FULL_SUPPORT = 0.75;
+const CORNER_STEPS = 6;
 const USUAL_SKEW = 0.05;
 
 /** Each runs from 0 to 1. */
@@ -64,11 +65,28 @@ export function rateOutline(scene: Scene, outline: Outline): RatedOutline {
   // The weights are rough, and the choice changes little with them: the edges decide, and the rest breaks ties.
   const outlineScore =
     overall('edge') + 0.3 * Math.min(...sides.map((side) => side.edge)) - 0.6 * overall('overrun');
+  const cornerScore = -0.35 * mean(paths.map((path, i) => gapAtCorner(paths[(i + 3) % 4]!, path)));
   const rimScore = 0.3 * overall('margin') + 0.1 * overall('step') - 0.5 * overall('lostPrint');
   const faceScore = 0.3 * mean(inside.map(likeness)) + 0.3 * ramp(printed, 0, 0.05);
   const shapeScore =
     0.12 * Math.log(area) - Math.max(0, skew - USUAL_SKEW) + (standardAspect(aspect) ? 0.08 : 0);
-  return { ...outline, sides, area, skew, light, score: outlineScore + rimScore + faceScore + shapeScore };
+  return {
+    ...outline,
+    sides,
+    area,
+    skew,
+    light,
+    score: outlineScore + cornerScore + rimScore + faceScore + shapeScore,
+  };
+}
+
+/** From 0 to 1. Two unrelated edges make a corner too, but only by being drawn on across a gap. */
+function gapAtCorner(arriving: WeightedPoint[], leaving: WeightedPoint[]): number {
+  const ends = [arriving.slice(-CORNER_STEPS), leaving.slice(0, CORNER_STEPS)];
+  return (
+    1 -
+    ramp(Math.min(...ends.map((end) => (end.length > 0 ? supportOf(end) : BORDER.edge))), 0, FULL_SUPPORT / 2)
+  );
 }
 
 function pixelsInside(scene: Scene, quad: Quad): number[] {

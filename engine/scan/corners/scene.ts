@@ -5,6 +5,7 @@ import { type Edges, findEdges } from './edges';
 
 /** Every length in this folder is in pixels of a picture this long. */
 const SCENE_EDGE = 320;
+const SAMPLES = 2;
 const PRINT_RADIUS = 2;
 /** Tints differ less than brightness does, and shadows leave them alone, so they count for more. */
 const TINT_GAIN = 1.5;
@@ -28,7 +29,7 @@ export function readScene(photo: Raster): Scene {
   const scale = SCENE_EDGE / Math.max(photo.width, photo.height);
   const width = Math.max(1, Math.round(photo.width * scale));
   const height = Math.max(1, Math.round(photo.height * scale));
-  const colours = shrinkToPlanes(photo, width, height);
+  const colours = shrinkToPlanes(photo, width, height, SAMPLES);
   const erased = colours.map((plane) => eraseMarks(plane, PRINT_RADIUS));
   const brightness = lumaPlane(erased);
   const [red, , blue] = erased;

@@ -23,9 +23,13 @@ export interface TextBlock extends Paragraph, InFlow {
   list?: { list: List; level: number };
   shading?: Colour;
   borders?: Partial<Record<keyof Box, Border & { space: number }>>;
+  /** The sides on which a neighbour shares its borders, so that none is drawn between them. */
+  openSides?: ('top' | 'bottom')[];
   /** Extra space after each character, which keeps the printed number of lines in another font. */
   tracking?: number;
 
+  /** It is a heading that was printed at the foot of a page, away from its text. */
+  isStranded?: boolean;
   /** It started in an earlier column or page than the one that it ends in. */
   runsOn?: boolean;
   /** A single line of it stands alone on a page. */

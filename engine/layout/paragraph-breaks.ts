@@ -187,14 +187,10 @@ function readsAsWrapped(rows: Row[], first: number, index: number, frame: Frame)
   return above.end + needed > ownEdge && !endsJustifiedText(rows, first, index, endsSentence);
 }
 
-/** Figures or repeated words one above the other, or an address under its label. */
+/** Figures or repeated words one above the other, as in a table's column. */
 function areEntries(above: Row, row: Row): boolean {
   const isFigure = ({ text }: Row): boolean => text.length < 20 && !/\p{L}/u.test(text);
-  return (
-    (isFigure(above) && isFigure(row)) ||
-    (above.text === row.text && above.line.words.length < 3) ||
-    (above.text.endsWith(':') && /^(https?:|www\.)\S+$/.test(row.text))
-  );
+  return (isFigure(above) && isFigure(row)) || (above.text === row.text && above.line.words.length < 3);
 }
 
 function startsItem(head: Row, above: Row, row: Row, frame: Frame): boolean {

@@ -31,6 +31,7 @@ export function joinColumns(before: Column, after: Column, boundary: Boundary): 
   const [last, next] = [before.blocks.at(-1), after.blocks[0]];
   if (!next) return false;
   const { kind, room, em } = boundary;
+  if (last?.kind === 'paragraph' && last.heading !== undefined) last.isStranded = true;
   if (last?.kind === 'paragraph' && next.kind === 'paragraph' && (kind === 'column' || room < FULL * em)) {
     const whole = joinParagraphs(last, next, boundary.hyphenRule);
     if (whole) {

@@ -18,7 +18,7 @@ import { Flow } from './flow';
 import { HeadSets } from './head-sets';
 import { HeadingFinder } from './headings';
 import { learnHyphens } from './hyphens';
-import { dropStrayMarkers, ListBuilder } from './lists';
+import { dropStrayMarkers, ListBuilder, restoreMarker } from './lists';
 import { pageSetupsOf } from './page-setups';
 import { SideMargins } from './side-margins';
 import { paragraphsIn } from './walk';
@@ -122,8 +122,10 @@ class DocumentLayout {
     const final = layouts.flatMap((layout, at) => {
       const overrun = settlePage(layout, setups[at]!);
       if (overrun > OVERRUN * em) pages[at]!.isDoubtful = true;
-      for (const block of paragraphsIn(Object.values(layout.heads).flatMap((head) => head.blocks)))
+      for (const block of paragraphsIn(Object.values(layout.heads).flatMap((head) => head.blocks))) {
+        restoreMarker(block, hyphenRule);
         fitLines(block, this.fonts);
+      }
       return this.#flow.add(layout, {
         setup: setups[at]!,
         heads: heads[at]!,

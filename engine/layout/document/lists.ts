@@ -76,12 +76,13 @@ export function dropStrayMarkers(blocks: TextBlock[], hyphenRule: HyphenRule): v
     const sharesLine = block.lines.length === 1 && marker.suffix === '、' && /[\s。][A-H]、/.test(text);
     return sharesLine || !/\p{L}/u.test(text) || !(isEvident || isVouchedFor(isSibling));
   });
-  for (const block of strays) {
-    const { lineHeight } = block;
-    Object.assign(block, paragraphOf(block.printed, block.frame, { hyphenRule, keepMarker: true }), {
-      lineHeight,
-    });
-  }
+  for (const block of strays) restoreMarker(block, hyphenRule);
+}
+
+export function restoreMarker(block: TextBlock, hyphenRule: HyphenRule): void {
+  const { printed, frame, lineHeight } = block;
+  if (block.marker)
+    Object.assign(block, paragraphOf(printed, frame, { hyphenRule, keepMarker: true }), { lineHeight });
 }
 
 /** Puts marked paragraphs into lists, so that the numbers that Word counts are the printed ones. */

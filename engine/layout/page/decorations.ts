@@ -1,4 +1,4 @@
-import { centreY, heightOf, holdsCentreOf, overlapX, overlapY, unionOf, widthOf } from '../../geometry';
+import { centreY, heightOf, overlapX, overlapY, unionOf, widthOf } from '../../geometry';
 import type { Shape } from '../../pdf/page-content';
 import type { Block, TextBlock } from '../blocks';
 import { isNear } from '../statistics';
@@ -7,6 +7,9 @@ import { bottomOf, holdsOnlyPictures, topOf } from './stack';
 /** In points. Word keeps a border at most this far from its text. */
 const MAX_BORDER_SPACE = 31;
 const TOUCHING = 1;
+const MAX_BAR_WIDTH = 6;
+/** A page with more loose shapes than this is a form or a drawing, whose lines belong to no paragraph. */
+const MAX_SHAPES = 150;
 /** In ems: how far a border may stop short of its paragraph's indents, or pass them. */
 const REACH = 1;
 
@@ -28,15 +31,18 @@ export function joinStackedFills(shapes: Shape[]): Shape[] {
 
 /** Makes shading and borders of the shapes that frame a column's paragraphs. Returns the other shapes. */
 export function decorate(blocks: Block[], shapes: Shape[]): Shape[] {
-  const paragraphs = blocks.filter((block) => block.kind === 'paragraph');
-  if (paragraphs.length === 0) return shapes;
-  const uprights = shapes.filter((shape) => shape.kind === 'rule' && heightOf(shape) > widthOf(shape));
+  if (blocks.length === 0 || shapes.length > MAX_SHAPES) return shapes;
   return shapes.filter((shape) => {
-    if (shape.kind === 'rectangle') return !shade(paragraphs, blocks, shape);
-    const isCorner = uprights.some(
-      (other) => overlapX(other, shape) > -TOUCHING && overlapY(other, shape) > -TOUCHING,
+    if (shape.kind === 'rectangle' && widthOf(shape) > MAX_BAR_WIDTH) return !frame(blocks, shape);
+    const isUpright = heightOf(shape) > widthOf(shape);
+    const isCorner = shapes.some(
+      (other) =>
+        other.kind === 'rule' &&
+        heightOf(other) > widthOf(other) !== isUpright &&
+        overlapX(other, shape) > -TOUCHING &&
+        overlapY(other, shape) > -TOUCHING,
     );
-    return isCorner || !underline(blocks, shape);
+    return isCorner || !(isUpright ? bar(blocks, shape) : underline(blocks, shape));
   });
 }
 
@@ -46,15 +52,95 @@ function spans(shape: Shape, block: TextBlock): boolean {
   return isNear(shape.left, left, reach) && isNear(shape.right, block.frame.right - block.indentRight, reach);
 }
 
-function shade(paragraphs: TextBlock[], blocks: Block[], shape: Shape): boolean {
-  const inside = paragraphs.filter((block) => holdsCentreOf(shape, block));
-  if (!shape.fill || shape.stroke || inside.length === 0) return false;
+/** The blocks level with a shape, if they are plain paragraphs that lie within its height and can share borders. */
+function paragraphsAlong(blocks: Block[], shape: Shape): TextBlock[] {
+  const level = blocks.filter((block) => overlapY(block, shape) > heightOf(block) / 3);
+  const paragraphs = level.filter((block) => block.kind === 'paragraph');
+  const left = unionOf(paragraphs).left;
+  const fits = (block: TextBlock): boolean =>
+    !block.borders &&
+    !block.shading &&
+    !block.dropLines &&
+    !holdsOnlyPictures(block.lines[0]!) &&
+    !block.lines.some((line) => line.lost) &&
+    overlapY(block, shape) > heightOf(block) - block.style.size / 2 &&
+    (paragraphs.length === 1 ||
+      (!block.marker &&
+        (block.lines.length === 1 ||
+          block.align === 'centre' ||
+          (block.firstIndent >= 0 && isNear(block.left, left, 1)))));
+  return paragraphs.length === level.length && paragraphs.every(fits) ? paragraphs : [];
+}
+
+/** Word draws one border around neighbours only if their indents are equal. */
+function shareIndents(paragraphs: TextBlock[], left: number, right: number): void {
+  for (const block of paragraphs) {
+    if (block.align === 'left' && block.lines.length === 1 && !block.marker)
+      block.firstIndent = block.left - left;
+    if (!block.marker) block.indentLeft = left - block.frame.left - Math.min(0, block.firstIndent);
+    block.indentRight = block.frame.right - right;
+  }
+}
+
+const spaceFor = (room: number): number => Math.max(0, Math.min(MAX_BORDER_SPACE, Math.round(room)));
+
+/** A box around whole paragraphs becomes their shading and borders, so that it grows with them. */
+function frame(blocks: Block[], shape: Shape): boolean {
+  const inside = paragraphsAlong(blocks, shape);
+  const colour = shape.stroke ?? shape.fill;
+  if (
+    inside.length === 0 ||
+    !colour ||
+    colour === 'FFFFFF' ||
+    shape.cornerRadius ||
+    (shape.pen?.fill?.opacity ?? 1) < 1
+  )
+    return false;
   const text = unionOf(inside);
-  const slack = 0.6 * inside[0]!.style.size;
-  const isSnug = isNear(text.top, shape.top, slack) && isNear(text.bottom, shape.bottom, slack);
-  const isAlone = blocks.every((block) => overlapY(block, text) < 1 || inside.some((own) => own === block));
-  if (!isSnug || !isAlone || !inside.every((block) => spans(shape, block))) return false;
-  for (const block of inside) block.shading = shape.fill;
+  const room = { top: topOf(inside[0]!) - shape.top, bottom: shape.bottom - bottomOf(inside.at(-1)!) };
+  const [before, after] = [text.left - shape.left, shape.right - text.right];
+  const isFlushLeft = inside.some((block) => block.align === 'left' || block.align === 'justify');
+  const side = isFlushLeft ? before : Math.min(before, after, inside[0]!.style.size / 2);
+  if (Math.max(room.top, room.bottom, side) > MAX_BORDER_SPACE || Math.min(before, after) < -1) return false;
+  shareIndents(inside, shape.left + side, shape.right - Math.min(side, after));
+  const width = shape.stroke ? shape.strokeWidth : 0.25;
+  const border = (space: number) => ({ colour, width, space: spaceFor(space - width) });
+  const isSnug = !shape.stroke && Math.max(room.top, room.bottom, side) < 2.5;
+  for (const block of inside) {
+    block.shading = shape.fill ?? undefined;
+    if (isSnug) continue;
+    block.borders = {
+      top: border(room.top),
+      bottom: border(room.bottom),
+      left: border(side),
+      right: border(Math.min(side, after)),
+    };
+    block.openSides = (['top', 'bottom'] as const).filter((_, at) => block !== inside.at(-at));
+  }
+  return true;
+}
+
+/** A bar down the left of a quotation becomes its border. */
+function bar(blocks: Block[], shape: Shape): boolean {
+  const beside = paragraphsAlong(blocks, shape);
+  const text = unionOf(beside);
+  const gap = text.left - shape.right;
+  if (
+    beside.length === 0 ||
+    !shape.fill ||
+    gap < 0 ||
+    gap > MAX_BORDER_SPACE ||
+    heightOf(shape) > heightOf(text) + 2 * beside[0]!.style.size
+  )
+    return false;
+  if (
+    beside.some(
+      (block) => block.align === 'centre' || block.align === 'right' || !isNear(block.left, text.left, 1),
+    )
+  )
+    return false;
+  for (const block of beside)
+    block.borders = { left: { colour: shape.fill, width: widthOf(shape), space: spaceFor(gap) } };
   return true;
 }
 
@@ -72,7 +158,8 @@ function underline(blocks: Block[], rule: Shape): boolean {
     block?.kind !== 'paragraph' ||
     holdsOnlyPictures(block.lines[0]!) ||
     !rule.fill ||
-    block.borders?.[side]
+    block.borders?.[side] ||
+    block.openSides
   )
     return false;
   if (room[side] < -2 || room[side] > MAX_BORDER_SPACE || !spans(rule, block)) return false;

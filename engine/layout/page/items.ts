@@ -1,4 +1,4 @@
-import type { Box } from '../../geometry';
+import { type Box, heightOf, widthOf } from '../../geometry';
 import type { Figure } from '../figures/figure';
 import { wordsOfLines } from '../lines';
 import type { Line, MarkedWord } from '../model';
@@ -80,3 +80,7 @@ export function membersOf(rows: readonly Row[], from = 0, to = rows.length): Ite
   for (let at = from; at < to; at++) for (const item of rows[at]!.members) items.push(item);
   return items;
 }
+
+/** Stands for a picture when pages are compared. */
+export const sizeKeyOf = (box: Box): string =>
+  `[${Math.round(widthOf(box) / 4)} ${Math.round(heightOf(box) / 4)}]`;

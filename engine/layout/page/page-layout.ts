@@ -1,4 +1,4 @@
-import { type Box, centreY, heightOf, unionOf, widthOf } from '../../geometry';
+import { centreY, unionOf } from '../../geometry';
 import type { Shape } from '../../pdf/page-content';
 import type { Block, Float, PageNumber, PageSetup, RunningHead, RunningHeads } from '../blocks';
 import type { Frame } from '../model';
@@ -7,7 +7,7 @@ import { type BlockContext, sliceBlocks, slicesOf } from './column-blocks';
 import { decorate, joinStackedFills } from './decorations';
 import { anchorFloats, emptyBlock, pictureFloat, shapeFloats } from './floats';
 import { type Footnotes, referencesIn, takeFootnotes } from './footnotes';
-import { type Item, rowsOf, wordsIn, wordsOf } from './items';
+import { type Item, rowsOf, sizeKeyOf, wordsIn, wordsOf } from './items';
 import type { PreparedPage } from './prepare-page';
 import type { PageParts } from './running-heads';
 import { slantedFloats } from './slanted-text';
@@ -121,10 +121,8 @@ function runningHead(
   };
 }
 
-const sizeOf = (box: Box): string => `[${Math.round(widthOf(box) / 4)} ${Math.round(heightOf(box) / 4)}]`;
-
 function keyOf(item: Item): string {
-  if (item.kind === 'picture') return sizeOf(item);
+  if (item.kind === 'picture') return sizeKeyOf(item);
   return wordsOf(item)
     .map((word) => (word.marks?.pageNumber ? '#' : word.text))
     .join('');

@@ -4,7 +4,7 @@ import { lineOf, scriptOf } from '../lines';
 import { romanValue } from '../list-markers';
 import type { MarkedWord } from '../model';
 import { commonest, isNear, spreadOf } from '../statistics';
-import { type Item, linesIn, type Row, rowsOf, wordsIn, wordsOf } from './items';
+import { type Item, linesIn, type Row, rowsOf, sizeKeyOf, wordsIn, wordsOf } from './items';
 import type { PreparedPage } from './prepare-page';
 
 // Depths are shares of the page's height, from its top or bottom edge.
@@ -87,7 +87,7 @@ function edgeRows(rows: Row[], pageHeight: number, edge: Edge): EdgeRow[] {
 const NUMERAL = /\d{1,4}(?!.*\d)|^[ivxl]{1,6}$|^[IVXL]{1,6}$/;
 
 function patternOf(item: Item): string {
-  if (item.kind === 'picture') return `[${Math.round(widthOf(item) / 4)} ${Math.round(heightOf(item) / 4)}]`;
+  if (item.kind === 'picture') return sizeKeyOf(item);
   return wordsOf(item)
     .map((word) => word.text.replace(item.kind === 'text' ? NUMERAL : /\d+$/, '#'))
     .join('');

@@ -12,20 +12,20 @@ export const textBlockOf = (paragraph: Paragraph): TextBlock =>
 
 export const holdsOnlyPictures = ({ words }: Line): boolean => words.every((word) => word.marks?.picture);
 
+function borderRoom({ borders, openSides }: TextBlock, side: 'top' | 'bottom'): number {
+  const border = borders?.[side];
+  return border && !openSides?.includes(side) ? border.space + border.width : 0;
+}
+
 /** The top of a block's first line, or of its border, as a word processor sets it. */
 export function topOf(block: Block): number {
   if (block.kind === 'table' || holdsOnlyPictures(block.lines[0]!)) return block.top;
-  const border = block.borders?.top;
-  return block.lines[0]!.baseline - BASELINE * block.lineHeight - (border ? border.space + border.width : 0);
+  return block.lines[0]!.baseline - BASELINE * block.lineHeight - borderRoom(block, 'top');
 }
 
 export function heightInFlow(block: Block): number {
   if (block.kind === 'table' || holdsOnlyPictures(block.lines[0]!)) return heightOf(block);
-  const borders = [block.borders?.top, block.borders?.bottom];
-  return borders.reduce(
-    (sum, side) => sum + (side ? side.space + side.width : 0),
-    block.lines.length * block.lineHeight,
-  );
+  return borderRoom(block, 'top') + block.lines.length * block.lineHeight + borderRoom(block, 'bottom');
 }
 
 export const bottomOf = (block: Block): number => topOf(block) + heightInFlow(block);

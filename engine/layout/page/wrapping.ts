@@ -9,7 +9,7 @@ import { boxOf, type Item, linesIn, rowsOf } from './items';
 import { textBlockOf } from './stack';
 
 /** In points: the most that text is kept from something that it wraps around. */
-const MAX_WRAP_DISTANCE = 18;
+const MAX_WRAP_DISTANCE = 30;
 /** In ems of the text. */
 const LINE_GAP = 0.9;
 const MIN_INTRUSION = 2;
@@ -38,16 +38,15 @@ export function wrapDistance(box: Box, lines: Line[]): number | undefined {
 
 /** The lines as they would stand with nothing in their way, so that they read as lines of whole paragraphs. */
 export function withoutObstacles(lines: Line[], obstacles: Obstacle[], frame: Frame): Line[] {
+  if (obstacles.length === 0) return lines;
   return lines.map((line) => {
-    const obstacle = obstacles.find((box) => isBeside(line, box));
-    if (!obstacle) return line;
-    const isOnLeft = centreX(obstacle) < centreX(line);
-    const lost = obstacle.wrap + (isOnLeft ? obstacle.right - frame.left : frame.right - obstacle.left);
-    return {
-      ...(isOnLeft ? movedLine(line, -lost, 0) : line),
-      right: line.right + (isOnLeft ? 0 : lost),
-      lost,
-    };
+    let [onLeft, onRight] = [0, 0];
+    for (const box of obstacles.filter((obstacle) => isBeside(line, obstacle))) {
+      if (centreX(box) < centreX(line)) onLeft = Math.max(onLeft, box.right + box.wrap - frame.left);
+      else onRight = Math.max(onRight, frame.right - box.left + box.wrap);
+    }
+    if (onLeft + onRight === 0) return line;
+    return { ...movedLine(line, -onLeft, 0), right: line.right + onRight, lost: onLeft + onRight };
   });
 }
 

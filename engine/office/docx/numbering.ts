@@ -10,31 +10,42 @@ const LEVEL_STEP = 18;
 /** Bullets that every text font has; the others are set in Office's symbol font. */
 const COMMON_BULLET = /^[-–—•*+o·▪●○◦■□►]$/;
 
+interface Use {
+  id: number;
+  /** When it was first and last referred to. */
+  first: number;
+  last: number;
+}
+
 export class Numbering {
-  readonly #ids = new Map<List, number>();
+  readonly #uses = new Map<List, Use>();
+  #references = 0;
 
   constructor(readonly fonts: FontBook) {}
 
   idOf(list: List): number {
-    if (!this.#ids.has(list)) this.#ids.set(list, this.#ids.size + 1);
-    return this.#ids.get(list)!;
+    const use = this.#uses.get(list) ?? { id: this.#uses.size + 1, first: this.#references, last: 0 };
+    use.last = this.#references++;
+    this.#uses.set(list, use);
+    return use.id;
   }
 
   toXml(): string {
-    const definitions = new Map<string, number>();
+    const definitions = new Map<string, Use>();
     let abstracts = '';
     let instances = '';
-    for (const [list, id] of this.#ids) {
+    for (const [list, use] of this.#uses) {
       const levels = Array.from({ length: LEVELS }, (_, at) => this.#levelXml(levelAt(list, at), at)).join(
         '',
       );
-      // Lists that share a definition share its counters, which only bullets can afford.
-      const key = list.levels.every((level) => !level || level.format === 'bullet') ? levels : String(id);
-      if (!definitions.has(key)) {
-        definitions.set(key, id);
+      // Lists that share a definition share its counters, so one must end before the next begins.
+      const shared = definitions.get(levels);
+      const isReused = shared !== undefined && shared.last < use.first;
+      const id = isReused ? shared.id : use.id;
+      definitions.set(levels, { ...use, id });
+      if (!isReused)
         abstracts += `<w:abstractNum w:abstractNumId="${id}">${setting('multiLevelType', 'multilevel')}${levels}</w:abstractNum>`;
-      }
-      instances += `<w:num w:numId="${id}">${setting('abstractNumId', definitions.get(key)!)}</w:num>`;
+      instances += `<w:num w:numId="${use.id}">${setting('abstractNumId', id)}${isReused ? restartsXml(list) : ''}</w:num>`;
     }
     return `<w:numbering ${NAMESPACES}>${abstracts}${instances}</w:numbering>`;
   }
@@ -67,4 +78,14 @@ function levelAt({ levels }: List, at: number): ListLevel {
     hanging: LEVEL_STEP,
     separator: 'tab',
   };
+}
+
+function restartsXml({ levels }: List): string {
+  return levels
+    .map((level, at) =>
+      level && level.format !== 'bullet'
+        ? `<w:lvlOverride w:ilvl="${at}">${setting('startOverride', level.start)}</w:lvlOverride>`
+        : '',
+    )
+    .join('');
 }

@@ -41,6 +41,7 @@ export function paragraphXml(block: TextBlock, context: Context, nesting: Nestin
   const { list, dropLines } = block;
 
   let xml = style.id === 'Normal' ? '' : setting('pStyle', style.id);
+  if (block.isStranded) xml += setting('keepNext', 0);
   if (block.breakBefore === 'page') xml += '<w:pageBreakBefore/>';
   if (dropLines)
     xml += `<w:framePr w:dropCap="drop" w:lines="${dropLines}" w:wrap="around" w:vAnchor="text" w:hAnchor="text"/>`;

@@ -1,4 +1,4 @@
-import { PDFString } from '@cantoo/pdf-lib';
+import { PDFString, rgb } from '@cantoo/pdf-lib';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { validationErrors } from '#testing/office';
@@ -129,13 +129,30 @@ describe('structure', () => {
     for (const number of [7, 8, 9]) {
       if (number > 7) pdf.newPage();
       pdf.text('River Trust', 40, { size: 9 });
-      pdf.paragraph(prose(60, number)).text(`Page ${number}`, 810, { size: 9 });
+      pdf.paragraph(prose(60, number)).text(`- ${number} -`, 810, { size: 9 });
     }
     const { paragraphs, body, xml } = await pdf.toWord();
     expect(paragraphs).toHaveLength(3);
     expect(textsOf(paragraphsOf(xml('word/header1.xml')))).toEqual(['River Trust']);
-    expect(xml('word/footer2.xml')).toMatch(/Page .*<w:fldSimple w:instr=" PAGE ">/);
+    expect(xml('word/footer2.xml')).toMatch(/>- <.*<w:fldSimple w:instr=" PAGE ">.*> -</);
     expect(body).toContain('<w:pgNumType w:start="7"/>');
+  });
+
+  it('makes a padded box the borders and shading of its paragraph, so that it grows with the text', async () => {
+    const pdf = await Typesetter.create();
+    pdf.paragraph(prose(50), { spaceAfter: 20 });
+    pdf.page.drawRectangle({
+      x: PAGE.left,
+      y: PAGE.height - pdf.y - 26,
+      width: PAGE.right - PAGE.left,
+      height: 44,
+      color: rgb(1, 1, 0.8),
+    });
+    const { paragraphs, body } = await pdf
+      .paragraph(prose(24, 1), { x: PAGE.left + 8, right: PAGE.right - 8 })
+      .toWord();
+    expect(paragraphs[1]!.xml).toMatch(/<w:pBdr>.*<w:shd [^>]*w:fill="FFFFCC"/);
+    expect(body).not.toContain('<wp:anchor');
   });
 
   it('carries a table over a page end, and repeats its header', async () => {

@@ -1,6 +1,6 @@
 import { type Box, overlapX, unionOf } from '../../../geometry';
 import { type Column, holdsValues, linesUp, meets } from '../columns';
-import { coverage, FULL_RAIL, type Rule } from '../survey/rules';
+import { coverage, FULL_RAIL, type Rule, rulesBetween } from '../survey/rules';
 import { isValue, railsBetween, type Strip } from '../survey/strips';
 
 /** The page as the search for tables without a grid sees it. */
@@ -25,7 +25,7 @@ export const MAX_LEAP = 5.5;
 /** In ems: the widest spacing of the lines of a wrapped cell or heading. */
 export const MAX_LEADING = 1.6;
 /** The most lines without columns, such as wrapped text and subheadings, between two with them. */
-export const MAX_LOOSE_LINES = 8;
+export const MAX_LOOSE_LINES = 12;
 
 export const extentOf = ({ columns }: Growth): Box => ({
   left: columns[0]!.left,
@@ -82,4 +82,9 @@ export function isBlocked(growth: Growth, a: Strip, b: Strip): boolean {
   return growth.obstacles.some(
     (box) => box.top < bottom - a.size / 2 && box.bottom > top + a.size / 2 && overlapX(box, extent) > a.size,
   );
+}
+
+export function hasRail(growth: Growth, low: number, high: number): boolean {
+  const { left, right } = extentOf(growth);
+  return coverage(rulesBetween(growth.rails, low, high), left, right) > FULL_RAIL;
 }

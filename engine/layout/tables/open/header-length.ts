@@ -44,9 +44,14 @@ function lengthAboveRail(strips: Strip[], rails: Rule[]): number {
   const length =
     strips.slice(0, MAX_HEADER_LINES).findIndex((_, index) => index >= named && isRailedBelow(index)) + 1;
   const [above, all] = [countOf(strips.slice(0, length), isRecord), countOf(strips, isRecord)];
-  const rulesEveryRow = isRailedBelow(length);
+  const rulesEveryRow =
+    countOf(strips, (_, index) => isRailedBelow(index)) > Math.max(2, (all || strips.length) / 3);
   if (above === 0) return all > 0 || !rulesEveryRow || standsOut(strips) ? length : 0;
-  const namesByNumber = above === 1 && all > 3 && (length > 1 || !rulesEveryRow);
+  const namesByNumber =
+    above === 1 &&
+    all > 3 &&
+    (!rulesEveryRow ||
+      (length > 1 && isRecord(strips[length - 1]!) && strips[0]!.left > left + strips[0]!.size));
   return namesByNumber ? length : 0;
 }
 

@@ -9,6 +9,7 @@ import {
   extentOf,
   fitOf,
   type Growth,
+  hasRail,
   isBlocked,
   isRailed,
   MAX_LEADING,
@@ -36,11 +37,6 @@ export function withTail(growth: Growth, last: number): number {
   return end;
 }
 
-function hasRail(growth: Growth, low: number, high: number): boolean {
-  const { left, right } = extentOf(growth);
-  return coverage(rulesBetween(growth.rails, low, high), left, right) > FULL_RAIL;
-}
-
 /** Adds the upper lines of the header, which follow the columns only loosely. */
 export function withHeader(growth: Growth, first: number): number {
   let start = first;
@@ -65,7 +61,12 @@ function extendsHeader(growth: Growth, index: number): boolean {
     FULL_RAIL;
   if (isRailed(growth, strip, below)) {
     const { crossing, aligned } = fitOf(growth, strip);
-    const namesColumns = phrases.length > 1 && crossing === 0 && aligned > columns.length / 2;
+    const namesColumns =
+      fitOf(growth, below).headings === 0 &&
+      !below.phrases.at(-1)!.style.bold &&
+      phrases.length > 1 &&
+      crossing === 0 &&
+      aligned > columns.length / 2;
     return (
       pitch < MAX_STEP &&
       (namesColumns || (isBoxedIn && (clearsLabels || (phrases.length > 2 && crossing === 0))))

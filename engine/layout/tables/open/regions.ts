@@ -11,6 +11,7 @@ import {
   type Field,
   fitOf,
   type Growth,
+  hasRail,
   isBlocked,
   MAX_LEADING,
   MAX_LEAP,
@@ -19,11 +20,14 @@ import {
 } from './growth';
 import { withHeader, withTail } from './region-ends';
 
+/** How many lines below a seed the line that matches it may be. */
+const SEED_REACH = 5;
+
 /** The strips to grow tables from, likeliest first: those that line up with a strip close below. */
 export function seedsOf(strips: Strip[]): Strip[] {
   const scoreOf = ({ phrases, size }: Strip, index: number): number => {
     if (phrases.length < 2 || (phrases.length === 2 && isListItem(phrases))) return 0;
-    const others = strips.slice(Math.max(0, index - 1), index + 1 + MAX_LOOSE_LINES / 2);
+    const others = strips.slice(Math.max(0, index - 1), index + 1 + SEED_REACH);
     let best = 0;
     for (const other of others) {
       if (other.phrases === phrases || other.phrases.length < 2) continue;
@@ -49,7 +53,8 @@ export function growRegion(field: Field, seed: Strip): Strip[] {
   absorb(growth, seed);
   const start = field.strips.indexOf(seed);
   const last = withTail(growth, walk(growth, start, 1));
-  const first = withHeader(growth, walk(growth, start, -1));
+  const { headings, amounts } = fitOf(growth, seed);
+  const first = withHeader(growth, headings > amounts ? start : walk(growth, start, -1));
   return field.strips.slice(first, last + 1);
 }
 
@@ -79,6 +84,7 @@ function walk(growth: Growth, start: number, step: 1 | -1): number {
     if (isHeading && step < 0 && !isAmidRecords(growth, index))
       return isHeader(growth, strip, index) ? index : reached;
     if (step < 0 && amounts === 0 && aligned > 1 && isEmphasised(strip, growth)) return index;
+    if (step > 0 && isWiderHeader(strip, growth)) break;
     if (isHeading && step > 0 && startsAnotherTable(growth, index, reached, usual)) break;
 
     const opensColumns = aligned > 0 && newValues > 0 && aligned + newValues === strip.phrases.length;
@@ -115,6 +121,12 @@ function isAmidRecords(growth: Growth, index: number): boolean {
 const isEmphasised = ({ phrases }: Strip, { columns }: Growth): boolean =>
   phrases.every((phrase) => phrase.style.bold) &&
   !columns.at(-1)!.phrases.some((phrase) => phrase.style.bold);
+
+/** The header of an invoice's items, say, below the block with its number and date. */
+const isWiderHeader = (strip: Strip, growth: Growth): boolean =>
+  strip.phrases.length > Math.max(2, growth.columns.length) &&
+  !strip.phrases.some(isValue) &&
+  (isEmphasised(strip, growth) || hasRail(growth, strip.baseline, strip.baseline + strip.size));
 
 function isHeader(growth: Growth, strip: Strip, index: number): boolean {
   const extent = extentOf(growth);

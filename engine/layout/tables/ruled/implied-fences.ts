@@ -1,5 +1,5 @@
 import { centreX, centreY, widthOf } from '../../../geometry';
-import { type Column, columnsOf, holdsValues } from '../columns';
+import { type Column, columnsOf, holdsValues, meets } from '../columns';
 import { rowsOf } from '../rows';
 import { countOf, shareOf } from '../shares';
 import { slotAt } from '../sorted';
@@ -76,9 +76,10 @@ export function withImpliedRows(
     const columns = columnsIn(band, xs);
     if (columns.length < 2 || (keepDrawnCells && isDrawnByCell(columns, order))) return [band];
     const isHeader = index === 0 && filled > 1 && band.length < strips.length / 2;
-    if (isHeader || !(holdsRecords(band, columns) || (filled <= 3 && holdsShortLines(band, columns, xs))))
-      return [band];
-    return rowsOf(band, columns, order, () => false);
+    const hasRecords = holdsRecords(band, columns);
+    if (isHeader || (!hasRecords && filled > 3)) return [band];
+    const found = rowsOf(band, columns, order, () => false);
+    return hasRecords || areRowsOfWords(found, columns) ? found : [band];
   });
   // Where most records have a rule of their own, two lines in one band are two lines of a cell.
   const isMostlyRuled = filled > 4 && countOf(parted, (band) => band.length > 1) < filled / 3;
@@ -152,15 +153,12 @@ function holdsRecords(band: Strip[], columns: Column[]): boolean {
   return Math.max(...stacks.slice(1)) >= (hasProse ? Math.max(3, band.length / 2) : 2) || stacks[0]! >= 3;
 }
 
-/** Every column has a line on nearly every strip, and those lines end well before they must. */
-function holdsShortLines(band: Strip[], columns: Column[], xs: number[]): boolean {
-  const isShort = (phrase: Phrase) => {
-    const slot = slotAt(xs, centreX(phrase));
-    return widthOf(phrase) < 0.75 * (xs[slot + 1]! - xs[slot]!) && !startsInLowerCase(phrase.text);
-  };
-  return (
-    band.length >= 4 &&
-    columns.every(({ phrases }) => phrases.length >= 0.8 * band.length) &&
-    shareOf(phrasesOf(band), isShort) > 0.7
-  );
+/** In a table of words: many complete rows, and a column whose lines end well before they must. */
+function areRowsOfWords(rows: Strip[][], columns: Column[]): boolean {
+  const isTerse = ({ left, right, phrases }: Column) =>
+    shareOf(phrases, (phrase) => widthOf(phrase) < 0.8 * (right - left) && !startsInLowerCase(phrase.text)) >
+    0.7;
+  const isComplete = (row: Strip[]) =>
+    columns.every((column) => phrasesOf(row).some((phrase) => meets(column, phrase)));
+  return rows.length >= 4 && shareOf(rows, isComplete) >= 0.8 && columns.some(isTerse);
 }

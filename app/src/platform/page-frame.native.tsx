@@ -39,7 +39,8 @@ export const PageFrame: PageFrameComponent = ({ ref, html, title, onMessage, onG
       textZoom={100}
       minimumFontSize={1}
       contentInsetAdjustmentBehavior="never"
-      decelerationRate="normal"
+      // iOS's normal rate, as a number: Android's view is handed this unconverted, and a name ends the app.
+      decelerationRate={0.998}
     />
   );
 };

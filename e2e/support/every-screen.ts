@@ -44,10 +44,12 @@ export async function visitEveryScreen(app: App, look: (name: string) => Promise
 
   await app.tab('Tools');
   await look('Tools');
-  for (const title of ['Compress', 'Organise pages']) {
-    await tool(title, choosePdf);
-    await app.tap('Back');
-  }
+  await tool('Compress', choosePdf);
+  await app.tap('Back');
+  await tool('Organise pages', () =>
+    choosePdf().then(() => app.page.getByTestId('preview').nth(1).waitFor()),
+  );
+  await app.tap('Back');
   await tool('Convert', choosePdf);
   await app.tap('Convert on this phone');
   await app.button('Convert another').waitFor();

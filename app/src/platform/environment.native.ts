@@ -1,4 +1,4 @@
-import { BackHandler, Platform } from 'react-native';
+import { Appearance, BackHandler, Platform } from 'react-native';
 import { ownUri } from '@/storage/own-uri';
 import type { Environment } from './environment.types';
 import { nativeUri } from './native-uri';
@@ -11,6 +11,7 @@ export const environment: Environment = {
       : undefined,
   ownServerUrl: '',
   textScale: 1,
+  applyTheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
   keepStorage: async () => undefined,
 
   onDismissRequest(dismiss) {

@@ -6,6 +6,8 @@ export interface Environment {
   ownServerUrl: string;
   /** The user's text size, where the platform does not apply it by itself. */
   textScale: number;
+  /** Makes what the platform draws, such as the keyboard and selections, follow the chosen theme. */
+  applyTheme(theme: 'system' | 'light' | 'dark'): void;
   /** Asks the platform not to clear the app's files when it runs short of space. */
   keepStorage(): Promise<void>;
   /** Android's back button, or Escape. The latest listener is asked first. Returns how to stop. */

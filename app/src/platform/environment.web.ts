@@ -11,6 +11,10 @@ export const environment: Environment = {
   ownServerUrl: window.location.origin,
   textScale: Number.parseFloat(getComputedStyle(document.documentElement).fontSize) / DEFAULT_FONT_PIXELS,
 
+  applyTheme(theme) {
+    document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;
+  },
+
   async keepStorage() {
     await navigator.storage.persist();
   },

@@ -50,7 +50,7 @@ export const DocumentRow = memo(function DocumentRow({
       >
         <DocumentThumbnail document={document} />
         <View style={styles.texts}>
-          <Text testID="document-name" variant="strong" numberOfLines={2}>
+          <Text testID="document-name" variant="strong" numberOfLines={2} style={styles.name}>
             {name}
           </Text>
           <Text variant="detail" colour="muted" numberOfLines={2}>
@@ -97,6 +97,8 @@ const styles = StyleSheet.create({
     borderBottomWidth: StyleSheet.hairlineWidth,
   },
   main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.m, paddingVertical: space.m },
+  // A right-to-left name would otherwise stand apart from its size and date.
+  name: { textAlign: 'left' },
   texts: { flex: 1, gap: 2 },
   actions: { flexDirection: 'row', marginRight: -space.m },
 });

@@ -7,8 +7,7 @@ import { files } from '@/platform/files';
 import { type IncomingFile, pickFiles } from '@/platform/pick-files';
 import { reportError } from '@/platform/report-error';
 import { newDraftUri } from '@/storage/drafts';
-import { countOf } from '@/ui/format';
-import { showError, showToast } from '@/ui/toast';
+import { showError } from '@/ui/toast';
 import { notDeleted } from './documents';
 import { safeStem, stemOf } from './file-names';
 import { addDocument, infoOf } from './own-documents';
@@ -65,8 +64,6 @@ export async function importPdf({ uri, name }: IncomingFile): Promise<Document> 
 export async function importPdfs(incoming: IncomingFile[]): Promise<Document[]> {
   const imported: Document[] = [];
   for (const file of incoming) await importPdf(file).then((document) => imported.push(document), showError);
-  if (incoming.length > 1 && imported.length === incoming.length)
-    showToast(`Added ${countOf(imported.length, 'PDF')}`);
   return imported;
 }
 

@@ -8,6 +8,7 @@ import { type ReactNode, useEffect } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { queryClient } from '@/db/query-client';
+import { environment } from '@/platform/environment';
 import { reportError } from '@/platform/report-error';
 import { OverlayHost } from '@/ui/overlays';
 import { PALETTES, type Scheme, SchemeContext, TITLE_FONT, useColours } from '@/ui/theme';
@@ -58,6 +59,8 @@ function Screens(): ReactNode {
 
 export function RootLayout(): ReactNode {
   const scheme = useChosenScheme();
+  const theme = useSettings((settings) => settings.theme);
+  useEffect(() => environment.applyTheme(theme), [theme]);
   return (
     <SchemeContext value={scheme}>
       <QueryClientProvider client={queryClient}>

@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon } from '@/ui/icon';
 import { Screen } from '@/ui/screen';
 import { TEXT_STYLES, Text } from '@/ui/text';
 import { radius, space, useColours } from '@/ui/theme';
-import { Touchable } from '@/ui/touchable';
 import { TOOLS } from './tools';
 
 export function ToolsScreen(): ReactNode {
@@ -14,20 +13,27 @@ export function ToolsScreen(): ReactNode {
     <Screen tab title="Tools">
       <View style={styles.grid}>
         {TOOLS.map(({ title, detail, icon, route }) => (
-          <Touchable
-            key={title}
-            aria-label={title}
-            onPress={() => router.push(route)}
-            style={[styles.tile, { backgroundColor: colours.surface, borderColor: colours.rule }]}
-          >
-            <Icon glyph={icon} colour="accent" size={30} />
-            <Text variant="title" style={styles.title}>
-              {title}
-            </Text>
-            <Text variant="detail" colour="muted">
-              {detail}
-            </Text>
-          </Touchable>
+          <View key={title} style={[styles.tile, { borderColor: colours.rule }]}>
+            {/* Behind the words, so that the button's name is the title alone. */}
+            <Pressable
+              role="button"
+              aria-label={title}
+              onPress={() => router.push(route)}
+              style={({ pressed }) => [
+                StyleSheet.absoluteFill,
+                { backgroundColor: pressed ? colours.accentSoft : colours.surface },
+              ]}
+            />
+            <View style={styles.words}>
+              <Icon glyph={icon} colour="accent" size={30} />
+              <Text aria-hidden variant="title" style={styles.title}>
+                {title}
+              </Text>
+              <Text variant="detail" colour="muted">
+                {detail}
+              </Text>
+            </View>
+          </View>
         ))}
       </View>
     </Screen>
@@ -42,9 +48,10 @@ const styles = StyleSheet.create({
     flexBasis: '40%',
     flexGrow: 1,
     minWidth: 7 * TITLE_SIZE,
-    padding: space.l,
+    overflow: 'hidden',
     borderWidth: 1,
     borderRadius: radius.control,
   },
+  words: { padding: space.l, pointerEvents: 'none' },
   title: { marginTop: space.l, fontSize: TITLE_SIZE },
 });

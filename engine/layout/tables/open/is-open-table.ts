@@ -33,7 +33,7 @@ export function isOpenTable(table: OpenTable, page: PageContent, pageRails: Rule
   const records = rows.filter((row) => phrasesOf(row).length > 1);
   if (records.length === 0 || columns.length < 2 || isChart(table, page) || isContents(table)) return false;
   const rails = railsAcross(table, pageRails);
-  if (rails < 2 && (isNotation(table) || !isRegular(table))) return false;
+  if (rails < 2 && (isNotation(table) || !isRegular(table, rails))) return false;
 
   const isLabel = ({ text }: Phrase) => isListLabel(text) || isBullet(text[0]!);
   const isList = shareOf(columns[0]!.phrases, isLabel) > 0.7 && !holdsValues(columns[1]!);
@@ -78,12 +78,13 @@ function isTableOfWords({ rows }: OpenTable, { records, solid, rails, hasHeader 
 }
 
 /** With no rules to vouch for it, its text must keep to its columns, and most lines must use them. */
-function isRegular({ header, rows, columns }: OpenTable): boolean {
+function isRegular({ header, rows, columns }: OpenTable, rails: number): boolean {
   const strips = rows.flat();
   const parted = strips.filter((strip) => strip.phrases.length > 1);
   if (sumOf(columns, (column) => column.phrases.length) < 0.8 * phrasesOf(parted).length) return false;
   if (columns.slice(1).some((column) => shareOf(column.phrases, isAmount) > 0.5)) return true;
-  if (header.length > 0) return parted.length > strips.length / 2;
+  if (header.length > 0)
+    return parted.length > strips.length / (rails > 0 && columns.length > 2 && rows.length > 3 ? 4 : 2);
   return parted.length > Math.max(3, 0.6 * strips.length) && !columns.some(countsLines);
 }
 

@@ -107,7 +107,7 @@ function tiersOf(header: Strip[], columns: Fence[]): Fence[] {
       const slot = slotAt(walls, centreX(heading));
       const [from = 0, to = 0] = walls.slice(slot);
       const isInBox = (phrase: Phrase) => phrase.left > from - 1 && phrase.right < to + 1;
-      const spansColumns = columns.some((fence) => fence.implied && fence.at > from && fence.at < to);
+      const spansColumns = columns.some((fence) => fence.at > from && fence.at < to);
       return spansColumns && countOf(upper.phrases, isInBox) === 1 && countOf(lower.phrases, isInBox) > 1
         ? [{ from, to }]
         : [];

@@ -37,7 +37,7 @@ export interface Strip extends Box {
 /** In ems: wider than a space, in ordinary type and in a typewriter's. */
 const PHRASE_GAP = 0.62;
 const TYPEWRITER_GAP = 0.95;
-/** In ems: on a line whose spaces are drawn, a gap without one parts cells sooner. */
+/** In ems: in text whose spaces are drawn, a gap without one parts cells sooner. */
 const UNDRAWN_GAP = 0.45;
 /** In ems: a drawn space, stretched to justify or doubled after a full stop. */
 const STRETCHED_SPACE = 1.1;
@@ -99,19 +99,20 @@ export const railsBetween = (rails: Rule[], upper: Strip, lower: Strip): Rule[] 
 
 /** Cuts upright words into strips. Leaders and typed lines are set aside as ornaments. */
 export function stripsOf(words: Word[], posts: Rule[], ornaments: Set<Word>): Strip[] {
+  const drawsSpaces = words.some((word) => word.spaceAfter);
   const bars = words.filter((word) => word.style.monospace && /^[|│║]$/.test(word.text));
   for (const typedPost of clusters(bars, (bar) => bar.left, 1)) {
     if (typedPost.length > 2) for (const bar of typedPost) ornaments.add(bar);
   }
   return groupLines(words.filter((word) => word.angle === 0))
-    .map((line) => phrasesIn(line, posts, ornaments))
+    .map((line) => phrasesIn(line, posts, ornaments, drawsSpaces))
     .filter((phrases) => phrases.length > 0)
     .map(stripOf);
 }
 
-function phrasesIn({ words }: Line, posts: Rule[], ornaments: Set<Word>): Phrase[] {
+function phrasesIn({ words }: Line, posts: Rule[], ornaments: Set<Word>, drawsSpaces: boolean): Phrase[] {
   const phrases: Phrase[] = [];
-  const drawsSpaces = words.some((word) => word.spaceAfter);
+
   let run: Word[] = [];
   const close = () => {
     if (run.length > 0) phrases.push(...partNumbers(run).map(phraseOf));

@@ -109,7 +109,7 @@ async function convertDocument(
   });
   await office.finish(name.replace(/\.pdf$/i, ''));
 
-  const { missing, judged } = await check.run(await output.reopen());
+  const { missing, judged } = await check.run(await output.reopen(), office.mediaSpans);
   if (missing.length > Math.max(1, judged / 2)) {
     throw new EngineError(
       'check-failed',

@@ -1,6 +1,7 @@
 import { Unzip, UnzipInflate } from 'fflate';
 import type { ByteSource } from '../host';
 import type { PageContent, Word } from '../pdf/page-content';
+import type { Span } from './ooxml/office-package';
 
 /** A run of letters, or one letter of a script that is written without spaces. */
 const TOKEN =
@@ -31,9 +32,9 @@ export class TextCheck {
   }
 
   /** The indexes of the pages whose text is missing from `file`, and how many pages could be judged. */
-  async run(file: ByteSource): Promise<{ missing: number[]; judged: number }> {
+  async run(file: ByteSource, mediaSpans: Span[] = []): Promise<{ missing: number[]; judged: number }> {
     const unseen = new Set([...this.#samples.values()].flatMap((tokens) => [...tokens]));
-    await readText(file, (text) => {
+    await readText(file, mediaSpans, (text) => {
       for (const token of text.match(TOKEN) ?? []) unseen.delete(token);
     });
     const judged = [...this.#samples].filter(([, tokens]) => tokens.size >= MIN_SAMPLES);
@@ -45,7 +46,7 @@ export class TextCheck {
 }
 
 /** Unzips every XML part, a chunk at a time, and passes on its text without the markup. */
-async function readText(file: ByteSource, onText: (text: string) => void): Promise<void> {
+async function readText(file: ByteSource, skipped: Span[], onText: (text: string) => void): Promise<void> {
   const unzip = new Unzip((entry) => {
     const decoder = new TextDecoder();
     let rest = '';
@@ -60,7 +61,12 @@ async function readText(file: ByteSource, onText: (text: string) => void): Promi
     entry.start();
   });
   unzip.register(UnzipInflate);
-  for (let position = 0; position < file.size; position += CHUNK_BYTES) {
-    unzip.push(await file.read(position, CHUNK_BYTES), position + CHUNK_BYTES >= file.size);
+  let position = 0;
+  for (const [start, end] of [...skipped, [file.size, file.size] as const]) {
+    for (; position < start; position += CHUNK_BYTES) {
+      unzip.push(await file.read(position, Math.min(CHUNK_BYTES, start - position)));
+    }
+    position = end;
   }
+  unzip.push(new Uint8Array(), true);
 }

@@ -97,16 +97,23 @@ function splitBetweenBoxes(line: Line, { order }: Surroundings): Line[] {
 /** Puts each stack under the nearest one above it, where `belongs` agrees and nothing else hangs there. */
 function pileUp(stacks: Stack[], belongs: (upper: Stack, lower: Stack) => boolean): Stack[] {
   const piles: Stack[] = [];
+  let open: Stack[] = [];
   for (const lower of stacks.toSorted((a, b) => a.lines[0]!.baseline - b.lines[0]!.baseline)) {
     const first = lower.lines[0]!;
     let nearest: Stack | undefined;
-    for (const pile of piles) {
+    open = open.filter(
+      (pile) => first.baseline - pile.bottom < PITCH.listed * Math.max(first.size, pile.lines.at(-1)!.size),
+    );
+    for (const pile of open) {
       if (overlapX(pile, lower) > 0 && pile.bottom > (nearest?.bottom ?? -Infinity)) nearest = pile;
     }
     const isBelow = nearest && first.baseline - nearest.lines.at(-1)!.baseline > 0.6 * first.size;
     if (nearest && isBelow && belongs(nearest, lower)) {
       Object.assign(nearest, unionOf([nearest, lower])).lines.push(...lower.lines);
-    } else piles.push(stackOf([...lower.lines], lower.holder));
+    } else {
+      piles.push(stackOf([...lower.lines], lower.holder));
+      open.push(piles.at(-1)!);
+    }
   }
   return piles;
 }

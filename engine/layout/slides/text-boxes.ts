@@ -18,6 +18,9 @@ const SPARE_WIDTH = 0.12;
 const SPACE = 0.25;
 const WRAP_DOUBT = 2;
 
+/** A page of more boxes is a map of labels, and measuring each against all the others would take long. */
+const MAX_MEASURED_BOXES = 500;
+
 /** One text box for each block of the page's words. */
 export function findTextBoxes(page: PageContent): SlideItem[] {
   return [...new Set(page.words.map(({ angle }) => angle))].flatMap((angle) => {
@@ -39,7 +42,10 @@ export function findTextBoxes(page: PageContent): SlideItem[] {
     return boxes.map((stack) => {
       const role = roles.get(stack);
       const wrapsAnyway = role === 'title' && stack.lines.length > 1;
-      const room = angle === 0 && !wrapsAnyway ? roomOf(stack, boxes, page) : stack;
+      const room =
+        angle === 0 && !wrapsAnyway && boxes.length <= MAX_MEASURED_BOXES
+          ? roomOf(stack, boxes, page)
+          : stack;
       const own = stack.lines.flatMap((line) => line.words);
       const box = { ...setText(stack.lines, room), role, angle, vertical: own.some((word) => word.upright) };
       return { kind: 'text', box, z: own.reduce((top, word) => Math.max(top, word.z), 0) };

@@ -14,6 +14,8 @@ const BATCH_CHARACTERS = 256 * 1024;
 
 const encoder = new TextEncoder();
 
+export type Span = [start: number, end: number];
+
 /** An XML part that is written piece by piece. It waits, compressed, in memory until it is closed. */
 export interface OpenPart {
   write(xml: string): void;
@@ -27,12 +29,15 @@ export interface OpenPart {
  * `wordprocessingml.styles`. The XML declaration is added here.
  */
 export class OfficePackage {
+  /** Where the pictures lie in the file, in order. */
+  readonly mediaSpans: Span[] = [];
   readonly #relationships = new Map<string, Relationships>();
   readonly #overrides: string[] = [];
   readonly #chunks: Uint8Array[] = [];
   readonly #zip = new Zip((error, chunk) => {
     if (error) throw error;
     this.#chunks.push(chunk);
+    this.#bytes += chunk.length;
   });
   #writing: Promise<void> = Promise.resolve();
   #bytes = 0;
@@ -71,8 +76,10 @@ export class OfficePackage {
   /** `path` ends in .png or .jpeg. */
   addMedia(path: string, bytes: Uint8Array): Promise<void> {
     const entry = new ZipPassThrough(path);
+    const start = this.#bytes;
     this.#zip.add(entry);
     entry.push(bytes, true);
+    this.mediaSpans.push([start, this.#bytes]);
     return this.#flushEntry();
   }
 
@@ -143,7 +150,6 @@ export class OfficePackage {
     const chunks = this.#chunks.splice(0);
     this.#writing = this.#writing.then(async () => {
       for (const chunk of chunks) {
-        this.#bytes += chunk.length;
         if (this.#bytes > MAX_PACKAGE_BYTES || this.#entries > MAX_ENTRIES) {
           const reason =
             'The result is more than one Office file can hold. Split the PDF and convert the parts';

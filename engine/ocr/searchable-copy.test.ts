@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { degrees, PDFDocument } from '@cantoo/pdf-lib';
+import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { expect, test } from 'vitest';
 import { nodeHost } from '#server/node-host/node-host';
 import { packageFile } from '#server/node-host/package-file';
@@ -111,6 +112,26 @@ test('words in any script, and PDF syntax among them, stay text', async () => {
   const source = memorySource('blank.pdf', await textPdf(['']));
   await writeSearchableCopy({ source }, [{ index: 0, turn: 0, lines }], output, testTask());
   expect(readBack(output.bytes()).texts()).toEqual([texts.join(' ')]);
+});
+
+test('a sloping line is one line to PDF.js', async () => {
+  const words = ['ill', 'mammoth', 'will'].map((text, i) => ({
+    text,
+    x: 50 + 50 * i,
+    y: 400 + i,
+    width: 44,
+  }));
+  const output = memoryOutput('copy.pdf');
+  const source = memorySource('blank.pdf', await textPdf(['']));
+  await writeSearchableCopy(
+    { source },
+    [{ index: 0, turn: 0, lines: [{ size: 12, angle: 0.02, words }] }],
+    output,
+    testTask(),
+  );
+  const page = await (await getDocument({ data: output.bytes() }).promise).getPage(1);
+  const items = (await page.getTextContent()).items.filter((item) => 'str' in item);
+  expect(items.map(({ str, hasEOL }) => (hasEOL ? `${str}\n` : str)).join('')).toBe('ill mammoth will');
 });
 
 test('cancelling stops the reading', async () => {

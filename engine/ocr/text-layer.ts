@@ -6,6 +6,7 @@ import { GLYPH_WIDTH, hexOf, registerInvisibleFont } from './invisible-font';
 import type { PageText, TextLine } from './page-text';
 
 const INVISIBLE = 3;
+const QUARTER_TURN = Math.PI / 2;
 /** Readers join words that are closer than this share of the font size, as an overhanging f makes them. */
 const LEAST_SPACE = 0.22;
 const UNSPACED_SCRIPT = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}]$/u;
@@ -45,25 +46,29 @@ function addFont(page: PDFDict, font: PDFRef): PDFName {
   return name;
 }
 
-/** Stretches each word to the width of its picture. Moves are in font sizes along the baseline. */
+/**
+ * Stretches each word to the width of its picture. A sloping line is drawn level, a word at a time, because
+ * PDF.js takes every stretched word of a slanted line for a new line.
+ */
 function drawLine({ size, angle, words }: TextLine, encode: (text: string) => string): string {
-  const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
+  const quarters = Math.round(angle / QUARTER_TURN) * QUARTER_TURN;
+  const [cos, sin] = [Math.round(Math.cos(quarters)), Math.round(Math.sin(quarters))];
   const [first] = words;
   if (!first) return '';
   const matrix = [cos * size, sin * size, -sin * size, cos * size, first.x, first.y];
-  let reached = 0;
-  const drawn = words.map(({ text, x, y, width }, at) => {
-    const next = words[at + 1];
+  // In whole hundredths of the font size, so that rounding does not add up along the line.
+  const places = words.map(({ x, y }) => ({
+    along: Math.round((100 * ((x - first.x) * cos + (y - first.y) * sin)) / size),
+    up: Math.round((100 * ((y - first.y) * cos - (x - first.x) * sin)) / size),
+  }));
+  const drawn = words.map(({ text, width }, at) => {
+    const [place, before, next] = [places[at]!, places[at - 1] ?? places[0]!, places[at + 1]];
     const isSpaced = !UNSPACED_SCRIPT.test(text);
-    const room = next && isSpaced ? Math.hypot(next.x - x, next.y - y) - LEAST_SPACE * size : width;
-    const hundredths = Math.round((100 * ((x - first.x) * cos + (y - first.y) * sin)) / size);
-    const move = (hundredths - reached) / 100;
-    reached = hundredths;
-    const stretch = Math.max(
-      1,
-      Math.round((100 * Math.min(width, room)) / ((Array.from(text).length * size * GLYPH_WIDTH) / 1000)),
-    );
-    return `${move} 0 Td ${stretch} Tz<${encode(isSpaced ? `${text} ` : text)}>Tj`;
+    const room = next && isSpaced ? Math.abs(next.along - place.along) / 100 - LEAST_SPACE : Infinity;
+    const natural = (Array.from(text).length * GLYPH_WIDTH) / 1000;
+    const stretch = Math.max(1, Math.round((100 * Math.min(width / size, room)) / natural));
+    const move = `${(place.along - before.along) / 100} ${(place.up - before.up) / 100}`;
+    return `${move} Td ${stretch} Tz<${encode(isSpaced ? `${text} ` : text)}>Tj`;
   });
   return `${matrix.map(rounded).join(' ')} Tm ${drawn.join(' ')}`;
 }

@@ -4,7 +4,7 @@ import type { scanMethods } from '#contract/workbench/scan';
 import type { ByteSource, Raster } from '#engine/host';
 import { readPageText } from '#engine/ocr/page-text';
 import { writeSearchableCopy } from '#engine/ocr/searchable-copy';
-import { openDocument } from '#engine/pdf/open-document';
+import { openDocument, type PdfDocument } from '#engine/pdf/open-document';
 import { findCorners } from '#engine/scan/corners/find-corners';
 import {
   decodePhoto,
@@ -28,6 +28,14 @@ async function previewPhoto(id: string, photo: LentFile, { source, task }: Engin
   const raster = await decodePhoto(source(photo), task.host, PREVIEW_PHOTO_EDGE);
   lastPhoto = { id, raster };
   return raster;
+}
+
+/** A PDF is read a page to a call, and stays open between them so that it crosses the bridge only once. */
+let beingRead: { handle: string; document: PdfDocument } | undefined;
+
+function closeDocument(): void {
+  beingRead?.document.close();
+  beingRead = undefined;
 }
 
 async function preview(
@@ -80,13 +88,13 @@ export const scanHandlers: Handlers<typeof scanMethods, EngineContext> = {
   },
 
   async recognisePage({ file, password, index, language }, { task, source }) {
-    const document = await openDocument(source(file), task.host, password);
-    try {
-      const loaded = language && { code: language.code, data: await source(language.data).read() };
-      return { text: await readPageText(document, index, task, loaded), pageCount: document.pageCount };
-    } finally {
-      document.close();
-    }
+    if (beingRead?.handle !== file.handle) closeDocument();
+    beingRead ??= { handle: file.handle, document: await openDocument(source(file), task.host, password) };
+    const { document } = beingRead;
+    const loaded = language && { code: language.code, data: await source(language.data).read() };
+    const text = await readPageText(document, index, task, loaded);
+    if (index === document.pageCount - 1) closeDocument();
+    return { text, pageCount: document.pageCount };
   },
 
   async addTextLayers({ file, password, pages }, context) {

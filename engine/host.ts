@@ -4,6 +4,11 @@ import type { PageService } from './pdf/page-service';
 /** What the engine needs from wherever it runs. Node and the workbench each supply it once. */
 export interface Host {
   readonly codec: ImageCodec;
+  /**
+   * May be slower, but gives the same on every platform: Lanczos resampling, libjpeg's scale of quality, and
+   * grey JPEGs of one channel. Its JPEGs take no alpha.
+   */
+  readonly exactCodec: ImageCodec;
   readonly ocr: OcrRunner;
   /** Where there are threads and files: opens a PDF again, to be read beside the caller's own work. */
   openOnThreads?(file: { path: string; name: string; password: string | undefined }): Promise<PageService>;
@@ -68,11 +73,8 @@ export interface ImageCodec {
    * Rejects with an `unsupported-image` error when this platform cannot read the file.
    */
   decode(file: { name: string; bytes: Uint8Array }, maxEdge?: number): Promise<Raster>;
-  /**
-   * `quality` runs from 1 to 100. Alpha is flattened onto white. With `exact`, which takes no alpha and may
-   * be slower, the scale is libjpeg's on every platform and grey stays one channel.
-   */
-  encodeJpeg(raster: Raster, quality: number, options?: { exact: boolean }): Promise<Uint8Array>;
+  /** `quality` runs from 1 to 100. Alpha is flattened onto white. */
+  encodeJpeg(raster: Raster, quality: number): Promise<Uint8Array>;
   encodePng(raster: Raster): Promise<Uint8Array>;
   /** Keeps the number of channels. */
   resize(raster: Raster, width: number, height: number): Promise<Raster>;

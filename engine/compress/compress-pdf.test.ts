@@ -103,7 +103,7 @@ test.each([
       return nodeHost.codec.encodeJpeg(raster, quality);
     },
   };
-  const task = { ...testTask(), host: { ...nodeHost, codec } };
+  const task = { ...testTask(), host: { ...nodeHost, exactCodec: codec } };
   const { after, resultBytes, bytes } = await compressed(await imagePdf(padded, [288, 216]), undefined, {
     task,
   });

@@ -13,6 +13,7 @@ const ASSET_FILES: Record<EngineAsset, string> = {
 
 export const nodeHost: Host = {
   codec: sharpCodec,
+  exactCodec: sharpCodec,
   ocr: ocrThreads,
   openOnThreads: startPageThreads,
   loadAsset: (name) => readFile(packageFile(ASSET_FILES[name])),

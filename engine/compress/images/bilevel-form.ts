@@ -29,7 +29,7 @@ export async function bilevelFormOf(
   let bilevel: Bilevel;
   if (worthResampling(job, dpi)) {
     const { width, height } = sizeAt(job, dpi);
-    const grey = await host.codec.resize(pixels, width, height);
+    const grey = await host.exactCodec.resize(pixels, width, height);
     // The ink is whichever value is rarer, since the image may be stored inverted.
     const inkIsBlack = grey.data.reduce((sum, level) => sum + level, 0) > 128 * grey.data.length;
     bilevel = toBilevel(grey, Math.round(255 * (inkIsBlack ? 1 - INK_COVER : INK_COVER)));

@@ -1,6 +1,6 @@
 import { PDFRawStream } from '@cantoo/pdf-lib';
 import { EngineError } from '../../errors';
-import type { Host, Raster } from '../../host';
+import type { Host, ImageCodec, Raster } from '../../host';
 import { memoryOutput } from '../../memory-file';
 import { jpegImage } from '../../merge/images/jpeg';
 import { dictsAt, type Entries, rawAt, valueAt } from '../../pdf/objects';
@@ -108,10 +108,10 @@ export async function decodeJpeg(
   bytes: Uint8Array,
   channels: number,
   maxEdge: number,
-  host: Host,
+  codec: ImageCodec,
 ): Promise<Raster | undefined> {
   try {
-    const raster = await host.codec.decode({ name: 'image', bytes }, maxEdge);
+    const raster = await codec.decode({ name: 'image', bytes }, maxEdge);
     return channels === 1 ? toGrey(raster) : withoutAlpha(raster);
   } catch (error) {
     if (error instanceof EngineError) return undefined;

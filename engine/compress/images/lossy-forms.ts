@@ -53,9 +53,11 @@ async function resample(
     mask && !wasLossy(image) && !valueAt(mask.dict, 'Matte') && !valueAt(mask.dict, 'Decode');
   const alpha = isPlainCutOut && pixels.channels === 3 ? await decodeMask(mask, host) : undefined;
   if (alpha?.width === pixels.width && alpha.height === pixels.height && alpha.channels === 1) {
-    return resizeMasked(pixels, alpha, width, height, host.codec);
+    return resizeMasked(pixels, alpha, width, height, host.exactCodec);
   }
-  return pixels.width > width || pixels.height > height ? host.codec.resize(pixels, width, height) : pixels;
+  return pixels.width > width || pixels.height > height
+    ? host.exactCodec.resize(pixels, width, height)
+    : pixels;
 }
 
 /**
@@ -69,7 +71,7 @@ async function matteEntries(image: StoredImage, raster: Raster, host: Host): Pro
   if (raster.width === image.width && raster.height === image.height) return {};
   const alpha = await decodeMask(mask, host);
   if (!alpha) return undefined;
-  const smaller = await deflated(mask, await host.codec.resize(alpha, raster.width, raster.height));
+  const smaller = await deflated(mask, await host.exactCodec.resize(alpha, raster.width, raster.height));
   return { SMask: mask.dict.context.register(smaller) };
 }
 
@@ -78,7 +80,8 @@ export async function lossyForms(job: ImageJob, quality: ImageQuality, host: Hos
   const { image, isMask } = job;
   const { width, height } = sizeAt(job, quality.dpi);
   const jpeg = plainJpeg(image);
-  const decoded = jpeg && (await decodeJpeg(jpeg, image.colours.stored, Math.max(width, height), host));
+  const decoded =
+    jpeg && (await decodeJpeg(jpeg, image.colours.stored, Math.max(width, height), host.exactCodec));
   const pixels = decoded ?? (await decodeWithPdfium(image, image.colours.decodeAs, host));
   if (!pixels) return [];
   if (!isMask && !decoded && image.colours.isDirect && isBlackAndWhite(pixels)) {
@@ -95,7 +98,7 @@ export async function lossyForms(job: ImageJob, quality: ImageQuality, host: Hos
   };
 
   if (Math.max(width, height) <= MAX_JPEG_SIDE) {
-    const data = await host.codec.encodeJpeg(raster, quality.jpeg, { exact: true });
+    const data = await host.exactCodec.encodeJpeg(raster, quality.jpeg);
     const penalty =
       isMask && !wasLossy(image)
         ? PENALTY.maskJpeg

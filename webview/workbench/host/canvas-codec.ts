@@ -1,6 +1,6 @@
 import { EngineError } from '#engine/errors';
 import type { ImageCodec, Raster } from '#engine/host';
-import { encodeExactJpeg } from '#engine/jpeg/jpeg-encoder';
+import { toGrey, withoutAlpha } from '#engine/raster';
 
 function contextOf(width: number, height: number): OffscreenCanvasRenderingContext2D {
   const context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
@@ -14,21 +14,38 @@ function release({ canvas }: OffscreenCanvasRenderingContext2D): void {
   canvas.width = 0;
 }
 
-function drawn(
-  { width, height, channels, data }: Raster,
-  onWhite = false,
-): OffscreenCanvasRenderingContext2D {
-  const image = new ImageData(width, height);
-  const rgba = image.data;
+export function toRgba({ width, height, channels, data }: Raster): Uint8Array {
+  if (channels === 4) return data;
+  const rgba = new Uint8Array(width * height * 4);
   const step = channels === 1 ? 0 : 1;
   for (let from = 0, to = 0; to < rgba.length; from += channels, to += 4) {
     rgba[to] = data[from] as number;
     rgba[to + 1] = data[from + step] as number;
     rgba[to + 2] = data[from + 2 * step] as number;
-    rgba[to + 3] = channels === 4 ? (data[from + 3] as number) : 255;
+    rgba[to + 3] = 255;
   }
+  return rgba;
+}
+
+export function fromRgba(
+  rgba: Uint8Array,
+  width: number,
+  height: number,
+  channels: Raster['channels'],
+): Raster {
+  const raster: Raster = { width, height, channels: 4, data: rgba };
+  return channels === 4 ? raster : channels === 3 ? withoutAlpha(raster) : toGrey(raster);
+}
+
+function drawn(raster: Raster, onWhite = false): OffscreenCanvasRenderingContext2D {
+  const { width, height, channels } = raster;
+  const { buffer, byteOffset, length } = toRgba(raster);
   const context = contextOf(width, height);
-  context.putImageData(image, 0, 0);
+  context.putImageData(
+    new ImageData(new Uint8ClampedArray(buffer as ArrayBuffer, byteOffset, length), width),
+    0,
+    0,
+  );
   if (onWhite && channels === 4) {
     context.globalCompositeOperation = 'destination-over';
     context.fillStyle = 'white';
@@ -37,7 +54,7 @@ function drawn(
   return context;
 }
 
-function scaled(
+export function scaled(
   image: CanvasImageSource,
   width: number,
   height: number,
@@ -47,12 +64,35 @@ function scaled(
   context.drawImage(image, 0, 0, width, height);
   const rgba = new Uint8Array(context.getImageData(0, 0, width, height).data.buffer);
   release(context);
-  if (channels === 4) return { width, height, channels, data: rgba };
-  const data = new Uint8Array(width * height * channels);
-  for (let from = 0, to = 0; to < data.length; from += 4) {
-    for (let channel = 0; channel < channels; channel++) data[to++] = rgba[from + channel] as number;
+  return fromRgba(rgba, width, height, channels);
+}
+
+export function sizeWithin(
+  { width, height }: ImageBitmap,
+  maxEdge = Infinity,
+): { width: number; height: number } {
+  const scale = Math.min(1, maxEdge / Math.max(width, height));
+  const side = (pixels: number): number => Math.max(1, Math.round(pixels * scale));
+  return { width: side(width), height: side(height) };
+}
+
+/** The bitmap is closed as soon as `use` returns. */
+export async function withBitmap<T>(
+  { name, bytes }: { name: string; bytes: Uint8Array },
+  use: (bitmap: ImageBitmap) => T | Promise<T>,
+): Promise<T> {
+  const bitmap = await createImageBitmap(new Blob([bytes as Uint8Array<ArrayBuffer>])).catch(
+    (cause: unknown) => {
+      throw new EngineError('unsupported-image', name, 'This image is damaged, or cannot be read here', {
+        cause,
+      });
+    },
+  );
+  try {
+    return use(bitmap);
+  } finally {
+    bitmap.close();
   }
-  return { width, height, channels, data };
 }
 
 async function encoded(
@@ -65,27 +105,14 @@ async function encoded(
 }
 
 export const canvasCodec: ImageCodec = {
-  async decode({ name, bytes }, maxEdge = Infinity) {
-    const bitmap = await createImageBitmap(new Blob([bytes as Uint8Array<ArrayBuffer>])).catch(
-      (cause: unknown) => {
-        throw new EngineError('unsupported-image', name, 'This image is damaged, or cannot be read here', {
-          cause,
-        });
-      },
-    );
-    try {
-      const scale = Math.min(1, maxEdge / Math.max(bitmap.width, bitmap.height));
-      const side = (pixels: number): number => Math.max(1, Math.round(pixels * scale));
-      return scaled(bitmap, side(bitmap.width), side(bitmap.height), 4);
-    } finally {
-      bitmap.close();
-    }
-  },
+  decode: (file, maxEdge) =>
+    withBitmap(file, (bitmap) => {
+      const { width, height } = sizeWithin(bitmap, maxEdge);
+      return scaled(bitmap, width, height, 4);
+    }),
 
-  async encodeJpeg(raster, quality, options) {
-    if (options?.exact) return encodeExactJpeg(raster, quality);
-    return encoded(drawn(raster, true), { type: 'image/jpeg', quality: quality / 100 });
-  },
+  encodeJpeg: (raster, quality) =>
+    encoded(drawn(raster, true), { type: 'image/jpeg', quality: quality / 100 }),
 
   encodePng: (raster) => encoded(drawn(raster), { type: 'image/png' }),
 

@@ -1,31 +1,36 @@
 import type { Block } from '../blocks';
+import type { Run } from '../model';
 import { wordsOf } from '../page/items';
 import type { PageLayout } from '../page/page-layout';
 import { sumOf } from '../statistics';
 import { blocksIn, paragraphsIn } from './walk';
 
-/** Counts letters, and leaves out the ASCII digits and punctuation that page numbers, labels and leaders change. */
+/** Digits and letters. Hyphens and leader dots are left out, since mending and tabs take them away. */
+const COUNTED_CODES = [
+  [0x30, 0x39],
+  [0x41, 0x5a],
+  [0x61, 0x7a],
+  [0xc0, 0x1fff],
+  [0x3041, 0xd7ff],
+] as const;
+const COUNTED = new Uint8Array(0x10000);
+for (const [first, last] of COUNTED_CODES) COUNTED.fill(1, first, last + 1);
+
 function weigh({ text }: { text: string }): number {
   let count = 0;
-  for (let at = 0; at < text.length; at++) {
-    const code = text.charCodeAt(at);
-    if (
-      (code > 0x40 && code < 0x5b) ||
-      (code > 0x60 && code < 0x7b) ||
-      (code > 0xbf && code < 0x2000) ||
-      (code > 0x3040 && code < 0xd800)
-    )
-      count++;
-  }
+  for (let at = 0; at < text.length; at++) count += COUNTED[text.charCodeAt(at)]!;
   return count;
 }
 
 function weighBlocks(blocks: Block[]): number {
-  return sumOf(paragraphsIn(blocks), ({ runs, marker }) => sumOf(runs, weigh) + (marker ? weigh(marker) : 0));
+  // Word writes a note's own label, and a symbol font's bullet was printed as a letter.
+  const weighRun = (run: Run): number => weigh(run.note ? { text: run.note.label } : run);
+  return sumOf(
+    paragraphsIn(blocks),
+    ({ runs, marker }) =>
+      sumOf(runs, weighRun) + (marker ? weigh(marker) || Number(/dings/i.test(marker.style.font)) : 0),
+  );
 }
-
-/** Footnote labels such as `iv` are written by Word and not by us. */
-const ALLOWANCE = 12;
 
 /** Whether the page's blocks hold all of its text. */
 export function keepsText({ page, bands, heads, floats }: PageLayout): boolean {
@@ -36,5 +41,5 @@ export function keepsText({ page, bands, heads, floats }: PageLayout): boolean {
     ...(heads.footer?.blocks ?? []),
     ...floats.flatMap(blocksIn),
   ];
-  return weighBlocks(blocks) >= printed - Math.min(ALLOWANCE, printed / 50);
+  return weighBlocks(blocks) >= printed;
 }

@@ -17,6 +17,10 @@ const INLINE_HEIGHT = 1.5;
 const INLINE_GAP = 1;
 /** A picture with this share of some word on it is a ground, and takes no room in the flow. */
 const COVERED = 0.4;
+/** Word does not open a file with a wider table; its rows are set with tabs. */
+const MAX_TABLE_COLUMNS = 63;
+/** More pictures or loose shapes than this on one page would be impossible to edit, and become one picture. */
+const MAX_OBJECTS = 400;
 
 /** A page's content sorted by the part that it can play. */
 export interface PreparedPage extends Pick<PageContent, 'index' | 'turn' | 'width' | 'height'> {
@@ -43,18 +47,31 @@ export function preparePage(content: PageContent): PreparedPage {
 
   const formulas = findFormulas(uprightWords(), page.shapes);
   for (const formula of formulas) take([...formula.words, ...formula.shapes]);
-  const tables = findTables({ ...page, words: free(page.words), shapes: free(page.shapes) });
+  const tables = findTables({ ...page, words: free(page.words), shapes: free(page.shapes) }).filter(
+    (table) => table.columnEdges.length <= MAX_TABLE_COLUMNS + 1,
+  );
   for (const table of tables)
     take([...table.shapes, ...table.ornaments, ...table.cells.flatMap((cell) => cell.words)]);
   const found = findFigures({ ...page, words: free(page.words), shapes: free(page.shapes) });
-  const standing = keepTextLive([...found.figures, ...formulas], page.words.length);
-  const figures = [...standing, ...found.backdrops];
-  for (const figure of figures) take([...figure.shapes, ...figure.words]);
+  const isCrowded = found.figures.length > MAX_OBJECTS;
+  const standing = keepTextLive(isCrowded ? formulas : [...found.figures, ...formulas], page.words.length);
+  const backdrops = [...found.backdrops];
+  if (isCrowded) {
+    backdrops.push(
+      figureOf({
+        shapes: found.figures.flatMap(({ shapes }) => shapes),
+        images: found.figures.flatMap(({ images }) => images),
+      }),
+    );
+  }
+  for (const figure of [...standing, ...backdrops]) take([...figure.shapes, ...figure.words]);
+  const loose = free(page.shapes);
+  if (loose.length > MAX_OBJECTS) backdrops.push(figureOf({ shapes: loose }));
+  const figures = [...standing, ...backdrops];
 
   const order: DrawingOrder = new Map();
   for (const word of page.words) order.set(word, order.size);
   const words = uprightWords();
-  const backdrops = [...found.backdrops];
   const items: Item[] = tables.map((table) => ({
     kind: 'table',
     table,
@@ -71,7 +88,17 @@ export function preparePage(content: PageContent): PreparedPage {
   }
   const { index, turn, width, height } = page;
   const slanted = free(page.words).filter((word) => word.angle !== 0);
-  return { index, turn, width, height, items, figures, backdrops, shapes: free(page.shapes), slanted };
+  return {
+    index,
+    turn,
+    width,
+    height,
+    items,
+    figures,
+    backdrops,
+    shapes: loose.length > MAX_OBJECTS ? [] : loose,
+    slanted,
+  };
 }
 
 /** For a page that defeats the analysis: its lines from the top down, over its pictures. */

@@ -15,6 +15,8 @@ import { bordersXml, indentXml, setting, shadingXml, twips, wrapped } from './wo
 
 /** In points: an indent below this is an accident of measuring. */
 const NEGLIGIBLE = 0.3;
+/** Word's limit. */
+const MAX_TAB_STOPS = 64;
 /** Latin, Greek and Cyrillic, which need no fallback font that might be taller. */
 const PLAIN_TEXT = /^[\t -\u04ff\u2010-\u2026€™]*$/;
 
@@ -50,7 +52,7 @@ export function paragraphXml(block: TextBlock, context: Context, nesting: Nestin
     xml += `<w:numPr>${setting('ilvl', list.level)}${setting('numId', context.numbering.idOf(list.list))}</w:numPr>`;
   if (block.borders) xml += wrapped('pBdr', bordersXml(block.borders));
   if (block.shading) xml += shadingXml(block.shading);
-  xml += wrapped('tabs', tabsOf(block).map(tabXml).join(''));
+  xml += wrapped('tabs', tabsOf(block).slice(0, MAX_TAB_STOPS).map(tabXml).join(''));
   if (language && !hasScriptGaps(block)) xml += setting('autoSpaceDE', 0) + setting('autoSpaceDN', 0);
   if (block.rightToLeft) xml += '<w:bidi/>';
   xml += spacingXml(block, text, context) + ownIndentXml(block) + alignmentXml(block);
@@ -103,7 +105,7 @@ function spacingXml(block: TextBlock, text: string, { fonts }: Context): string 
       const { family, size } = fonts.faceOf(style);
       return !script && isMeasured(family) && NATURAL_LINE_HEIGHT[family] * size <= block.lineHeight + 0.05;
     });
-  return `<w:spacing ${spaces} w:line="${Math.max(1, twips(block.lineHeight))}" w:lineRule="${mayGrow && block.runs.length > 0 ? 'atLeast' : 'exact'}"/>`;
+  return `<w:spacing ${spaces} w:line="${Math.max(1, twips(block.lineHeight))}" w:lineRule="${(mayGrow && block.runs.length > 0) || block.runs.some((run) => run.picture) ? 'atLeast' : 'exact'}"/>`;
 }
 
 function ownIndentXml(block: TextBlock): string {

@@ -52,21 +52,13 @@ export function preparePage(content: PageContent): PreparedPage {
   );
   for (const table of tables)
     take([...table.shapes, ...table.ornaments, ...table.cells.flatMap((cell) => cell.words)]);
-  const found = findFigures({ ...page, words: free(page.words), shapes: free(page.shapes) });
-  const isCrowded = found.figures.length > MAX_OBJECTS;
-  const standing = keepTextLive(isCrowded ? formulas : [...found.figures, ...formulas], page.words.length);
-  const backdrops = [...found.backdrops];
-  if (isCrowded) {
-    backdrops.push(
-      figureOf({
-        shapes: found.figures.flatMap(({ shapes }) => shapes),
-        images: found.figures.flatMap(({ images }) => images),
-      }),
-    );
-  }
-  for (const figure of [...standing, ...backdrops]) take([...figure.shapes, ...figure.words]);
-  const loose = free(page.shapes);
-  if (loose.length > MAX_OBJECTS) backdrops.push(figureOf({ shapes: loose }));
+  const { standing, backdrops, shapes } = artworkOf({
+    ...page,
+    words: free(page.words),
+    shapes: free(page.shapes),
+  });
+  standing.push(...formulas);
+  for (const figure of standing) take(figure.words);
   const figures = [...standing, ...backdrops];
 
   const order: DrawingOrder = new Map();
@@ -96,7 +88,7 @@ export function preparePage(content: PageContent): PreparedPage {
     items,
     figures,
     backdrops,
-    shapes: loose.length > MAX_OBJECTS ? [] : loose,
+    shapes,
     slanted,
   };
 }
@@ -110,6 +102,21 @@ export function preparePlainPage(
   const slanted = words.filter((word) => word.angle !== 0);
   const backdrops = figures.filter((figure) => figure.words.length === 0);
   return { index, turn, width, height, items, figures, backdrops, shapes: [], slanted };
+}
+
+/** Sorts what tables and formulas have left into figures, backdrops and the shapes that belong to neither. */
+function artworkOf(page: PageContent): { standing: Figure[]; backdrops: Figure[]; shapes: Shape[] } {
+  const { figures, backdrops } = findFigures(page);
+  const painted = new Set([...figures, ...backdrops].flatMap((figure) => figure.shapes));
+  const shapes = page.shapes.filter((shape) => !painted.has(shape));
+  if (figures.length > MAX_OBJECTS) {
+    const crowd = figures.splice(0);
+    backdrops.push(
+      figureOf({ shapes: crowd.flatMap((own) => own.shapes), images: crowd.flatMap((own) => own.images) }),
+    );
+  }
+  if (shapes.length > MAX_OBJECTS) backdrops.push(figureOf({ shapes: shapes.splice(0) }));
+  return { standing: keepTextLive(figures, page.words.length), backdrops, shapes };
 }
 
 /** Labels are painted into their drawing, unless they are wordy and are most of what the page says. */

@@ -15,7 +15,7 @@ export interface PdfSource {
 }
 
 /** PDF.js keeps every byte that it has read, and only ending its worker is sure to free them. */
-const BYTE_BUDGET = 40 * 2 ** 20;
+const BYTE_BUDGET = 24 * 2 ** 20;
 
 let spare: PdfWorker | undefined;
 

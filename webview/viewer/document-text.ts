@@ -13,6 +13,8 @@ const EXTRACTION_BATCH = 10;
 /** Starting a worker costs about as much as extracting this many pages. */
 const PAGES_WORTH_A_WORKER = 300;
 const MOST_HELPERS = 2;
+/** A larger file is a scan, whose pictures already take the memory that helpers would need. */
+const LARGEST_HELPED_FILE = 200 * 2 ** 20;
 
 /** The text of every page, gathered once: from the library's index if it has it, else by extraction. */
 export class DocumentText {
@@ -65,7 +67,8 @@ export class DocumentText {
       }
     }
     const worthwhile = Math.floor((batches.length * EXTRACTION_BATCH) / PAGES_WORTH_A_WORKER);
-    const count = Math.min(worthwhile, MOST_HELPERS, navigator.hardwareConcurrency - 1);
+    const most = this.document.source.size > LARGEST_HELPED_FILE ? 0 : MOST_HELPERS;
+    const count = Math.min(worthwhile, most, navigator.hardwareConcurrency - 1);
     const helpers = Array.from({ length: count }, () => new RangedDocument(this.document.source));
     try {
       await Promise.all([this.document, ...helpers].map(extractWith));

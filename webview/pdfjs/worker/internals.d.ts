@@ -95,6 +95,7 @@ declare module 'pdfjs-dist/legacy/build/pdf.worker.mjs' {
   export class PartialEvaluator {
     xref: unknown;
     pageIndex: number;
+    idFactory: { getDocId(): string };
     buildPaintImageXObject(options: { image: { dict: Dict } }): Promise<void>;
     getTextContent(content: Content): Promise<void>;
     loadFont(

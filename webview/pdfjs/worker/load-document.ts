@@ -103,7 +103,7 @@ export async function loadDocument(
     const opened = task.promise.catch((error) => Promise.reject(explain(error)));
     return { pdf: await Promise.race([opened, failure]), failure };
   } catch (error) {
-    await task.destroy();
+    void task.destroy();
     throw error;
   }
 }

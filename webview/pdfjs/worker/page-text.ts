@@ -1,6 +1,6 @@
 // PDF.js's own extraction multiplies matrices for every glyph and then reports only the length of each
 // run. This walks the same operators with the same fonts several times as fast, and keeps each letter's place.
-import { OPS, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { OPS, type PDFDocumentProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import {
   bidi,
   type Content,
@@ -83,12 +83,13 @@ async function walkContent(
 }
 
 /** What PDF.js has loaded for the page that is asked for, handed to us in place of being extracted. */
-const loadedByPage = new Map<number, [PartialEvaluator, Content][]>();
+const loadedByPage = new Map<string, [PartialEvaluator, Content][]>();
 
 PartialEvaluator.prototype.getTextContent = async function (content) {
   // PDF.js also reads the text of annotations through here, with one of these set.
   if (content.includeMarkedContent || content.intersector) return getTextContent.call(this, content);
-  loadedByPage.set(this.pageIndex, [...(loadedByPage.get(this.pageIndex) ?? []), [this, content]]);
+  const key = `${this.idFactory.getDocId()} ${this.pageIndex}`;
+  loadedByPage.set(key, [...(loadedByPage.get(key) ?? []), [this, content]]);
 };
 
 function inReadingOrder(run: GlyphRun): GlyphRun {
@@ -97,9 +98,11 @@ function inReadingOrder(run: GlyphRun): GlyphRun {
   return { ...run, text: str, edges: dir === 'rtl' ? run.edges.toReversed() : run.edges };
 }
 
-export async function readGlyphRuns(page: PDFPageProxy): Promise<GlyphRun[]> {
-  await page.getTextContent();
-  const loaded = loadedByPage.get(page.pageNumber - 1)?.shift();
+export async function readGlyphRuns(pdf: PDFDocumentProxy, number: number): Promise<GlyphRun[]> {
+  await (await pdf.getPage(number)).getTextContent();
+  const key = `g_${pdf.loadingTask.docId} ${number - 1}`;
+  const loaded = loadedByPage.get(key)?.shift();
+  if (loadedByPage.get(key)?.length === 0) loadedByPage.delete(key);
   if (!loaded) return [];
   const [evaluator, { stream, resources, viewBox, task }] = loaded;
   const collector = new RunCollector(viewBox);

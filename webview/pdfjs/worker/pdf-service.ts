@@ -10,6 +10,7 @@ import { readOutline } from './navigation';
 import { readGlyphRuns } from './page-text';
 import { type PaintRequest, paintPage } from './paint-page';
 import type { ReadRange } from './read-ahead';
+import type { GlyphRun } from './run-collector';
 import { asShown } from './text-runs';
 
 /** Pages whose decoded images are kept for the next zoom. One colour scan takes 35 MB. */
@@ -19,22 +20,19 @@ const JPEG_QUALITY = 0.8;
 /** What one worker does with the one document that it holds. Pages count from 1. */
 export class PdfService {
   #document?: LoadedDocument;
-  #closing?: Promise<void>;
   #decoded: PDFPageProxy[] = [];
   readonly #paints = new Map<number, AbortController>();
 
   async open(file: { size: number; password?: string }, read: ReadRange, readAsset: ReadAsset) {
-    await this.#closing;
     this.#document = await loadDocument(file, read, readAsset);
     return this.#document.pdf.numPages;
   }
 
-  async close(): Promise<void> {
-    const pdf = this.#document?.pdf;
+  /** Does not wait for PDF.js, which after some damaged pages never reports that it has finished. */
+  close(): void {
+    void this.#document?.pdf.destroy();
     this.#document = undefined;
     this.#decoded = [];
-    this.#closing = pdf?.destroy();
-    await this.#closing;
   }
 
   pageSize(number: number): Promise<Size> {
@@ -74,20 +72,14 @@ export class PdfService {
         { length: Math.min(count, pdf.numPages - first + 1) },
         (_, at) => first + at,
       );
-      // One damaged page must not hide the text of the others.
-      const pageText = (number: number) =>
-        pdf
-          .getPage(number)
-          .then(readGlyphRuns)
-          .then(textOf, () => '');
-      return Promise.all(numbers.map(pageText));
+      return Promise.all(numbers.map(async (number) => textOf(await glyphRunsOf(pdf, number))));
     });
   }
 
   textRuns(number: number): Promise<TextRun[]> {
-    return this.#withPage(number, async (page) => {
-      const viewport = page.getViewport({ scale: 1 });
-      return (await readGlyphRuns(page)).map((run) => asShown(run, viewport));
+    return this.#withDocument(async (pdf) => {
+      const viewport = (await pdf.getPage(number)).getViewport({ scale: 1 });
+      return (await glyphRunsOf(pdf, number)).map((run) => asShown(run, viewport));
     });
   }
 
@@ -121,4 +113,9 @@ export class PdfService {
 function sizeOf(page: PDFPageProxy): Size {
   const { width, height } = page.getViewport({ scale: 1 });
   return { width, height };
+}
+
+/** A damaged page counts as having no text, so that the others can still be searched. */
+function glyphRunsOf(pdf: LoadedDocument['pdf'], number: number): Promise<GlyphRun[]> {
+  return readGlyphRuns(pdf, number).catch(() => []);
 }

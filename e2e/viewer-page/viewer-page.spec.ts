@@ -97,12 +97,12 @@ for (const engine of ['Chromium', 'WebKit']) {
     test('pinches about the fingers, from 50% to 500%, within a cap on pixels', async () => {
       await app.open(await numberedPdf(5), { place: { page: 3, offset: 0, zoom: 1 } });
       const pinch = (from: number, to: number) => {
-        const fingers = (span: number) => [-1, 1].map((side): [number, number] => [400 + side * span, 300]);
+        const fingers = (span: number) => [-1, 1].map((side): [number, number] => [150 + side * span, 300]);
         return browser.run(inPage.touch, { from: fingers(from), to: fingers(to) });
       };
       const underFingers = async () => {
         const { x, y, width, height } = await boxOf('[data-page="3"]');
-        return [(400 - x) / width, (300 - y) / height];
+        return [(150 - x) / width, (300 - y) / height];
       };
       const before = await underFingers();
       await pinch(10, 140);

@@ -1,10 +1,9 @@
 import type { ByteSource, OutputFile, Task } from '../host';
-import { memorySource } from '../memory-file';
 import { type LoadedPdf, loadPdf } from '../pdf/load-pdf';
-import { assertReadableSize } from '../pdf/opening-errors';
 import { writePdf } from '../pdf/write-pdf';
 import { dropSignatures } from './catalog/fields';
 import { checkOutput, sampleText } from './check-output';
+import { Transfer } from './transfer';
 
 export interface PdfInput {
   source: ByteSource;
@@ -26,17 +25,14 @@ export async function editCopy(
   output: OutputFile,
   task: Task,
 ): Promise<{ pageCount: number }> {
-  assertReadableSize(source);
-  const held = memorySource(source.name, await source.read());
-  task.progress(0.3);
+  const transfer = new Transfer(source.size, output, task);
+  const held = await transfer.hold(source);
   const pdf = await loadPdf(held, { passwords: [password] });
   dropSignatures(pdf);
   await edit.apply?.(pdf);
   const samples = await sampleText(held, pdf, task.host, edit.order);
-  task.progress(0.5);
   const lock = edit.unlock ? undefined : pdf.lock;
-  const written = await writePdf(pdf, output, { objectStreams: true, lock, signal: task.signal });
-  task.progress(0.8);
+  const written = await writePdf(pdf, transfer.output, { objectStreams: true, lock, signal: task.signal });
   const pageCount = (edit.order ?? pdf.pages).length;
   await checkOutput(output, written, { pageCount, samples, password: lock?.password }, task.host);
   task.progress(1);

@@ -1,10 +1,8 @@
 import { PDFBool } from '@cantoo/pdf-lib';
 import { EngineError } from '../errors';
 import type { OutputFile, Task } from '../host';
-import { memorySource } from '../memory-file';
 import { type LoadedPdf, loadPdf } from '../pdf/load-pdf';
 import { valueAt } from '../pdf/objects';
-import { assertReadableSize } from '../pdf/opening-errors';
 import type { CatalogPart } from './catalog/catalog-part';
 import { pinDestinations } from './catalog/destinations';
 import { dropSignatures } from './catalog/fields';
@@ -22,6 +20,7 @@ import { type ImageInput, readImage } from './images/read-image';
 import { describePdf, type InputFacts } from './inspect-input';
 import { NewDocument } from './new-document';
 import { detachPage } from './page-tree';
+import { Transfer } from './transfer';
 
 export interface MergeRequest {
   /** PDFs and images, in order. Only an image is turned. */
@@ -39,8 +38,6 @@ export interface MergeReport {
 }
 
 const PARTS = [outlinePart, formPart, namesPart, layersPart, pageLabelsPart, structurePart, settingsPart];
-/** The rest of the progress is the check. */
-const WRITING_SHARE = 0.95;
 
 /** Joins PDFs and images into one unlocked PDF, holding one input in memory at a time. */
 export async function mergeFiles(
@@ -49,14 +46,15 @@ export async function mergeFiles(
   task: Task,
 ): Promise<MergeReport> {
   const { inputs, passwords, paper } = request;
-  const document = new NewDocument(output, task);
+  const inputBytes = inputs.reduce((sum, { source }) => sum + source.size, 0);
+  const transfer = new Transfer(inputBytes, output, task);
+  const document = new NewDocument(transfer.output, task);
   const { context } = document;
   const parts: CatalogPart[] = PARTS.map((create) => create(context));
   const pdfs: MergeReport['pdfs'] = [];
 
   async function addPdf({ source }: ImageInput): Promise<void> {
-    assertReadableSize(source);
-    const held = memorySource(source.name, await source.read());
+    const held = await transfer.hold(source);
     const pdf = await loadPdf(held, { passwords, context });
     assertHasOwnPages(pdf);
     pdfs.push({ name: pdf.name, ...describePdf(pdf) });
@@ -68,15 +66,13 @@ export async function mergeFiles(
     await document.addPages(pdf.pages, carried, samples);
   }
 
-  const totalBytes = inputs.reduce((sum, { source }) => sum + source.size, 0);
-  let doneBytes = 0;
-  for (const input of inputs) {
-    task.signal.throwIfAborted();
-    if ((await fileKindOf(input.source)) === 'pdf') await addPdf(input);
-    else await document.addImagePage(singleImagePage(await readImage(input, task.host.codec), paper));
-    doneBytes += input.source.size;
-    task.progress((WRITING_SHARE * doneBytes) / totalBytes);
+  async function addImage(input: ImageInput): Promise<void> {
+    const image = await readImage(input, task.host.codec);
+    transfer.count(input.source.size);
+    await document.addImagePage(singleImagePage(image, paper));
   }
+
+  for (const input of inputs) await ((await fileKindOf(input.source)) === 'pdf' ? addPdf : addImage)(input);
   await document.finish(Object.assign({}, ...parts.map((part) => part.finish(document.pageCount))));
   task.progress(1);
   return { pageCount: document.pageCount, pdfs };

@@ -30,6 +30,8 @@ export interface WorkbenchLane {
   receive(text: string): void;
   /** The page has gone, and with it whatever this lane was doing. */
   onPageLost(): void;
+  /** Ends the worker now if it has nothing to do. */
+  rest(): void;
 }
 
 let lastHeardFrom: Lane | null = null;
@@ -98,5 +100,9 @@ export function createLane(lane: Lane): WorkbenchLane {
     },
 
     onPageLost: () => channel.reset(lostError()),
+
+    rest() {
+      if (!loan) stopWorker();
+    },
   };
 }

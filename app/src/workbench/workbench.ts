@@ -63,6 +63,8 @@ export async function withWorkbench<T>(
   use: (workbench: Workbench) => Promise<T>,
 ): Promise<T> {
   const loan = startLoan();
+  // Long work needs the memory that previews and inspections have left behind.
+  if (urgency === 'work') lanes.quick.rest();
   const call = async (
     method: string,
     params: unknown,

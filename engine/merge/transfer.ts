@@ -1,0 +1,39 @@
+import type { ByteSource, OutputFile, Task } from '../host';
+import { memorySource } from '../memory-file';
+import { assertReadableSize } from '../pdf/opening-errors';
+
+const STEP_BYTES = 4 * 2 ** 20;
+/** The rest of the progress is the check. */
+const TRANSFER_SHARE = 0.95;
+
+/** Reports progress by the bytes that come in and go out, which is where a phone's time goes. */
+export class Transfer {
+  readonly output: OutputFile;
+  private moved = 0;
+
+  constructor(
+    private readonly inputBytes: number,
+    output: OutputFile,
+    private readonly task: Task,
+  ) {
+    this.output = { ...output, write: (chunk) => output.write(chunk).then(() => this.count(chunk.length)) };
+  }
+
+  count(bytes: number): void {
+    this.moved += bytes;
+    this.task.progress(TRANSFER_SHARE * Math.min(1, this.moved / (2 * this.inputBytes)));
+    this.task.signal.throwIfAborted();
+  }
+
+  /** Reads a PDF once, for the loader and PDFium to share. */
+  async hold(source: ByteSource): Promise<ByteSource> {
+    assertReadableSize(source);
+    const bytes = new Uint8Array(source.size);
+    for (let position = 0; position < bytes.length; position += STEP_BYTES) {
+      const part = await source.read(position, STEP_BYTES);
+      bytes.set(part, position);
+      this.count(part.length);
+    }
+    return memorySource(source.name, bytes);
+  }
+}

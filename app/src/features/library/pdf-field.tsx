@@ -1,7 +1,8 @@
 import FilePlus from 'lucide-react-native/icons/file-plus';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
 import type { ReactNode } from 'react';
 import type { Document } from '@/db/library-tables';
-import { Button } from '@/ui/button';
+import { Button, IconButton } from '@/ui/button';
 import { Row } from '@/ui/row';
 import { Section } from '@/ui/section';
 import { choosePdfs } from './choose-documents';
@@ -28,7 +29,9 @@ export function PdfField({ document, onChange, disabled }: PdfFieldProps): React
           leading={<DocumentThumbnail document={document} />}
           title={document.name}
           detail={describeDocument(document)}
-          trailing={!disabled && <Button label="Change" kind="plain" onPress={choose} />}
+          trailing={
+            !disabled && <IconButton icon={FolderOpen} label="Change" colour="accent" onPress={choose} />
+          }
         />
       ) : (
         <Button label="Choose a PDF" kind="secondary" icon={FilePlus} onPress={choose} />

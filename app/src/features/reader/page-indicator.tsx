@@ -34,7 +34,7 @@ export function PageIndicator({ barsAway = false }: { barsAway?: boolean }): Rea
       )}
       <Chip
         text={`${page} / ${pageCount}`}
-        aria-label={`Page ${page} of ${pageCount}. ${barsAway ? 'Show controls' : 'Go to page'}`}
+        aria-label={`Page ${page} / ${pageCount}. ${barsAway ? 'Show controls' : 'Go to page'}`}
         onPress={barsAway ? () => useReader.setState({ barsShown: true }) : askForPage}
       />
     </View>

@@ -57,11 +57,7 @@ const Tile = memo(function Tile({ page, number }: { page: ScanPage; number: numb
             <ActivityIndicator color={colours.accent} />
           )}
         </View>
-        <Text
-          variant="caption"
-          maxFontSizeMultiplier={1.3}
-          style={[styles.number, { backgroundColor: colours.ground }]}
-        >
+        <Text variant="caption" style={[styles.number, { backgroundColor: colours.ground }]}>
           {number}
         </Text>
       </Touchable>

@@ -41,7 +41,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
               <View style={[styles.mark, name === current && { backgroundColor: colours.accentSoft }]}>
                 <Icon glyph={icon} colour={colour} />
               </View>
-              <Text variant="caption" colour={colour} numberOfLines={1} maxFontSizeMultiplier={1.5}>
+              <Text variant="caption" colour={colour} numberOfLines={1}>
                 {label}
               </Text>
             </Touchable>

@@ -50,7 +50,8 @@ export async function recognisePage(
       : await ocr(straight, kind === 'scan');
   const lines = legibleOf(read);
   const letters = lines.flatMap((line) => line.words).flatMap(({ text }) => text.match(/[\p{L}\d]/gu) ?? []);
-  if (letters.length < MIN_LETTERS) return { ...page, doubtful: read.length > 0 || page.words.length > 0 };
+  if (letters.length < MIN_LETTERS)
+    return { ...page, doubtful: read.length > 0 || kind === 'layered' || page.words.length > 0 };
 
   const raster = turnRaster(straight, turn);
   if (kind !== 'layered')

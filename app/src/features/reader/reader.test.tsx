@@ -45,7 +45,7 @@ test('a killed WebView comes back at the same page with its unsaved work, until 
   );
 
   let page = await startPage();
-  await find('button', /^Page 1 of 12/);
+  await find('button', /^Page 1 \/ 12/);
   const place = { page: 7, offset: 0.25, zoom: 2 };
   const markup = { fields: [{ name: 'Name', value: { kind: 'text', text: 'Zoë' } }], marks: [] };
   await page.tell('placeChanged', place);
@@ -54,7 +54,7 @@ test('a killed WebView comes back at the same page with its unsaved work, until 
 
   await killPage();
   page = await startPage();
-  await find('button', /^Page 7 of 12/);
+  await find('button', /^Page 7 \/ 12/);
   expect(page.handlers.open.mock.lastCall[0]).toMatchObject({ place });
   await waitFor(() => expect(page.handlers.setMarkup.mock.lastCall[0]).toEqual(markup));
 

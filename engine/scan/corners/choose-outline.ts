@@ -4,7 +4,10 @@ import { supportOf } from './outline';
 import type { RatedOutline, SideEvidence } from './rate-outline';
 import { lightAt, printAt, type Scene } from './scene';
 
-const LEAST_SCORE = 1.18;
+const LEAST_SCORE = 1.2;
+/** Things lying across a page cost it score, but it still differs from the desk all the way round. */
+const LEAST_SCORE_IF_DISTINCT = 1.05;
+const DISTINCT_STEP = 0.4;
 const SMALLEST_AREA = 0.045;
 /** Points this close to a side are on it. */
 const ON_SIDE = 4;
@@ -29,7 +32,8 @@ export function chooseOutline(scene: Scene, outlines: RatedOutline[]): RatedOutl
     (a, b) => (a && a.score >= b.score ? a : b),
     undefined,
   );
-  if (!best || best.score < LEAST_SCORE) return undefined;
+  const isDistinct = best?.sides.every((side) => side.step > DISTINCT_STEP);
+  if (!best || best.score < (isDistinct ? LEAST_SCORE_IF_DISTINCT : LEAST_SCORE)) return undefined;
   const page = [...outlines]
     .sort((a, b) => a.area - b.area)
     .reduce((inner, outer) => (carriesOn(outer, inner) ? outer : inner), best);

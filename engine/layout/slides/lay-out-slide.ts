@@ -3,6 +3,7 @@ import type { PageContent, Shape } from '../../pdf/page-content';
 import { groupLines } from '../lines';
 import { markWords } from '../marks';
 import type { MarkedWord } from '../model';
+import { typeDrawnMarkers } from '../page/stand-ins';
 import { tabGapsOf } from '../tab-stops';
 import { findTables } from '../tables/find-tables';
 import type { Table } from '../tables/table';
@@ -17,7 +18,9 @@ export function layOutSlide(content: PageContent): Slide {
   const free = <Part extends object>(parts: Part[]): Part[] => parts.filter((part) => !taken.has(part));
   // PowerPoint underlines linked text, which would spoil a menu, so links to other slides become hot spots.
   const links = content.links.filter(({ target }) => 'url' in target);
-  const page = markWords({ ...content, words: free(content.words), shapes: free(content.shapes), links });
+  const page = typeDrawnMarkers(
+    markWords({ ...content, words: free(content.words), shapes: free(content.shapes), links }),
+  );
 
   const tables = findTables(page).filter((table) => suitsSlide(table, page.shapes));
   for (const table of tables)

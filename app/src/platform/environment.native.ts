@@ -4,11 +4,9 @@ import type { Environment } from './environment.types';
 import { nativeUri } from './native-uri';
 
 export const environment: Environment = {
-  // On iOS the default is inside Documents, which file sharing shows.
-  databaseFolder: () =>
-    Platform.OS === 'ios'
-      ? decodeURIComponent(nativeUri(ownUri('private', 'database')).replace('file://', ''))
-      : undefined,
+  // On iOS the default is inside Documents, which file sharing shows. The library parses this as a
+  // URL, so it cannot be a plain path with a space in it.
+  databaseFolder: () => (Platform.OS === 'ios' ? nativeUri(ownUri('private', 'database')) : undefined),
   ownServerUrl: '',
   textScale: 1,
   applyTheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),

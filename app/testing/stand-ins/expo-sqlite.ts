@@ -1,7 +1,9 @@
 // Real SQLite in memory, behind the few async calls of expo-sqlite that the app makes.
 import initSqlite from 'sql.js/dist/sql-wasm-inline.js';
 
-export async function openDatabaseAsync() {
+export async function openDatabaseAsync(_name, _options, folder = '') {
+  // iOS parses the path as a URL, which before iOS 17 fails on a space.
+  if (folder.includes(' ')) throw new Error(`Invalid database path: ${folder}`);
   const sqlite = new (await initSqlite()).Database();
   return {
     execAsync: async (sql) => void sqlite.exec(sql),

@@ -21,10 +21,13 @@ async function copyIn(url: string): Promise<IncomingFile[]> {
 
 async function takeShared(): Promise<IncomingFile[]> {
   const received: IncomingFile[] = [];
-  for (const { contentUri } of await getResolvedSharedPayloadsAsync()) {
-    if (contentUri?.startsWith('file:')) received.push(...(await copyIn(contentUri)));
+  try {
+    for (const { contentUri } of await getResolvedSharedPayloadsAsync()) {
+      if (contentUri?.startsWith('file:')) received.push(...(await copyIn(contentUri)));
+    }
+  } finally {
+    clearSharedPayloads();
   }
-  clearSharedPayloads();
   return received;
 }
 

@@ -4,6 +4,7 @@ import { CHUNK_BYTES } from '#contract/file-access';
 import { db } from '@/db/database';
 import { type Document, documents } from '@/db/library-tables';
 import { files } from '@/platform/files';
+import { photos } from '@/platform/photos';
 import { type IncomingFile, pickFiles } from '@/platform/pick-files';
 import { reportError } from '@/platform/report-error';
 import { newDraftUri } from '@/storage/drafts';
@@ -68,5 +69,9 @@ export async function importPdfs(incoming: IncomingFile[]): Promise<Document[]> 
 }
 
 export async function pickAndImportPdfs({ multiple = true } = {}): Promise<Document[]> {
-  return importPdfs(await pickFiles(['application/pdf'], { multiple }));
+  const picked = await pickFiles(['application/pdf'], { multiple });
+  const imported = await importPdfs(picked);
+  // A phone's picker leaves a copy in the cache, which would outlive the document's deletion.
+  for (const file of picked) await photos.release(file).catch(reportError);
+  return imported;
 }

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useEffect, useEffectEvent, useId, useLayoutEffect, useState } from 'react';
+import { type ReactNode, useEffect, useId, useLayoutEffect, useState } from 'react';
 import {
   Animated,
   Easing,
@@ -11,11 +11,11 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { environment } from '@/platform/environment';
 import { IconButton } from './button';
 import { setOverlay } from './overlays';
 import { Text } from './text';
 import { radius, space, useColours } from './theme';
+import { useDismiss } from './use-dismiss';
 
 interface SheetProps {
   title: string;
@@ -33,7 +33,7 @@ function SheetView({ title, detail, onClose, scrolls = true, children }: SheetPr
   const colours = useColours();
   const { top, bottom } = useSafeAreaInsets();
   const [entered] = useState(() => new Animated.Value(0));
-  const dismiss = useEffectEvent(onClose);
+  useDismiss(onClose);
 
   useEffect(() => {
     const useNativeDriver = Platform.OS !== 'web';
@@ -43,7 +43,6 @@ function SheetView({ title, detail, onClose, scrolls = true, children }: SheetPr
       easing: Easing.out(Easing.cubic),
       useNativeDriver,
     }).start();
-    return environment.onDismissRequest(() => dismiss());
   }, [entered]);
 
   const translateY = entered.interpolate({ inputRange: [0, 1], outputRange: [80, 0] });

@@ -2,18 +2,18 @@ import { router } from 'expo-router';
 import Combine from 'lucide-react-native/icons/combine';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Document } from '@/db/library-tables';
-import { environment } from '@/platform/environment';
 import { Button } from '@/ui/button';
 import { space } from '@/ui/theme';
+import { useDismiss } from '@/ui/use-dismiss';
 import { showShareSheet } from '../share/share-sheet';
 import { askToDelete } from './delete-documents';
 import { OFFICE_ICONS } from './document-thumbnail';
 
 export function SelectionBar({ chosen, onDone }: { chosen: Document[]; onDone(): void }): ReactNode {
-  useEffect(() => environment.onDismissRequest(onDone), [onDone]);
+  useDismiss(onDone);
   const canMerge = chosen.length >= 2 && chosen.every(({ mimeType }) => !OFFICE_ICONS[mimeType]);
 
   function merge(): void {

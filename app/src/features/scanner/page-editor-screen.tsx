@@ -5,12 +5,11 @@ import Crop from 'lucide-react-native/icons/crop';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Turn } from '#contract/workbench/assemble';
 import type { ScanFilter } from '#contract/workbench/scan';
 import type { ScanPage } from '@/db/scan-tables';
-import { environment } from '@/platform/environment';
 import { Button, IconButton } from '@/ui/button';
 import { Choice, type Option } from '@/ui/choice';
 import { confirm, showMenu } from '@/ui/dialogs';
@@ -21,6 +20,7 @@ import { goBack, Screen } from '@/ui/screen';
 import { SwitchRow } from '@/ui/switch-row';
 import { SchemeContext, space, useColours } from '@/ui/theme';
 import { attempt } from '@/ui/toast';
+import { useDismiss } from '@/ui/use-dismiss';
 import { CornerEditor, WHOLE_PHOTO } from './corner-editor';
 import { ensureDetected } from './page-pictures';
 import { askToRemove, useRetake } from './scan-actions';
@@ -70,8 +70,7 @@ function PageEditor({ page, pages }: { page: ScanPage; pages: ScanPage[] }): Rea
     )
       goBack();
   }
-  const onDismiss = useEffectEvent(() => attempt(leave));
-  useEffect(() => environment.onDismissRequest(() => onDismiss()), []);
+  useDismiss(leave);
 
   const apply = useMutation({ mutationFn: () => editPage(page, edit, filtersAll), onSuccess: goBack });
 

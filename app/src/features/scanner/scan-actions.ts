@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 import type { ScanPage } from '@/db/scan-tables';
 import { photos } from '@/platform/photos';
+import type { IncomingFile } from '@/platform/pick-files';
 import { confirm } from '@/ui/dialogs';
 import { countOf } from '@/ui/format';
 import { addPhoto, closeSession, removePage } from './scan-session';
@@ -8,17 +9,31 @@ import { addPhoto, closeSession, removePage } from './scan-session';
 /** The page whose photo the next shot replaces. */
 export const useRetake = create<{ pageId?: string }>(() => ({}));
 
-export async function addShot(uri: string): Promise<void> {
-  const { pageId } = useRetake.getState();
-  useRetake.setState({ pageId: undefined });
-  await addPhoto(uri, pageId);
+/** How many shots and imports are on their way into the scan. Saving now would leave them out. */
+export const useArrivals = create<number>(() => 0);
+
+async function whileArriving(arrive: () => Promise<void>): Promise<void> {
+  useArrivals.setState((count) => count + 1, true);
+  await arrive().finally(() => useArrivals.setState((count) => count - 1, true));
 }
 
+/** Adds the photo, and frees the camera's or picker's copy whether or not that works. */
+async function takeIn(file: IncomingFile): Promise<void> {
+  const { pageId } = useRetake.getState();
+  useRetake.setState({ pageId: undefined });
+  await addPhoto(file.uri, pageId).finally(() => photos.release(file));
+}
+
+export const addShot = (uri: string): Promise<void> => whileArriving(() => takeIn({ uri, name: 'Photo' }));
+
 export async function importPhotos(): Promise<void> {
-  for (const picked of await photos.pick()) {
-    const readable = await photos.makeReadable(picked);
-    await addShot(readable.uri);
-    for (const file of new Set([picked, readable])) await photos.release(file);
+  const picked = await photos.pick();
+  try {
+    await whileArriving(async () => {
+      for (const file of picked) await takeIn(await photos.makeReadable(file));
+    });
+  } finally {
+    for (const file of picked) await photos.release(file);
   }
 }
 

@@ -15,7 +15,7 @@ import { Touchable } from '@/ui/touchable';
 import { CameraDenied } from './camera-denied';
 import { PageStrip } from './page-strip';
 import { saveScan } from './save-scan';
-import { askToDiscard, importPhotos, useRetake } from './scan-actions';
+import { askToDiscard, importPhotos, useArrivals, useRetake } from './scan-actions';
 import { type OpenScan, setLayout, useOpenScan } from './scan-session';
 import { useCamera } from './use-camera';
 import { Viewfinder } from './viewfinder';
@@ -40,6 +40,7 @@ function Scanner({ scan }: { scan: OpenScan }): ReactNode {
   const { pages } = scan;
   const isCards = scan.session?.layout === 'cards';
   const hasRoom = pages.length < MAX_SCAN_PAGES || !!retakenId;
+  const isComplete = useArrivals() === 0 && !camera.isShooting && pages.length > 0;
   const isWide = width > height;
 
   return (
@@ -70,7 +71,7 @@ function Scanner({ scan }: { scan: OpenScan }): ReactNode {
           <IconButton
             icon={Trash}
             label="Discard"
-            disabled={pages.length === 0}
+            disabled={!isComplete}
             onPress={async () => (await askToDiscard(pages.length)) && goBack()}
           />
         </>
@@ -81,7 +82,7 @@ function Scanner({ scan }: { scan: OpenScan }): ReactNode {
         <View style={[styles.fill, { backgroundColor: colours.well }]}>
           {camera.access === 'asking' && <Loading label="Starting the camera" />}
           {camera.access === 'denied' && <CameraDenied />}
-          {camera.access === 'granted' && isFocused && (
+          {camera.access === 'granted' && (isFocused || camera.isShooting) && (
             <Viewfinder camera={camera} hasTorchOn={hasTorchOn} hint={hintFor(scan, retakenId)} />
           )}
         </View>
@@ -106,7 +107,7 @@ function Scanner({ scan }: { scan: OpenScan }): ReactNode {
               <View style={[styles.shutterFace, { backgroundColor: colours.ink }]} />
             </Touchable>
             <View style={styles.end}>
-              <Button label="Done" disabled={pages.length === 0} onPress={() => saveScan(scan)} />
+              <Button label="Done" disabled={!isComplete} onPress={() => saveScan(scan)} />
             </View>
           </View>
         </View>

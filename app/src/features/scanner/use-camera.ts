@@ -2,7 +2,6 @@ import { type CameraView, useCameraPermissions } from 'expo-camera';
 import { type RefObject, useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { cameraHelp } from '@/platform/camera';
-import { photos } from '@/platform/photos';
 import { reportError } from '@/platform/report-error';
 import { attempt } from '@/ui/toast';
 import { addShot } from './scan-actions';
@@ -15,6 +14,8 @@ export interface Camera {
   ref: RefObject<CameraView | null>;
   access: 'asking' | 'granted' | 'denied';
   canShoot: boolean;
+  /** On Android a shot never arrives if the camera's view goes away meanwhile. */
+  isShooting: boolean;
   onReady(): void;
   onStopped(): void;
   /** Settles when the photo is stored. The next can be taken as soon as the camera is free. */
@@ -52,6 +53,7 @@ export function useCamera(): Camera {
     ref,
     access: permission ? (permission.granted ? 'granted' : 'denied') : 'asking',
     canShoot: isReady && !isShooting,
+    isShooting,
     onReady: () =>
       void cameraHelp
         .setUpForPages()
@@ -64,7 +66,6 @@ export function useCamera(): Camera {
       setShooting(true);
       const uri = await takePhoto(ref.current).finally(() => setShooting(false));
       await addShot(uri);
-      await photos.release({ uri, name: 'Photo' });
     },
   };
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePageLink } from './page-link';
 import { SandboxPage } from './sandbox-page';
@@ -11,6 +11,8 @@ const onUnavailable = (unavailable: Error): void => usePageLink.setState({ unava
 /** Mounted once, behind the screens. The page starts with the first call. */
 export function WorkbenchHost(): ReactNode {
   const life = usePageLink((link) => link.life);
+  // Android rebuilds every view, but not the app's state, when the text size or language changes.
+  useEffect(() => onLost, []);
   return (
     <View style={styles.hidden} aria-hidden {...{ inert: true }}>
       {life > 0 && (

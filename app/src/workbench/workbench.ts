@@ -1,5 +1,5 @@
 import type { CallContext } from '#contract/channel';
-import { CodedError } from '#contract/errors';
+import { CodedError, errorCodeOf } from '#contract/errors';
 import { type Lane, splitLane } from '#contract/workbench/lanes';
 import { pageMethods } from '#contract/workbench/pages';
 import { reportError } from '@/platform/report-error';
@@ -80,4 +80,9 @@ export async function withWorkbench<T>(
   } finally {
     await loan.end().catch(reportError);
   }
+}
+
+/** For work that nobody watches: a phone also ends the page of an app that is merely in the background. */
+export function retryIfLost<T>(work: () => Promise<T>): Promise<T> {
+  return work().catch((error) => (errorCodeOf(error) === 'page-lost' ? work() : Promise.reject(error)));
 }

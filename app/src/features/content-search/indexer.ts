@@ -6,7 +6,7 @@ import { queryClient } from '@/db/query-client';
 import { pageTexts, terms, texts } from '@/db/text-index-tables';
 import { reportError } from '@/platform/report-error';
 import { untilUnheld } from '@/storage/file-holds';
-import { withWorkbench } from '@/workbench/workbench';
+import { retryIfLost, withWorkbench } from '@/workbench/workbench';
 import { getDocument, onLibraryChanged } from '../library/documents';
 import { CONTENT_HITS_KEY } from './find-in-documents';
 import { isCurrentText, isUnread } from './indexed-text';
@@ -17,7 +17,7 @@ type Text = typeof texts.$inferSelect;
 const PAGES_PER_BATCH = 25;
 /** Lets the list and its thumbnails appear first. */
 const START_DELAY_MS = 1500;
-/** Trying these again would fail again. A file that killed the page would kill it at every launch. */
+/** Trying these again would fail again. A file that killed the page twice would kill it at every launch. */
 const LASTING_FAILURES: ErrorCode[] = ['password-required', 'damaged', 'not-pdf', 'too-large', 'page-lost'];
 
 async function startText({ id: documentId, sizeBytes, modifiedAt }: Document): Promise<Text> {
@@ -60,7 +60,7 @@ async function readBatch(text: Text): Promise<boolean> {
 async function indexDocument(document: Document, started: Text | null): Promise<void> {
   const text = started ?? (await startText(document));
   try {
-    while (await readBatch(text));
+    while (await retryIfLost(() => readBatch(text)));
   } catch (error) {
     if (!LASTING_FAILURES.includes(errorCodeOf(error))) throw error;
     await db.update(texts).set({ state: 'unreadable' }).where(eq(texts.id, text.id));

@@ -1,11 +1,12 @@
 import { asc, eq } from 'drizzle-orm';
 import type { CallContext } from '#contract/channel';
 import { CodedError } from '#contract/errors';
+import type { LentFile } from '#contract/file-access';
 import type { PageText } from '#contract/workbench/scan';
 import { db } from '@/db/database';
 import type { Document } from '@/db/library-tables';
 import { type OcrTask, ocrPages } from '@/db/scan-tables';
-import { withWorkbench } from '@/workbench/workbench';
+import { retryIfLost, type Workbench, withWorkbench } from '@/workbench/workbench';
 import { getDocument } from '../library/documents';
 import { useSettings } from '../settings/settings-store';
 import { languageUri } from './ocr-language';
@@ -17,16 +18,35 @@ export async function documentOf({ documentId }: OcrTask): Promise<Document> {
   return document;
 }
 
+/** One step on the document's file. A rename takes the file from under it, so it then runs again. */
+async function withFile<T>(
+  task: OcrTask,
+  signal: AbortSignal,
+  step: (file: LentFile, workbench: Workbench) => Promise<T>,
+): Promise<T> {
+  const document = await documentOf(task);
+  try {
+    return await retryIfLost(() =>
+      withWorkbench({ urgency: 'background', signal }, async (workbench) =>
+        step(await workbench.lend(document), workbench),
+      ),
+    );
+  } catch (error) {
+    if ((await documentOf(task)).uri === document.uri) throw error;
+    return withFile(task, signal, step);
+  }
+}
+
 function recognisePage(
   task: OcrTask,
   index: number,
   signal: AbortSignal,
   password?: string,
 ): Promise<{ text: PageText; pageCount: number }> {
-  return withWorkbench({ urgency: 'background', signal }, async ({ call, lend }) => {
+  return withFile(task, signal, async (file, { call, lend }) => {
     const code = useSettings.getState().ocrLanguage;
     const language = code ? { code, data: await lend({ uri: languageUri(code), name: code }) } : undefined;
-    return call('recognisePage', { file: await lend(await documentOf(task)), password, index, language });
+    return call('recognisePage', { file, password, index, language });
   });
 }
 
@@ -57,7 +77,7 @@ export async function recogniseDocument(
   }
   if (pages.every(({ lines }) => lines.length === 0)) return null;
 
-  return withWorkbench({ urgency: 'background', signal }, async ({ call, lend, keep }) =>
-    keep(await call('addTextLayers', { file: await lend(await documentOf(task)), password, pages })),
+  return withFile(task, signal, async (file, { call, keep }) =>
+    keep(await call('addTextLayers', { file, password, pages })),
   );
 }

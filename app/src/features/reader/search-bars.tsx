@@ -11,13 +11,13 @@ import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
 import { space, useColours } from '@/ui/theme';
 import { attempt } from '@/ui/toast';
+import { useDismiss } from '@/ui/use-dismiss';
 import { SearchableOffer } from '../ocr/searchable-offer';
 import { Bar } from './bar';
 import { PageIndicator } from './page-indicator';
 import { closeSearch, stepHit } from './reader-actions';
 import { useReader } from './reader-state';
 import { showHitList } from './sheets/hit-list';
-import { useDismiss } from './use-dismiss';
 import { callViewer } from './viewer-link';
 
 const QUERY_LIMIT = 200;

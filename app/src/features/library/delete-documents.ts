@@ -48,7 +48,12 @@ export async function askToDelete(chosen: Document[]): Promise<boolean> {
       : 'This removes it from this app. Copies elsewhere stay.';
   if (!(await confirm({ title: `Delete ${what}?`, message, action: 'Delete', danger: true }))) return false;
 
-  for (const original of originals) await changeLibrary(() => destroy(original));
+  for (const original of originals) {
+    // A file that the app may no longer reach looks as if it were gone already.
+    if (!(await files.stat(original.uri)))
+      throw new Error(`${original.name} can’t be reached, so it was not deleted`);
+    await changeLibrary(() => destroy(original));
+  }
   const deletedAt = Date.now();
   await markDeleted(ownIds, deletedAt);
   setTimeout(() => finishDeletions(deletedAt).catch(reportError), UNDO_WINDOW_MS);

@@ -5,9 +5,8 @@ import { environment } from '@/platform/environment';
 import { files } from '@/platform/files';
 import type { FileInfo } from '@/platform/files.types';
 import { reportError } from '@/platform/report-error';
-import { isHeld, untilUnheld } from '@/storage/file-holds';
 import { childUri, ownFolder } from '@/storage/own-uri';
-import { changeLibrary, fileColumns, getDocument, newDocument } from './documents';
+import { changeLibrary, newDocument } from './documents';
 import { FILE_KINDS, freeName, safeStem } from './file-names';
 
 export const OWN_DOCUMENTS = ownFolder('documents');
@@ -52,23 +51,4 @@ export function addDocument(
       throw error;
     }
   });
-}
-
-/** Swaps a draft in for one of the app's own files, once nothing is reading it. False if it has gone. */
-export async function replaceFile(documentId: string, draftUri: string): Promise<boolean> {
-  for (;;) {
-    const outcome = await changeLibrary(async () => {
-      const document = await getDocument(documentId);
-      if (!document) return false;
-      if (isHeld(document.uri)) return { heldUri: document.uri };
-      await files.move(draftUri, document.uri);
-      await db
-        .update(documents)
-        .set(fileColumns(await infoOf(document.uri)))
-        .where(eq(documents.id, documentId));
-      return true;
-    });
-    if (typeof outcome === 'boolean') return outcome;
-    await untilUnheld(outcome.heldUri);
-  }
 }

@@ -12,7 +12,8 @@ import { showError, showToast } from '@/ui/toast';
 import { getDocument } from '../library/documents';
 import { stemOf } from '../library/file-names';
 import { openDocument } from '../library/open-document';
-import { addDocument, replaceFile } from '../library/own-documents';
+import { addDocument } from '../library/own-documents';
+import { replaceFile } from '../library/replace-file';
 import { documentOf, recogniseDocument } from './recognise-document';
 
 export interface OcrState {

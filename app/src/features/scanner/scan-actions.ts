@@ -4,6 +4,7 @@ import { photos } from '@/platform/photos';
 import type { IncomingFile } from '@/platform/pick-files';
 import { confirm } from '@/ui/dialogs';
 import { countOf } from '@/ui/format';
+import { withWorkbench } from '@/workbench/workbench';
 import { addPhoto, closeSession, removePage } from './scan-session';
 
 /** The page whose photo the next shot replaces. */
@@ -26,11 +27,22 @@ async function takeIn(file: IncomingFile): Promise<void> {
 
 export const addShot = (uri: string): Promise<void> => whileArriving(() => takeIn({ uri, name: 'Photo' }));
 
+/** A retake deletes the page's photo, so what takes its place must be a picture. */
+function assertReadable(file: IncomingFile): Promise<unknown> {
+  return withWorkbench({ urgency: 'quick' }, async ({ call, lend }) =>
+    call('shrinkImage', { file: await lend(file), maxEdge: 1 }),
+  );
+}
+
 export async function importPhotos(): Promise<void> {
   const picked = await photos.pick();
   try {
     await whileArriving(async () => {
-      for (const file of picked) await takeIn(await photos.makeReadable(file));
+      for (const file of picked) {
+        const readable = await photos.makeReadable(file);
+        if (useRetake.getState().pageId) await assertReadable(readable);
+        await takeIn(readable);
+      }
     });
   } finally {
     for (const file of picked) await photos.release(file);

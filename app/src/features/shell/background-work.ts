@@ -9,6 +9,7 @@ import { resumeJobs } from '../jobs/job-runner';
 import { finishDeletions } from '../library/delete-documents';
 import { refreshDeviceIndex } from '../library/device-index';
 import { receiveFiles } from '../library/receive-files';
+import { finishReplacements } from '../library/replace-file';
 import { resumeOcr } from '../ocr/ocr-queue';
 import { startCrashReports } from '../privacy/crash-reports';
 
@@ -18,9 +19,12 @@ export function startBackgroundWork(): void {
   resumeJobs().catch(reportError);
   keepUploadsSettled();
   removeOldDrafts().catch(reportError);
-  finishDeletions().then(refreshDeviceIndex).catch(reportError);
+  const tidied = finishReplacements()
+    .then(() => finishDeletions())
+    .catch(reportError);
+  tidied.then(refreshDeviceIndex).catch(reportError);
   keepTextIndexed();
-  resumeOcr().catch(reportError);
+  tidied.then(resumeOcr).catch(reportError);
   onFilesReceived((received) => attempt(() => receiveFiles(received)));
   environment.keepAppOffline().catch(reportError);
 }

@@ -2,15 +2,21 @@ const SYSTEM_REASONS: Record<string, string> = {
   ENOENT: 'No such file or folder',
   EACCES: 'Permission denied',
   EISDIR: 'This is a folder, not a file',
+  ENOTDIR: 'Part of this path is not a folder',
+  ENAMETOOLONG: 'This name is too long',
+  EROFS: 'This disk is read-only',
   ENOSPC: 'Not enough space',
+  EDQUOT: 'Not enough space',
 };
 
-/** One line that names the file and the cause. */
-export function describeFailure(error: unknown): string {
+function describe(error: unknown): string {
   if (!(error instanceof Error)) return String(error);
   if (error.name === 'AbortError') return 'Cancelled';
   const { code = '', path } = error as NodeJS.ErrnoException;
   const reason = SYSTEM_REASONS[code];
-  if (!reason) return error.message.replaceAll('\n', ' ');
+  if (!reason) return error.message;
   return path ? `${path}: ${reason}` : reason;
 }
+
+/** One line that names the file and the cause. A name cannot break the line or drive the terminal. */
+export const describeFailure = (error: unknown): string => describe(error).replace(/\p{Cc}/gu, ' ');

@@ -1,4 +1,5 @@
 import { Command } from 'commander';
+import { version } from '../package.json';
 import { compressCommand } from './commands/compress';
 import { convertCommand } from './commands/convert';
 import { mergeCommand } from './commands/merge';
@@ -7,12 +8,13 @@ import { serveCommand } from './commands/serve';
 import { workerCommand } from './commands/worker';
 import { describeFailure } from './describe-failure';
 
-const program = new Command('pdfrc').description('Convert, compress, merge and scan PDFs, or serve the app.');
+const program = new Command('pdfrc')
+  .description('Convert, compress, merge and scan PDFs, or serve the app.')
+  .version(version);
 program.addCommand(convertCommand);
 program.addCommand(mergeCommand);
 program.addCommand(compressCommand);
 program.addCommand(scanCommand);
-
 program.addCommand(serveCommand);
 program.addCommand(workerCommand);
 

@@ -1,4 +1,4 @@
-import { existsSync, statSync } from 'node:fs';
+import { accessSync, constants, existsSync, statSync } from 'node:fs';
 import { dirname } from 'node:path';
 import type { ByteSource, OutputFile, Task } from '#engine/host';
 import { diskSource, writeAtomically } from '#server/node-host/disk-file';
@@ -10,7 +10,9 @@ export interface OutputOptions {
 }
 
 export async function openInput(path: string): Promise<ByteSource> {
-  if (statSync(path).isDirectory()) throw new Error(`${path}: This is a folder, not a file`);
+  const stats = statSync(path);
+  if (stats.isDirectory()) throw new Error(`${path}: This is a folder, not a file`);
+  if (!stats.isFile()) throw new Error(`${path}: A pipe or device cannot be read; save it to a file first`);
   return diskSource(path);
 }
 
@@ -34,13 +36,35 @@ export async function runTask<Result>(label: string, work: (task: Task) => Promi
   }
 }
 
-/** Writes a command's output whole or not at all, and over an existing file only with `--force`. */
+function assertWritable({ output, force }: OutputOptions, inputs: ByteSource[]): void {
+  if (!output) throw new Error('The name after -o is empty');
+  if (!existsSync(dirname(output))) throw new Error(`${dirname(output)}: No such folder`);
+  const existing = statSync(output, { bigint: true, throwIfNoEntry: false });
+  accessSync(dirname(output), constants.W_OK);
+  if (!existing) return;
+  if (!existing.isFile()) throw new Error(`${output}: This is not a file; name the file to write`);
+  // Links, and disks that ignore case, give one file many names.
+  const isInput = inputs.some(({ path }) => {
+    const input = path && statSync(path, { bigint: true, throwIfNoEntry: false });
+    return input && input.dev === existing.dev && input.ino === existing.ino;
+  });
+  if (isInput) throw new Error(`${output}: An input is never replaced; choose another name`);
+  if (!force) throw new Error(`${output}: This file exists; add --force to replace it`);
+}
+
+/** Writes a command's output whole or not at all: never over an input, and over another file only with `--force`. */
 export function writeOutput<Result>(
-  { output, force }: OutputOptions,
+  options: OutputOptions,
+  inputs: ByteSource[],
   fill: (file: OutputFile) => Promise<Result>,
   keep?: (result: Result) => boolean,
 ): Promise<Result> {
-  if (!existsSync(dirname(output))) throw new Error(`${dirname(output)}: No such folder`);
-  if (!force && existsSync(output)) throw new Error(`${output}: This file exists; add --force to replace it`);
-  return writeAtomically(output, fill, keep);
+  assertWritable(options, inputs);
+  const fillAndRecheck = async (file: OutputFile): Promise<Result> => {
+    const result = await fill(file);
+    // The name may have been taken while the work ran.
+    assertWritable(options, inputs);
+    return result;
+  };
+  return writeAtomically(options.output, fillAndRecheck, keep);
 }

@@ -59,6 +59,7 @@ A PDF that cannot shrink prints "Already optimised" and nothing is written.`,
     const { outcome, originalBytes, resultBytes, breaksSignature } = await runTask('Compressing', (task) =>
       writeOutput(
         destination,
+        [source],
         async (output) => {
           const report = await compressPdf({ source, goal, password }, output, task);
           // A script that asked for a size expects the file to be there.

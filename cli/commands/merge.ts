@@ -34,11 +34,12 @@ Bookmarks, links, annotations, attachments, layers and form values are kept.
 The result has no password, and digital signatures do not carry over.`,
   )
   .action(async (paths: string[], options: MergeOptions) => {
-    const inputs = await Promise.all(paths.map(async (path) => ({ source: await openInput(path) })));
+    const sources = await Promise.all(paths.map(openInput));
+    const inputs = sources.map((source) => ({ source }));
     const { mergeFiles } = await import('#engine/merge/merge-files');
     const request = { inputs, passwords: options.password, paper: options.pageSize };
     const { pdfs } = await runTask('Merging', (task) =>
-      writeOutput(options, (output) => mergeFiles(request, output, task)),
+      writeOutput(options, sources, (output) => mergeFiles(request, output, task)),
     );
     for (const { name, locked, signed } of pdfs) {
       if (locked) console.log(`${name} is locked; the merged PDF is not.`);

@@ -6,6 +6,7 @@ import { expect, test } from 'vitest';
 import { packageFile } from '#server/node-host/package-file';
 import { PROSE, photograph, printedSheet, writeProse } from '#testing/photographed-page';
 import { readBack } from '#testing/read-back';
+import { signedPdf } from '#testing/rich-pdf';
 import { scratchFolder } from '#testing/scratch';
 
 const sideways = photograph(await printedSheet((page) => writeProse(page, 3, 16)), {
@@ -41,6 +42,10 @@ test('--corners prints pixels, clockwise from the top left', () => {
 test('an uncropped PNG keeps the size of the photo', async () => {
   const png = scan(photo, '-o', 'out.png', '--no-crop', '--filter', 'bw').read('out.png');
   expect(await sharp(png).metadata()).toMatchObject({ width: 1600, height: 1200 });
+});
+
+test('a PDF is known by its content, and the loss of its signature is told', async () => {
+  expect(scan(await signedPdf(), '-o', 'out.pdf').stdout).toContain('The digital signature does not hold');
 });
 
 test.each([

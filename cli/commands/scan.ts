@@ -58,7 +58,7 @@ A photo with no page plainly in view is kept whole. A .jpg or .png holds one pag
     const { output, force } = options;
     if (!output) throw new Error('Name the new file with -o, as in: pdfrc scan page.jpg -o page.pdf');
     const write = await chooseWriter(sources, output, options);
-    await runTask('Scanning', (task) => writeOutput({ output, force }, (file) => write(file, task)));
+    await runTask('Scanning', (task) => writeOutput({ output, force }, sources, (file) => write(file, task)));
   });
 
 async function printCorners(sources: ByteSource[], task: Task): Promise<void> {
@@ -94,10 +94,13 @@ async function chooseWriter(sources: ByteSource[], output: string, options: Scan
   if (extension === '.pdf') {
     if (!ocr) return (file, task) => writeScanPdf(scan, file, task);
     const { makeSearchable } = await loadSearchable();
-    if (sources.length === 1 && extname(first.name).toLowerCase() === '.pdf') {
+    const { inspectInput } = await import('#engine/merge/inspect-input');
+    const facts = sources.length === 1 ? await inspectInput(first, password) : undefined;
+    if (facts?.kind === 'pdf') {
       return async (file, task) => {
         if ((await makeSearchable({ source: first, password }, file, task)) === 0)
           console.log(`${first.name}: No new text was found.`);
+        if (facts.signed) console.log('The digital signature does not hold for the searchable copy.');
       };
     }
     return async (file, task) => {

@@ -1,5 +1,8 @@
+import { PDFBool } from '@cantoo/pdf-lib';
+import { EngineError } from '../errors';
 import type { ByteSource } from '../host';
 import { type LoadedPdf, loadPdf } from '../pdf/load-pdf';
+import { valueAt } from '../pdf/objects';
 import { isSigned } from './catalog/fields';
 import { fileKindOf } from './file-kind';
 
@@ -22,9 +25,22 @@ export function describePdf(pdf: LoadedPdf): InputFacts {
   };
 }
 
+/** A dynamic XFA form is drawn from XML, and its only page is a notice to open it elsewhere. */
+export function assertHasOwnPages({ name, catalog }: LoadedPdf): void {
+  if (valueAt(catalog, 'NeedsRendering') === PDFBool.True) {
+    throw new EngineError(
+      'not-pdf',
+      name,
+      'This is a dynamic XFA form, which has no pages of its own. Print it to PDF first',
+    );
+  }
+}
+
 /** Rejects as merging would: for a missing or wrong password, damage, or a file of another kind. */
 export async function inspectInput(source: ByteSource, password = ''): Promise<InputFacts> {
   if ((await fileKindOf(source)) !== 'pdf')
     return { kind: 'image', pageCount: 1, locked: false, signed: false };
-  return describePdf(await loadPdf(source, { passwords: [password] }));
+  const pdf = await loadPdf(source, { passwords: [password] });
+  assertHasOwnPages(pdf);
+  return describePdf(pdf);
 }

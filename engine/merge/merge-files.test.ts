@@ -1,3 +1,4 @@
+import { PDFBool, PDFDocument, PDFName } from '@cantoo/pdf-lib';
 import { describe, expect, it } from 'vitest';
 import { colourCard, cornersOf, FOUR_CORNERS } from '#testing/colour-cards';
 import { lockedPdf } from '#testing/locked-pdf';
@@ -153,6 +154,15 @@ it('refuses a file of another kind by name', async () => {
   await expect(merge({ 'notes.pdf': Buffer.from('just text') })).rejects.toThrow(
     'notes.pdf: This file is not a PDF, JPEG or PNG',
   );
+});
+
+it('refuses a dynamic XFA form, as soon as it is inspected', async () => {
+  const form = await PDFDocument.load(await textPdf(['Please wait']));
+  form.catalog.set(PDFName.of('NeedsRendering'), PDFBool.True);
+  const bytes = await form.save();
+  const reason = 'form.pdf: This is a dynamic XFA form';
+  await expect(inspectInput(memorySource('form.pdf', bytes))).rejects.toThrow(reason);
+  await expect(merge({ 'form.pdf': bytes })).rejects.toThrow(reason);
 });
 
 it('stops when cancelled', async () => {

@@ -1,8 +1,5 @@
-import { PDFBool } from '@cantoo/pdf-lib';
-import { EngineError } from '../errors';
 import type { OutputFile, Task } from '../host';
-import { type LoadedPdf, loadPdf } from '../pdf/load-pdf';
-import { valueAt } from '../pdf/objects';
+import { loadPdf } from '../pdf/load-pdf';
 import type { CatalogPart } from './catalog/catalog-part';
 import { pinDestinations } from './catalog/destinations';
 import { dropSignatures } from './catalog/fields';
@@ -17,7 +14,7 @@ import { fileKindOf } from './file-kind';
 import { singleImagePage } from './images/image-page';
 import type { PaperChoice } from './images/page-layout';
 import { type ImageInput, readImage } from './images/read-image';
-import { describePdf, type InputFacts } from './inspect-input';
+import { assertHasOwnPages, describePdf, type InputFacts } from './inspect-input';
 import { NewDocument } from './new-document';
 import { detachPage } from './page-tree';
 import { Transfer } from './transfer';
@@ -76,15 +73,4 @@ export async function mergeFiles(
   await document.finish(Object.assign({}, ...parts.map((part) => part.finish(document.pageCount))));
   task.progress(1);
   return { pageCount: document.pageCount, pdfs };
-}
-
-/** A dynamic XFA form is drawn from XML, and its only page is a notice to open it elsewhere. */
-function assertHasOwnPages({ name, catalog }: LoadedPdf): void {
-  if (valueAt(catalog, 'NeedsRendering') === PDFBool.True) {
-    throw new EngineError(
-      'not-pdf',
-      name,
-      'This is a dynamic XFA form, which has no pages to merge. Print it to PDF first',
-    );
-  }
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { closeSync, openSync, readSync } from 'node:fs';
+import { closeSync, openSync, readSync, statSync } from 'node:fs';
 import { open, rename, rm, stat } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
 import type { ByteSource, OutputFile, SyncReader } from '#engine/host';
@@ -47,7 +47,7 @@ export async function diskSource(path: string, name = basename(path)): Promise<B
 
 /**
  * Runs `fill` on a temporary file beside `path`. The file takes its name only if `fill` succeeds
- * and `keep` accepts the result; otherwise nothing is left.
+ * and `keep` accepts the result; otherwise nothing is left. A private file is replaced by a private one.
  */
 export async function writeAtomically<Result>(
   path: string,
@@ -55,7 +55,7 @@ export async function writeAtomically<Result>(
   keep: (result: Result) => boolean = () => true,
 ): Promise<Result> {
   const partialPath = join(dirname(path), `.${randomUUID()}.partial`);
-  const file = await open(partialPath, 'ax');
+  const file = await open(partialPath, 'ax', statSync(path, { throwIfNoEntry: false })?.mode);
   try {
     const result = await fill({
       write: (chunk) => file.writeFile(chunk),

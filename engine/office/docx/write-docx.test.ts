@@ -1,7 +1,8 @@
 import { PDFString, rgb } from '@cantoo/pdf-lib';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
-import { validationErrors } from '#testing/office';
+import { drawnPdf, fontFor, printed } from '#testing/drawn-pdf';
+import { convertBytes, validationErrors } from '#testing/office';
 import { PAGE, paragraphsOf, prose, Typesetter } from '#testing/typesetter';
 
 const textsOf = (paragraphs: { text: string }[]) => paragraphs.map(({ text }) => text);
@@ -211,4 +212,15 @@ describe('structure', () => {
     expect(body).not.toMatch(/(?<!<\/w:p>|<w:p\/>)<\/w:tc>/);
     expect(await validationErrors(bytes, 'docx')).toEqual([]);
   });
+});
+
+it('writes Arabic in logical order, in a right-to-left paragraph', async () => {
+  const drawnFromTheLeft = [...'سلمكتب'].reverse();
+  const pdf = await drawnPdf([printed('ABC DEF', 470, 742, '/X 12')], {
+    extras: (context) => ({ resources: { Font: { X: fontFor(context, drawnFromTheLeft) } } }),
+  });
+  const { xml } = await convertBytes(pdf, 'docx');
+  expect(paragraphsOf(xml('word/document.xml'))).toMatchObject([
+    { text: 'سلم كتب', xml: expect.stringMatching(/<w:bidi\/>.*<w:rtl\/>/) },
+  ]);
 });

@@ -14,7 +14,7 @@ export const LINK_LIFETIME_MS = 7 * 24 * HOUR_MS;
 
 /** A file key, job id or link token: 128 unguessable bits. Whoever holds one may use it. */
 export const Key = v.pipe(v.string(), v.regex(/^[0-9a-f]{32}$/, 'Expected 32 hexadecimal digits'));
-export const InstallId = v.pipe(v.string(), v.minLength(1), v.maxLength(128));
+const InstallId = v.pipe(v.string(), v.minLength(1), v.maxLength(128));
 const Time = v.pipe(v.number(), v.description('Milliseconds since 1970'));
 
 export const ErrorReply = v.object({ error: v.string(), code: ErrorCode });

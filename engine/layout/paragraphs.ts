@@ -9,7 +9,7 @@ import { findTabs, withoutLeader } from './tab-stops';
 import { type HyphenRule, runsOf } from './text';
 
 /** In ems: the pitch given to a paragraph of one line. */
-export const SINGLE_SPACING = 1.17;
+const SINGLE_SPACING = 1.17;
 /** In ems: edges this close are aligned. */
 const ALIGNED = 0.25;
 

@@ -1,5 +1,5 @@
 import { overlapX } from '../geometry';
-import { groupLines, scriptOf, wordsOfLines } from './lines';
+import { scriptOf, wordsOfLines } from './lines';
 import type { Line, MarkedWord, Marks, Run } from './model';
 import { HANGUL, inLogicalOrder, isRightToLeft, UNSPACED } from './scripts';
 
@@ -37,9 +37,6 @@ export function lineText({ words }: Pick<Line, 'words'>): string {
 }
 
 export const runsText = (runs: readonly Run[]): string => runs.map((run) => run.text).join('');
-
-/** The words as one string, with their lines joined as wrapped text. */
-export const wordsText = (words: readonly MarkedWord[]): string => runsText(runsOf(groupLines(words)));
 
 /** The two halves of a word that is hyphenated at the end of a line, or null. */
 export function hyphenatedHalves(last: string, next: string): [string, string] | null {

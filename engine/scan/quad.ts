@@ -18,7 +18,7 @@ export const scaleQuad = (quad: Quad, x: number, y: number): Quad =>
 export const startAt = (quad: Quad, first: number): Quad => quad.map((_, i) => quad[(first + i) % 4]) as Quad;
 
 /** Twice the area of a triangle; positive when it runs clockwise on screen. */
-export const windingOf = (a: Point, b: Point, c: Point): number =>
+const windingOf = (a: Point, b: Point, c: Point): number =>
   (b[0] - a[0]) * (c[1] - a[1]) - (b[1] - a[1]) * (c[0] - a[0]);
 
 export const areaOfQuad = ([a, b, c, d]: Quad): number => (windingOf(a, b, c) + windingOf(a, c, d)) / 2;

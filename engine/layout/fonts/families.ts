@@ -54,9 +54,6 @@ export function substitutesFor(style: TextStyle): MeasuredFamily[] {
   return serifs ? serif : sans;
 }
 
-/** The family to name in an Office file when there is no text to measure. */
-export const officeFont = (style: TextStyle): string => installedFamily(style) ?? substitutesFor(style)[0]!;
-
 export type EastAsianLanguage = 'ko-KR' | 'ja-JP' | 'zh-CN';
 
 export function eastAsianLanguageOf(text: string): EastAsianLanguage {

@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { sketchedPage } from '#testing/sketched-page';
 import type { PageContent, Shape } from '../../pdf/page-content';
-import { wordsText } from '../text';
+import { groupLines } from '../lines';
+import { runsOf, runsText } from '../text';
 import { findTables, type TableOptions } from './find-tables';
 import type { Table } from './table';
 
@@ -13,7 +14,8 @@ function rowsOf({ cells, rowEdges }: Table) {
       .filter((cell) => cell.row === row)
       .map(
         ({ words, columnSpan, rowSpan }) =>
-          wordsText(words) + (columnSpan * rowSpan > 1 ? `{${columnSpan}x${rowSpan}}` : ''),
+          runsText(runsOf(groupLines(words))) +
+          (columnSpan * rowSpan > 1 ? `{${columnSpan}x${rowSpan}}` : ''),
       )
       .join('|'),
   );

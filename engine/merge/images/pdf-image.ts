@@ -1,5 +1,3 @@
-import type { Bilevel } from '../../pdf/bilevel';
-import { encodeCcittG4 } from '../../pdf/ccitt-encoder';
 import type { Entries } from '../../pdf/objects';
 import type { PageSize } from '../../pdf/render-page';
 import { isSideways, type Orientation } from './orientation';
@@ -21,10 +19,3 @@ export interface PdfImage {
 
 export const uprightSize = ({ width, height, orientation }: PdfImage): PageSize =>
   isSideways(orientation) ? { width: height, height: width } : { width, height };
-
-export function bilevelImage(bilevel: Bilevel): PdfImage {
-  const { width, height } = bilevel;
-  const DecodeParms = { K: -1, Columns: width, Rows: height };
-  const encoding = { Filter: 'CCITTFaxDecode', DecodeParms, BitsPerComponent: 1 };
-  return { width, height, orientation: 1, channels: 1, encoding, data: encodeCcittG4(bilevel) };
-}

@@ -12,7 +12,7 @@ const MIN_WORDS = 2;
 /** A document's language is plain from its first words. */
 const WORDS_SAMPLED = 4000;
 
-export class Votes<Choice> {
+class Votes<Choice> {
   readonly #counts = new Map<Choice, number>();
   total = 0;
 

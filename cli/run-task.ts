@@ -4,6 +4,8 @@ import type { ByteSource, OutputFile, Task } from '#engine/host';
 import { diskSource, writeAtomically } from '#server/node-host/disk-file';
 import { nodeHost } from '#server/node-host/node-host';
 
+const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const;
+
 export interface OutputOptions {
   output: string;
   force?: boolean;
@@ -16,14 +18,14 @@ export async function openInput(path: string): Promise<ByteSource> {
   return diskSource(path);
 }
 
-/** Runs `work` with progress on a terminal's stderr; Ctrl-C cancels it. */
+/** Runs `work` with progress on a terminal's stderr; Ctrl-C or closing the terminal cancels it. */
 export async function runTask<Result>(label: string, work: (task: Task) => Promise<Result>): Promise<Result> {
   const cancellation = new AbortController();
   const cancel = (): void => cancellation.abort();
   const show = (text: string): void => {
     if (process.stderr.isTTY) process.stderr.write(`\r\x1b[K${text}`);
   };
-  process.once('SIGINT', cancel).once('SIGTERM', cancel);
+  for (const signal of STOP_SIGNALS) process.once(signal, cancel);
   try {
     return await work({
       host: nodeHost,
@@ -31,7 +33,7 @@ export async function runTask<Result>(label: string, work: (task: Task) => Promi
       progress: (fraction) => show(`${label} ${Math.floor(fraction * 100)}%`),
     });
   } finally {
-    process.off('SIGINT', cancel).off('SIGTERM', cancel);
+    for (const signal of STOP_SIGNALS) process.off(signal, cancel);
     show('');
   }
 }

@@ -93,8 +93,8 @@ export class App {
     return (await this.received(() => this.menu(name, 'Open with'))).bytes;
   }
 
-  pullToRefresh() {
-    return moveFingers(
+  async pullToRefresh() {
+    await moveFingers(
       this.page,
       [
         [
@@ -104,5 +104,9 @@ export class App {
       ],
       { steps: 8 },
     );
+    await this.page
+      .getByRole('progressbar', { name: 'Looking for PDFs' })
+      .first()
+      .waitFor({ state: 'hidden' });
   }
 }

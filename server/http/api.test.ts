@@ -146,6 +146,14 @@ test('bad requests get an error and a code', async () => {
     await expectRefusal(api.send(method, `/jobs/${UNKNOWN}`), 404, 'not-found');
 });
 
+test('a server with no public address refuses other websites', async () => {
+  const local = await startServer(['--redis', redis.url, '--jobs', '0']);
+  const announce = (Origin) => apiClient(local.url).announce(1, { Origin });
+  await expectRefusal(announce('https://localhost.example.org'), 400, 'bad-request');
+  expect((await announce(local.url)).status).toBe(201);
+  await local.stop();
+});
+
 test('an app at another origin may upload', async () => {
   const origin = { Origin: 'https://app.example.org' };
   const preflight = await api.send('OPTIONS', `/files/${UNKNOWN}`, {

@@ -36,7 +36,7 @@ const strictUnlessSet: MiddlewareHandler = async (c, next) => {
   if (!c.res.headers.has('Cache-Control')) c.res.headers.set('Cache-Control', 'no-store');
 };
 
-/** There are no cookies or accounts to borrow, so any origin may call. */
+/** There are no cookies or accounts to borrow, so a public server lets any origin call. */
 const anyOrigin = cors({
   exposeHeaders: [
     'Location',
@@ -49,6 +49,9 @@ const anyOrigin = cors({
   maxAge: 86_400,
 });
 
+/** A private server must not be filled by whichever website its owner has open. */
+const LOOPBACK_ORIGIN = /^https?:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
+
 export function createApp(services: Services, settings: ServerSettings, publicUrl: () => string): Hono {
   const { behindProxy, requestsPerMinute, startsPerHour } = settings;
   return (
@@ -59,7 +62,12 @@ export function createApp(services: Services, settings: ServerSettings, publicUr
         strictUnlessSet,
       )
       // tus has its own answer to an OPTIONS that is not a preflight.
-      .use((c, next) => (c.req.header('Origin') ? anyOrigin(c, next) : next()))
+      .use((c, next) => {
+        const origin = c.req.header('Origin');
+        if (!origin) return next();
+        if (settings.publicUrl || LOOPBACK_ORIGIN.test(origin)) return anyOrigin(c, next);
+        throw new CodedError('bad-request', 'This server answers only pages on its own machine');
+      })
       .use(rateLimit(requestsPerMinute, 60, behindProxy))
       .on('POST', ['/files', '/jobs', '/links'], rateLimit(startsPerHour, 3600, behindProxy))
       .route('/files', fileRoutes(services, settings, publicUrl))

@@ -1,7 +1,7 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
-import { constants, setPriority } from 'node:os';
+import { constants, getPriority, setPriority } from 'node:os';
 import { dirname, join } from 'node:path';
 import * as v from 'valibot';
 import { JobStatus } from '#contract/http';
@@ -84,8 +84,11 @@ export function startSandbox(workFolder: string, { jobMemory, jobTimeout }: JobS
   );
   const isAlive = (): boolean => child.connected && child.exitCode === null && child.signalCode === null;
   const prioritise = (priority: number): void => {
-    if (child.pid && isAlive()) setPriority(child.pid, priority);
+    // Only root may raise a priority, so one that is already lower is left.
+    if (child.pid && isAlive()) setPriority(child.pid, Math.max(priority, getPriority()));
   };
+  // Replies to clients go ahead of jobs.
+  prioritise(constants.priority.PRIORITY_BELOW_NORMAL);
 
   return {
     workspace,

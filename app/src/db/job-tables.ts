@@ -26,6 +26,7 @@ export const jobs = sqliteTable('jobs', {
   compression: text({ mode: 'json' }).$type<CompressionReport>(),
   error: text(),
   errorCode: text().$type<ErrorCode>(),
+  restarts: integer().notNull().default(0),
   createdAt: integer().notNull(),
 });
 export type Job = typeof jobs.$inferSelect;
@@ -58,4 +59,3 @@ export const sharedLinks = sqliteTable('shared_links', {
   fileKey: text().notNull(),
   expiresAt: integer().notNull(),
 });
-export type SharedLink = typeof sharedLinks.$inferSelect;

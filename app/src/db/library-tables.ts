@@ -33,4 +33,3 @@ export const viewStates = sqliteTable('view_states', {
   pageOffset: real().notNull().default(0),
   zoom: real().notNull(),
 });
-export type ViewState = typeof viewStates.$inferSelect;

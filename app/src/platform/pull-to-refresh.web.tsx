@@ -14,12 +14,13 @@ export const PullToRefresh: PullToRefreshComponent = ({ refreshing, onRefresh, t
   const start = ({ currentTarget, touches }: TouchEvent): void => {
     startY.current = currentTarget.lastElementChild?.scrollTop === 0 ? (touches[0]?.clientY ?? null) : null;
   };
-  const move = ({ touches }: TouchEvent): void => {
-    if (startY.current === null || !touches[0]) return;
-    setPulled(Math.max(0, (touches[0].clientY - startY.current) * RESISTANCE));
-  };
-  const end = (): void => {
-    if (pulled >= TRIGGER_PIXELS) onRefresh?.();
+  const distanceOf = ({ changedTouches }: TouchEvent): number =>
+    startY.current === null
+      ? 0
+      : Math.max(0, ((changedTouches[0]?.clientY ?? 0) - startY.current) * RESISTANCE);
+  const move = (event: TouchEvent): void => setPulled(distanceOf(event));
+  const end = (event: TouchEvent): void => {
+    if (distanceOf(event) >= TRIGGER_PIXELS) onRefresh?.();
     setPulled(0);
   };
 

@@ -8,6 +8,9 @@ import { files } from '@/platform/files';
 import { reportError } from '@/platform/report-error';
 import { sendOnce, unlessGone } from './request';
 
+const RETRY_DELETION_MS = 60_000;
+let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
 export const UPLOADS_KEY = 'uploads';
 export const uploadsChanged = (): Promise<void> => queryClient.invalidateQueries({ queryKey: [UPLOADS_KEY] });
 
@@ -42,7 +45,11 @@ export async function deleteUpload(fileKey: string): Promise<boolean> {
     await deleteFromServer(upload);
   } catch (error) {
     if (errorCodeOf(error) !== 'unreachable') throw error;
-    if (isOnServer(upload)) return false;
+    if (isOnServer(upload)) {
+      clearTimeout(retryTimer);
+      retryTimer = setTimeout(() => settleUploads().catch(reportError), RETRY_DELETION_MS);
+      return false;
+    }
   }
   await updateUpload(fileKey, { state: 'gone' });
   return true;

@@ -18,6 +18,7 @@ CREATE TABLE jobs (
   compression TEXT,
   error TEXT,
   error_code TEXT,
+  restarts INTEGER NOT NULL DEFAULT 0,
   created_at INTEGER NOT NULL
 );
 

@@ -24,6 +24,9 @@ export type Order = { kind: 'convert'; target: Target } | ({ kind: 'compress' } 
 /** After these a retry may well succeed, so the upload is left on the server for it to continue. */
 const PASSING_FAULTS: ErrorCode[] = ['unreachable', 'rate-limited', 'no-space'];
 
+/** A job on the phone may be what ends the app, and must not do so at every launch. */
+const MOST_RESTARTS = 2;
+
 const running = new Map<string, AbortController>();
 /** By job, for a retry or for previewing a compressed copy. Never stored. */
 const passwords = new Map<string, string>();
@@ -131,6 +134,16 @@ export async function removeJob(job: Job): Promise<void> {
 export async function resumeJobs(): Promise<void> {
   await restoreStatuses();
   for (const job of await db.select().from(jobs).where(stillActive)) {
-    if (!running.has(job.id)) run(job).catch(reportError);
+    if (running.has(job.id)) continue;
+    if (!job.serverUrl && job.restarts >= MOST_RESTARTS) {
+      await advanceJob(job.id, {
+        state: 'failed',
+        error: 'The app closed each time that it ran this job',
+        errorCode: 'page-lost',
+      });
+      continue;
+    }
+    await updateJob(job.id, { restarts: job.restarts + 1 });
+    run(job).catch(reportError);
   }
 }

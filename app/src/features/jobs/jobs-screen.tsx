@@ -37,7 +37,7 @@ export function JobsScreen(): ReactNode {
       }
     >
       <FlatList
-        role="list"
+        role={jobs?.length ? 'list' : undefined}
         data={jobs}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <JobRow job={item} />}

@@ -2,10 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Document } from '@/db/library-tables';
 import { Button } from '@/ui/button';
+import { confirm } from '@/ui/dialogs';
 import { ProgressBar } from '@/ui/progress';
 import { goBack } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { radius, space, useColours } from '@/ui/theme';
+import { withWorkbench } from '@/workbench/workbench';
+import { assertFitsOnPhone, SIGNATURE_WARNING } from '../assemble/inspect-file';
 import { openDocument } from '../library/open-document';
 import { startOcr, untilOcr, useOcr } from './ocr-queue';
 
@@ -21,6 +24,15 @@ export function SearchableOffer({ document, password, hit }: SearchableOfferProp
   const colours = useColours();
   const state = useOcr((states) => states[document.id]);
 
+  async function makeCopy(): Promise<void> {
+    assertFitsOnPhone(document.name, document.sizeBytes);
+    const { signed } = await withWorkbench({ urgency: 'quick' }, async ({ call, lend }) =>
+      call('inspectInput', { file: await lend(document), password }),
+    );
+    if (signed && !(await confirm({ ...SIGNATURE_WARNING, action: 'Make a copy' }))) return;
+    await startOcr(document, { outcome: 'copy', turnedPages: [], password });
+  }
+
   async function reopen(): Promise<void> {
     goBack();
     await untilOcr(document.id, (next) => !next);
@@ -30,10 +42,7 @@ export function SearchableOffer({ document, password, hit }: SearchableOfferProp
   return (
     <View style={[styles.card, { backgroundColor: colours.surface, borderColor: colours.rule }]}>
       {!state ? (
-        <Button
-          label="Make a searchable copy"
-          onPress={() => startOcr(document, { outcome: 'copy', turnedPages: [], password })}
-        />
+        <Button label="Make a searchable copy" onPress={makeCopy} />
       ) : state.readyUri ? (
         <Button label="Reopen with its text" onPress={reopen} />
       ) : (

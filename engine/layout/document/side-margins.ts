@@ -71,7 +71,9 @@ export class SideMargins {
       Boolean(areFacing) &&
       !isNear(rights!.left, lefts!.left, em / 2) &&
       !isNear(rights!.right, lefts!.right, em / 2);
-    const facing = this.#mirrors ? (rights ?? (lefts && mirror(lefts))) : undefined;
+    // Lines start on a margin but may end short of one, so each kind of page gives its left margin.
+    const both = areFacing ? { left: rights.left, right: mirror(lefts).right } : undefined;
+    const facing = this.#mirrors ? (both ?? rights ?? (lefts && mirror(lefts))) : undefined;
     const found = facing ?? sideMargins(bodies.flat(), pageWidth, em);
     const odd = this.#last && areAlike(this.#last, found) ? this.#last : found;
     this.#last = odd;

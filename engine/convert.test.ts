@@ -84,9 +84,13 @@ test('cancelling stops a conversion between pages', async () => {
 test('the check names a page whose words are not in the finished file', async () => {
   const pages = ['apples pears plums grapes melons', 'hammer chisel pliers wrench drill'];
   const document = await open(await textPdf(pages));
-  const check = new TextCheck();
+  const check = new TextCheck(true);
   for (const index of pages.keys()) check.sample(readPage(document, index));
   document.close();
   const { bytes } = await convertBytes(await textPdf(pages.slice(0, 1)), 'docx');
-  expect(await check.run(memorySource('out.docx', bytes))).toEqual({ missing: [1], judged: 2 });
+  expect(await check.run(memorySource('out.docx', bytes))).toEqual({
+    missing: [1],
+    incomplete: [],
+    judged: 2,
+  });
 });

@@ -80,7 +80,7 @@ async function convertDocument(
   const ocrPages: number[] = [];
   const doubtful = new Set<number>();
   const notices = new Set<Notice>();
-  const check = new TextCheck();
+  const check = new TextCheck(target !== 'xlsx');
   const office = new OfficePackage(output, name);
   const pictures = new PictureStore(service, office, MEDIA_FOLDERS[target], (index, words) =>
     check.excuse(index, words),
@@ -109,7 +109,7 @@ async function convertDocument(
   });
   await office.finish(name.replace(/\.pdf$/i, ''));
 
-  const { missing, judged } = await check.run(await output.reopen(), office.mediaSpans);
+  const { missing, incomplete, judged } = await check.run(await output.reopen(), office.mediaSpans);
   if (missing.length > Math.max(1, judged / 2)) {
     throw new EngineError(
       'check-failed',
@@ -119,7 +119,7 @@ async function convertDocument(
   }
   task.signal.throwIfAborted();
   task.progress(1);
-  const doubtfulPages = [...new Set([...doubtful, ...missing])]
+  const doubtfulPages = [...new Set([...doubtful, ...missing, ...incomplete])]
     .map((index) => index + 1)
     .sort((a, b) => a - b);
   return { pageCount, ocrPages, doubtfulPages, notices: [...notices] };

@@ -117,15 +117,15 @@ function runningHead(
     key: items
       .toSorted((a, b) => Math.round((a.top - b.top) / 6) || a.left - b.left)
       .map(keyOf)
-      .join(''),
+      .join(' '),
   };
 }
 
 function keyOf(item: Item): string {
-  if (item.kind === 'picture') return sizeKeyOf(item);
+  if (item.kind === 'picture') return sizeKeyOf(item) + item.figure.words.map((word) => word.text).join(' ');
   return wordsOf(item)
     .map((word) => (word.marks?.pageNumber ? '#' : word.text))
-    .join('');
+    .join(' ');
 }
 
 /** Spaces the page's blocks within its margins, and gives its floats their paragraphs. Returns by how much they overrun it. */

@@ -1,11 +1,12 @@
-import { heightOf, widthOf } from '../../geometry';
+import { heightOf } from '../../geometry';
 import type { PageNumber } from '../blocks';
-import { lineOf, scriptOf } from '../lines';
-import { romanValue } from '../list-markers';
+import { scriptOf } from '../lines';
 import type { MarkedWord } from '../model';
 import { commonest, isNear, spreadOf } from '../statistics';
 import { type Item, linesIn, type Row, rowsOf, sizeKeyOf, wordsIn, wordsOf } from './items';
+import { markNumber, mayNumberPage, NUMERAL, numberIn, type PrintedNumber } from './page-numbers';
 import type { PreparedPage } from './prepare-page';
+import { likenessOf, NEIGHBOURS } from './repeats';
 
 // Depths are shares of the page's height, from its top or bottom edge.
 /** A letterhead may reach this deep if it is on nearly every page. */
@@ -15,9 +16,9 @@ const MARGIN_DEPTH = 0.14;
 const LONE_DEPTH = { header: 0.075, footer: 0.105 };
 /** In points: how far a running head may move from page to page. */
 const DRIFT = 2.5;
-const NEIGHBOURS = [-2, -1, 1, 2];
+const EDGES = ['header', 'footer'] as const;
 
-type Edge = 'header' | 'footer';
+type Edge = (typeof EDGES)[number];
 
 export interface PageParts {
   header: Item[];
@@ -32,7 +33,9 @@ interface EdgeRow extends Row {
   depth: number;
   /** Its content, with numbers blanked. */
   pattern: string;
-  numbers: (PageNumber & { word: MarkedWord })[];
+  /** Those of its lines, from left to right. */
+  words: MarkedWord[];
+  numbers: PrintedNumber[];
   /** The space between it and the next row inwards. */
   clearance: number;
 }
@@ -40,16 +43,37 @@ interface EdgeRow extends Row {
 /** Separates each page's header and footer from its body, by what recurs on nearby pages of one size. */
 export function separateRunningHeads(pages: PreparedPage[], em: number): PageParts[] {
   const rows = pages.map((page) => rowsOf(page.items));
-  const [headers, footers] = (['header', 'footer'] as const).map((edge) => {
-    const candidates = pages.map((page, at) => edgeRows(rows[at]!, page.height, edge));
-    return runningRows(candidates, pages[0]!.height, edge, em);
-  });
-  if (headers!.every((own) => own.length === 0)) headers![0] = letterhead(pages, rows);
-  const running = pages.map((_, at) => [...footers![at]!, ...headers![at]!]);
+  const { height } = pages[0]!;
+  const candidates = EDGES.map((edge) => pages.map((page, at) => edgeRows(rows[at]!, page.height, edge)));
+  const found = EDGES.map((edge, side) => runningRows(candidates[side]!, height, edge, em));
+  if (found[0]!.every((own) => own.length === 0)) found[0]![0] = letterhead(pages, rows);
+  const running = pages.map((_, at) => [...found[1]![at]!, ...found[0]![at]!]);
+  const likeness = likenessOf(
+    pages.map((page, at) => {
+      const taken = new Set(running[at]!.flatMap((row) => row.members));
+      return page.items.filter((item) => !taken.has(item)).flatMap(wordsOf);
+    }),
+    pages.map((page) => page.items.flatMap(wordsOf)),
+  );
+  const numbers = pageNumbersOf(running, likeness !== 'distinct');
+  const numberWords = new Set(numbers.map((number) => number?.word));
+
+  const keptItems = (side: number, at: number): Set<Item> => {
+    const nearby = NEIGHBOURS.flatMap((step) => candidates[side]![at + step] ?? []);
+    const end = found[side]![at]!.findIndex((row) => holdsValues(row, nearby, numberWords));
+    const own = found[side]![at]!.slice(0, end < 0 ? undefined : end);
+    // Where the body recurs too, recurring shows nothing, and a head must be known by other signs.
+    const isEvident = (row: EdgeRow): boolean =>
+      likeness === 'distinct' ||
+      row.words.some((word) => numberWords.has(word)) ||
+      (likeness === 'form' &&
+        (isArtifact(row) || (row.depth <= LONE_DEPTH[EDGES[side]!] * height && row.clearance > 0.8 * em)));
+    return new Set(own.slice(0, own.findLastIndex(isEvident) + 1).flatMap((row) => row.members));
+  };
   return pages.map((page, at) => {
-    const header = new Set(headers![at]!.flatMap((row) => row.members));
-    const footer = new Set(footers![at]!.flatMap((row) => row.members));
-    const number = pageNumberOf(running, at);
+    const [header, footer] = [keptItems(0, at), keptItems(1, at)];
+    const printed = numbers[at];
+    const number = printed && wordsIn([...header, ...footer]).includes(printed.word) ? printed : undefined;
     const marked = (items: Set<Item>): Item[] =>
       [...items].map((item) => (number ? markNumber(item, number) : item));
     return {
@@ -79,25 +103,17 @@ function edgeRows(rows: Row[], pageHeight: number, edge: Edge): EdgeRow[] {
     const next = inwards[at + 1];
     const clearance = next ? Math.max(next.top - row.bottom, row.top - next.bottom) : Infinity;
     const members = row.members.toSorted((a, b) => a.left - b.left);
-    const numbers = wordsIn(members).flatMap((word) => numberIn(word) ?? []);
-    return [{ ...row, depth, clearance, numbers, pattern: members.map(patternOf).join('') }];
+    const words = wordsIn(members);
+    const numbers = words.flatMap((word) => numberIn(word) ?? []);
+    return [{ ...row, depth, clearance, words, numbers, pattern: members.map(patternOf).join('') }];
   });
 }
-
-const NUMERAL = /\d{1,4}(?!.*\d)|^[ivxl]{1,6}$|^[IVXL]{1,6}$/;
 
 function patternOf(item: Item): string {
   if (item.kind === 'picture') return sizeKeyOf(item);
   return wordsOf(item)
     .map((word) => word.text.replace(item.kind === 'text' ? NUMERAL : /\d+$/, '#'))
     .join('');
-}
-
-function numberIn(word: MarkedWord): EdgeRow['numbers'][number] | undefined {
-  const numeral = (/^\d{1,4}(?=\/\d+$)/.exec(word.text) ?? NUMERAL.exec(word.text))?.[0];
-  if (!numeral) return undefined;
-  if (/\d/.test(numeral)) return { word, value: +numeral, format: 'decimal' };
-  return { word, value: romanValue(numeral), format: /[a-z]/.test(numeral) ? 'lowerRoman' : 'upperRoman' };
 }
 
 const countsPages = (row: EdgeRow, other: EdgeRow, step: number): boolean =>
@@ -175,34 +191,28 @@ const isSetApart = (row: EdgeRow, em: number): boolean => row.clearance > 0.8 * 
 const isBareNumber = (row: EdgeRow, pageHeight: number): boolean =>
   row.depth < MARGIN_DEPTH * pageHeight && /^[-–—]?#[-–—]?$/.test(row.pattern);
 
-function pageNumberOf(running: EdgeRow[][], at: number): EdgeRow['numbers'][number] | undefined {
-  const numbersOn = (page: number): EdgeRow['numbers'] => running[page]?.flatMap((row) => row.numbers) ?? [];
-  const counting = numbersOn(at).find(({ value, format }) =>
-    NEIGHBOURS.some((step) =>
-      numbersOn(at + step).some((other) => other.value === value + step && other.format === format),
-    ),
-  );
-  return (
-    counting ?? running[at]!.find((row) => /^(page)?[-–—]?#[-–—]?((of|\/)#)?$/i.test(row.pattern))?.numbers[0]
-  );
+function pageNumbersOf(running: EdgeRow[][], isForm: boolean): (PrintedNumber | undefined)[] {
+  const numbersIn = (row: EdgeRow): PrintedNumber[] =>
+    row.numbers.filter((number) => mayNumberPage(number, row.words, isForm));
+  const numbers = running.map((rows) => rows.flatMap(numbersIn));
+  return running.map((rows, at) => {
+    const counting = numbers[at]!.find(({ value, format }) =>
+      NEIGHBOURS.some((step) =>
+        numbers[at + step]?.some((other) => other.value === value + step && other.format === format),
+      ),
+    );
+    return counting ?? rows.find((row) => /^(page)?[-–—]?#[-–—]?((of|\/)#)?$/i.test(row.pattern))?.numbers[0];
+  });
 }
 
-/** Cuts the number out of its word, as in `A-12` or `3/9`, and marks it. */
-function markNumber(item: Item, { word, value, format }: EdgeRow['numbers'][number]): Item {
-  if (item.kind !== 'text' || !item.line.words.includes(word)) return item;
-  const numeral = format === 'decimal' ? String(value) : word.text;
-  const start = word.text.startsWith(`${numeral}/`) ? 0 : word.text.lastIndexOf(numeral);
-  const cuts = [0, start, start + numeral.length, word.text.length];
-  const xAt = (index: number): number => word.left + (widthOf(word) * cuts[index]!) / word.text.length;
-  const parts = [0, 1, 2].map((index) => ({
-    ...word,
-    text: word.text.slice(cuts[index], cuts[index + 1]),
-    left: xAt(index),
-    right: xAt(index + 1),
-    marks: { ...word.marks, pageNumber: index === 1 || undefined },
-  }));
-  const words = item.line.words.flatMap((other) =>
-    other === word ? parts.filter((part) => part.text) : [other],
-  );
-  return { ...item, line: lineOf(words) };
+/** Whether nearby pages have this row only with other figures in it, the page number aside. */
+function holdsValues(row: EdgeRow, nearby: EdgeRow[], pageNumbers: Set<MarkedWord | undefined>): boolean {
+  const textOf = ({ members, words }: EdgeRow): string =>
+    [...words, ...members.filter((item) => item.kind !== 'text').flatMap(wordsOf)]
+      .map((word) => (pageNumbers.has(word) ? '0' : word.text))
+      .join(' ');
+  const blanked = (text: string): string => text.replace(/\d[\d.,]*/g, '#');
+  const own = textOf(row);
+  const others = nearby.filter((other) => isNear(other.depth, row.depth, DRIFT)).map(textOf);
+  return !others.includes(own) && others.some((other) => blanked(other) === blanked(own));
 }

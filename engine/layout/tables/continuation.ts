@@ -62,12 +62,14 @@ function valueShare(table: Table, column: number): number {
 function repeatedRowsOf(previous: Table, next: Table): number {
   const rowText = ({ cells }: Table, row: number) =>
     cells
-      .filter((cell) => cell.row === row)
+      .filter((cell) => cell.row === row && cell.words.length > 0)
       .map(textOf)
-      .join('');
+      .join(' ');
+  // Copies of a form may all start with the same record, which is no header.
+  const startsWithRecord = next.cells.some((cell) => cell.row === 0 && kindOf(textOf(cell)) === 'value');
   const most = Math.min(
     MAX_REPEATED_ROWS,
-    Math.max(1, previous.headerRows, next.headerRows),
+    Math.max(startsWithRecord ? 0 : 1, previous.headerRows, next.headerRows),
     next.rowEdges.length - 2,
   );
   let count = 0;

@@ -92,6 +92,7 @@ test('a column of codes stays text even where one could pass for a number', () =
 test('credits and brackets take their sign from the column', () => {
   expect(numbers(['4.20', '50.00 CR'])).toEqual([4.2, -50]);
   expect(numbers(['50.00 CR', '7.00 DR'])).toEqual([50, -7]);
+  expect(numbers(['50.00 CR', '0.00', '12.50 CR'])).toEqual([50, 0, 12.5]);
   expect(numbers(['(4.7)', '(5.9)'], { heading: '(%)' })).toEqual([null, null]);
 });
 

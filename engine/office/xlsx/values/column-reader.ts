@@ -66,7 +66,8 @@ export class ColumnReader {
     this.#integerLengths.add(isBareInteger(numeral) ? text.length : 0);
     if (numeral.sign === 'brackets') counts.bracketed++;
     if (numeral.sign === 'debit') counts.debits++;
-    if (numeral.sign === 'none') counts.unmarked++;
+    // Zero is neither credit nor debit, so it goes unmarked under any convention.
+    if (numeral.sign === 'none' && /[1-9]/.test(numeral.digits)) counts.unmarked++;
   }
 
   #learnDate(date: PrintedDate | null): void {

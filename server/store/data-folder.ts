@@ -1,5 +1,14 @@
-import { closeSync, existsSync, mkdirSync, openSync, readdirSync, realpathSync, type Stats } from 'node:fs';
-import { link, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
+import {
+  closeSync,
+  existsSync,
+  mkdirSync,
+  openSync,
+  readdirSync,
+  readFileSync,
+  realpathSync,
+  type Stats,
+} from 'node:fs';
+import { link, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { tryLock } from 'fs-native-extensions';
 import { randomKey } from './keys';
@@ -49,8 +58,9 @@ export const statIfPresent = (path: string): Promise<Stats | undefined> => unles
 
 export const remove = (path: string): Promise<void> => rm(path, { recursive: true, force: true });
 
+/** In one step: a record is tiny, and each step of an asynchronous read would wait behind a query of the embedded queue. */
 export async function readRecord<T>(path: string): Promise<T | undefined> {
-  const text = await unless('ENOENT', readFile(path, 'utf8'));
+  const text = await unless('ENOENT', (async () => readFileSync(path, 'utf8'))());
   return text ? JSON.parse(text) : undefined;
 }
 

@@ -81,7 +81,7 @@ async function convertDocument(
   const doubtful = new Set<number>();
   const notices = new Set<Notice>();
   const check = new TextCheck(target !== 'xlsx');
-  const office = new OfficePackage(output, name);
+  const office = new OfficePackage(output, name, task.host.deflatePiece);
   const pictures = new PictureStore(service, office, MEDIA_FOLDERS[target], (index, words) =>
     check.excuse(index, words),
   );

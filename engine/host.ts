@@ -12,8 +12,16 @@ export interface Host {
   readonly ocr: OcrRunner;
   /** Where there are threads and files: opens a PDF again, to be read beside the caller's own work. */
   openOnThreads?(file: { path: string; name: string; password: string | undefined }): Promise<PageService>;
+  /** Where zlib can be called without waiting. */
+  readonly deflatePiece?: DeflatePiece;
   loadAsset(name: EngineAsset): Promise<Uint8Array>;
 }
+
+/** Compresses `data` so that the results, joined in order, are one raw deflate stream. */
+export type DeflatePiece = (
+  data: Uint8Array,
+  options: { level: number; isLast: boolean },
+) => Uint8Array<ArrayBuffer>;
 
 export type EngineAsset = 'pdfium.wasm' | 'tesseract.wasm' | 'eng.traineddata.gz';
 

@@ -13,6 +13,9 @@ export interface StoredPicture extends Placement {
 
 /** Turns figures into media parts. A picture that comes again is stored once. */
 export class PictureStore {
+  readonly #paths = new Map<string, string>();
+  #latest?: Promise<unknown>;
+
   constructor(
     readonly service: PageService,
     readonly office: OfficePackage,
@@ -27,7 +30,9 @@ export class PictureStore {
    * at once, and early: they may be painted on another thread. The result can be awaited later.
    */
   store(page: Pick<PageContent, 'index' | 'turn'>, figures: Figure[]): Promise<StoredPicture[]> {
-    const stored = this.#store(page, figures);
+    if (figures.length === 0) return Promise.resolve([]);
+    const stored = this.#store(page, figures, this.#latest);
+    this.#latest = stored;
     void Promise.allSettled([stored]);
     return stored;
   }
@@ -35,18 +40,19 @@ export class PictureStore {
   async #store(
     { index, turn = 0 }: Pick<PageContent, 'index' | 'turn'>,
     figures: Figure[],
+    earlier: Promise<unknown> | undefined,
   ): Promise<StoredPicture[]> {
-    if (figures.length === 0) return [];
     for (const { words } of figures) this.onPainted(index, words);
+    // Pages may be painted out of order. They are stored in order, so that the file is always the same.
+    const [painted] = await Promise.all([this.service.paint(index, turn, figures.map(requestFor)), earlier]);
     const stored: StoredPicture[] = [];
-    for (const { name, bytes, ...placement } of await this.service.paint(
-      index,
-      turn,
-      figures.map(requestFor),
-    )) {
-      const path = `${this.folder}/${name}`;
-      if (bytes) await this.office.addMedia(path, bytes);
-      stored.push({ ...placement, path });
+    for (const { key, file, ...placement } of painted) {
+      if (file && !this.#paths.has(key)) {
+        const path = `${this.folder}/image${this.#paths.size + 1}.${file.extension}`;
+        this.#paths.set(key, path);
+        await this.office.addMedia(path, file.bytes);
+      }
+      stored.push({ ...placement, path: this.#paths.get(key)! });
     }
     return stored;
   }

@@ -16,18 +16,10 @@ export interface PageService {
 /** Answers on the calling thread. */
 export function pageServiceOf(document: PdfDocument, codec: ImageCodec): PageService {
   const painter = new PicturePainter(document, codec);
-  let painting: Promise<unknown> = Promise.resolve();
   return {
     readAhead: 0,
     readPage: async (index, options) => readPage(document, index, options),
-    paint(...request) {
-      // One page at a time, since each holds its decoded bitmaps while it is open.
-      const pictures = painting.then(() => painter.paint(...request));
-      painting = Promise.allSettled([pictures]);
-      return pictures;
-    },
-    async close() {
-      await painting;
-    },
+    paint: (...request) => painter.paint(...request),
+    close: () => painter.finish(),
   };
 }

@@ -17,16 +17,18 @@ const MAX_ENCODING = 3;
 export type PictureRequest = { image: PlacedImage } | { box: Box; parts: number[] | 'all' };
 
 export interface PaintedPicture extends Placement {
-  /** Such as `image3.png`; the same for a picture that comes again. */
-  name: string;
-  /** Only the first time that the picture comes. */
-  bytes?: Uint8Array;
+  /** The same for a picture that comes again. */
+  key: string;
+  /** Only the first time that this painter meets the picture. */
+  file?: { extension: 'jpeg' | 'png'; bytes: Uint8Array };
 }
 
 /** Makes image files of a document's bitmaps and drawings. */
 export class PicturePainter {
-  readonly #names = new Map<string, string>();
+  readonly #painted = new Set<string>();
   readonly #probes = new Map<string, Probe>();
+  readonly #encoding: Promise<unknown>[] = [];
+  #drawing: Promise<unknown> = Promise.resolve();
 
   constructor(
     readonly document: PdfDocument,
@@ -34,6 +36,19 @@ export class PicturePainter {
   ) {}
 
   async paint(index: number, turn: Turn, requests: PictureRequest[]): Promise<PaintedPicture[]> {
+    // One page at a time, since each holds its decoded bitmaps while it is open.
+    const drawn = this.#drawing.then(() => this.#draw(index, turn, requests));
+    this.#drawing = Promise.allSettled([drawn]);
+    return Promise.all(await drawn);
+  }
+
+  /** Waits for all that has been asked for. */
+  async finish(): Promise<void> {
+    await this.#drawing;
+    await Promise.all(this.#encoding);
+  }
+
+  async #draw(index: number, turn: Turn, requests: PictureRequest[]): Promise<Promise<PaintedPicture>[]> {
     const page = loadFlatPage(this.document, index);
     const pictures: Promise<PaintedPicture>[] = [];
     try {
@@ -42,14 +57,14 @@ export class PicturePainter {
       setShown(frame, objects, false);
       for (const request of requests) {
         const picture = this.#encode(this.#read(frame, objects, request));
-        // A failure is heard below, and must not count as unhandled until then.
-        void Promise.allSettled([picture]);
-        await pictures[pictures.push(picture) - MAX_ENCODING];
+        pictures.push(picture);
+        // A failure is heard in `paint`, and must not count as unhandled until then.
+        if (this.#encoding.push(Promise.allSettled([picture])) === MAX_ENCODING) await this.#encoding.shift();
       }
     } finally {
       page.close();
     }
-    return Promise.all(pictures);
+    return pictures;
   }
 
   #read(frame: PageFrame, objects: PageObject[], request: PictureRequest): PictureSource {
@@ -65,18 +80,16 @@ export class PicturePainter {
   }
 
   async #encode({ key, load, ...placement }: PictureSource): Promise<PaintedPicture> {
-    const known = this.#names.get(key);
-    if (known) return { ...placement, name: known };
-    const content = load();
-    const asJpeg = 'jpeg' in content || (content.lossy && isOpaque(content.raster));
-    const name = `image${this.#names.size + 1}.${asJpeg ? 'jpeg' : 'png'}`;
-    this.#names.set(key, name);
-    if ('jpeg' in content) return { ...placement, name, bytes: await withoutExif(content.jpeg) };
-    const { codec } = this;
-    const bytes = await (asJpeg
-      ? codec.encodeJpeg(content.raster, JPEG_QUALITY)
-      : codec.encodePng(content.raster));
-    return { ...placement, name, bytes };
+    if (this.#painted.has(key)) return { ...placement, key };
+    this.#painted.add(key);
+    return { ...placement, key, file: await this.#fileOf(load()) };
+  }
+
+  async #fileOf(content: ReturnType<PictureSource['load']>): Promise<PaintedPicture['file']> {
+    if ('jpeg' in content) return { extension: 'jpeg', bytes: await withoutExif(content.jpeg) };
+    return content.lossy && isOpaque(content.raster)
+      ? { extension: 'jpeg', bytes: await this.codec.encodeJpeg(content.raster, JPEG_QUALITY) }
+      : { extension: 'png', bytes: await this.codec.encodePng(content.raster) };
   }
 }
 

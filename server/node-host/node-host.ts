@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { constants, deflateRawSync } from 'node:zlib';
 import type { EngineAsset, Host } from '#engine/host';
 import { ocrThreads } from './ocr-threads';
 import { packageFile } from './package-file';
@@ -16,5 +17,10 @@ export const nodeHost: Host = {
   exactCodec: sharpCodec,
   ocr: ocrThreads,
   openOnThreads: startPageThreads,
+  deflatePiece: (data, { level, isLast }) =>
+    // Copied, since a short result is a view of a much larger buffer.
+    new Uint8Array(
+      deflateRawSync(data, { level, finishFlush: isLast ? constants.Z_FINISH : constants.Z_SYNC_FLUSH }),
+    ),
   loadAsset: (name) => readFile(packageFile(ASSET_FILES[name])),
 };

@@ -1,11 +1,10 @@
+import { Worker } from 'node:worker_threads';
 import { EngineError, type EngineErrorCode } from '#engine/errors';
 import type { PageService } from '#engine/pdf/page-service';
 import { packageFile } from './package-file';
 
 /** Enough for the reading thread to stay busy while a whole batch of pages is laid out. */
 const READ_AHEAD = 32;
-/** Calls are sent at once and wait on the thread, since this one may be too busy to pass them on later. */
-const CALLS_IN_FLIGHT = 256;
 
 export interface PageThreadData {
   path: string;
@@ -18,33 +17,58 @@ export type PageCall =
   | { method: 'paint'; args: Parameters<PageService['paint']> };
 
 /** An error's class and code do not survive the way between threads. */
-export type PageReply<Result> = { result: Result } | { code: EngineErrorCode; reason: string };
+export type PageReply = { result: unknown } | { code: EngineErrorCode; reason: string } | { error: unknown };
 
-/** One thread reads pages and another paints pictures, each with its own PDFium, while the caller lays out. */
-export async function startPageThreads(workerData: PageThreadData): Promise<PageService> {
-  const { Piscina } = await import('piscina');
-  const start = (minThreads: number) =>
-    new Piscina({
-      filename: packageFile('#dist/page-thread.js'),
-      workerData,
-      minThreads,
-      maxThreads: 1,
-      idleTimeout: Infinity,
-      concurrentTasksPerWorker: CALLS_IN_FLIGHT,
-      atomics: 'disabled',
+/** Calls are sent at once and wait on the thread, since this one may be too busy to pass them on later. */
+class PageThread {
+  readonly #worker: Worker;
+  readonly #waiting = new Map<number, (reply: PageReply) => void>();
+  #lastId = 0;
+  #failure?: PageReply;
+
+  constructor(readonly file: PageThreadData) {
+    this.#worker = new Worker(packageFile('#dist/page-thread.js'), { workerData: file });
+    this.#worker.on('message', ([id, reply]: [number, PageReply]) => this.#waiting.get(id)?.(reply));
+    this.#worker.on('error', (error) => {
+      this.#failure = { error };
+      for (const settle of this.#waiting.values()) settle(this.#failure);
     });
-  const threads = { readPage: start(1), paint: start(0) };
-  async function ask<Result>(call: PageCall): Promise<Result> {
-    const reply: PageReply<Result> = await threads[call.method].run(call);
-    if ('result' in reply) return reply.result;
-    throw new EngineError(reply.code, workerData.name, reply.reason);
   }
+
+  get backlog(): number {
+    return this.#waiting.size;
+  }
+
+  async ask<Result>(call: PageCall): Promise<Result> {
+    const id = ++this.#lastId;
+    this.#worker.postMessage([id, call]);
+    const reply = this.#failure ?? (await new Promise<PageReply>((settle) => this.#waiting.set(id, settle)));
+    this.#waiting.delete(id);
+    if ('result' in reply) return reply.result as Result;
+    throw 'error' in reply ? reply.error : new EngineError(reply.code, this.file.name, reply.reason);
+  }
+
+  async close(): Promise<void> {
+    await this.#worker.terminate();
+  }
+}
+
+/**
+ * One thread reads pages and another paints pictures, each with its own PDFium, while the caller lays out.
+ * The reader paints too when it has less to do.
+ */
+export async function startPageThreads(file: PageThreadData): Promise<PageService> {
+  const reader = new PageThread(file);
+  let painter: PageThread | undefined;
   return {
     readAhead: READ_AHEAD,
-    readPage: (...args) => ask({ method: 'readPage', args }),
-    paint: (...args) => ask({ method: 'paint', args }),
+    readPage: (...args) => reader.ask({ method: 'readPage', args }),
+    paint(...args) {
+      painter ??= new PageThread(file);
+      return (reader.backlog < painter.backlog ? reader : painter).ask({ method: 'paint', args });
+    },
     async close() {
-      await Promise.all([threads.readPage.destroy(), threads.paint.destroy()]);
+      await Promise.all([reader.close(), painter?.close()]);
     },
   };
 }

@@ -1,4 +1,5 @@
 import type { PageContent, TextStyle } from '../../pdf/page-content';
+import { workAhead } from '../../work-ahead';
 import type { Block, PageNumber, PageSetup, Section } from '../blocks';
 import type { FontBook } from '../fonts/font-book';
 import type { Frame } from '../model';
@@ -50,15 +51,20 @@ export interface DocumentPart {
 export async function* layOutDocument(
   pages: AsyncIterable<PageContent> | Iterable<PageContent>,
   fonts: FontBook,
-  /** Hears of each page as soon as its pictures are known. */
+  /** Hears of each page as soon as its pictures are known, up to a batch before its turn. */
   onPage?: (page: SourcePage) => void,
 ): AsyncGenerator<DocumentPart> {
   const document = new DocumentLayout(fonts);
   let batch: SourcePage[] = [];
-  for await (const printed of pages) {
-    const page = sourcePageOf(printed);
+  async function* prepared(): AsyncGenerator<SourcePage> {
+    for await (const printed of pages) {
+      const page = sourcePageOf(printed);
+      onPage?.(page);
+      yield page;
+    }
+  }
+  for await (const page of workAhead(prepared(), BATCH_PAGES)) {
     if (batch[0] && !isSameSize(batch[0].content, page.content)) yield document.add(batch.splice(0));
-    onPage?.(page);
     fonts.learn(page.content.words);
     if (batch.push(page) === BATCH_PAGES) {
       yield document.add(batch, BATCH_PAGES - CARRIED_PAGES);

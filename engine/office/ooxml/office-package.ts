@@ -1,6 +1,6 @@
 import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 import { EngineError } from '../../errors';
-import type { ByteSink } from '../../host';
+import type { ByteSink, DeflatePiece } from '../../host';
 import { Relationships } from './relationships';
 import { escapeXml, XML_DECLARATION } from './xml';
 
@@ -10,6 +10,7 @@ const MAX_PACKAGE_BYTES = 2 ** 32 - 1;
 const MAX_ENTRIES = 65_535;
 /** Higher levels take twice as long for a few percent. */
 const DEFLATE_LEVEL = 2;
+const ZIP_METHOD_DEFLATE = 8;
 const BATCH_CHARACTERS = 256 * 1024;
 
 const encoder = new TextEncoder();
@@ -20,6 +21,22 @@ export type Span = [start: number, end: number];
 export interface OpenPart {
   write(xml: string): void;
   close(): Promise<void>;
+}
+
+/** An entry that the host compresses, several times as fast as fflate does. */
+class HostDeflate extends ZipPassThrough {
+  override compression = ZIP_METHOD_DEFLATE;
+
+  constructor(
+    path: string,
+    readonly deflatePiece: DeflatePiece,
+  ) {
+    super(path);
+  }
+
+  protected override process(chunk: Uint8Array, isLast: boolean): void {
+    this.ondata(null, this.deflatePiece(chunk, { level: DEFLATE_LEVEL, isLast }), isLast);
+  }
 }
 
 /**
@@ -46,6 +63,7 @@ export class OfficePackage {
   constructor(
     readonly sink: ByteSink,
     readonly sourceName: string,
+    readonly deflatePiece?: DeflatePiece,
   ) {}
 
   /** What the part at `path` refers to. The lists are written by `finish`. */
@@ -121,7 +139,9 @@ export class OfficePackage {
 
   /** The entry joins the zip only when it closes; until then fflate would hold back every later one. */
   #openXml(path: string): OpenPart {
-    const entry = new ZipDeflate(path, { level: DEFLATE_LEVEL });
+    const entry = this.deflatePiece
+      ? new HostDeflate(path, this.deflatePiece)
+      : new ZipDeflate(path, { level: DEFLATE_LEVEL });
     const held: Parameters<typeof entry.ondata>[] = [];
     entry.ondata = (...data) => held.push(data);
     let batch = XML_DECLARATION;

@@ -117,3 +117,27 @@ test('a PDF over 50 MB goes to the server only after the user agrees', async ({ 
   await expect(app.button('Keep')).toBeVisible({ timeout: 90_000 });
   expect(readBack(await keep(app, 'file compressed.pdf')).images()).toHaveLength(2);
 });
+
+test('a stalled workbench can be cancelled, or is restarted and the user told', async ({ app }) => {
+  await app.page.clock.install();
+  await app.open();
+  await openCompress(app, 'Album.pdf', album);
+  const workbench = () => app.page.frameLocator('iframe[title="Workbench"]').locator('body');
+  await workbench().evaluate(() => {
+    const { postMessage } = Worker.prototype;
+    Worker.prototype.postMessage = function (message, ...rest) {
+      if (!/"method":"compress/.test(String(message))) postMessage.call(this, message, ...rest);
+    };
+  });
+  await app.tap('Compress');
+  await app.tap('Cancel');
+  await expect(app.text('Cancelled')).toBeVisible();
+  await app.tap('Retry');
+  await expect(app.button('Cancel')).toBeVisible();
+  await expect(async () => {
+    await app.page.clock.runFor(30_000);
+    await expect(app.text(/The work stopped unexpectedly/)).toBeVisible({ timeout: 500 });
+  }).toPass();
+  await app.tap('Retry');
+  await expect(app.button('Keep')).toBeVisible();
+});

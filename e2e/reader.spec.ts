@@ -117,6 +117,36 @@ test('links, contents, thumbnails and the fast scroller lead through a document 
   await expect(app.text('Contents')).toBeInViewport();
 });
 
+test('selected text is copied, an outside link opens once agreed to, and printing gets the file', async ({
+  app,
+  context,
+}) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await context.route('https://example.com/**', (route) => route.fulfill({ body: 'Terms' }));
+  const letter = await Reader.open(app, 'Letter.pdf', await textPdf(['Enclosed please find']));
+  await letter.expectSharp(1);
+  const { x, y } = await letter.pointOn(1, 90, 78);
+  await expect(async () => {
+    await app.page.mouse.dblclick(x, y);
+    await app.page.keyboard.press('Control+C');
+    expect(await app.page.evaluate(() => navigator.clipboard.readText())).toBe('Enclosed');
+  }).toPass();
+
+  await app.open();
+  const terms = await linkedPdf();
+  const reader = await Reader.open(app, 'Terms.pdf', terms);
+  await reader.frame.getByLabel('Link to https://example.com/terms').tap();
+  const opened = context.waitForEvent('page');
+  await app.tap('Open link');
+  await expect(await opened).toHaveURL('https://example.com/terms');
+  await (await opened).close();
+
+  // As in a phone's browser, which has no viewer of its own to print from.
+  await app.page.evaluate(() => Object.defineProperty(navigator, 'pdfViewerEnabled', { value: false }));
+  await app.tap('More');
+  expect((await app.received(() => app.tap('Print'))).bytes).toEqual(Buffer.from(terms));
+});
+
 test('locked, damaged and textless files each say so', async ({ app }) => {
   await app.addPdfs({ 'Broken.pdf': (await numberedPdf(3)).slice(0, 40), 'Blank.pdf': await textPdf(['']) });
   const reader = await Reader.open(app, 'Locked.pdf', await textPdf(['Secret'], { password: 'sésame' }));

@@ -64,10 +64,11 @@ export class JobWorker {
     const id = String(entry.id);
     const order = await jobs.order(id);
     if (!order) return;
-    const interrupted = (await jobs.attempt(id))?.workspace;
-    if (interrupted) {
-      await jobs.recordAttempt(id, { state: 'queued', progress: 0 });
-      await remove(join(folder.work, interrupted));
+    const earlier = await jobs.attempt(id);
+    const abandoned = earlier?.workspace ?? earlier?.abandoned;
+    if (abandoned) {
+      await jobs.recordAttempt(id, { state: 'queued', progress: 0, abandoned });
+      await remove(join(folder.work, abandoned));
     }
 
     const started = Date.now();

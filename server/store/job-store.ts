@@ -11,6 +11,8 @@ export interface Attempt {
   state: 'queued' | 'processing';
   progress: number;
   workspace?: string;
+  /** An earlier try's folder, named until it has surely been removed. */
+  abandoned?: string;
 }
 
 export type Outcome = Omit<JobStatus, 'state' | 'progress' | 'resultUrl'> & {

@@ -1,7 +1,7 @@
 import { EngineError } from '../errors';
 import type { ByteSource, Host } from '../host';
 import { assertReadableSize, HEADER_WINDOW_BYTES, openingError } from './opening-errors';
-import { loadPdfium, type Pdfium, withCString } from './pdfium';
+import { guardTraps, loadPdfium, type Pdfium, withCString } from './pdfium';
 
 const PASSWORD_ERROR = 4;
 const SECURITY_ERROR = 5;
@@ -49,7 +49,7 @@ export async function openDocument(source: ByteSource, host: Host, password = ''
 
   const load = (): number =>
     withCString(pdfium, password, (pointer) => {
-      const loaded = calls.FPDF_LoadCustomDocument(fileAccess, pointer);
+      const loaded = guardTraps(source.name, () => calls.FPDF_LoadCustomDocument(fileAccess, pointer));
       bytesRead = 0;
       return loaded;
     });
@@ -76,7 +76,7 @@ export async function openDocument(source: ByteSource, host: Host, password = ''
       calls.FPDF_CloseDocument(handle);
       handle = load();
     }
-    const page = calls.FPDF_LoadPage(handle, index);
+    const page = guardTraps(source.name, () => calls.FPDF_LoadPage(handle, index));
     if (page === 0) throw new EngineError('damaged', source.name, `Page ${index + 1} of this PDF is damaged`);
     pagesInUse++;
     return {
@@ -98,7 +98,7 @@ export async function openDocument(source: ByteSource, host: Host, password = ''
     withPage(index, use) {
       const page = loadPage(index);
       try {
-        return use(page.handle);
+        return guardTraps(source.name, () => use(page.handle));
       } finally {
         page.close();
       }

@@ -1,4 +1,5 @@
 import { init, type WrappedPdfiumModule } from '@embedpdf/pdfium';
+import { EngineError } from '../errors';
 import type { Host } from '../host';
 
 /** PDFium's C functions, called directly: the package's typed wrappers are three times slower. */
@@ -33,6 +34,17 @@ let instance: Promise<Pdfium> | undefined;
 export function loadPdfium(host: Host): Promise<Pdfium> {
   instance ??= start(host);
   return instance;
+}
+
+/** PDFium stops dead at some damage. Its heap is then unsound, so the next document gets a new instance. */
+export function guardTraps<T>(fileName: string, use: () => T): T {
+  try {
+    return use();
+  } catch (cause) {
+    if (!(cause instanceof WebAssembly.RuntimeError)) throw cause;
+    instance = undefined;
+    throw new EngineError('damaged', fileName, 'This PDF is damaged', { cause });
+  }
 }
 
 async function start(host: Host): Promise<Pdfium> {

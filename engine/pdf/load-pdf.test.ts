@@ -66,6 +66,16 @@ describe('damage', () => {
     'wrong stream lengths': (file) => file.replace(/\/Length (\d)(\d+)/g, '/Length 0$2'),
   };
 
+  it('keeps the last byte of a stream whose length is wrong, though it looks like a line end', async () => {
+    const file = binaryText(await textPdf(['Hello'])).replace(
+      '/Type /Catalog',
+      '/Type /Catalog /Extra 99 0 R',
+    );
+    const extra = '99 0 obj <</Length 1>> stream\ndata\rendstream endobj\nxref';
+    const mended = await written(await load(latin1(file.replace(/^xref/m, extra))));
+    expect(binaryText(mended)).toMatch(/\/Length 5\s*>>\s*stream\r?\ndata\r/);
+  });
+
   it.each(Object.entries(mendable))('is mended: %s', async (_, damage) => {
     const sound = await richPdf('A');
     for (const file of [sound, lockedPdf(sound, '', undefined, '--object-streams=generate')]) {

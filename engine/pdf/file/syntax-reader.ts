@@ -241,11 +241,10 @@ export function takeStreamData(
   reader.position = end;
   while (isSpace(bytes[reader.position])) reader.position++;
   if (!hasTextAt(bytes, reader.position, 'endstream') && !hasTextAt(bytes, reader.position, 'endobj')) {
+    // A line end before the keyword stays: it may be the data's last byte, and decoders ignore one too many.
     end = indexOfText(bytes, 'endstream', start);
     if (end < 0) throw new SyntaxError('The file ends inside a stream');
     reader.position = end;
-    if (end > start && bytes[end - 1] === LF) end--;
-    if (end > start && bytes[end - 1] === CR) end--;
   }
   return bytes.subarray(start, end);
 }

@@ -60,12 +60,17 @@ test('with no upload, shows the saving and a before-and-after that zooms, then k
   );
   await expect.poll(async () => Math.min(...(await widths()))).toBeGreaterThan(7);
   const line = page.getByTestId('dividing-line');
-  await moveFingers(page, [
+  // The finger rests before it lifts, or the next tap would only stop a fling.
+  await moveFingers(
+    page,
     [
-      { x, y },
-      { x: x - 100, y },
+      [
+        { x, y },
+        { x: x - 100, y },
+      ],
     ],
-  ]);
+    { holdMs: 400 },
+  );
   await expect.poll(async () => (await centreOf(line)).x).toBeLessThan(x - 70);
 
   const kept = await keep(app, 'Album compressed.pdf');

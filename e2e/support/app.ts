@@ -102,7 +102,7 @@ export class App {
           { x: 30, y: 520 },
         ],
       ],
-      { steps: 8 },
+      { steps: 8, holdMs: 300 },
     );
     await this.page
       .getByRole('progressbar', { name: 'Looking for PDFs' })

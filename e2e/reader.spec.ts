@@ -144,8 +144,6 @@ test('selected text is copied, an outside link opens once agreed to, and printin
   await expect(await opened).toHaveURL('https://example.com/terms');
   await (await opened).close();
 
-  // As in a phone's browser, which has no viewer of its own to print from.
-  await app.page.evaluate(() => Object.defineProperty(navigator, 'pdfViewerEnabled', { value: false }));
   await app.tap('More');
   expect((await app.received(() => app.tap('Print'))).bytes).toEqual(Buffer.from(terms));
 });

@@ -22,9 +22,6 @@ async function share(data: ShareData): Promise<void> {
   }
 }
 
-/** Kept until the next printing, since nothing says when the dialog has closed. */
-let printFrame: HTMLIFrameElement | undefined;
-
 export const sharing: Sharing = {
   async sendFiles(outgoing) {
     const files = await Promise.all(outgoing.map(fileOf));
@@ -34,19 +31,8 @@ export const sharing: Sharing = {
 
   openWith: async (outgoing) => download(await fileOf(outgoing)),
 
-  async print(pdf) {
-    const file = await fileOf(pdf);
-    // A phone's browser has no viewer of its own to print from.
-    if (!navigator.pdfViewerEnabled) return download(file);
-    if (printFrame) URL.revokeObjectURL(printFrame.src);
-    printFrame?.remove();
-    const frame = Object.assign(document.createElement('iframe'), {
-      src: URL.createObjectURL(file),
-      hidden: true,
-    });
-    frame.onload = () => frame.contentWindow?.print();
-    printFrame = document.body.appendChild(frame);
-  },
+  // The browser's own viewer prints it. Loading it in a hidden frame instead crashed the page.
+  print: (pdf) => sharing.openWith(pdf),
 
   async sendText(text) {
     if (navigator.canShare?.({ text })) {

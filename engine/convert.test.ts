@@ -10,9 +10,9 @@ import { textPdf } from '#testing/text-pdf';
 import { convertPdf } from './convert';
 import { memoryOutput, memorySource } from './memory-file';
 import { TextCheck } from './office/text-check';
-import { openDocument } from './pdf/open-document';
-import { readPage } from './pdf/read-page';
-import { renderPage } from './pdf/render-page';
+import { openDocument } from './pdfium/open-document';
+import { renderPage } from './pdfium/render-page';
+import { readPage } from './read/read-page';
 
 const textsOf = (xml: string, name: string) =>
   (xml.match(new RegExp(`<${name}[ >].*?</${name}>`, 'g')) ?? []).map((part) => part.replace(/<[^>]*>/g, ''));

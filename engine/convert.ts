@@ -4,11 +4,11 @@ import type { Notice, Writer } from './office/conversion';
 import { OfficePackage } from './office/ooxml/office-package';
 import { PictureStore } from './office/pictures';
 import { TextCheck } from './office/text-check';
-import { openDocument, type PdfDocument } from './pdf/open-document';
-import type { PageContent } from './pdf/page-content';
-import { type PageService, pageServiceOf } from './pdf/page-service';
-import { readPages, usualPageSize } from './pdf/read-pages';
-import { assertOcrFits } from './pdf/scans/time-budget';
+import { openDocument, type PdfDocument } from './pdfium/open-document';
+import type { PageContent } from './read/page-content';
+import { type PageService, pageServiceOf } from './read/page-service';
+import { readPages, usualPageSize } from './read/read-pages';
+import { assertOcrFits } from './read/scans/time-budget';
 
 export type ConversionTarget = 'docx' | 'xlsx' | 'pptx';
 

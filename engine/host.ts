@@ -1,5 +1,5 @@
 import type { OcrRunner } from './ocr/ocr-page';
-import type { PageService } from './pdf/page-service';
+import type { PageService } from './read/page-service';
 
 /** What the engine needs from wherever it runs. Node and the workbench each supply it once. */
 export interface Host {

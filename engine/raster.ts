@@ -1,5 +1,5 @@
-import type { Box } from './geometry';
 import type { Raster } from './host';
+import type { Box } from './maths/geometry';
 
 /** Clockwise degrees. */
 export type Turn = 0 | 90 | 180 | 270;

@@ -2,14 +2,14 @@
 // Usage: npx tsx scripts/draw-blocks.ts IN.pdf PAGE OUT.png
 import { readFileSync } from 'node:fs';
 import sharp from 'sharp';
-import { type Box, heightOf, widthOf } from '#engine/geometry';
 import type { Block, Section, TextBlock } from '#engine/layout/blocks';
 import { layOutDocument } from '#engine/layout/document/lay-out-document';
 import { FontBook } from '#engine/layout/fonts/font-book';
+import { type Box, heightOf, widthOf } from '#engine/maths/geometry';
 import { memorySource } from '#engine/memory-file';
-import { openDocument } from '#engine/pdf/open-document';
-import { readPage } from '#engine/pdf/read-page';
-import { renderPage } from '#engine/pdf/render-page';
+import { openDocument } from '#engine/pdfium/open-document';
+import { renderPage } from '#engine/pdfium/render-page';
+import { readPage } from '#engine/read/read-page';
 import { nodeHost } from '#server/node-host/node-host';
 
 const LONG_EDGE = 1600;

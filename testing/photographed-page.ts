@@ -2,8 +2,8 @@ import { PDFDocument, type PDFPage, StandardFonts } from '@cantoo/pdf-lib';
 import sharp from 'sharp';
 import type { Raster } from '#engine/host';
 import { memorySource } from '#engine/memory-file';
-import { openDocument } from '#engine/pdf/open-document';
-import { renderPage } from '#engine/pdf/render-page';
+import { openDocument } from '#engine/pdfium/open-document';
+import { renderPage } from '#engine/pdfium/render-page';
 import type { Quad } from '#engine/scan/quad';
 import { nodeHost } from '#server/node-host/node-host';
 

@@ -1,4 +1,4 @@
-import type { PageContent, Shape, TextStyle, Word } from '#engine/pdf/page-content';
+import type { PageContent, Shape, TextStyle, Word } from '#engine/read/page-content';
 
 const CHARACTER = 4.4;
 const LINE = 12;

@@ -1,5 +1,5 @@
 import { Command, Option } from 'commander';
-import type { PaperChoice } from '#engine/merge/images/page-layout';
+import type { PaperChoice } from '#engine/images/page-layout';
 import { type OutputOptions, openInput, runTask, writeOutput } from '../run-task';
 
 interface MergeOptions extends OutputOptions {

@@ -1,8 +1,8 @@
 import { basename, extname } from 'node:path';
 import { Command, Option } from 'commander';
 import { type ByteSource, type OutputFile, subtask, type Task } from '#engine/host';
+import type { PaperChoice } from '#engine/images/page-layout';
 import { memoryOutput } from '#engine/memory-file';
-import type { PaperChoice } from '#engine/merge/images/page-layout';
 import type { Scan } from '#engine/scan/export-scan';
 import type { ScanFilter } from '#engine/scan/scan-page';
 import { type OutputOptions, openInput, runTask, writeOutput } from '../run-task';

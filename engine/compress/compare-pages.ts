@@ -1,8 +1,8 @@
 import { EngineError } from '../errors';
 import type { ByteSource, Raster, Task } from '../host';
 import { pace } from '../pace';
-import { openDocument, type PdfDocument } from '../pdf/open-document';
-import { pageSize, renderLoadedPage } from '../pdf/render-page';
+import { openDocument, type PdfDocument } from '../pdfium/open-document';
+import { pageSize, renderLoadedPage } from '../pdfium/render-page';
 
 const LONG_EDGE = 480;
 

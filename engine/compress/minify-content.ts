@@ -1,4 +1,4 @@
-import { ContentLexer, isRegular } from './content-lexer';
+import { ContentLexer, isRegular } from '../pdf/content-lexer';
 
 /** Points of curves move by at most half of this many points: a thirtieth of a pixel at 500 DPI. */
 const CURVE_PRECISION = 0.01;

@@ -1,6 +1,6 @@
 import { PDFName } from '@cantoo/pdf-lib';
-import { type Matrix, multiply } from '../pdf/matrix';
-import { ContentLexer } from './content-lexer';
+import { type Matrix, multiply } from '../maths/matrix';
+import { ContentLexer } from '../pdf/content-lexer';
 
 export const IDENTITY: Matrix = [1, 0, 0, 1, 0, 0];
 

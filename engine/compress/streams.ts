@@ -1,6 +1,6 @@
 import { type PDFContext, PDFRawStream, type PDFRef } from '@cantoo/pdf-lib';
+import { deflate } from '../pdf/codecs/deflate';
 import { decodeStream } from '../pdf/decode-stream';
-import { deflate } from '../pdf/deflate';
 import { asName, type Entries, itemsAt, setEntries } from '../pdf/objects';
 
 const LOSSLESS_FILTERS = ['FlateDecode', 'LZWDecode', 'ASCII85Decode', 'ASCIIHexDecode', 'RunLengthDecode'];

@@ -1,9 +1,9 @@
 import { PDFDict, type PDFName, type PDFObject, PDFRawStream } from '@cantoo/pdf-lib';
 import type { Task } from '../host';
+import { type Matrix, multiply } from '../maths/matrix';
 import { concatBytes } from '../memory-file';
 import { pace } from '../pace';
 import type { LoadedPdf } from '../pdf/load-pdf';
-import { type Matrix, multiply } from '../pdf/matrix';
 import {
   asDict,
   dictAt,

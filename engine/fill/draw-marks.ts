@@ -1,12 +1,12 @@
 import { type PDFDict, PDFRawStream, type PDFRef, PDFString } from '@cantoo/pdf-lib';
-import { holdsCentreOf, unionOf } from '../geometry';
+import { holdsCentreOf, unionOf } from '../maths/geometry';
+import { mapRectangle, mapX, mapY, multiply } from '../maths/matrix';
 import { fieldTypeOf } from '../merge/catalog/fields';
 import { freeName } from '../merge/catalog/trees';
 import { detachPage } from '../merge/page-tree';
 import { decodeStream } from '../pdf/decode-stream';
 import { binaryText } from '../pdf/file/syntax-reader';
 import type { LoadedPage } from '../pdf/load-pdf';
-import { mapRectangle, mapX, mapY, multiply } from '../pdf/matrix';
 import {
   dictAt,
   dictsAt,

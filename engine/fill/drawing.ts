@@ -1,5 +1,5 @@
 import { type PDFContext, type PDFRef, StandardFontEmbedder, StandardFonts } from '@cantoo/pdf-lib';
-import { losslessImage } from '../merge/images/raster-image';
+import { losslessImage } from '../images/raster-image';
 import { GLYPH_WIDTH, hexOf, registerInvisibleFont } from '../ocr/invisible-font';
 import { type Entries, rounded } from '../pdf/objects';
 import type { TextPainter } from './markup';

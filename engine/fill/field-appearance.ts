@@ -1,6 +1,6 @@
 import type { PDFDict, PDFRef } from '@cantoo/pdf-lib';
-import { heightOf, widthOf } from '../geometry';
-import type { Matrix } from '../pdf/matrix';
+import { heightOf, widthOf } from '../maths/geometry';
+import type { Matrix } from '../maths/matrix';
 import { dictAt, holderOf, nameAt, numberAt, numbersAt, textAt } from '../pdf/objects';
 import { addTurns, type Turn } from '../raster';
 import { type Colour, Drawing, isColour, type Lettering } from './drawing';

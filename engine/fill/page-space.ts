@@ -1,6 +1,6 @@
 import type { PDFDict } from '@cantoo/pdf-lib';
-import { type Box, heightOf, intersectionOf, isEmpty, widthOf } from '../geometry';
-import { invert, type Matrix, mapRectangle, multiply, turnToShown } from '../pdf/matrix';
+import { type Box, heightOf, intersectionOf, isEmpty, widthOf } from '../maths/geometry';
+import { invert, type Matrix, mapRectangle, multiply, turnToShown } from '../maths/matrix';
 import { numberAt, numbersAt } from '../pdf/objects';
 
 const IDENTITY: Matrix = [1, 0, 0, 1, 0, 0];

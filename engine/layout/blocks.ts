@@ -1,5 +1,5 @@
-import type { Box } from '../geometry';
-import type { Colour, Shape, TextStyle } from '../pdf/page-content';
+import type { Box } from '../maths/geometry';
+import type { Colour, Shape, TextStyle } from '../read/page-content';
 import type { Figure } from './figures/figure';
 import type { Frame, NumberFormat, Paragraph } from './model';
 import type { Border, Span, Table } from './tables/table';

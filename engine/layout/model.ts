@@ -1,5 +1,5 @@
-import type { Box } from '../geometry';
-import type { Colour, Link, TextStyle, Word } from '../pdf/page-content';
+import type { Box } from '../maths/geometry';
+import type { Colour, Link, TextStyle, Word } from '../read/page-content';
 import type { Note } from './blocks';
 import type { Figure } from './figures/figure';
 

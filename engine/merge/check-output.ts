@@ -1,9 +1,9 @@
 import { EngineError } from '../errors';
 import type { ByteSource, Host, OutputFile } from '../host';
 import type { LoadedPdf } from '../pdf/load-pdf';
-import { openDocument, type PdfDocument } from '../pdf/open-document';
-import { pageSize } from '../pdf/render-page';
 import type { WrittenFile } from '../pdf/write-pdf';
+import { openDocument, type PdfDocument } from '../pdfium/open-document';
+import { pageSize } from '../pdfium/render-page';
 
 /** The letters on some pages, by index. */
 export type TextSamples = Map<number, Uint32Array>;

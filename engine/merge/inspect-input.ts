@@ -1,10 +1,10 @@
 import { PDFBool } from '@cantoo/pdf-lib';
 import { EngineError } from '../errors';
+import { fileKindOf } from '../file-kind';
 import type { ByteSource } from '../host';
 import { type LoadedPdf, loadPdf } from '../pdf/load-pdf';
 import { valueAt } from '../pdf/objects';
 import { isSigned } from './catalog/fields';
-import { fileKindOf } from './file-kind';
 
 /** What a person should know about a file before it is merged or its pages are changed. */
 export interface InputFacts {

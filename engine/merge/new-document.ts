@@ -1,10 +1,10 @@
 import { PDFContext, type PDFObject, PDFString } from '@cantoo/pdf-lib';
 import type { OutputFile, Task } from '../host';
+import { type ImagePage, ImagePageMaker } from '../images/image-page';
 import type { LoadedPage } from '../pdf/load-pdf';
 import { type Entries, releaseObjects } from '../pdf/objects';
 import { PdfWriter } from '../pdf/write-pdf';
 import { checkOutput, type TextSamples } from './check-output';
-import { type ImagePage, ImagePageMaker } from './images/image-page';
 import { PageTree } from './page-tree';
 
 const PRODUCER = 'PDF Reader Converter';

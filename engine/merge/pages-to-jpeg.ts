@@ -1,9 +1,9 @@
 import type { Task } from '../host';
-import { openDocument } from '../pdf/open-document';
-import { pageSize, renderPage } from '../pdf/render-page';
+import { JPEG_QUALITY } from '../images/read-image';
+import { openDocument } from '../pdfium/open-document';
+import { pageSize, renderPage } from '../pdfium/render-page';
 import { turnRaster } from '../raster';
 import type { PdfInput } from './edit-copy';
-import { JPEG_QUALITY } from './images/read-image';
 import type { PageChoice } from './organise-pages';
 
 const PIXELS_PER_POINT = 200 / 72;

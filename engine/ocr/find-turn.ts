@@ -1,5 +1,5 @@
-import type { Box } from '../geometry';
 import type { Raster } from '../host';
+import type { Box } from '../maths/geometry';
 import { cropRaster, type Turn, turnRaster } from '../raster';
 import type { OcrLine } from './ocr-page';
 import type { ReadLines } from './tesseract';

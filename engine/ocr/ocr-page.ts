@@ -1,5 +1,5 @@
-import type { Box } from '../geometry';
 import type { Raster } from '../host';
+import type { Box } from '../maths/geometry';
 import type { Turn } from '../raster';
 
 export interface OcrLanguage {

@@ -1,9 +1,9 @@
-import { centreX, centreY, heightOf, widthOf } from '../geometry';
 import type { Task } from '../host';
-import { invert, type Matrix, mapX, mapY, multiply, scaleOf } from '../pdf/matrix';
-import type { PdfDocument } from '../pdf/open-document';
-import { frameOf } from '../pdf/page-objects';
+import { centreX, centreY, heightOf, widthOf } from '../maths/geometry';
+import { invert, type Matrix, mapX, mapY, multiply, scaleOf } from '../maths/matrix';
+import type { PdfDocument } from '../pdfium/open-document';
 import type { Turn } from '../raster';
+import { frameOf } from '../read/page-objects';
 import type { OcrLanguage, OcrLine, OcrWord } from './ocr-page';
 import { readPdfPage } from './read-pdf-page';
 

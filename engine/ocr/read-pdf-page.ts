@@ -1,6 +1,6 @@
 import type { Task } from '../host';
-import type { PdfDocument } from '../pdf/open-document';
-import { pageSize, renderPage } from '../pdf/render-page';
+import type { PdfDocument } from '../pdfium/open-document';
+import { pageSize, renderPage } from '../pdfium/render-page';
 import { toGrey } from '../raster';
 import type { OcrLanguage, OcrPage } from './ocr-page';
 

@@ -1,5 +1,5 @@
-import type { PageContent } from '../pdf/page-content';
-import type { PageSize } from '../pdf/render-page';
+import type { PageSize } from '../pdfium/render-page';
+import type { PageContent } from '../read/page-content';
 import type { OfficePackage } from './ooxml/office-package';
 import type { PictureStore } from './pictures';
 

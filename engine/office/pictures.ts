@@ -1,9 +1,9 @@
-import type { Box } from '../geometry';
 import type { Figure } from '../layout/figures/figure';
-import { type PageContent, RECOGNISED_Z, type Word } from '../pdf/page-content';
-import type { PageService } from '../pdf/page-service';
-import type { PictureRequest } from '../pdf/paint-pictures';
-import type { Placement } from '../pdf/read-pictures';
+import type { Box } from '../maths/geometry';
+import { type PageContent, RECOGNISED_Z, type Word } from '../read/page-content';
+import type { PageService } from '../read/page-service';
+import type { PictureRequest } from '../read/pictures/paint-pictures';
+import type { Placement } from '../read/pictures/read-pictures';
 import type { OfficePackage } from './ooxml/office-package';
 
 export interface StoredPicture extends Placement {

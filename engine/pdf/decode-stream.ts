@@ -1,6 +1,6 @@
 import { decodePDFRawStream, type PDFRawStream } from '@cantoo/pdf-lib';
+import { undoPngPredictor } from './codecs/predictor';
 import { dictsAt, numberAt } from './objects';
-import { undoPngPredictor } from './predictor';
 
 /** Stops a few kilobytes that inflate without end from taking all memory. */
 const MAX_DECODED_BYTES = 512 * 2 ** 20;

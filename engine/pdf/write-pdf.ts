@@ -9,13 +9,13 @@ import {
   typedArrayFor,
 } from '@cantoo/pdf-lib';
 import type { ByteSink } from '../host';
-import { deflate } from './deflate';
+import { deflate } from './codecs/deflate';
+import { applyPngPredictor } from './codecs/predictor';
 import { BufferedSink } from './file/buffered-sink';
 import type { Lock } from './file/lock';
 import { type Spelling, spell } from './file/syntax-writer';
 import type { LoadedPdf } from './load-pdf';
 import { type Entries, nameAt, rawAt, setEntries } from './objects';
-import { applyPngPredictor } from './predictor';
 
 export interface WriteOptions {
   signal?: AbortSignal;

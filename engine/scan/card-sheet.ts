@@ -1,5 +1,5 @@
 import type { Raster } from '../host';
-import type { PageSize } from '../pdf/render-page';
+import type { PageSize } from '../pdfium/render-page';
 import { blankRaster } from '../raster';
 
 const PIXELS_PER_POINT = 300 / 72;

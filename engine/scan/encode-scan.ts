@@ -1,8 +1,8 @@
 import type { ImageCodec, Raster } from '../host';
-import { jpegImage } from '../merge/images/jpeg';
-import type { PdfImage } from '../merge/images/pdf-image';
-import { toBilevel } from '../pdf/bilevel';
-import { encodeJbig2 } from '../pdf/jbig2-encoder';
+import { jpegImage } from '../images/jpeg';
+import type { PdfImage } from '../images/pdf-image';
+import { toBilevel } from '../pdf/codecs/bilevel';
+import { encodeJbig2 } from '../pdf/codecs/jbig2-encoder';
 import type { Entries } from '../pdf/objects';
 import { liftBlackPrint } from './clean/lift-black-print';
 

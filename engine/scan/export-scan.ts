@@ -1,9 +1,9 @@
 import type { ByteSource, Host, OutputFile, Raster, Task } from '../host';
-import { layOutImage, PAPERS, type PaperChoice } from '../merge/images/page-layout';
-import { readImageFile } from '../merge/images/read-image';
+import { layOutImage, PAPERS, type PaperChoice } from '../images/page-layout';
+import { readImageFile } from '../images/read-image';
 import { NewDocument } from '../merge/new-document';
 import { pace } from '../pace';
-import type { PageSize } from '../pdf/render-page';
+import type { PageSize } from '../pdfium/render-page';
 import { cardSheet, cardSize } from './card-sheet';
 import { findCorners } from './corners/find-corners';
 import { type Sheet, sheetAsJpeg, sheetAsPdfImages } from './encode-scan';

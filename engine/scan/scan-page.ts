@@ -1,5 +1,5 @@
 import type { Raster } from '../host';
-import type { PageSize } from '../pdf/render-page';
+import type { PageSize } from '../pdfium/render-page';
 import { type Turn, toGrey } from '../raster';
 import { toBlackAndWhite } from './clean/black-and-white';
 import { trimDesk } from './clean/trim-desk';

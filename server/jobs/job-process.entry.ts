@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 import { EngineError } from '#engine/errors';
-import { loadPdfium } from '#engine/pdf/pdfium';
+import { loadPdfium } from '#engine/pdfium/instance';
 import { nodeHost } from '../node-host/node-host';
 import { packageFile } from '../node-host/package-file';
 import { performOrder } from './perform-order';

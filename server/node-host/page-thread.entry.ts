@@ -1,7 +1,7 @@
 import { parentPort, workerData } from 'node:worker_threads';
 import { EngineError } from '#engine/errors';
-import { openDocument } from '#engine/pdf/open-document';
-import { pageServiceOf } from '#engine/pdf/page-service';
+import { openDocument } from '#engine/pdfium/open-document';
+import { pageServiceOf } from '#engine/read/page-service';
 import { diskSource } from './disk-file';
 import { nodeHost } from './node-host';
 import type { PageCall, PageReply, PageThreadData } from './page-threads';

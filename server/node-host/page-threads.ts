@@ -1,6 +1,6 @@
 import { Worker } from 'node:worker_threads';
 import { EngineError, type EngineErrorCode } from '#engine/errors';
-import type { PageService } from '#engine/pdf/page-service';
+import type { PageService } from '#engine/read/page-service';
 import { packageFile } from './package-file';
 
 /** Enough for the reading thread to stay busy while a whole batch of pages is laid out. */

@@ -4,8 +4,8 @@ import { HIGHLIGHT_COLOUR, INK_COLOUR, MARK_FIRST_BASELINE, MARK_LINE_HEIGHT } f
 import type { assembleMethods } from '#contract/workbench/assemble';
 import { saveMarkup } from '#engine/fill/save-markup';
 import type { OutputFile } from '#engine/host';
+import { imageAsJpeg } from '#engine/images/read-image';
 import { unlockPdf } from '#engine/merge/edit-copy';
-import { imageAsJpeg } from '#engine/merge/images/read-image';
 import { inspectInput } from '#engine/merge/inspect-input';
 import { mergeFiles } from '#engine/merge/merge-files';
 import { organisePages } from '#engine/merge/organise-pages';

@@ -4,7 +4,7 @@ import type { scanMethods } from '#contract/workbench/scan';
 import type { ByteSource, Raster } from '#engine/host';
 import { readPageText } from '#engine/ocr/page-text';
 import { writeSearchableCopy } from '#engine/ocr/searchable-copy';
-import { openDocument, type PdfDocument } from '#engine/pdf/open-document';
+import { openDocument, type PdfDocument } from '#engine/pdfium/open-document';
 import { findCorners } from '#engine/scan/corners/find-corners';
 import {
   decodePhoto,

@@ -1,6 +1,6 @@
 import type { Host, Raster } from '../../host';
-import { type Bilevel, toBilevel } from '../../pdf/bilevel';
-import { encodeJbig2 } from '../../pdf/jbig2-encoder';
+import { type Bilevel, toBilevel } from '../../pdf/codecs/bilevel';
+import { encodeJbig2 } from '../../pdf/codecs/jbig2-encoder';
 import { withData } from '../streams';
 import { decodeWithPdfium } from './decode-image';
 import { exactForm, type ImageForm, type ImageJob, sizeAt } from './image-job';

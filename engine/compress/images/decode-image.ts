@@ -1,12 +1,12 @@
 import { PDFRawStream } from '@cantoo/pdf-lib';
 import { EngineError } from '../../errors';
 import type { Host, ImageCodec, Raster } from '../../host';
+import { jpegImage } from '../../images/jpeg';
 import { memoryOutput } from '../../memory-file';
-import { jpegImage } from '../../merge/images/jpeg';
 import { dictsAt, type Entries, rawAt, valueAt } from '../../pdf/objects';
-import { openDocument } from '../../pdf/open-document';
-import type { Pdfium } from '../../pdf/pdfium';
 import { PdfWriter } from '../../pdf/write-pdf';
+import type { Pdfium } from '../../pdfium/instance';
+import { openDocument } from '../../pdfium/open-document';
 import { blankRaster, toGrey, withoutAlpha } from '../../raster';
 import { filtersOf } from '../streams';
 import type { StoredImage } from './stored-image';

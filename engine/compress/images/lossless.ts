@@ -1,8 +1,8 @@
 import { PDFHexString, type PDFRawStream } from '@cantoo/pdf-lib';
-import { pngEncoding, toIndexed } from '../../merge/images/raster-image';
-import { deflate } from '../../pdf/deflate';
+import { pngEncoding, toIndexed } from '../../images/raster-image';
+import { deflate } from '../../pdf/codecs/deflate';
+import { applyPngPredictor, type RowLayout, rowBytesOf } from '../../pdf/codecs/predictor';
 import { type Entries, rawAt } from '../../pdf/objects';
-import { applyPngPredictor, type RowLayout, rowBytesOf } from '../../pdf/predictor';
 import { plainData, withData } from '../streams';
 import type { StoredImage } from './stored-image';
 

@@ -5,8 +5,8 @@ import { expect, test } from 'vitest';
 import { compressed } from '#testing/compress';
 import { bilevelImagesOf, imagePdf, type StoredImage } from '#testing/image-pdf';
 import { photoPixels, storedPhotos } from '#testing/photos';
-import { toBilevel } from '../../pdf/bilevel';
-import { encodeCcittG4 } from '../../pdf/ccitt-encoder';
+import { toBilevel } from '../../pdf/codecs/bilevel';
+import { encodeCcittG4 } from '../../pdf/codecs/ccitt-encoder';
 import { cropRaster, toGrey } from '../../raster';
 import { LEVELS } from '../levels';
 

@@ -1,9 +1,9 @@
 import type { PDFRawStream, PDFRef } from '@cantoo/pdf-lib';
 import type { Task } from '../../host';
+import { inParallel } from '../../in-parallel';
 import type { LoadedPdf } from '../../pdf/load-pdf';
 import { nameAt, streamAt } from '../../pdf/objects';
 import { type Edit, replaceStream } from '../edit';
-import { inParallel } from '../in-parallel';
 import type { ImageQuality } from '../levels';
 import { streamsOf } from '../streams';
 import type { Survey } from '../survey';

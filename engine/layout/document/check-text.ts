@@ -1,8 +1,8 @@
+import { sumOf } from '../../maths/statistics';
 import type { Block } from '../blocks';
 import type { Run } from '../model';
 import { wordsOf } from '../page/items';
 import type { PageLayout } from '../page/page-layout';
-import { sumOf } from '../statistics';
 import { blocksIn, paragraphsIn } from './walk';
 
 /** Digits and letters. Hyphens and leader dots are left out, since mending and tabs take them away. */

@@ -1,10 +1,10 @@
-import { overlapX, widthOf } from '../../geometry';
+import { overlapX, widthOf } from '../../maths/geometry';
+import { UNSPACED } from '../../writing-systems';
 import type { TextBlock } from '../blocks';
 import type { Face, FontBook } from '../fonts/font-book';
 import { measure } from '../fonts/metrics';
 import type { MarkedWord } from '../model';
-import { UNSPACED } from '../scripts';
-import { hasSpaceBetween, hyphenatedHalves } from '../text';
+import { hasSpaceBetween, hyphenatedHalves } from '../text/runs';
 import { SOFT_HYPHEN } from './hyphens';
 import { markerRoom } from './lists';
 

@@ -1,9 +1,8 @@
+import { isNear, sumOf } from '../../maths/statistics';
 import type { Block, PageSetup, Section } from '../blocks';
-
 import { emptyBlock } from '../page/floats';
 import type { Column, PageLayout } from '../page/page-layout';
-import { isNear, sumOf } from '../statistics';
-import type { HyphenRule } from '../text';
+import type { HyphenRule } from '../text/runs';
 import { FULL, joinColumns } from './joins';
 
 /** In points: columns this alike are the same. */

@@ -1,7 +1,7 @@
-import type { TextStyle } from '../../pdf/page-content';
+import type { TextStyle } from '../../read/page-content';
 import type { Block, TextBlock } from '../blocks';
 import { holdsOnlyPictures } from '../page/stack';
-import { runsText } from '../text';
+import { runsText } from '../text/runs';
 
 const MAX_LINES = 3;
 const MAX_LENGTH = 150;

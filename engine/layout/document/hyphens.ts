@@ -1,5 +1,5 @@
 import type { Line } from '../model';
-import { type HyphenRule, hyphenatedHalves } from '../text';
+import { type HyphenRule, hyphenatedHalves } from '../text/runs';
 
 /** An optional hyphen: the word is whole, and may still be broken where it was. */
 export const SOFT_HYPHEN = '\u00ad';

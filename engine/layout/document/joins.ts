@@ -1,12 +1,12 @@
+import { commonest, isNear } from '../../maths/statistics';
 import type { Block, Cell, TableBlock, TableRow, TextBlock } from '../blocks';
-import { movedLine } from '../lines';
 import type { Column } from '../page/page-layout';
 import { heightInFlow, holdsOnlyPictures } from '../page/stack';
-import { breakIntoParagraphs, SENTENCE_END } from '../paragraph-breaks';
-import { paragraphOf } from '../paragraphs';
-import { commonest, isNear } from '../statistics';
 import { continuationOf, cutsRow } from '../tables/continuation';
-import { type HyphenRule, lineText, runsText } from '../text';
+import { movedLine } from '../text/lines';
+import { breakIntoParagraphs, SENTENCE_END } from '../text/paragraph-breaks';
+import { paragraphOf } from '../text/paragraphs';
+import { type HyphenRule, lineText, runsText } from '../text/runs';
 
 /** Keeps the work per page bounded when a text has no paragraph ends at all. */
 const MAX_PARAGRAPH_LINES = 400;

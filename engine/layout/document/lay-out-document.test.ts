@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { BODY_STYLE, printedLines, printedWords } from '#testing/printed-words';
-import type { PageContent } from '../../pdf/page-content';
+import type { PageContent } from '../../read/page-content';
 import { FontBook } from '../fonts/font-book';
-import { runsText } from '../text';
+import { runsText } from '../text/runs';
 import { layOutDocument } from './lay-out-document';
 import { paragraphsIn } from './walk';
 

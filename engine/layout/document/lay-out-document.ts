@@ -1,4 +1,5 @@
-import type { PageContent, TextStyle } from '../../pdf/page-content';
+import { commonest, isNear } from '../../maths/statistics';
+import type { PageContent, TextStyle } from '../../read/page-content';
 import { workAhead } from '../../work-ahead';
 import type { Block, PageNumber, PageSetup, Section } from '../blocks';
 import type { FontBook } from '../fonts/font-book';
@@ -11,8 +12,7 @@ import { type PreparedPage, preparePage, preparePlainPage } from '../page/prepar
 import { separateRunningHeads } from '../page/running-heads';
 import { groupSlices } from '../page/slice-groups';
 import { PLAIN_STYLE } from '../page/stand-ins';
-import { commonest, isNear } from '../statistics';
-import type { HyphenRule } from '../text';
+import type { HyphenRule } from '../text/runs';
 import { keepsText } from './check-text';
 import { fitLines } from './fit-lines';
 import { Flow } from './flow';

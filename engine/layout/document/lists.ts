@@ -1,8 +1,8 @@
+import { isNear } from '../../maths/statistics';
 import type { List, ListLevel, TextBlock } from '../blocks';
 import type { ListMarker } from '../model';
-import { paragraphOf } from '../paragraphs';
-import { isNear } from '../statistics';
-import { type HyphenRule, runsText } from '../text';
+import { paragraphOf } from '../text/paragraphs';
+import { type HyphenRule, runsText } from '../text/runs';
 
 const MAX_LEVELS = 9;
 /** How many interrupted lists may be taken up again. */

@@ -1,10 +1,10 @@
+import { quantile } from '../../maths/statistics';
 import type { Block, PageSetup } from '../blocks';
 import type { Frame } from '../model';
 import type { Column, PageLayout } from '../page/page-layout';
 import { bottomOf, topOf } from '../page/stack';
-import { SENTENCE_END } from '../paragraph-breaks';
-import { quantile } from '../statistics';
-import { runsText } from '../text';
+import { SENTENCE_END } from '../text/paragraph-breaks';
+import { runsText } from '../text/runs';
 import { haveSameColumns } from './flow';
 import { FULL } from './joins';
 import { MIN_BODY, USUAL_MARGIN } from './side-margins';

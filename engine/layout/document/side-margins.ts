@@ -1,8 +1,8 @@
-import { widthOf } from '../../geometry';
+import { widthOf } from '../../maths/geometry';
+import { isNear, quantile } from '../../maths/statistics';
 import type { PageNumber } from '../blocks';
 import type { Frame } from '../model';
 import { type Item, linesIn } from '../page/items';
-import { isNear, quantile } from '../statistics';
 
 /** In points. */
 export const USUAL_MARGIN = 72;

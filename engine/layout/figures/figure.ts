@@ -1,5 +1,5 @@
-import { type Box, unionOf } from '../../geometry';
-import type { PlacedImage, Shape, Word } from '../../pdf/page-content';
+import { type Box, unionOf } from '../../maths/geometry';
+import type { PlacedImage, Shape, Word } from '../../read/page-content';
 
 /** What becomes one picture. Only the parts listed are painted, cut to the box. */
 export interface Figure extends Box {

@@ -1,3 +1,4 @@
+import { clustersOf } from '../../maths/clusters';
 import {
   areaOf,
   type Box,
@@ -7,9 +8,8 @@ import {
   overlapY,
   unionOf,
   widthOf,
-} from '../../geometry';
-import type { PageContent, PlacedImage, Shape, Word } from '../../pdf/page-content';
-import { clustersOf } from './clusters';
+} from '../../maths/geometry';
+import type { PageContent, PlacedImage, Shape, Word } from '../../read/page-content';
 import { type Figure, figureOf } from './figure';
 
 /** Points of white between the pieces of one drawing. */

@@ -1,5 +1,5 @@
-import type { TextStyle } from '../../pdf/page-content';
-import { HANGUL } from '../scripts';
+import type { TextStyle } from '../../read/page-content';
+import { HANGUL } from '../../writing-systems';
 import type { MeasuredFamily } from './metrics';
 
 const keyOf = (name: string): string => name.toLowerCase().replace(/[\s_-]/g, '');

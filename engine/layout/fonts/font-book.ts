@@ -1,6 +1,6 @@
-import { widthOf } from '../../geometry';
-import type { TextStyle, Word } from '../../pdf/page-content';
-import { sumOf } from '../statistics';
+import { widthOf } from '../../maths/geometry';
+import { sumOf } from '../../maths/statistics';
+import type { TextStyle, Word } from '../../read/page-content';
 import { installedFamily, substitutesFor } from './families';
 import { advancesOf, isMeasured, type MeasuredFamily, measure } from './metrics';
 

@@ -1,4 +1,4 @@
-import type { TextStyle } from '../../pdf/page-content';
+import type { TextStyle } from '../../read/page-content';
 import { characters, families } from './advances.json';
 
 /** The families whose glyph widths we know. Every Office has them. */

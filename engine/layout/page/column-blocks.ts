@@ -1,11 +1,11 @@
-import { type Box, heightOf, overlapY, unionOf } from '../../geometry';
+import { clustersOf } from '../../maths/clusters';
+import { type Box, heightOf, overlapY, unionOf } from '../../maths/geometry';
 import type { Block, Cell, Float, TableBlock, TextBlock } from '../blocks';
-import { clustersOf } from '../figures/clusters';
 import type { Figure } from '../figures/figure';
-import { groupLines, lineOf, splitAtGaps, wordsOfLines } from '../lines';
 import type { Frame, Line, MarkedWord } from '../model';
-import { findParagraphs, paragraphOf } from '../paragraphs';
-import type { HyphenRule } from '../text';
+import { groupLines, lineOf, splitAtGaps, wordsOfLines } from '../text/lines';
+import { findParagraphs, paragraphOf } from '../text/paragraphs';
+import type { HyphenRule } from '../text/runs';
 import { findColumns, type Slice } from './columns';
 import { pictureFloat } from './floats';
 import { boxOf, type Item, rowsOf, wordsIn } from './items';

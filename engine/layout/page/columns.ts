@@ -1,8 +1,8 @@
-import { centreX, heightOf, unionOf, widthOf } from '../../geometry';
-import { groupLines } from '../lines';
-import { splitMarker } from '../list-markers';
+import { centreX, heightOf, unionOf, widthOf } from '../../maths/geometry';
+import { isNear, sumOf } from '../../maths/statistics';
 import type { Line } from '../model';
-import { isNear, sumOf } from '../statistics';
+import { groupLines } from '../text/lines';
+import { splitMarker } from '../text/list-markers';
 import { type Item, linesIn, membersOf, type Row, rowsOf, wordsIn } from './items';
 
 // Lengths are in ems of the body text.

@@ -1,7 +1,7 @@
-import { centreY, heightOf, overlapX, overlapY, unionOf, widthOf } from '../../geometry';
-import type { Shape } from '../../pdf/page-content';
+import { centreY, heightOf, overlapX, overlapY, unionOf, widthOf } from '../../maths/geometry';
+import { isNear } from '../../maths/statistics';
+import type { Shape } from '../../read/page-content';
 import type { Block, TextBlock } from '../blocks';
-import { isNear } from '../statistics';
 import { bottomOf, holdsOnlyPictures, topOf } from './stack';
 
 /** In points. Word keeps a border at most this far from its text. */

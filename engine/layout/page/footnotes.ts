@@ -1,9 +1,9 @@
-import { centreY, heightOf, unionOf, widthOf } from '../../geometry';
-import type { Shape } from '../../pdf/page-content';
+import { centreY, heightOf, unionOf, widthOf } from '../../maths/geometry';
+import type { Shape } from '../../read/page-content';
 import type { Note } from '../blocks';
-import { groupLines, lineOf, scriptOf } from '../lines';
 import type { Frame, Line, MarkedWord } from '../model';
-import { findParagraphs } from '../paragraphs';
+import { groupLines, lineOf, scriptOf } from '../text/lines';
+import { findParagraphs } from '../text/paragraphs';
 import type { BlockContext } from './column-blocks';
 import { type Item, wordsIn } from './items';
 import { stack, textBlockOf } from './stack';

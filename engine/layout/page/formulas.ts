@@ -1,10 +1,10 @@
-import { heightOf, holdsCentreOf, overlapX, overlapY, unionOf, widthOf } from '../../geometry';
-import type { Shape } from '../../pdf/page-content';
-import { clustersOf } from '../figures/clusters';
+import { clustersOf } from '../../maths/clusters';
+import { heightOf, holdsCentreOf, overlapX, overlapY, unionOf, widthOf } from '../../maths/geometry';
+import { quantile } from '../../maths/statistics';
+import type { Shape } from '../../read/page-content';
 import { type Figure, figureOf } from '../figures/figure';
-import { groupLines, splitAtGaps } from '../lines';
 import type { Line, MarkedWord } from '../model';
-import { quantile } from '../statistics';
+import { groupLines, splitAtGaps } from '../text/lines';
 
 const MATH_FONT =
   /math|^(cm|lm|tx|px|rtx|ntx)(mi|sy|ex)|^ms[ab]m|^mt ?(extra|mi|sy|ex)|^euclid|^stix|^symbol/i;

@@ -1,8 +1,8 @@
-import { type Box, heightOf, widthOf } from '../../geometry';
+import { type Box, heightOf, widthOf } from '../../maths/geometry';
 import type { Figure } from '../figures/figure';
-import { wordsOfLines } from '../lines';
 import type { Line, MarkedWord } from '../model';
 import type { Table } from '../tables/table';
+import { wordsOfLines } from '../text/lines';
 
 interface Placed extends Box {
   /** Position in the page's drawing order; pictures have none that can be trusted. */

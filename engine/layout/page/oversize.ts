@@ -1,5 +1,5 @@
-import type { Box } from '../../geometry';
-import type { PageContent, TextStyle } from '../../pdf/page-content';
+import type { Box } from '../../maths/geometry';
+import type { PageContent, TextStyle } from '../../read/page-content';
 import type { Figure } from '../figures/figure';
 
 /** In points: Word's largest page is 22 inches. */

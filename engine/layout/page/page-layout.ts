@@ -1,8 +1,8 @@
-import { centreY, unionOf } from '../../geometry';
-import type { Shape } from '../../pdf/page-content';
+import { centreY, unionOf } from '../../maths/geometry';
+import type { Shape } from '../../read/page-content';
+import { isRightToLeft } from '../../writing-systems';
 import type { Block, Float, PageNumber, PageSetup, RunningHead, RunningHeads } from '../blocks';
 import type { Frame } from '../model';
-import { isRightToLeft } from '../scripts';
 import { type BlockContext, sliceBlocks, slicesOf } from './column-blocks';
 import { decorate, joinStackedFills } from './decorations';
 import { anchorFloats, emptyBlock, pictureFloat, shapeFloats } from './floats';

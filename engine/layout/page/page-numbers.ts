@@ -1,8 +1,8 @@
-import { widthOf } from '../../geometry';
+import { widthOf } from '../../maths/geometry';
 import type { PageNumber } from '../blocks';
-import { lineOf } from '../lines';
-import { romanValue } from '../list-markers';
 import type { MarkedWord } from '../model';
+import { lineOf } from '../text/lines';
+import { romanValue } from '../text/list-markers';
 import type { Item } from './items';
 
 export type PrintedNumber = PageNumber & { word: MarkedWord };

@@ -1,12 +1,12 @@
-import { areaOf, type Box, heightOf, holdsCentreOf, overlapX, overlapY } from '../../geometry';
-import type { PageContent, Shape } from '../../pdf/page-content';
+import { areaOf, type Box, heightOf, holdsCentreOf, overlapX, overlapY } from '../../maths/geometry';
+import type { PageContent, Shape } from '../../read/page-content';
 import { type Figure, figureOf } from '../figures/figure';
 import { findFigures } from '../figures/find-figures';
-import { groupLines, splitAtGaps } from '../lines';
-import { markWords } from '../marks';
 import type { MarkedWord } from '../model';
 import { findTables } from '../tables/find-tables';
 import type { Table } from '../tables/table';
+import { groupLines, splitAtGaps } from '../text/lines';
+import { markWords } from '../text/marks';
 import { MIN_GUTTER } from './columns';
 import { findFormulas } from './formulas';
 import { boxOf, type Item, textItem } from './items';

@@ -1,8 +1,8 @@
-import { heightOf } from '../../geometry';
+import { heightOf } from '../../maths/geometry';
+import { commonest, isNear, spreadOf } from '../../maths/statistics';
 import type { PageNumber } from '../blocks';
-import { scriptOf } from '../lines';
 import type { MarkedWord } from '../model';
-import { commonest, isNear, spreadOf } from '../statistics';
+import { scriptOf } from '../text/lines';
 import { type Item, linesIn, type Row, rowsOf, sizeKeyOf, wordsIn, wordsOf } from './items';
 import { markNumber, mayNumberPage, NUMERAL, numberIn, type PrintedNumber } from './page-numbers';
 import type { PreparedPage } from './prepare-page';

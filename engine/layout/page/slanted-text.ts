@@ -1,9 +1,18 @@
-import { type Box, centreX, centreY, heightOf, overlapX, overlapY, unionOf, widthOf } from '../../geometry';
+import {
+  type Box,
+  centreX,
+  centreY,
+  heightOf,
+  overlapX,
+  overlapY,
+  unionOf,
+  widthOf,
+} from '../../maths/geometry';
+import { sumOf } from '../../maths/statistics';
 import type { Float } from '../blocks';
-import { groupLines, lineOf } from '../lines';
 import type { Line, MarkedWord } from '../model';
-import { paragraphOf } from '../paragraphs';
-import { sumOf } from '../statistics';
+import { groupLines, lineOf } from '../text/lines';
+import { paragraphOf } from '../text/paragraphs';
 import { boxOf } from './items';
 import { stack, textBlockOf } from './stack';
 

@@ -1,6 +1,6 @@
-import { type Box, heightOf, unionOf, widthOf } from '../../geometry';
+import { type Box, heightOf, unionOf, widthOf } from '../../maths/geometry';
+import { isNear, sumOf } from '../../maths/statistics';
 import type { Frame } from '../model';
-import { isNear, sumOf } from '../statistics';
 import { slicesOf } from './column-blocks';
 import type { Slice } from './columns';
 import { type Item, linesIn, rowsOf } from './items';

@@ -1,4 +1,4 @@
-import { heightOf } from '../../geometry';
+import { heightOf } from '../../maths/geometry';
 import type { Block, TextBlock } from '../blocks';
 import type { Line, Paragraph } from '../model';
 

@@ -1,10 +1,10 @@
-import { type Box, unionOf } from '../../geometry';
+import { type Box, unionOf } from '../../maths/geometry';
+import { commonest, isNear, quantile } from '../../maths/statistics';
 import type { Cell, TableBlock, TableRow, TextBlock } from '../blocks';
-import { groupLines } from '../lines';
 import type { Frame, MarkedWord } from '../model';
-import { findParagraphs, paragraphOf } from '../paragraphs';
-import { commonest, isNear, quantile } from '../statistics';
 import type { Table, TableCell } from '../tables/table';
+import { groupLines } from '../text/lines';
+import { findParagraphs, paragraphOf } from '../text/paragraphs';
 import type { BlockContext } from './column-blocks';
 import { boxOf } from './items';
 import { turnUpright, uprightWord } from './slanted-text';

@@ -1,9 +1,9 @@
-import { type Box, centreX, heightOf, overlapX, overlapY, unionOf, widthOf } from '../../geometry';
+import { type Box, centreX, heightOf, overlapX, overlapY, unionOf, widthOf } from '../../maths/geometry';
+import { isNear } from '../../maths/statistics';
 import type { TextBlock } from '../blocks';
-import { lineOf, movedLine } from '../lines';
 import type { Frame, Line, MarkedWord } from '../model';
-import { paragraphOf } from '../paragraphs';
-import { isNear } from '../statistics';
+import { lineOf, movedLine } from '../text/lines';
+import { paragraphOf } from '../text/paragraphs';
 import type { Slice } from './columns';
 import { boxOf, type Item, linesIn, rowsOf } from './items';
 import { textBlockOf } from './stack';

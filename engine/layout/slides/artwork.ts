@@ -1,6 +1,6 @@
-import { areaOf, holdsCentreOf, unionOf } from '../../geometry';
-import type { PageContent, Shape } from '../../pdf/page-content';
-import { clustersOf } from '../figures/clusters';
+import { clustersOf } from '../../maths/clusters';
+import { areaOf, holdsCentreOf, unionOf } from '../../maths/geometry';
+import type { PageContent, Shape } from '../../read/page-content';
 import { type Figure, figureOf } from '../figures/figure';
 import { joinStrips } from '../figures/find-figures';
 import type { Slide, SlideItem } from './slide';

@@ -1,6 +1,6 @@
-import { type Box, centreY, holdsCentreOf, overlapX, overlapY, unionOf, widthOf } from '../../geometry';
-import type { PageContent, Shape, Word } from '../../pdf/page-content';
-import { clustersOf } from '../figures/clusters';
+import { clustersOf } from '../../maths/clusters';
+import { type Box, centreY, holdsCentreOf, overlapX, overlapY, unionOf, widthOf } from '../../maths/geometry';
+import type { PageContent, Shape, Word } from '../../read/page-content';
 import { type Figure, figureOf } from '../figures/figure';
 
 /** Fonts of icons, and of the pieces of tall brackets. No other font has their glyphs. */

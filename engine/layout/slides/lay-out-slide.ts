@@ -1,12 +1,12 @@
-import { areaOf, holdsCentreOf } from '../../geometry';
-import type { PageContent, Shape } from '../../pdf/page-content';
-import { groupLines } from '../lines';
-import { markWords } from '../marks';
+import { areaOf, holdsCentreOf } from '../../maths/geometry';
+import type { PageContent, Shape } from '../../read/page-content';
 import type { MarkedWord } from '../model';
 import { typeDrawnMarkers } from '../page/stand-ins';
-import { tabGapsOf } from '../tab-stops';
 import { findTables } from '../tables/find-tables';
 import type { Table } from '../tables/table';
+import { groupLines } from '../text/lines';
+import { markWords } from '../text/marks';
+import { tabGapsOf } from '../text/tab-stops';
 import { artworkOf } from './artwork';
 import { findInsets } from './insets';
 import type { Slide, SlideItem } from './slide';

@@ -1,8 +1,8 @@
-import { areaOf, centreX, centreY, overlapX } from '../../geometry';
-import type { PageContent } from '../../pdf/page-content';
-import { splitMarker } from '../list-markers';
-import { commonest, isNear } from '../statistics';
-import { lineText } from '../text';
+import { areaOf, centreX, centreY, overlapX } from '../../maths/geometry';
+import { commonest, isNear } from '../../maths/statistics';
+import type { PageContent } from '../../read/page-content';
+import { splitMarker } from '../text/list-markers';
+import { lineText } from '../text/runs';
 import type { TextRole } from './slide';
 import { isCode, type Stack } from './stacks';
 

@@ -1,5 +1,5 @@
-import type { Box } from '../../geometry';
-import type { Colour, Link, Shape } from '../../pdf/page-content';
+import type { Box } from '../../maths/geometry';
+import type { Colour, Link, Shape } from '../../read/page-content';
 import type { Figure } from '../figures/figure';
 import type { Paragraph } from '../model';
 import type { Table } from '../tables/table';

@@ -7,12 +7,12 @@ import {
   overlapX,
   unionOf,
   widthOf,
-} from '../../geometry';
-import type { Shape } from '../../pdf/page-content';
-import { groupLines, lineOf } from '../lines';
-import { splitMarker } from '../list-markers';
+} from '../../maths/geometry';
+import { isNear } from '../../maths/statistics';
+import type { Shape } from '../../read/page-content';
 import type { Line, MarkedWord } from '../model';
-import { isNear } from '../statistics';
+import { groupLines, lineOf } from '../text/lines';
+import { splitMarker } from '../text/list-markers';
 
 // Lengths are in ems.
 /** A wider gap parts two boxes that stand side by side. */

@@ -1,11 +1,11 @@
-import { type Box, centreX, centreY, heightOf, overlapY, unionOf, widthOf } from '../../geometry';
-import { ASCENT, DESCENT, type PageContent } from '../../pdf/page-content';
-import { splitMarker } from '../list-markers';
+import { type Box, centreX, centreY, heightOf, overlapY, unionOf, widthOf } from '../../maths/geometry';
+import { spreadOf } from '../../maths/statistics';
+import { ASCENT, DESCENT, type PageContent } from '../../read/page-content';
+import { isRightToLeft, UNSPACED } from '../../writing-systems';
 import type { Alignment, Frame, Line, MarkedWord, Paragraph } from '../model';
-import { findParagraphs, paragraphOf } from '../paragraphs';
-import { isRightToLeft, UNSPACED } from '../scripts';
-import { spreadOf } from '../statistics';
-import { lineText } from '../text';
+import { splitMarker } from '../text/list-markers';
+import { findParagraphs, paragraphOf } from '../text/paragraphs';
+import { lineText } from '../text/runs';
 import { findRoles, findTitle } from './roles';
 import type { SlideItem, TextRole } from './slide';
 import { findStacks, isCode, joinStacks, type Stack } from './stacks';

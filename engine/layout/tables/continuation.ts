@@ -1,6 +1,6 @@
-import { centreX, unionOf, widthOf } from '../../geometry';
+import { centreX, unionOf, widthOf } from '../../maths/geometry';
+import { slotAt } from '../../maths/sorted';
 import { countOf } from './shares';
-import { slotAt } from './sorted';
 import { kindOf, startsInLowerCase } from './survey/text-kinds';
 import type { Table, TableCell } from './table';
 

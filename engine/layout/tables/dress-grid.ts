@@ -1,6 +1,6 @@
-import { areaOf, type Box, centreX, centreY, heightOf, holdsCentreOf, widthOf } from '../../geometry';
-import type { Shape } from '../../pdf/page-content';
-import { slotAt } from './sorted';
+import { areaOf, type Box, centreX, centreY, heightOf, holdsCentreOf, widthOf } from '../../maths/geometry';
+import { slotAt } from '../../maths/sorted';
+import type { Shape } from '../../read/page-content';
 import { type Rule, rulesNear, SNAP } from './survey/rules';
 import { PAPER } from './survey/shading';
 import type { Survey } from './survey/survey';

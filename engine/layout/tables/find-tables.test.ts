@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { sketchedPage } from '#testing/sketched-page';
-import type { PageContent, Shape } from '../../pdf/page-content';
-import { groupLines } from '../lines';
-import { runsOf, runsText } from '../text';
+import type { PageContent, Shape } from '../../read/page-content';
+import { groupLines } from '../text/lines';
+import { runsOf, runsText } from '../text/runs';
 import { findTables, type TableOptions } from './find-tables';
 import type { Table } from './table';
 

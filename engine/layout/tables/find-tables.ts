@@ -1,6 +1,6 @@
-import { holdsCentreOf } from '../../geometry';
-import type { PageContent } from '../../pdf/page-content';
-import { sumOf } from '../statistics';
+import { holdsCentreOf } from '../../maths/geometry';
+import { sumOf } from '../../maths/statistics';
+import type { PageContent } from '../../read/page-content';
 import { dressGrid } from './dress-grid';
 import { findOpenGrids } from './open/find-open';
 import { findRuledGrids } from './ruled/find-ruled';

@@ -1,5 +1,5 @@
-import { widthOf } from '../../geometry';
-import { quantile } from '../statistics';
+import { widthOf } from '../../maths/geometry';
+import { quantile } from '../../maths/statistics';
 import { type Column, holdsValues, rangeOf } from './columns';
 import { countOf, shareOf } from './shares';
 import type { DrawingOrder } from './survey/drawing-order';

@@ -1,5 +1,5 @@
-import { type Box, overlapX, overlapY } from '../../geometry';
-import type { Colour, Shape, Word } from '../../pdf/page-content';
+import { type Box, overlapX, overlapY } from '../../maths/geometry';
+import type { Colour, Shape, Word } from '../../read/page-content';
 
 export interface Border {
   width: number;

@@ -1,7 +1,7 @@
-import { type Box, centreX, centreY, heightOf, widthOf } from '../../geometry';
 import type { Block, Float } from '../../layout/blocks';
 import type { Figure } from '../../layout/figures/figure';
-import type { Shape } from '../../pdf/page-content';
+import { type Box, centreX, centreY, heightOf, widthOf } from '../../maths/geometry';
+import type { Shape } from '../../read/page-content';
 import { offsetAndExtentXml, pictureBodyXml } from '../ooxml/picture-xml';
 import { emu } from '../ooxml/xml';
 import type { Context } from './context';

@@ -1,6 +1,6 @@
 import { type EastAsianLanguage, eastAsianFont } from '../../layout/fonts/families';
 import type { FontBook } from '../../layout/fonts/font-book';
-import type { TextStyle } from '../../pdf/page-content';
+import type { TextStyle } from '../../read/page-content';
 import { escapeXml } from '../ooxml/xml';
 import { setting } from './wordml';
 

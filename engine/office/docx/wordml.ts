@@ -1,5 +1,5 @@
-import type { Box } from '../../geometry';
 import type { Border } from '../../layout/tables/table';
+import type { Box } from '../../maths/geometry';
 import { NAMESPACE } from '../ooxml/xml';
 
 /** For the root of any part that holds paragraphs. */

@@ -1,4 +1,4 @@
-import { type Box, heightOf, widthOf } from '../../geometry';
+import { type Box, heightOf, widthOf } from '../../maths/geometry';
 import type { StoredPicture } from '../pictures';
 import { emu } from './xml';
 

@@ -1,7 +1,7 @@
-import type { Box } from '../../geometry';
 import type { FontBook } from '../../layout/fonts/font-book';
-import type { Link, Paint } from '../../pdf/page-content';
-import type { PageSize } from '../../pdf/render-page';
+import type { Box } from '../../maths/geometry';
+import type { PageSize } from '../../pdfium/render-page';
+import type { Link, Paint } from '../../read/page-content';
 import type { Relationships } from '../ooxml/relationships';
 import { emu, NAMESPACE } from '../ooxml/xml';
 

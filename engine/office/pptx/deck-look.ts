@@ -1,6 +1,6 @@
 import type { Slide } from '../../layout/slides/slide';
-import { commonest } from '../../layout/statistics';
-import type { Colour } from '../../pdf/page-content';
+import { commonest } from '../../maths/statistics';
+import type { Colour } from '../../read/page-content';
 import type { Canvas } from './canvas';
 import type { DeckLook, TextLook } from './master';
 import { fitOf } from './runs';

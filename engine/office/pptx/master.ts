@@ -1,6 +1,6 @@
-import type { Box } from '../../geometry';
-import type { Colour } from '../../pdf/page-content';
-import type { PageSize } from '../../pdf/render-page';
+import type { Box } from '../../maths/geometry';
+import type { PageSize } from '../../pdfium/render-page';
+import type { Colour } from '../../read/page-content';
 import type { OfficePackage } from '../ooxml/office-package';
 import { offsetAndExtentXml } from '../ooxml/picture-xml';
 import { emu } from '../ooxml/xml';

@@ -1,5 +1,5 @@
 import type { Frame, Paragraph } from '../../layout/model';
-import { tabGapsOf } from '../../layout/tab-stops';
+import { tabGapsOf } from '../../layout/text/tab-stops';
 import { Bullets } from './bullets';
 import type { Canvas } from './canvas';
 import { fitOf, runXml, squeezeOf } from './runs';

@@ -1,10 +1,10 @@
-import { widthOf } from '../../geometry';
 import { eastAsianFont, eastAsianLanguageOf } from '../../layout/fonts/families';
 import { measure } from '../../layout/fonts/metrics';
 import type { Frame, Paragraph, Run } from '../../layout/model';
-import { HANGUL, RIGHT_TO_LEFT, UNSPACED } from '../../layout/scripts';
-import { hasSpaceBetween } from '../../layout/text';
-import type { TextStyle } from '../../pdf/page-content';
+import { hasSpaceBetween } from '../../layout/text/runs';
+import { widthOf } from '../../maths/geometry';
+import type { TextStyle } from '../../read/page-content';
+import { HANGUL, RIGHT_TO_LEFT, UNSPACED } from '../../writing-systems';
 import { escapeXml } from '../ooxml/xml';
 import { type Canvas, solidXml } from './canvas';
 

@@ -1,6 +1,6 @@
-import { type Box, centreX, centreY, heightOf, widthOf } from '../../geometry';
-import { boxAround } from '../../pdf/outline';
-import type { Link, Outline, Paint, Shape } from '../../pdf/page-content';
+import { type Box, centreX, centreY, heightOf, widthOf } from '../../maths/geometry';
+import type { Link, Outline, Paint, Shape } from '../../read/page-content';
+import { boxAround } from '../../read/shapes/outline';
 import { offsetAndExtentXml, pictureBodyXml } from '../ooxml/picture-xml';
 import type { StoredPicture } from '../pictures';
 import { type Canvas, fillXml } from './canvas';

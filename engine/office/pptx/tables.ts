@@ -1,6 +1,6 @@
-import { groupLines } from '../../layout/lines';
 import { setText } from '../../layout/slides/text-boxes';
 import type { Table, TableCell } from '../../layout/tables/table';
+import { groupLines } from '../../layout/text/lines';
 import { offsetAndExtentXml } from '../ooxml/picture-xml';
 import { type Canvas, solidXml } from './canvas';
 import { setParagraphs } from './paragraphs';

@@ -1,5 +1,5 @@
-import { type Box, centreX, centreY, heightOf, widthOf } from '../../geometry';
 import type { TextBox } from '../../layout/slides/slide';
+import { type Box, centreX, centreY, heightOf, widthOf } from '../../maths/geometry';
 import { offsetAndExtentXml } from '../ooxml/picture-xml';
 import type { Canvas } from './canvas';
 import { type Layout, PLACEHOLDERS } from './master';

@@ -1,8 +1,8 @@
 import { FontBook } from '../../layout/fonts/font-book';
 import { layOutSlide } from '../../layout/slides/lay-out-slide';
 import type { Slide } from '../../layout/slides/slide';
-import type { PageContent } from '../../pdf/page-content';
-import type { PageSize } from '../../pdf/render-page';
+import type { PageSize } from '../../pdfium/render-page';
+import type { PageContent } from '../../read/page-content';
 import type { Conversion, Writer } from '../conversion';
 import { emu } from '../ooxml/xml';
 import { Canvas, NAMESPACES, slidePath } from './canvas';

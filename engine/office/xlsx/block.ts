@@ -1,5 +1,5 @@
-import { UNSPACED } from '../../layout/scripts';
 import { kindOf } from '../../layout/tables/survey/text-kinds';
+import { UNSPACED } from '../../writing-systems';
 import type { Cell, Row } from './rows';
 import { ColumnReader } from './values/column-reader';
 import type { Conventions } from './values/conventions';

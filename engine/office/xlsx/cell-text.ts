@@ -1,8 +1,8 @@
-import { groupLines } from '../../layout/lines';
 import type { Run } from '../../layout/model';
 import { isBullet } from '../../layout/tables/survey/text-kinds';
-import { lineText, runsOf } from '../../layout/text';
-import type { Word } from '../../pdf/page-content';
+import { groupLines } from '../../layout/text/lines';
+import { lineText, runsOf } from '../../layout/text/runs';
+import type { Word } from '../../read/page-content';
 
 /** In ems: wider than the space that groups thousands. */
 const GROUP_GAP = 0.7;

@@ -1,11 +1,11 @@
-import { groupLines, splitAtGaps } from '../../layout/lines';
 import type { Line } from '../../layout/model';
 import { cutsRow, looseContinuationOf } from '../../layout/tables/continuation';
 import { findTables } from '../../layout/tables/find-tables';
 import { countOf } from '../../layout/tables/shares';
 import { isCaption } from '../../layout/tables/survey/text-kinds';
 import type { Table } from '../../layout/tables/table';
-import type { PageContent } from '../../pdf/page-content';
+import { groupLines, splitAtGaps } from '../../layout/text/lines';
+import type { PageContent } from '../../read/page-content';
 import { Block } from './block';
 import { cellText } from './cell-text';
 import { type Cell, isUnsure, type Row, rowsOf, withoutCaptions } from './rows';

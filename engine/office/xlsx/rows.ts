@@ -1,8 +1,8 @@
-import { unionOf } from '../../geometry';
-import { mainStyleOf } from '../../layout/lines';
-import { clusters } from '../../layout/tables/sorted';
 import { isCaption, isNote } from '../../layout/tables/survey/text-kinds';
 import type { Table, TableCell } from '../../layout/tables/table';
+import { mainStyleOf } from '../../layout/text/lines';
+import { unionOf } from '../../maths/geometry';
+import { clusters } from '../../maths/sorted';
 import { cellText } from './cell-text';
 import { type Look, PLAIN_LOOK, type Styles } from './styles';
 

@@ -1,7 +1,7 @@
-import { type Box, overlapX } from '../../geometry';
 import type { Line } from '../../layout/model';
 import { isCaption } from '../../layout/tables/survey/text-kinds';
-import { lineText } from '../../layout/text';
+import { lineText } from '../../layout/text/runs';
+import { type Box, overlapX } from '../../maths/geometry';
 
 export const TEXT_SHEET = 'Text';
 const MAX_NAME_LENGTH = 31;

@@ -1,5 +1,5 @@
-import { sumOf } from '../../layout/statistics';
 import { kindOf } from '../../layout/tables/survey/text-kinds';
+import { sumOf } from '../../maths/statistics';
 import type { OpenPart } from '../ooxml/office-package';
 import { escapeXml } from '../ooxml/xml';
 import { type Block, textWidth } from './block';

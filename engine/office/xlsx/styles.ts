@@ -1,4 +1,4 @@
-import type { Colour } from '../../pdf/page-content';
+import type { Colour } from '../../read/page-content';
 import { escapeXml } from '../ooxml/xml';
 
 /** How a cell looks, whatever it holds. */

@@ -5,7 +5,7 @@ import { sketchedPage } from '#testing/sketched-page';
 import { TABLE_PDF_SENTENCE, tablePdf } from '#testing/table-pdf';
 import { textPdf } from '#testing/text-pdf';
 import { memoryOutput } from '../../memory-file';
-import type { PageContent } from '../../pdf/page-content';
+import type { PageContent } from '../../read/page-content';
 import type { Conversion } from '../conversion';
 import { OfficePackage } from '../ooxml/office-package';
 import { writeXlsx } from './write-xlsx';

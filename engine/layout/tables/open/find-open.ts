@@ -1,5 +1,5 @@
-import { type Box, centreX, holdsCentreOf } from '../../../geometry';
-import type { Word } from '../../../pdf/page-content';
+import { type Box, centreX, holdsCentreOf } from '../../../maths/geometry';
+import type { Word } from '../../../read/page-content';
 import { withoutRunningText } from '../survey/running-text';
 import { isValue, keepPhrases, keepsTo, type Strip } from '../survey/strips';
 import type { Survey } from '../survey/survey';

@@ -1,4 +1,4 @@
-import { type Box, overlapX, unionOf } from '../../../geometry';
+import { type Box, overlapX, unionOf } from '../../../maths/geometry';
 import { type Column, holdsValues, linesUp, meets } from '../columns';
 import { coverage, FULL_RAIL, type Rule, rulesBetween } from '../survey/rules';
 import { isValue, railsBetween, type Strip } from '../survey/strips';

@@ -1,4 +1,4 @@
-import { centreX, overlapX, unionOf } from '../../../geometry';
+import { centreX, overlapX, unionOf } from '../../../maths/geometry';
 import { type Column, holdsValues, linesUp, meets, rangeOf } from '../columns';
 import { type Rule, type Rules, rulesBetween } from '../survey/rules';
 import { type Phrase, pitchOf, railsBetween, type Strip } from '../survey/strips';

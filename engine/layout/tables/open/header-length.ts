@@ -1,4 +1,4 @@
-import { unionOf } from '../../../geometry';
+import { unionOf } from '../../../maths/geometry';
 import { countOf, shareOf } from '../shares';
 import { coverage, FULL_RAIL, type Rule } from '../survey/rules';
 import { isValue, railsBetween, type Strip } from '../survey/strips';

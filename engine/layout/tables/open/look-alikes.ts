@@ -1,5 +1,5 @@
-import { type Box, heightOf, holdsCentreOf } from '../../../geometry';
-import type { PageContent } from '../../../pdf/page-content';
+import { type Box, heightOf, holdsCentreOf } from '../../../maths/geometry';
+import type { PageContent } from '../../../read/page-content';
 import { type Column, holdsValues } from '../columns';
 import { countOf, shareOf } from '../shares';
 import { curvesIn, hasBars, isInside } from '../survey/artwork';

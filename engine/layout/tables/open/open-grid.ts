@@ -1,4 +1,4 @@
-import { type Box, overlapX, unionOf } from '../../../geometry';
+import { type Box, overlapX, unionOf } from '../../../maths/geometry';
 import { type Column, columnsOf, cutAtGutters, holdsValues, linesUp, meets, rangeOf } from '../columns';
 import { rowsOf } from '../rows';
 import type { DrawingOrder } from '../survey/drawing-order';

@@ -1,4 +1,4 @@
-import { centreX } from '../../../geometry';
+import { centreX } from '../../../maths/geometry';
 import { type Column, columnOf, holdsValues } from '../columns';
 import type { DrawingOrder } from '../survey/drawing-order';
 import { type Rule, rulesBetween } from '../survey/rules';

@@ -1,5 +1,5 @@
-import { overlapX } from '../../../geometry';
-import { quantile } from '../../statistics';
+import { overlapX } from '../../../maths/geometry';
+import { quantile } from '../../../maths/statistics';
 import { linesUp, meets } from '../columns';
 import { coverage, FULL_RAIL, rulesBetween } from '../survey/rules';
 import { pitchOf, railsBetween } from '../survey/strips';

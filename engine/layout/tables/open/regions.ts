@@ -1,5 +1,5 @@
-import { overlapX, widthOf } from '../../../geometry';
-import { quantile } from '../../statistics';
+import { overlapX, widthOf } from '../../../maths/geometry';
+import { quantile } from '../../../maths/statistics';
 import { linesUp } from '../columns';
 import { countOf } from '../shares';
 import { isValue, type Phrase, pitchOf, type Strip } from '../survey/strips';

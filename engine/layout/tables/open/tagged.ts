@@ -1,5 +1,5 @@
-import { unionOf } from '../../../geometry';
-import type { Word } from '../../../pdf/page-content';
+import { unionOf } from '../../../maths/geometry';
+import type { Word } from '../../../read/page-content';
 import { columnsOf } from '../columns';
 import type { Rule } from '../survey/rules';
 import { phraseOf, type Strip, stripOf } from '../survey/strips';

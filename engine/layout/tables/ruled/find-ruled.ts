@@ -1,7 +1,7 @@
-import { areaOf, type Box, holdsCentreOf, unionOf } from '../../../geometry';
-import type { Word } from '../../../pdf/page-content';
+import { areaOf, type Box, holdsCentreOf, unionOf } from '../../../maths/geometry';
+import { clusters } from '../../../maths/sorted';
+import type { Word } from '../../../read/page-content';
 import { countOf, shareOf } from '../shares';
-import { clusters } from '../sorted';
 import { coverage, FULL_RAIL, placeOf, rulesNear, SNAP } from '../survey/rules';
 import { keepsTo, type Strip } from '../survey/strips';
 import type { Survey } from '../survey/survey';

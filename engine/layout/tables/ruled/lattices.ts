@@ -1,4 +1,4 @@
-import type { Box } from '../../../geometry';
+import type { Box } from '../../../maths/geometry';
 import { type Rule, type Rules, rulesBetween, SNAP } from '../survey/rules';
 
 /** Rails and posts that touch each other. */

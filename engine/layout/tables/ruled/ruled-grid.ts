@@ -1,8 +1,8 @@
-import { centreX, centreY } from '../../../geometry';
-import type { Word } from '../../../pdf/page-content';
-import { quantile } from '../../statistics';
+import { centreX, centreY } from '../../../maths/geometry';
+import { slotAt } from '../../../maths/sorted';
+import { quantile } from '../../../maths/statistics';
+import type { Word } from '../../../read/page-content';
 import { countOf, shareOf } from '../shares';
-import { slotAt } from '../sorted';
 import type { DrawingOrder } from '../survey/drawing-order';
 import { readsAsProse } from '../survey/running-text';
 import { isValue, type Phrase, phrasesOf, type Strip } from '../survey/strips';

@@ -1,4 +1,4 @@
-import { unionOf } from '../../../geometry';
+import { unionOf } from '../../../maths/geometry';
 import { groupsOf } from '../open/tagged';
 import { type Rule, SNAP } from '../survey/rules';
 import type { Grid } from '../table';

@@ -6,8 +6,8 @@ import {
   intersectionOf,
   isEmpty,
   widthOf,
-} from '../../../geometry';
-import type { PageContent } from '../../../pdf/page-content';
+} from '../../../maths/geometry';
+import type { PageContent } from '../../../read/page-content';
 import { PAPER } from './shading';
 
 /** In ems: artwork larger than this is no tick, icon or bullet. */

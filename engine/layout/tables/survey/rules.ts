@@ -1,6 +1,6 @@
-import { centreX, centreY, heightOf, widthOf } from '../../../geometry';
-import type { PageContent } from '../../../pdf/page-content';
-import { clusters, countBefore } from '../sorted';
+import { centreX, centreY, heightOf, widthOf } from '../../../maths/geometry';
+import { clusters, countBefore } from '../../../maths/sorted';
+import type { PageContent } from '../../../read/page-content';
 import type { Border } from '../table';
 import { PAPER, type Shading } from './shading';
 import { isTypedRule } from './text-kinds';

@@ -1,4 +1,4 @@
-import type { Colour, PageContent, Shape } from '../../../pdf/page-content';
+import type { Colour, PageContent, Shape } from '../../../read/page-content';
 
 /** The uppermost filled rectangle at a point. */
 export type Shading = (x: number, y: number) => Shape | undefined;

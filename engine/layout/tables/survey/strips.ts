@@ -1,10 +1,10 @@
-import { type Box, unionOf, widthOf } from '../../../geometry';
-import type { TextStyle, Word } from '../../../pdf/page-content';
-import { groupLines, mainStyleOf } from '../../lines';
+import { type Box, unionOf, widthOf } from '../../../maths/geometry';
+import { clusters, slotAt } from '../../../maths/sorted';
+import type { TextStyle, Word } from '../../../read/page-content';
 import type { Line } from '../../model';
-import { lineText } from '../../text';
+import { groupLines, mainStyleOf } from '../../text/lines';
+import { lineText } from '../../text/runs';
 import { countOf } from '../shares';
-import { clusters, slotAt } from '../sorted';
 import { type Rule, rulesBetween } from './rules';
 import {
   isBullet,

@@ -1,0 +1,23 @@
+import { EngineError } from './errors';
+import type { ByteSource } from './host';
+import { binaryText } from './pdf/file/syntax-reader';
+import { HEADER_WINDOW_BYTES } from './pdf/opening-errors';
+
+/** A `photo` (WebP, HEIC, AVIF) or a `drawing` (GIF, BMP) can be used only where the platform decodes it. */
+export type FileKind = 'pdf' | 'jpeg' | 'png' | 'photo' | 'drawing';
+
+const SIGNATURES: [FileKind, RegExp][] = [
+  ['jpeg', /^\xff\xd8\xff/],
+  ['png', /^\x89PNG\r\n/],
+  ['photo', /^(RIFF.{4}WEBP|.{4}ftyp(hei|hev|mif1|msf1|avi))/s],
+  ['drawing', /^(GIF8[79]a|BM.{4}\0{4})/s],
+  ['pdf', /%PDF-/],
+];
+
+/** Goes by content, never by name. */
+export async function fileKindOf(source: ByteSource): Promise<FileKind> {
+  const start = binaryText(await source.read(0, HEADER_WINDOW_BYTES));
+  const match = SIGNATURES.find(([, signature]) => signature.test(start));
+  if (!match) throw new EngineError('unsupported-image', source.name, 'This file is not a PDF, JPEG or PNG');
+  return match[0];
+}

@@ -1,0 +1,107 @@
+import { overlapX, unionOf } from '../../maths/geometry';
+import { commonest } from '../../maths/statistics';
+import type { TextStyle } from '../../read/page-content';
+import type { Line, MarkedWord } from '../model';
+
+/** Baselines this close, in ems of the smaller text, are one. */
+const BASELINE_JITTER = 0.25;
+/** How far a superscript rises and a subscript sinks, in ems of the line. */
+const MAX_RISE = 0.62;
+const MAX_DROP = 0.42;
+/** Words that cover this much of each other's width, in ems, are on different lines. */
+const COLLISION = 0.5;
+
+export function mainStyleOf(words: readonly MarkedWord[]): TextStyle {
+  const first = words[0]!.style;
+  if (words.every((word) => word.style === first)) return first;
+  return commonest(
+    words,
+    (word) => word.style,
+    (word) => word.text.length,
+  )!;
+}
+
+/** `words` must be sorted from left to right, and there must be at least one. */
+export function lineOf(words: MarkedWord[]): Line {
+  const style = mainStyleOf(words);
+  const { baseline } = words.find((word) => word.style === style)!;
+  const { left, top, right, bottom } = unionOf(words);
+  return { left, top, right, bottom, words, baseline, size: style.size };
+}
+
+const fromLeft = (a: MarkedWord, b: MarkedWord): number => a.left - b.left;
+
+/** The lines of one column, cell or box, from top to bottom. Wide gaps do not split a line. */
+export function groupLines(words: readonly MarkedWord[]): Line[] {
+  const rows: MarkedWord[][] = [];
+  for (const word of words.toSorted((a, b) => a.baseline - b.baseline)) {
+    const row = rows.at(-1);
+    const jitter = row ? BASELINE_JITTER * Math.min(word.style.size, row[0]!.style.size) : 0;
+    if (row && word.baseline - row[0]!.baseline <= jitter) row.push(word);
+    else rows.push([word]);
+  }
+
+  const lines: Line[] = [];
+  for (const row of rows) {
+    let line = lineOf(row.sort(fromLeft));
+    while (lines.length > 0 && shareLine(lines.at(-1)!, line)) {
+      line = lineOf([...lines.pop()!.words, ...line.words].sort(fromLeft));
+    }
+    lines.push(line);
+  }
+  return lines;
+}
+
+function shareLine(upper: Line, lower: Line): boolean {
+  const reach = upper.size < lower.size ? MAX_RISE * lower.size : MAX_DROP * upper.size;
+  if (lower.baseline - upper.baseline > reach) return false;
+  const collision = COLLISION * Math.min(upper.size, lower.size);
+  // Scripts and the halves of a small fraction are stacked within one line.
+  const small = SCRIPT_SIZE * Math.max(upper.size, lower.size);
+  const collide = (a: MarkedWord, b: MarkedWord): boolean =>
+    overlapX(a, b) > collision && Math.max(a.style.size, b.style.size) > small;
+  return !upper.words.some((a) => lower.words.some((b) => collide(a, b)));
+}
+
+/** Cuts a line wherever its words are more than `ems` apart. */
+export function splitAtGaps(line: Line, ems: number): Line[] {
+  const pieces: MarkedWord[][] = [];
+  let right = -Infinity;
+  for (const word of line.words) {
+    if (word.left - right > ems * Math.min(line.size, word.style.size)) pieces.push([word]);
+    else pieces.at(-1)!.push(word);
+    right = Math.max(right, word.right);
+  }
+  return pieces.length === 1 ? [line] : pieces.map(lineOf);
+}
+
+/** Scripts are printed at most this large, and at least this far off the baseline, in ems of the line. */
+const SCRIPT_SIZE = 0.88;
+const SCRIPT_RISE = 0.15;
+const SCRIPT_DROP = 0.07;
+
+export function scriptOf(word: MarkedWord, line: Line): 'super' | 'sub' | undefined {
+  if (word.style.size > SCRIPT_SIZE * line.size) return undefined;
+  const rise = (line.baseline - word.baseline) / line.size;
+  if (rise > SCRIPT_RISE) return 'super';
+  return rise < -SCRIPT_DROP ? 'sub' : undefined;
+}
+
+export function movedLine(line: Line, dx: number, dy: number): Line {
+  const moved = <Part extends Line | MarkedWord>(part: Part): Part => ({
+    ...part,
+    left: part.left + dx,
+    right: part.right + dx,
+    top: part.top + dy,
+    bottom: part.bottom + dy,
+    baseline: part.baseline + dy,
+  });
+  return { ...moved(line), words: line.words.map(moved) };
+}
+
+export function wordsOfLines(lines: readonly Line[]): MarkedWord[] {
+  // Several times faster than flatMap, and every word of the document comes through here more than once.
+  const words: MarkedWord[] = [];
+  for (const line of lines) for (const word of line.words) words.push(word);
+  return words;
+}

@@ -1,0 +1,129 @@
+import { widthOf } from '../../maths/geometry';
+import type { Line, ListMarker, MarkedWord } from '../model';
+import { lineOf } from './lines';
+import { hasSpaceBetween } from './runs';
+
+const BULLET = /^[•◦▪▫■□●○‣⁃▶►▸▹➢➤➔→⇒✓✔❑❏❒☐◆◇♦❖★∙·‧・⚫⦁§\ue000-\uf8ff]/;
+/** Characters that are bullets only when they stand alone. */
+const TYPED_BULLET = /^[-–—−*+o]$/;
+const NUMBER = /^([([（]?(?:\d{1,3}\.)*)(\d{1,3}|[a-zA-Z]|[ivx]{2,6}|[IVX]{2,6})(\.\)|[.)\]）、．]?)$/;
+const HAN_DIGITS = '一二三四五六七八九';
+const HAN_NUMBER = /^([(（]?)([一二三四五六七八九]?十?[一二三四五六七八九]?)([、)）．])$/;
+/** Chinese and Japanese put no space after a marker. */
+const LEADING_UNSPACED = /^(?:[(（]?(?:\d{1,2}|[A-Ha-h]|[一二三四五六七八九十]{1,3})[、）．]|[①-⑳])/;
+/** A numbered article or chapter. */
+const ORDINAL = /^([제第])(\d{1,3})([조장항条條章节節])$/;
+/** In ems: a gap that only a tab makes, which marks even a bare `2` or `o` as a marker. */
+const TAB_GAP = 0.55;
+
+/** The Unicode look-alikes of Symbol and Wingdings bullets, by their low byte. */
+const SYMBOL_BULLETS: Record<number, string> = {
+  45: '–',
+  108: '●',
+  110: '■',
+  111: '□',
+  113: '❑',
+  114: '❒',
+  117: '◆',
+  118: '❖',
+  167: '▪',
+  168: '□',
+  216: '➢',
+  224: '→',
+  232: '➔',
+  252: '✓',
+  254: '☑',
+};
+
+export interface ListItem {
+  marker: ListMarker;
+  /** The line without its marker. */
+  rest: Line;
+}
+
+/** Takes a bullet or a number off the start of a line. */
+export function splitMarker(line: Line, rightToLeft = false): ListItem | null {
+  const words = rightToLeft ? line.words.toReversed() : line.words;
+  const [label, rest] = splitLabel(words, rightToLeft);
+  if (!rest[0] || label.text.length > 12) return null;
+  const gap = (rightToLeft ? label.left - rest[0].right : rest[0].left - label.right) / line.size;
+  const marker = parseMarker(label, gap > TAB_GAP);
+  return (
+    marker && {
+      marker,
+      rest: {
+        ...line,
+        ...lineOf(rightToLeft ? rest.toReversed() : rest),
+        ...(line.lost && { right: line.right }),
+      },
+    }
+  );
+}
+
+function splitLabel(words: MarkedWord[], rightToLeft: boolean): [MarkedWord, MarkedWord[]] {
+  let label = words[0]!;
+  let count = 1;
+  const isComplete = (): boolean => BULLET.test(label.text) || LEADING_UNSPACED.test(label.text);
+  for (; count < Math.min(words.length, 4) && !isComplete(); count++) {
+    const next = words[count]!;
+    if (hasSpaceBetween(words[count - 1]!, next)) break;
+    const [left, right] = [Math.min(label.left, next.left), Math.max(label.right, next.right)];
+    label = { ...label, text: label.text + next.text, left, right };
+  }
+  const length = (BULLET.exec(label.text) ?? LEADING_UNSPACED.exec(label.text))?.[0].length;
+  if (!length || length === label.text.length || rightToLeft) return [label, words.slice(count)];
+  const cut = label.left + (widthOf(label) * length) / label.text.length;
+  const remainder = { ...label, text: label.text.slice(length), left: cut };
+  return [{ ...label, text: label.text.slice(0, length), right: cut }, [remainder, ...words.slice(count)]];
+}
+
+function parseMarker({ text, style }: MarkedWord, isTabbed: boolean): ListMarker | null {
+  const plain = { text, style, readings: [], prefix: '', suffix: '' };
+  if (text.length === 1) {
+    const code = text.charCodeAt(0);
+    if (/dings/i.test(style.font) ? code < 0x100 || code >= 0xe000 : code >= 0xe000 && code <= 0xf8ff) {
+      return { ...plain, text: SYMBOL_BULLETS[code & 0xff] ?? '•' };
+    }
+    if (text === '§') return null;
+    if (BULLET.test(text) || (TYPED_BULLET.test(text) && (isTabbed || text !== 'o'))) return plain;
+    if (/[①-⑳]/.test(text)) {
+      return { ...plain, readings: [{ format: 'decimalEnclosedCircle', value: code - 0x245f }] };
+    }
+  }
+  const han = HAN_NUMBER.exec(text);
+  if (han?.[2]) {
+    const readings = [{ format: 'chineseCounting' as const, value: hanValue(han[2]) }];
+    return { ...plain, prefix: han[1]!, suffix: han[3]!, readings };
+  }
+  const [, prefix = '', number, suffix = ''] =
+    NUMBER.exec(text) ?? (isTabbed ? ORDINAL.exec(text) : null) ?? [];
+  if (!number || (/^[([（]/.test(prefix) && !/[)\]）]/.test(suffix))) return null;
+  const isOutlineNumber = /^(\d{1,2}\.)+\d{1,2}$/.test(text) && !/^0|\.0\d$/.test(text);
+  if (!suffix && !isOutlineNumber && !(isTabbed && /^(\d{1,2}\.)?\d{1,2}$/.test(text))) return null;
+  return { ...plain, prefix, suffix, readings: readingsOf(number) };
+}
+
+function readingsOf(number: string): ListMarker['readings'] {
+  if (/\d/.test(number))
+    return [{ format: /^0\d$/.test(number) ? 'decimalZero' : 'decimal', value: +number }];
+  const lower = number.toLowerCase();
+  const isLower = lower === number;
+  const letter = {
+    format: isLower ? 'lowerLetter' : 'upperLetter',
+    value: lower.charCodeAt(0) - 96,
+  } as const;
+  if (!/^[ivx]+$/.test(lower)) return [letter];
+  const roman = { format: isLower ? 'lowerRoman' : 'upperRoman', value: romanValue(lower) } as const;
+  return number.length > 1 ? [roman] : [roman, letter];
+}
+
+export function romanValue(numeral: string): number {
+  const digits = [...numeral.toLowerCase()].map((digit) => ({ i: 1, v: 5, x: 10, l: 50 })[digit] ?? 0);
+  return digits.reduce((sum, digit, index) => sum + (digit < (digits[index + 1] ?? 0) ? -digit : digit), 0);
+}
+
+function hanValue(numeral: string): number {
+  const digit = (text: string): number => (text ? HAN_DIGITS.indexOf(text) + 1 : 0);
+  const [tens = '', units] = numeral.split('十');
+  return units === undefined ? digit(tens) : 10 * (digit(tens) || 1) + digit(units);
+}

@@ -1,0 +1,76 @@
+import { centreX } from '../../maths/geometry';
+import { isNear, quantile } from '../../maths/statistics';
+import type { Frame, Line, MarkedWord, TabStop } from '../model';
+import { lineOf } from './lines';
+
+/** In ems. Justified lines stretch every space alike, so a tab must also dwarf the line's usual space. */
+const TAB_GAP = 1.1;
+const TAB_OVER_SPACE = 2.2;
+const CERTAIN_TAB_GAP = 5;
+const LEADER = /^[.·…]+$/;
+const MIN_LEADER_DOTS = 5;
+
+/** Indexes of the words that a gap too wide for a space precedes. */
+export function tabGapsOf({ words, size }: Line): number[] {
+  const gaps = words.slice(1).map((word, index) => word.left - words[index]!.right);
+  if (gaps.every((gap) => gap < TAB_GAP * size)) return [];
+  const spaces = gaps.filter((gap) => gap > 0.1 * size);
+  const usual = spaces.length > 1 ? quantile(spaces, 0.2) : 0;
+  const least = Math.min(CERTAIN_TAB_GAP * size, Math.max(TAB_GAP * size, TAB_OVER_SPACE * usual));
+  return gaps.flatMap((gap, index) => (gap >= least ? [index + 1] : []));
+}
+
+/** Takes out the row of dots that leads to a line's last word, as in a table of contents. */
+export function withoutLeader(line: Line): Line | null {
+  if (!line.words.some((word) => word.text === '.' || /[.·]{3}|…/.test(word.text))) return null;
+  const words = line.words.flatMap(splitAtDots);
+  const end = words.findLastIndex((word) => LEADER.test(word.text)) + 1;
+  let start = end;
+  while (start > 0 && LEADER.test(words[start - 1]!.text)) start--;
+  const dots = words.slice(start, end).reduce((count, word) => count + word.text.length, 0);
+  if (dots < MIN_LEADER_DOTS || start === 0 || end !== words.length - 1) return null;
+  return lineOf([...words.slice(0, start), words[end]!]);
+}
+
+function splitAtDots(word: MarkedWord): MarkedWord[] {
+  const parts = word.text.split(/([.·…]{4,})/).filter(Boolean);
+  if (parts.length === 1) return [word];
+  const estimate = (text: string): number =>
+    Math.min(0.5 * word.style.size * text.length, word.right - word.left);
+  return parts.map((text, index) => {
+    if (index === 0) return { ...word, text, right: word.left + estimate(text) };
+    return { ...word, text, left: word.right - estimate(text) };
+  });
+}
+
+export interface Tabs {
+  stops: TabStop[];
+  /** The words that a tab precedes. */
+  tabbed: Set<MarkedWord>;
+}
+
+export function findTabs(line: Line, frame: Frame, rightToLeft: boolean, hasLeader: boolean): Tabs {
+  const starts = tabGapsOf(line);
+  const last = line.words.length - 1;
+  if (hasLeader && !starts.includes(last)) starts.push(last);
+  const pieces = [0, ...starts].map((start, index) => lineOf(line.words.slice(start, starts[index])));
+  if (rightToLeft) {
+    const following = pieces.reverse().slice(1);
+    return {
+      stops: following.map((piece) => ({ position: frame.right - piece.right, align: 'left' })),
+      tabbed: new Set(following.map((piece) => piece.words.at(-1)!)),
+    };
+  }
+  const following = pieces.slice(1);
+  const middle = (frame.left + frame.right) / 2;
+  const stops = following.map((piece, index): TabStop => {
+    const isLast = index === following.length - 1;
+    if (isLast && (hasLeader || piece.right > frame.right - line.size)) {
+      return { position: piece.right - frame.left, align: 'right', leader: hasLeader ? 'dot' : undefined };
+    }
+    if (isNear(centreX(piece), middle, 0.2 * line.size))
+      return { position: middle - frame.left, align: 'centre' };
+    return { position: piece.left - frame.left, align: 'left' };
+  });
+  return { stops, tabbed: new Set(following.map((piece) => piece.words[0]!)) };
+}

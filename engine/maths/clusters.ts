@@ -1,0 +1,45 @@
+import { type Box, heightOf, unionOf, widthOf } from './geometry';
+
+/** Bounds the work for each box, however large the page. */
+const MAX_GRID_CELLS = 200;
+
+/** Groups boxes that lie within about `gap` of each other, directly or through others, in linear time. */
+export function clustersOf<Item extends Box>(items: Item[], gap: number): Item[][] {
+  if (items.length === 0) return [];
+  const extent = unionOf(items);
+  const cell = Math.max(gap / 2, Math.max(widthOf(extent), heightOf(extent)) / MAX_GRID_CELLS);
+  const column = (x: number): number => Math.floor((x - extent.left) / cell);
+  const row = (y: number): number => Math.floor((y - extent.top) / cell);
+  const reach = gap * 0.75;
+  const stride = column(extent.right + reach) + 1;
+  const owners = new Int32Array(stride * (row(extent.bottom + reach) + 1)).fill(-1);
+  const parents = items.map((_, index) => index);
+  const rootOf = (index: number): number => {
+    let root = index;
+    while (parents[root] !== root) {
+      parents[root] = parents[parents[root]!]!;
+      root = parents[root]!;
+    }
+    return root;
+  };
+
+  items.forEach((item, index) => {
+    const [firstColumn, lastColumn] = [column(item.left), column(item.right + reach)];
+    let met = -1;
+    for (let y = row(item.top), lastRow = row(item.bottom + reach); y <= lastRow; y++) {
+      for (let at = y * stride + firstColumn; at <= y * stride + lastColumn; at++) {
+        const owner = owners[at]!;
+        if (owner >= 0 && owner !== met) parents[rootOf(owner)] = index;
+        met = owner;
+        owners[at] = index;
+      }
+    }
+  });
+
+  const groups = new Map<number, Item[]>();
+  items.forEach((item, index) => {
+    const root = rootOf(index);
+    if (!groups.get(root)?.push(item)) groups.set(root, [item]);
+  });
+  return [...groups.values()];
+}

@@ -1,0 +1,127 @@
+import { EngineError } from '../errors';
+import type { ByteSource, Host } from '../host';
+import { assertReadableSize, HEADER_WINDOW_BYTES, openingError } from '../pdf/opening-errors';
+import { guardTraps, loadPdfium, type Pdfium, withCString } from './instance';
+
+const PASSWORD_ERROR = 4;
+const SECURITY_ERROR = 5;
+
+/** PDFium keeps every stream that it has read until the document closes, so long walks reopen it. */
+const REOPEN_AFTER_BYTES = 64 * 2 ** 20;
+
+export interface PdfDocument {
+  readonly name: string;
+  readonly pdfium: Pdfium;
+  readonly pageCount: number;
+  /** PDFium's handle. It may change between calls of `withPage`. */
+  readonly handle: number;
+  /** Loads a page for the length of `use`. No handle taken from the page outlives it. */
+  withPage<T>(index: number, use: (page: number) => T): T;
+  /** For work that has to wait while it holds a page. */
+  loadPage(index: number): LoadedPage;
+  close(): void;
+}
+
+export interface LoadedPage {
+  readonly handle: number;
+  close(): void;
+}
+
+export async function openDocument(source: ByteSource, host: Host, password = ''): Promise<PdfDocument> {
+  assertReadableSize(source);
+  const pdfium = await loadPdfium(host);
+  const { calls, memory } = pdfium;
+  const reader = await source.openSync();
+
+  let bytesRead = 0;
+  const readBlock = memory.addFunction((_context, position, buffer, length) => {
+    reader.readInto(memory.HEAPU8.subarray(buffer >>> 0, (buffer >>> 0) + length), position >>> 0);
+    bytesRead += length;
+    return 1;
+  }, 'iiiii');
+  const fileAccess = calls.malloc(12);
+  memory.HEAPU32.set([source.size, readBlock, 0], fileAccess >>> 2);
+  const release = (): void => {
+    calls.free(fileAccess);
+    memory.removeFunction(readBlock);
+    reader.close();
+  };
+
+  const load = (): number =>
+    withCString(pdfium, password, (pointer) => {
+      const loaded = guardTraps(source.name, () => calls.FPDF_LoadCustomDocument(fileAccess, pointer));
+      bytesRead = 0;
+      return loaded;
+    });
+
+  let handle = load();
+  const pageCount = handle === 0 ? 0 : calls.FPDF_GetPageCount(handle);
+  if (pageCount === 0) {
+    const pdfiumError = handle === 0 ? calls.FPDF_GetLastError() : 0;
+    calls.FPDF_CloseDocument(handle);
+    release();
+    throw await explainFailure(source, pdfiumError, password);
+  }
+
+  let pagesInUse = 0;
+  // PDFium drops a font when the last page that uses it closes, so each page stays open until the next is done.
+  let lingeringPage = 0;
+  const linger = (page: number): void => {
+    calls.FPDF_ClosePage(lingeringPage);
+    lingeringPage = page;
+  };
+  const loadPage = (index: number): LoadedPage => {
+    if (pagesInUse === 0 && bytesRead > REOPEN_AFTER_BYTES) {
+      linger(0);
+      calls.FPDF_CloseDocument(handle);
+      handle = load();
+    }
+    const page = guardTraps(source.name, () => calls.FPDF_LoadPage(handle, index));
+    if (page === 0) throw new EngineError('damaged', source.name, `Page ${index + 1} of this PDF is damaged`);
+    pagesInUse++;
+    return {
+      handle: page,
+      close() {
+        pagesInUse--;
+        linger(page);
+      },
+    };
+  };
+  return {
+    name: source.name,
+    pdfium,
+    pageCount,
+    get handle() {
+      return handle;
+    },
+    loadPage,
+    withPage(index, use) {
+      const page = loadPage(index);
+      try {
+        return guardTraps(source.name, () => use(page.handle));
+      } finally {
+        page.close();
+      }
+    },
+    close() {
+      linger(0);
+      calls.FPDF_CloseDocument(handle);
+      release();
+    },
+  };
+}
+
+export async function startsLikePdf(source: ByteSource): Promise<boolean> {
+  return String.fromCharCode(...(await source.read(0, HEADER_WINDOW_BYTES))).includes('%PDF-');
+}
+
+async function explainFailure(
+  source: ByteSource,
+  pdfiumError: number,
+  password: string,
+): Promise<EngineError> {
+  if (pdfiumError === PASSWORD_ERROR)
+    return openingError(password ? 'wrong-password' : 'password-required', source.name);
+  if (pdfiumError === SECURITY_ERROR) return openingError('unknown-lock', source.name);
+  return openingError((await startsLikePdf(source)) ? 'damaged' : 'not-pdf', source.name);
+}

@@ -1,0 +1,87 @@
+import type { Task } from '../host';
+import { commonest } from '../maths/statistics';
+import { pace } from '../pace';
+import type { PdfDocument } from '../pdfium/open-document';
+import { type PageSize, pageSize } from '../pdfium/render-page';
+import type { PageContent, TextStyle } from './page-content';
+import type { PageService } from './page-service';
+import { type DrawnPage, stylesOf } from './read-page';
+import { kindOf } from './scans/page-kind';
+
+const SIZE_SAMPLES = 25;
+/** Pages of plain text wait in memory, up to this many, behind one that OCR is still reading. */
+const MAX_PAGES_AHEAD = 32;
+
+export function usualPageSize(document: PdfDocument): PageSize {
+  const count = Math.min(document.pageCount, SIZE_SAMPLES);
+  const sizes = Array.from({ length: count }, (_, index) => pageSize(document, index));
+  const shapeOf = ({ width, height }: PageSize): string => (width / height).toFixed(2);
+  const usual = commonest(sizes, shapeOf);
+  return sizes.find((size) => shapeOf(size) === usual)!;
+}
+
+/** A document's pages in order. Scans are read by OCR, as many at once as the host allows. */
+export async function* readPages(
+  document: PdfDocument,
+  service: PageService,
+  options: { upright: boolean },
+  task: Task,
+): AsyncGenerator<PageContent> {
+  const ahead: { page: PageContent | Promise<PageContent>; isSlow: boolean }[] = [];
+  const hasRoom = (): boolean =>
+    ahead.length === 0 ||
+    (ahead[0]!.isSlow &&
+      ahead.length < MAX_PAGES_AHEAD &&
+      ahead.filter(({ isSlow }) => isSlow).length <= task.host.ocr.concurrency);
+  const nextDrawnPage = drawnPagesOf(document, service, options);
+  const stopped = new AbortController();
+  task.signal.addEventListener('abort', () => stopped.abort(task.signal.reason), { signal: stopped.signal });
+  const ocrTask = { ...task, signal: stopped.signal };
+  try {
+    for (let done = 0, next = 0; done < document.pageCount; done++) {
+      while (next < document.pageCount && hasRoom()) {
+        await pace(task);
+        const page = await nextDrawnPage();
+        next++;
+        const kind = kindOf(page);
+        if (kind === 'text') ahead.push({ page: withOwnText(page), isSlow: false });
+        else {
+          const { recognisePage } = await import('./scans/recognise-page');
+          const recognised = recognisePage(document, page, kind, ocrTask);
+          // Its failure is heard in its turn below, and must not count as unhandled until then.
+          void Promise.allSettled([recognised]);
+          ahead.push({ page: recognised, isSlow: kind !== 'layered' });
+        }
+      }
+      yield await ahead.shift()!.page;
+      task.progress((done + 1) / document.pageCount);
+    }
+  } finally {
+    stopped.abort();
+  }
+}
+
+/** Gives the next page at each call, having asked for those after it. */
+function drawnPagesOf(document: PdfDocument, service: PageService, options: { upright: boolean }) {
+  const styles = stylesOf(document);
+  const asked: Promise<DrawnPage>[] = [];
+  let next = 0;
+  return async (): Promise<DrawnPage> => {
+    while (next < document.pageCount && asked.length <= service.readAhead)
+      asked.push(service.readPage(next++, options));
+    void Promise.allSettled(asked);
+    const page = await asked.shift()!;
+    // A page from another thread comes with copies of its styles.
+    const own = new Map<TextStyle, TextStyle>();
+    for (const word of page.words) {
+      if (!own.has(word.style)) own.set(word.style, styles.intern(word.style));
+      word.style = own.get(word.style)!;
+    }
+    return page;
+  };
+}
+
+function withOwnText(page: DrawnPage): PageContent {
+  const words = page.words.length > 0 ? page.words : page.hiddenWords;
+  return { ...page, words, doubtful: words.some(({ text }) => text.includes('\ufffd')) };
+}

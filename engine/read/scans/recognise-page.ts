@@ -1,0 +1,146 @@
+import { colourOf } from '../../colour';
+import type { Raster, Task } from '../../host';
+import { areaOf, type Box, centreX, centreY, heightOf, holdsCentreOf, widthOf } from '../../maths/geometry';
+import { type Matrix, mapRectangle, scaleBox } from '../../maths/matrix';
+import { quantile, sumOf } from '../../maths/statistics';
+import type { OcrLine } from '../../ocr/ocr-page';
+import type { PdfDocument } from '../../pdfium/open-document';
+import { renderPage } from '../../pdfium/render-page';
+import { addTurns, type Turn, toGrey, turnRaster } from '../../raster';
+import type { PageContent, Shape } from '../page-content';
+import { type DrawnPage, stylesOf } from '../read-page';
+import { type PageKind, textLayerOf } from './page-kind';
+import { findArtwork, paperOf } from './scanned-artwork';
+import { eraseRules, findRules } from './scanned-rules';
+import { linesOfLayer, wordsOf } from './scanned-words';
+import { readOverlooked } from './second-look';
+import { skewOf, straighten } from './skew';
+
+/** Out of 100. A line below the first is no text that OCR knows; a page below the second deserves a look. */
+const CONFIDENCE = { legible: 45, sure: 80 };
+/** A bitmap with less bare paper than this is a photograph. */
+const MIN_PAPER_SHARE = 0.45;
+const MIN_LETTERS = 4;
+/** A scan that has its text already is drawn only to find its rules and pictures. */
+const DPI = { scan: 300, drawn: 300, layered: 150 };
+const MAX_EDGE = 4200;
+
+/** Reads a page from how it looks. A page on which nothing can be read comes back as it is. */
+export async function recognisePage(
+  document: PdfDocument,
+  page: DrawnPage,
+  kind: Exclude<PageKind, 'text'>,
+  task: Task,
+): Promise<PageContent> {
+  const longEdge = Math.min(MAX_EDGE, (Math.max(page.width, page.height) * DPI[kind]) / 72);
+  const shown = turnRaster(toGrey(renderPage(document, page.index, longEdge)), page.turn ?? 0);
+  const scale = shown.width / page.width;
+  if (kind === 'scan' && paperOf(shown).share < MIN_PAPER_SHARE) return page;
+  const skew = kind === 'drawn' ? 0 : skewOf(shown);
+  const straight = straighten(shown, skew);
+  const rules = findRules(straight, scale);
+  eraseRules(straight, rules);
+
+  const ocr = (raster: Raster, findTurn: boolean) =>
+    task.host.ocr.read({ raster, dpi: 72 * scale, findTurn }, task.signal);
+  const toPixels = (box: Box): Box => scaleBox(swung(box, -skew, page), scale);
+  const { turn, lines: read } =
+    kind === 'layered'
+      ? { turn: 0 as Turn, lines: linesOfLayer(textLayerOf(page), toPixels, scale) }
+      : await ocr(straight, kind === 'scan');
+  const lines = legibleOf(read);
+  const letters = lines.flatMap((line) => line.words).flatMap(({ text }) => text.match(/[\p{L}\d]/gu) ?? []);
+  if (letters.length < MIN_LETTERS)
+    return { ...page, doubtful: read.length > 0 || kind === 'layered' || page.words.length > 0 };
+
+  const raster = turnRaster(straight, turn);
+  if (kind !== 'layered')
+    lines.push(...(await readOverlooked(raster, scale, lines, (sheet) => ocr(sheet, false))));
+  const words = wordsOf(lines, raster, scale, stylesOf(document));
+  const recognised = { ...page, origin: 'ocr' as const, doubtful: confidenceOf(read) < CONFIDENCE.sure };
+  if (kind === 'drawn') {
+    const pictures = page.images.filter(
+      (image) => areaOf(image) < (page.width * page.height) / 2 && heightOf(image) > 50,
+    );
+    const isLetter = (shape: Shape): boolean =>
+      (shape.kind === 'path' || widthOf(shape) < 12) &&
+      lines.some(
+        (line) =>
+          heightOf(shape) * scale < 1.3 * heightOf(line) && holdsCentreOf(line, scaleBox(shape, scale)),
+      );
+    return {
+      ...recognised,
+      words: words.filter((word) => !pictures.some((picture) => holdsCentreOf(picture, word))),
+      shapes: page.shapes.filter((shape) => !isLetter(shape)),
+    };
+  }
+
+  const size = { width: raster.width / scale, height: raster.height / scale };
+  const upright = ({ left, top, right, bottom }: Box): Box =>
+    mapRectangle(turning(turn, page), left, top, right, bottom);
+  const { pictures, tints } = findArtwork(raster, scale, words);
+  const isFree = (box: Box): boolean => !pictures.some((picture) => holdsCentreOf(picture, box));
+  const stamps = kind === 'layered' && page.hiddenWords.length > 0 ? page.words : [];
+  return {
+    ...recognised,
+    ...size,
+    turn: addTurns(page.turn ?? 0, turn),
+    words: [
+      ...words.filter((word) => isFree(word) && !stamps.some((stamp) => holdsCentreOf(stamp, word))),
+      ...stamps,
+    ],
+    shapes: [
+      ...tints.map(({ grey, ...box }) => filled('rectangle', box, grey)),
+      ...rules.map((rule) => filled('rule', upright(scaleBox(rule, 1 / scale)), 0)).filter(isFree),
+    ],
+    images: pictures.map((box, at) => ({
+      ...box,
+      pixelWidth: Math.round(widthOf(box) * scale),
+      pixelHeight: Math.round(heightOf(box) * scale),
+      z: 1 + at,
+      cutFrom: swung(box, skew, size),
+    })),
+    links: page.links.map((link) => ({ ...link, ...upright(link) })),
+  };
+}
+
+/** OCR takes round emblems for giant letters, so a line far taller than the rest must be read surely. */
+function legibleOf(lines: OcrLine[]): OcrLine[] {
+  const usualHeight = quantile(
+    lines.map((line) => line.textHeight),
+    0.5,
+  );
+  return lines.filter(
+    (line) => confidenceOf([line]) >= CONFIDENCE[line.textHeight > 2.5 * usualHeight ? 'sure' : 'legible'],
+  );
+}
+
+function confidenceOf(lines: OcrLine[]): number {
+  const words = lines.flatMap((line) => line.words);
+  return (
+    sumOf(words, (word) => word.confidence * word.text.length) / sumOf(words, (word) => word.text.length)
+  );
+}
+
+/** Moves a box as a small turn about the page's centre moves its middle. */
+function swung(box: Box, radians: number, { width, height }: { width: number; height: number }): Box {
+  const [across, down] = [-radians * (centreY(box) - height / 2), radians * (centreX(box) - width / 2)];
+  return mapRectangle([1, 0, 0, 1, across, down], box.left, box.top, box.right, box.bottom);
+}
+
+function turning(turn: Turn, { width, height }: PageContent): Matrix {
+  const matrices: Record<Turn, Matrix> = {
+    0: [1, 0, 0, 1, 0, 0],
+    90: [0, 1, -1, 0, height, 0],
+    180: [-1, 0, 0, -1, width, height],
+    270: [0, -1, 1, 0, 0, width],
+  };
+  return matrices[turn];
+}
+
+function filled(kind: Shape['kind'], box: Box, grey: number): Shape {
+  const level = Math.min(255, grey);
+  const colour = colourOf(level, level, level);
+  const pen = { fill: { colour, opacity: 1 }, stroke: null, dashed: false };
+  return { ...box, kind, fill: colour, stroke: null, strokeWidth: 0, z: 0, pen, scanned: true };
+}

@@ -1,0 +1,116 @@
+import { RIGHT_TO_LEFT } from '../../writing-systems';
+import { COMBINING_ACCENTS } from './characters';
+import type { Glyph } from './read-glyphs';
+
+const BRACKETS = ['()', '[]', '{}', '«»'];
+const MARK = /^\p{M}+$/u;
+const UPRIGHT_IN_COLUMNS = /[\u3000-\u9fff\uac00-\ud7af\ufe10-\ufe4f\uff00-\uffef]/;
+/** In ems: how far below one glyph the next stands in vertical writing. Wrapped lines stand further apart. */
+const COLUMN_STEP = { from: 0.45, to: 1.12 };
+const MIN_COLUMN_GLYPHS = 3;
+/** In ems: the part of an ideograph's square that lies above its baseline. */
+const IDEOGRAPH_ASCENT = 0.88;
+
+export const shareBaseline = (a: Glyph, b: Glyph): boolean =>
+  a.angle === b.angle && Math.abs(a.baseline - b.baseline) < 0.15 * a.run.style.size;
+
+/** Sets columns of upright glyphs in the frame of text that runs down the page, as rotated text is. */
+export function turnColumns(glyphs: Glyph[]): void {
+  const standsBelow = (upper: Glyph, lower: Glyph): boolean => {
+    const { size } = upper.run.style;
+    const step = (lower.baseline - upper.baseline) / size;
+    if (step < COLUMN_STEP.from || upper.angle !== lower.angle) return false;
+    if (upper.run === lower.run) return true;
+    const isAligned = Math.abs(lower.start - upper.start) < 0.3 * size;
+    return (
+      isAligned &&
+      step <= COLUMN_STEP.to &&
+      UPRIGHT_IN_COLUMNS.test(upper.text) &&
+      UPRIGHT_IN_COLUMNS.test(lower.text)
+    );
+  };
+  for (let first = 0, next = 1; first < glyphs.length; first = next++) {
+    while (next < glyphs.length && standsBelow(glyphs[next - 1]!, glyphs[next]!)) next++;
+    if (next - first < (glyphs[first]!.run === glyphs[next - 1]!.run ? 2 : MIN_COLUMN_GLYPHS)) continue;
+    const across = glyphs[first]!.start;
+    for (const glyph of glyphs.slice(first, next)) {
+      const { size } = glyph.run.style;
+      glyph.start = glyph.baseline - IDEOGRAPH_ASCENT * size;
+      glyph.end = glyph.start + size;
+      glyph.baseline = -(across + (1 - IDEOGRAPH_ASCENT) * size);
+      glyph.angle = (glyph.angle + 90) % 360;
+    }
+  }
+}
+
+/** Joins each accent or mark to the letter that it is drawn on. */
+export function attachAccents(glyphs: Glyph[]): Glyph[] {
+  return glyphs.filter((glyph, at) => {
+    if (glyph.text < '^' || (glyph.text >= 'a' && glyph.text < '~')) return true;
+    const isMark = MARK.test(glyph.text);
+    const mark = isMark ? glyph.text : COMBINING_ACCENTS.get(glyph.text);
+    if (!mark) return true;
+    const middle = (glyph.start + glyph.end) / 2;
+    const isLetter = (other?: Glyph): other is Glyph =>
+      other !== undefined &&
+      /^\p{L}/u.test(other.text) &&
+      Math.abs(other.baseline - glyph.baseline) < glyph.run.style.size;
+    const neighbours = [glyphs[at - 1], glyphs[at + 1], glyphs[at - 2], glyphs[at + 2]].filter(isLetter);
+    const under = neighbours.find((other) => middle > other.start && middle < other.end);
+    // Indic and Thai vowel signs take room of their own and belong to the letter before them.
+    if (isMark && !RIGHT_TO_LEFT.test(mark) && (mark > '\u036f' || !under)) return true;
+    const base = under ?? (isMark ? neighbours[0] : undefined);
+    if (base) base.text = base.text.replace('ı', 'i') + mark;
+    return !base;
+  });
+}
+
+/**
+ * PDFium reorders right-to-left text by guesswork, so each such line is put back as it stands on the
+ * page, from left to right. `logicalText` then reads each word from its own end.
+ */
+export function restoreVisualOrder(glyphs: Glyph[]): void {
+  for (let first = 0, next = 1; first < glyphs.length; first = next++) {
+    while (next < glyphs.length && shareBaseline(glyphs[first]!, glyphs[next]!)) next++;
+    const line = glyphs.slice(first, next);
+    if (!line.some(({ text }) => RIGHT_TO_LEFT.test(text))) continue;
+    line.sort(
+      (a, b) =>
+        a.start + a.end - b.start - b.end ||
+        Number(RIGHT_TO_LEFT.test(b.text)) - Number(RIGHT_TO_LEFT.test(a.text)),
+    );
+    faceBracketsInwards(line);
+    for (const [at, glyph] of line.entries()) glyphs[first + at] = glyph;
+  }
+}
+
+/** Whether a bracket was mirrored depends on the font and on PDFium, so each pair is set to enclose its text. */
+function faceBracketsInwards(line: Glyph[]): void {
+  for (const pair of BRACKETS) {
+    const brackets = line.filter(({ text }) => text === pair[0] || text === pair[1]);
+    const isPaired = brackets.length % 2 === 0;
+    brackets.forEach((glyph, at) => {
+      glyph.text = isPaired ? pair[at % 2]! : mirrored(glyph.text);
+    });
+  }
+}
+
+function mirrored(text: string): string {
+  const pair = BRACKETS.find((brackets) => text.length === 1 && brackets.includes(text));
+  return pair ? pair.replace(text, '') : text;
+}
+
+/** Numbers keep their order inside a right-to-left word. */
+export function logicalText(visual: Glyph[]): string {
+  const pieces: string[] = [];
+  const isDigit = (glyph?: Glyph): boolean => glyph !== undefined && /\p{N}/u.test(glyph.text);
+  let inNumber = false;
+  visual.forEach((glyph, at) => {
+    const continues: boolean =
+      isDigit(glyph) || (inNumber && /[.,:/-]/.test(glyph.text) && isDigit(visual[at + 1]));
+    if (continues && inNumber) pieces[pieces.length - 1] += glyph.text;
+    else pieces.push(mirrored(glyph.text));
+    inNumber = continues;
+  });
+  return pieces.reverse().join('');
+}

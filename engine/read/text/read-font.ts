@@ -1,0 +1,74 @@
+import { intOut, type Pdfium, readBytes, readString, withHeap } from '../../pdfium/instance';
+import { type FontName, parseFontName } from './font-name';
+
+const FLAG = { fixedPitch: 1, serif: 2, italic: 1 << 6, forceBold: 1 << 18 };
+const BOLD_WEIGHT = 600;
+const DEFAULT_FAMILY = 'Arial';
+
+export interface Font extends FontName {
+  serif: boolean;
+  /** Its glyphs are drawings, to a scale that PDFium does not report. */
+  type3: boolean;
+}
+
+/** `known` keeps a document's fonts by name and size, since PDFium's handles last only while a page is open. */
+export function readFont(pdfium: Pdfium, handle: number, known: Map<string, Font>): Font {
+  const { calls, out } = pdfium;
+  const nameBytes = readBytes(pdfium, (buffer, length) =>
+    calls.FPDFFont_GetBaseFontName(handle, buffer, length),
+  );
+  const embedded = calls.FPDFFont_GetIsEmbedded(handle) === 1;
+  const fileSize = embedded && calls.FPDFFont_GetFontData(handle, 0, 0, out) ? intOut(pdfium) : 0;
+  const flags = calls.FPDFFont_GetFlags(handle);
+  const key = `${fileSize} ${flags} ${String.fromCharCode(...nameBytes.subarray(0, 200))}`;
+  const cached = known.get(key);
+  if (cached) return cached;
+
+  const name = parseFontName(decodeName(nameBytes.subarray(0, -1)));
+  const readOwnName = () =>
+    parseFontName(
+      readString(pdfium, 'utf-8', (buffer, length) => calls.FPDFFont_GetFamilyName(handle, buffer, length)),
+    );
+  const own = name.family || fileSize === 0 ? name : readOwnName();
+  const file = readFileStyle(pdfium, handle, fileSize);
+  const font = {
+    family: own.family || DEFAULT_FAMILY,
+    bold: name.bold || own.bold || file.bold || (flags > 0 && (flags & FLAG.forceBold) !== 0),
+    italic: name.italic || own.italic || file.italic || (flags > 0 && (flags & FLAG.italic) !== 0),
+    monospace: own.monospace || (!own.family && flags > 0 && (flags & FLAG.fixedPitch) !== 0),
+    serif: flags > 0 && (flags & FLAG.serif) !== 0,
+    type3: fileSize === 0 && (embedded || nameBytes.length <= 1),
+  };
+  known.set(key, font);
+  return font;
+}
+
+/** A name that is not UTF-8 is nearly always in the Chinese code page. */
+function decodeName(bytes: Uint8Array): string {
+  const name = new TextDecoder().decode(bytes);
+  return name.includes('\ufffd') ? new TextDecoder('gbk').decode(bytes) : name;
+}
+
+/** What a TrueType or OpenType file says of itself. The weight that PDFium reports is a guess from stem widths. */
+function readFileStyle(pdfium: Pdfium, handle: number, size: number): { bold: boolean; italic: boolean } {
+  const style = { bold: false, italic: false };
+  if (size < 12) return style;
+  return withHeap(pdfium, size, (buffer) => {
+    pdfium.calls.FPDFFont_GetFontData(handle, buffer, size, pdfium.out);
+    const file = new DataView(pdfium.memory.HEAPU8.buffer, buffer, size);
+    const tagAt = (at: number) => String.fromCharCode(...new Uint8Array(file.buffer, buffer + at, 4));
+    if (!['\0\x01\0\0', 'true', 'OTTO'].includes(tagAt(0))) return style;
+    const directoryEnd = Math.min(size, 12 + 16 * file.getUint16(4));
+    for (let entry = 12; entry + 16 <= directoryEnd; entry += 16) {
+      const table = file.getUint32(entry + 8);
+      if (table + 46 > size) continue;
+      if (tagAt(entry) === 'OS/2') style.bold ||= file.getUint16(table + 4) >= BOLD_WEIGHT;
+      if (tagAt(entry) === 'head') {
+        const macStyle = file.getUint16(table + 44);
+        style.bold ||= (macStyle & 1) !== 0;
+        style.italic = (macStyle & 2) !== 0;
+      }
+    }
+    return style;
+  });
+}

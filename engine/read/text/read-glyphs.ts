@@ -1,0 +1,144 @@
+import { heightOf, widthOf } from '../../maths/geometry';
+import { mapX, mapY } from '../../maths/matrix';
+import { floatOut, type Pdfium } from '../../pdfium/instance';
+import { RIGHT_TO_LEFT } from '../../writing-systems';
+import { type PageFrame, rectangleOut } from '../page-objects';
+import { characterOf } from './characters';
+import { roundSize, type StyleBook, type TextRun } from './text-runs';
+
+/** In ems: the height of a capital or an ascender, from which a Type 3 font's size is judged. */
+const TALL_LETTER = 0.7;
+/** In ems: the advance of a glyph whose font does not tell. */
+const USUAL_ADVANCE = 0.55;
+/** Final alef, initial lam, medial yeh and final teh marbuta. */
+const COMMON_PRESENTATION_FORMS = [0xfe8e, 0xfedf, 0xfef4, 0xfe94];
+/** No glyph joins these two in this order, so it is lam-alef read backwards. */
+const ALEF_LAM = /^([اأإآ])(ل)$/;
+
+/** Positions are in the frame of the text's direction: along it, and down across it. */
+export interface Glyph {
+  /** Several letters for a ligature. */
+  text: string;
+  run: TextRun;
+  angle: number;
+  start: number;
+  end: number;
+  baseline: number;
+  /** Its font does not say which character it is. */
+  unmapped: boolean;
+}
+
+export function readGlyphs(frame: PageFrame, runs: TextRun[], styles: StyleBook): Glyph[] {
+  const { calls } = frame.pdfium;
+  const textPage = calls.FPDFText_LoadPage(frame.page);
+  try {
+    const tallest = new Map<number, number>();
+    const glyphs = listGlyphs(frame, textPage, runs, tallest);
+    for (const run of runs) {
+      const ems = (tallest.get(run.fontHandle) ?? TALL_LETTER) / TALL_LETTER;
+      if (ems < 0.5 || ems > 2)
+        run.style = styles.intern({ ...run.style, size: roundSize(ems * run.style.size) });
+    }
+    return glyphs;
+  } finally {
+    calls.FPDFText_ClosePage(textPage);
+  }
+}
+
+/** Notes in `tallest` how many ems high each Type 3 font's glyphs reach. */
+function listGlyphs(
+  frame: PageFrame,
+  textPage: number,
+  runs: TextRun[],
+  tallest: Map<number, number>,
+): Glyph[] {
+  const { pdfium, toShown } = frame;
+  const { calls, memory, out } = pdfium;
+  const { FPDFText_GetUnicode, FPDFText_GetTextObject, FPDFText_GetCharOrigin, FPDFText_GetLooseCharBox } =
+    calls;
+  const byHandle = new Map(runs.map((run) => [run.object.handle, run]));
+  const advanceOf = advanceReader(pdfium);
+
+  const glyphs: Glyph[] = [];
+  let run: TextRun | undefined;
+  let [cos, sin, unmapped] = [1, 0, false];
+  let [lastOrigin, lastEnd] = [Number.NaN, Number.NaN];
+  const count = calls.FPDFText_CountChars(textPage);
+  for (let index = 0; index < count; index++) {
+    const code = FPDFText_GetUnicode(textPage, index);
+    if (code <= 0x20 && calls.FPDFText_IsGenerated(textPage, index)) continue;
+    const handle = FPDFText_GetTextObject(textPage, index);
+    if (handle !== run?.object.handle) {
+      run = byHandle.get(handle);
+      if (!run) continue;
+      cos = Math.cos((run.angle * Math.PI) / 180);
+      sin = Math.sin((run.angle * Math.PI) / 180);
+      unmapped = calls.FPDFText_HasUnicodeMapError(textPage, index) === 1;
+      lastOrigin = Number.NaN;
+    }
+    if (run.visibility === 'clipped') continue;
+    const text = characterOf(code, run.font);
+
+    FPDFText_GetCharOrigin(textPage, index, out, out + 8);
+    const pageX = memory.HEAPF64[out >>> 3]!;
+    const pageY = memory.HEAPF64[(out >>> 3) + 1]!;
+    const x = mapX(toShown, pageX, pageY);
+    const y = mapY(toShown, pageX, pageY);
+    let start = x * cos + y * sin;
+    const baseline = y * cos - x * sin;
+    FPDFText_GetLooseCharBox(textPage, index, out);
+    const box = rectangleOut(pdfium, toShown);
+    let end = (cos > 0 ? box.right : box.left) * cos + (sin > 0 ? box.bottom : box.top) * sin;
+
+    const sharesOrigin = start === lastOrigin && baseline === glyphs.at(-1)!.baseline;
+    if (sharesOrigin && end === lastEnd) {
+      // The letters of a ligature and the halves of a surrogate pair come one at a time.
+      const ligature = glyphs.at(-1)!;
+      const isReversed = RIGHT_TO_LEFT.test(text) && !hasPresentationForms(run, advanceOf);
+      ligature.text = (isReversed ? text + ligature.text : ligature.text + text)
+        .trim()
+        .replace(ALEF_LAM, '$2$1');
+      if (run.angle % 90 === 0) ligature.end = end;
+      continue;
+    }
+    lastOrigin = start;
+    lastEnd = end;
+    // Replacement text has one origin, and its letters share out the object's box.
+    if (sharesOrigin) start = (cos > 0 ? box.left : box.right) * cos + (sin > 0 ? box.top : box.bottom) * sin;
+
+    if (run.angle % 90 !== 0) end = start + (advanceOf(run, code) || USUAL_ADVANCE * run.style.size);
+    else if (code === 0x66 || (run.style.italic && code < 0x500)) {
+      // The loose box takes in ink that overhangs, which would swallow the space after an f.
+      const advance = advanceOf(run, code);
+      if (advance > 0.5 * (end - start)) end = Math.min(end, start + advance);
+    }
+    if (run.font.type3) {
+      const height = run.angle % 180 === 90 ? widthOf(box) : heightOf(box);
+      tallest.set(run.fontHandle, Math.max(tallest.get(run.fontHandle) ?? 0, height / run.style.size));
+    }
+    glyphs.push({ text, run, angle: run.angle, start, end: Math.max(start, end), baseline, unmapped });
+  }
+  return glyphs;
+}
+
+type AdvanceReader = (run: TextRun, code: number) => number;
+
+/** In points; 0 where the font does not tell. */
+function advanceReader(pdfium: Pdfium): AdvanceReader {
+  const advances = new Map<number, number>();
+  return ({ fontHandle, matrix }, code) => {
+    const key = fontHandle * 0x110000 + code;
+    if (!advances.has(key)) {
+      advances.set(
+        key,
+        pdfium.calls.FPDFFont_GetGlyphWidth(fontHandle, code, 1, pdfium.out) ? floatOut(pdfium) : 0,
+      );
+    }
+    return advances.get(key)! * Math.hypot(matrix[0], matrix[1]);
+  };
+}
+
+/** PDFium spells out a presentation form in reading order, but reverses the letters that a font gives for one glyph. */
+function hasPresentationForms(run: TextRun, advanceOf: AdvanceReader): boolean {
+  return COMMON_PRESENTATION_FORMS.some((code) => advanceOf(run, code) !== advanceOf(run, 0xfdd0));
+}

@@ -63,11 +63,14 @@ describe.each(['Redis with a separate worker', 'embedded PGlite'])('on %s', (bac
     expect(storedIn(server.data, 'jobs')).toHaveLength(before + 1);
   });
 
-  test('a slow job lets a small one pass, and cancelling ends its process', async () => {
-    const id = await startSlowJob();
+  test('slow jobs that fill every place make way for a small one, and cancelling ends them', async () => {
+    const ids = [await startSlowJob(), await startSlowJob()];
     expect((await api.run(letter)).state).toBe('done');
-    await api.send('DELETE', `/jobs/${id}`);
-    expect((await api.status(id)).state).toBe('cancelled');
+    for (const id of ids) await api.until(id, ['processing']);
+    for (const id of ids) {
+      await api.send('DELETE', `/jobs/${id}`);
+      expect((await api.status(id)).state).toBe('cancelled');
+    }
     await expect.poll(() => storedIn(server.data, 'work'), { timeout: 5000 }).toEqual([]);
   });
 

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { FILE_LIFETIME_MS } from '#contract/http';
 import { reportError } from './monitor';
 import type { Services } from './services';
-import { remove, statIfPresent } from './store/data-folder';
+import { remove, statIfPresent } from './store/disk';
 
 const SWEEP_EVERY_MS = 10 * 60_000;
 /** Anything younger may be a record or a workspace that a live process is still making. */

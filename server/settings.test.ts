@@ -29,6 +29,7 @@ test('sizes and addresses are read', () => {
 test.each([
   [{ port: '70000' }, '--port: Expected a whole number'],
   [{ maxFileSize: 'plenty' }, '--max-file-size: Expected a size'],
+  [{ jobMemory: '2' }, '--job-memory: Expected at least 100MB'],
   [{ redis: 'localhost:6379' }, '--redis: Expected an address'],
   [{ host: '0.0.0.0' }, 'needs --cert and --key, or --behind-proxy'],
   [{ host: '127.0.0.1.example.org' }, 'needs --cert and --key'],

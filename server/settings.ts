@@ -34,7 +34,7 @@ const shared = {
     v.nonEmpty('Expected a folder'),
     v.transform((path) => resolve(path)),
   ),
-  jobMemory: size,
+  jobMemory: v.pipe(size, v.minValue(100 * 2 ** 20, 'Expected at least 100MB')),
   jobTimeout: v.pipe(decimal, v.gtValue(0, 'Expected more than 0'), v.maxValue(720, 'Expected at most 720')),
   sentryDsn: v.optional(address(['https', 'http'])),
 };

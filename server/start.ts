@@ -1,47 +1,15 @@
-import { once } from 'node:events';
-import { readFileSync } from 'node:fs';
-import { createServer, type Server } from 'node:http';
-import { createServer as createTlsServer } from 'node:https';
-import type { AddressInfo } from 'node:net';
+import { setTimeout } from 'node:timers/promises';
 import { getRequestListener } from '@hono/node-server';
 import { startExpiry } from './expiry';
 import { createApp } from './http/app';
+import { closeGently, createListener, listen } from './http/listener';
 import { JobWorker } from './jobs/job-worker';
+import { log } from './monitor';
 import { openServices } from './services';
 import type { JobSettings, ServerSettings } from './settings';
-import { lockDataFolder, openDataFolder } from './store/data-folder';
+import { isServersFolder, lockDataFolder, openDataFolder } from './store/data-folder';
 
-/** An upload may take any time, so long as it keeps moving. */
-const IDLE_CONNECTION_MS = 120_000;
-const CLOSE_GRACE_MS = 5_000;
-
-function createListener({ cert, key }: ServerSettings): Server {
-  const options = { requestTimeout: 0, headersTimeout: 30_000, keepAliveTimeout: 65_000 };
-  if (!cert || !key) return createServer(options);
-  const credentials = { cert: readFileSync(cert), key: readFileSync(key) };
-  try {
-    return createTlsServer({ ...options, ...credentials });
-  } catch (cause) {
-    throw new Error('--cert and --key: Expected a PEM certificate and its private key', { cause });
-  }
-}
-
-async function listen(listener: Server, { port, host, cert }: ServerSettings): Promise<string> {
-  try {
-    await once(listener.setTimeout(IDLE_CONNECTION_MS).listen(port, host), 'listening');
-  } catch (cause) {
-    const isTaken = (cause as NodeJS.ErrnoException).code === 'EADDRINUSE';
-    throw isTaken ? new Error(`Port ${port} is in use; choose another with --port`, { cause }) : cause;
-  }
-  const name = host === '127.0.0.1' ? 'localhost' : host.includes(':') ? `[${host}]` : host;
-  return `${cert ? 'https' : 'http'}://${name}:${(listener.address() as AddressInfo).port}`;
-}
-
-async function closeGently(listener: Server): Promise<void> {
-  const impatience = setTimeout(() => listener.closeAllConnections(), CLOSE_GRACE_MS);
-  await once(listener.close(), 'close');
-  clearTimeout(impatience);
-}
+const FOLDER_CHECK_MS = 500;
 
 export async function startServer(settings: ServerSettings): Promise<{ url: string; stop(): Promise<void> }> {
   const listener = createListener(settings);
@@ -73,6 +41,9 @@ export async function startServer(settings: ServerSettings): Promise<{ url: stri
 }
 
 export async function startWorker(settings: JobSettings): Promise<{ stop(): Promise<void> }> {
+  // In any other folder, a worker would take the server's jobs from the queue and find nothing to do.
+  if (!isServersFolder(settings.data)) log.warn('waiting for a server to use the --data folder');
+  while (!isServersFolder(settings.data)) await setTimeout(FOLDER_CHECK_MS);
   const services = await openServices(openDataFolder(settings.data), settings);
   const worker = new JobWorker(services, settings);
   return { stop: () => worker.stop().then(services.close) };

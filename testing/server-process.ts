@@ -62,8 +62,8 @@ export async function startServer(args: string[] = [], data = join(scratchFolder
 }
 export type TestServer = Awaited<ReturnType<typeof startServer>>;
 
-export function startWorker(redisUrl: string, data: string, args: string[] = []) {
-  return pdfrc(['worker', '--redis', redisUrl, '--data', data, ...args], /is ready/);
+export function startWorker(redisUrl: string, data: string, args: string[] = [], ready = /is ready/) {
+  return pdfrc(['worker', '--redis', redisUrl, '--data', data, ...args], ready);
 }
 
 export async function startRedis() {

@@ -9,7 +9,8 @@ import type { ServerSettings } from '../settings';
 import { derivedKey, randomKey } from '../store/keys';
 import { StorageBudget } from '../store/storage-budget';
 import { UploadStore } from '../store/upload-store';
-import { describeError, fileGone, keyParam, serverFull } from './replies';
+import { describeError, fileGone, serverFull } from './replies';
+import { keyParam } from './requests';
 import { sendFile } from './send-file';
 
 const TUS_CODES: Record<number, ErrorCode> = { 404: 'not-found', 409: 'conflict', 413: 'too-large' };

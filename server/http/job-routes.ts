@@ -3,8 +3,8 @@ import { CodedError } from '#contract/errors';
 import { FILE_LIFETIME_MS, IDEMPOTENCY_HEADER, JobRequest, type JobStatus } from '#contract/http';
 import type { Services } from '../services';
 import { derivedKey, randomKey } from '../store/keys';
-import { smallBody } from './limits';
-import { fileGone, jsonBody, keyParam } from './replies';
+import { fileGone } from './replies';
+import { jsonBody, keyParam, smallBody } from './requests';
 
 const jobGone = (): CodedError =>
   new CodedError('not-found', 'This job is not on the server; it may have expired');

@@ -3,9 +3,9 @@ import * as v from 'valibot';
 import { Key, LINK_LIFETIME_MS, type LinkReply, LinkRequest } from '#contract/http';
 import { scheduleExpiry } from '../expiry';
 import type { Services } from '../services';
-import { smallBody } from './limits';
 import { goneLinkPage, linkPage } from './link-pages';
-import { fileGone, jsonBody } from './replies';
+import { fileGone } from './replies';
+import { jsonBody, smallBody } from './requests';
 import { sendFile } from './send-file';
 
 /** Separators, control characters, and the marks that can make "exe.pdf" of "fdp.exe". */

@@ -1,8 +1,6 @@
-import type { Context } from 'hono';
 import type { ContentfulStatusCode } from 'hono/utils/http-status';
-import * as v from 'valibot';
 import { CodedError, type ErrorCode } from '#contract/errors';
-import { type ErrorReply, Key } from '#contract/http';
+import type { ErrorReply } from '#contract/http';
 import { reportError } from '../monitor';
 
 const STATUSES: Partial<Record<ErrorCode, ContentfulStatusCode>> = {
@@ -14,6 +12,8 @@ const STATUSES: Partial<Record<ErrorCode, ContentfulStatusCode>> = {
   'no-space': 507,
   unreachable: 503,
 };
+
+export const nothingHere = (): CodedError => new CodedError('not-found', 'There is nothing at this address');
 
 export const fileGone = (): CodedError =>
   new CodedError('not-found', 'This file is not on the server; it may have expired');
@@ -28,21 +28,4 @@ export function describeError(error: unknown): { status: ContentfulStatusCode; b
   if ((error as NodeJS.ErrnoException).code === 'ENOSPC') return describeError(serverFull());
   reportError('request', error);
   return { status: 500, body: { error: 'The server could not do this; try again', code: 'internal' } };
-}
-
-/** The `:key` of the path. Nothing else from a request ever becomes part of a file's path. */
-export function keyParam(c: Context): string {
-  const key = c.req.param('key');
-  if (!v.is(Key, key)) throw new CodedError('not-found', 'There is nothing at this address');
-  return key;
-}
-
-export async function jsonBody<Schema extends v.GenericSchema>(
-  c: Context,
-  schema: Schema,
-): Promise<v.InferOutput<Schema>> {
-  const parsed = v.safeParse(v.pipe(v.string(), v.parseJson(), schema), await c.req.text());
-  if (parsed.success) return parsed.output;
-  const [issue] = parsed.issues;
-  throw new CodedError('bad-request', `${v.getDotPath(issue) ?? 'body'}: ${issue.message}`);
 }

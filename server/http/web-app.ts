@@ -21,9 +21,13 @@ const APP_POLICY = [
 
 const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
 
-/** The browser build of the app, if this installation has one. */
-export function webApp(root = join(packageFile('#dist/pdfrc.js'), '../web')): Hono {
-  if (!existsSync(root)) return new Hono();
+const root = join(packageFile('#dist/pdfrc.js'), '../web');
+
+/** A checkout has the browser build only once it has been asked for. */
+export const hasWebApp = existsSync(root);
+
+export function webApp(): Hono {
+  if (!hasWebApp) return new Hono();
   const appShell = serveStatic({ root, path: 'index.html' });
   return new Hono()
     .get('*', async (c, next) => {

@@ -1,31 +1,34 @@
 import { link, mkdir } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
-import { DelayedError, type Job } from 'bullmq';
+import { type Job, WaitingError } from 'bullmq';
 import { FILE_LIFETIME_MS } from '#contract/http';
 import { scheduleExpiry } from '../expiry';
 import { log, reportError } from '../monitor';
 import type { Services } from '../services';
 import type { JobSettings } from '../settings';
-import { remove, statIfPresent } from '../store/data-folder';
+import { remove, statIfPresent } from '../store/disk';
 import type { JobOrder, Outcome } from '../store/job-store';
 import { derivedKey } from '../store/keys';
+import { Places } from './places';
 import { type Sandbox, type SandboxEnd, startSandbox } from './sandbox';
 
 /** How often a running job reports progress and looks for a cancellation from any process. */
 const CHECK_EVERY_MS = 200;
-/** Size says little about how long a PDF takes, so a job counts as long once it has run for this long. */
-const LONG_AFTER_MS = 10_000;
-const LONG_RETRY_MS = 3_000;
+/** A job counts as long once it has run for this long, or from its start if its file is this large. */
+const LONG_AFTER_MS = 2_000;
+const LONG_ABOVE_BYTES = 10 * 2 ** 20;
+/** BullMQ takes an entry with any priority after those with none, and does not count it as waiting. */
+const AFTER_NEW_JOBS = { priority: 1 };
 const SHUTDOWN_GRACE_MS = 5_000;
 
 const failure = (code: Outcome['code'], error: string): Outcome => ({ state: 'failed', code, error });
 const INPUT_GONE = failure('not-found', 'The uploaded file has expired or been deleted');
 
-/** Takes jobs from the queue and runs each in a sandbox. Long jobs get at most half of the places. */
+/** Takes jobs from the queue and runs each in a sandbox. Long jobs make way for new ones. */
 export class JobWorker {
   readonly #worker;
-  readonly #longJobs = new Set<string>();
+  readonly #places: Places;
   #spare: Sandbox;
   #stopAt = Infinity;
 
@@ -33,6 +36,7 @@ export class JobWorker {
     private readonly services: Services,
     private readonly settings: JobSettings,
   ) {
+    this.#places = new Places(settings.jobs);
     this.#spare = this.#startSandbox();
     this.#worker = services.queues.work('jobs', settings.jobs, (entry, token) => this.#process(entry, token));
   }
@@ -54,12 +58,7 @@ export class JobWorker {
     return sandbox;
   }
 
-  #takeLongPlace(id: string): boolean {
-    if (this.#longJobs.size < Math.max(1, Math.floor(this.settings.jobs / 2))) this.#longJobs.add(id);
-    return this.#longJobs.has(id);
-  }
-
-  async #process(entry: Job<{ long?: boolean }>, token?: string): Promise<void> {
+  async #process(entry: Job, token?: string): Promise<void> {
     const { jobs, files, folder } = this.services;
     const id = String(entry.id);
     const order = await jobs.order(id);
@@ -72,13 +71,14 @@ export class JobWorker {
     }
 
     const started = Date.now();
-    const mustWait = entry.data.long && !this.#takeLongPlace(id);
-    const outcome = await this.#settle(id, order, !mustWait).finally(() => this.#longJobs.delete(id));
+    this.#places.take(id);
+    if (entry.priority > 0) this.#places.markLong(id);
+    const outcome = await this.#settle(id, order).finally(() => this.#places.release(id));
     if (!outcome) {
       await jobs.recordAttempt(id, { state: 'queued', progress: 0 });
-      if (Date.now() - started > LONG_AFTER_MS) await entry.updateData({ long: true });
-      await entry.moveToDelayed(Date.now() + LONG_RETRY_MS, token);
-      throw new DelayedError();
+      await entry.changePriority(AFTER_NEW_JOBS);
+      await entry.moveToWait(token);
+      throw new WaitingError();
     }
 
     const resultKey = derivedKey('result', id);
@@ -93,12 +93,13 @@ export class JobWorker {
   }
 
   /** Resolves to nothing if the job is to wait in the queue again. */
-  async #settle(id: string, order: JobOrder, mayRun: boolean): Promise<Outcome | undefined> {
+  async #settle(id: string, order: JobOrder): Promise<Outcome | undefined> {
     const { jobs, files } = this.services;
     const ended = await jobs.outcome(id);
-    if (ended || !mayRun) return ended;
+    if (ended) return ended;
     const input = await files.find(order.fileKey);
     if (!input) return INPUT_GONE;
+    if (input.size > LONG_ABOVE_BYTES) this.#places.markLong(id);
 
     const sandbox = this.#takeSandbox();
     try {
@@ -111,7 +112,7 @@ export class JobWorker {
       await files.adopt(sandbox.output, derivedKey('result', id));
       return { ...outcome, resultBytes: result.size };
     } catch (error) {
-      if (error instanceof DelayedError) throw error;
+      if (error instanceof WaitingError) throw error;
       reportError('job', error);
       return failure('internal', 'The server could not run this job');
     } finally {
@@ -121,7 +122,7 @@ export class JobWorker {
   }
 
   async #supervise(id: string, order: JobOrder, sandbox: Sandbox): Promise<Outcome | undefined> {
-    const { jobs, files } = this.services;
+    const { jobs, files, queues } = this.services;
     const started = Date.now();
     let [progress, recorded] = [0, 0];
     let end: SandboxEnd | undefined;
@@ -136,7 +137,7 @@ export class JobWorker {
     for (;;) {
       await Promise.race([running, setTimeout(CHECK_EVERY_MS)]);
       // This worker was paused for so long that another has the job. This error leaves the queue as it is.
-      if ((await jobs.attempt(id))?.workspace !== sandbox.workspace) throw new DelayedError();
+      if ((await jobs.attempt(id))?.workspace !== sandbox.workspace) throw new WaitingError();
       const cancelled = await jobs.outcome(id);
       if (cancelled) return cancelled;
       if (!(await files.find(order.fileKey))) return INPUT_GONE;
@@ -151,9 +152,10 @@ export class JobWorker {
       }
       if (Date.now() > this.#stopAt) return undefined;
       if (elapsed > LONG_AFTER_MS) {
-        if (!this.#takeLongPlace(id)) return undefined;
+        this.#places.markLong(id);
         sandbox.lowerPriority();
       }
+      if (this.#places.isFirstToYield(id) && (await queues.jobs.getWaitingCount()) > 0) return undefined;
       if (progress > recorded) {
         recorded = progress;
         await jobs.recordAttempt(id, { state: 'processing', progress, workspace: sandbox.workspace });

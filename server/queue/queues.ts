@@ -15,8 +15,8 @@ const LOCK_MS = 10_000;
 const STALLED_CHECK_MS = 2_500;
 
 interface QueueData {
-  /** The BullMQ id is the job's id. `long` marks one that has shown itself to be slow. */
-  jobs: { long?: boolean };
+  /** The entry's id is the job's id, and the data folder has the rest. */
+  jobs: Record<string, never>;
   expiry: { fileKeys: string[]; jobId?: string };
 }
 

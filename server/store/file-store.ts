@@ -1,8 +1,10 @@
 import { rename, utimes } from 'node:fs/promises';
 import { join } from 'node:path';
 import { FILE_LIFETIME_MS, LINK_LIFETIME_MS } from '#contract/http';
-import { createRecord, type DataFolder, readRecord, remove, statIfPresent, unless } from './data-folder';
+import type { DataFolder } from './data-folder';
+import { remove, statIfPresent, unless } from './disk';
 import { derivedKey } from './keys';
+import { createRecord, readRecord } from './records';
 
 export interface StoredFile {
   path: string;

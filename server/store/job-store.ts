@@ -1,7 +1,9 @@
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { FILE_LIFETIME_MS, type JobRequest, type JobStatus } from '#contract/http';
-import { createRecord, type DataFolder, readRecord, remove, replaceRecord } from './data-folder';
+import type { DataFolder } from './data-folder';
+import { remove } from './disk';
+import { createRecord, readRecord, replaceRecord } from './records';
 
 /** A request as it is kept: the install id is not. */
 export type JobOrder = JobRequest & { installId?: undefined };

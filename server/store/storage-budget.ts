@@ -1,7 +1,8 @@
 import { readdir, statfs } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { ServerSettings } from '../settings';
-import { type DataFolder, statIfPresent } from './data-folder';
+import type { DataFolder } from './data-folder';
+import { statIfPresent } from './disk';
 
 /** An upload that has been silent for this long gives up its claim, or a few empty ones could fill the server. */
 const CLAIM_MS = 2 * 60_000;

@@ -4,7 +4,7 @@ import { ERRORS, Upload } from '@tus/server';
 import { FILE_LIFETIME_MS } from '#contract/http';
 import { scheduleExpiry } from '../expiry';
 import type { Services } from '../services';
-import { remove, statIfPresent, unless } from './data-folder';
+import { remove, statIfPresent, unless } from './disk';
 
 /** The tus store. A finished upload moves to the file store under the same key, and still answers here. */
 export class UploadStore extends TusFileStore {

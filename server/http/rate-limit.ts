@@ -1,20 +1,11 @@
 import { getConnInfo } from '@hono/node-server/conninfo';
 import type { Context, MiddlewareHandler } from 'hono';
-import { bodyLimit } from 'hono/body-limit';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { CodedError } from '#contract/errors';
 import { INSTALL_ID_HEADER } from '#contract/http';
 
 /** A mobile network or an office puts many phones behind one address. */
 const INSTALLS_PER_ADDRESS = 10;
-const MAX_JSON_BYTES = 16 * 1024;
-
-export const smallBody = bodyLimit({
-  maxSize: MAX_JSON_BYTES,
-  onError() {
-    throw new CodedError('too-large', 'The request is too large');
-  },
-});
 
 /** One IPv6 subscriber holds a whole /64, so that is what counts as an address. */
 export function networkOf(address: string): string {

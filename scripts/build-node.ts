@@ -2,6 +2,7 @@ import { readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { build } from 'esbuild';
 import manifest from '../package.json';
+import { leanPdfLib } from './lean-pdf-lib';
 
 const ENTRY_SUFFIX = '.entry.ts';
 /** These come as hundreds of small modules, which take Node longer to load than a usual merge takes. */
@@ -22,6 +23,7 @@ await build({
   bundle: true,
   splitting: true,
   external: Object.keys(manifest.dependencies).filter((name) => !BUNDLED.test(name)),
+  plugins: [leanPdfLib],
   platform: 'node',
   format: 'esm',
   target: 'node20',

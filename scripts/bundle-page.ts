@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { type BuildOptions, build, type Plugin } from 'esbuild';
+import { leanPdfLib } from './lean-pdf-lib';
 import { pdfjsInternals } from './pdfjs-internals';
 
 /** The oldest WebViews that PDF.js's legacy build runs in. */
@@ -38,7 +39,7 @@ async function bundle(entry: string, options?: BuildOptions): Promise<string> {
     // Libraries name these only in branches that run under Node.
     external: ['node:*', 'fs', 'path', 'crypto', 'module', 'url'],
     define: { 'import.meta.url': '"about:blank"' },
-    plugins: [inlineWorkers, pdfjsInternals],
+    plugins: [inlineWorkers, leanPdfLib, pdfjsInternals],
     logLevel: 'error',
     ...options,
     write: false,

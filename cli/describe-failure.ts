@@ -7,12 +7,15 @@ const SYSTEM_REASONS: Record<string, string> = {
   EROFS: 'This disk is read-only',
   ENOSPC: 'Not enough space',
   EDQUOT: 'Not enough space',
+  EFBIG: 'This disk cannot hold so large a file',
+  EPERM: 'Permission denied',
 };
 
 function describe(error: unknown): string {
   if (!(error instanceof Error)) return String(error);
   if (error.name === 'AbortError') return 'Cancelled';
   const { code = '', path } = error as NodeJS.ErrnoException;
+  if (code === 'password-required') return `${error.message}; give it with --password`;
   const reason = SYSTEM_REASONS[code];
   if (!reason) return error.message;
   return path ? `${path}: ${reason}` : reason;

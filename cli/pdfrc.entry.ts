@@ -10,7 +10,20 @@ import { describeFailure } from './describe-failure';
 
 const program = new Command('pdfrc')
   .description('Convert, compress, merge and scan PDFs, or serve the app.')
-  .version(version);
+  .version(version)
+  .addHelpText(
+    'after',
+    `
+Examples:
+  pdfrc convert report.pdf -o report.docx          or .xlsx, .pptx
+  pdfrc merge cover.png report.pdf -o all.pdf
+  pdfrc compress scan.pdf -o small.pdf --max-size 2MB
+  pdfrc scan page-1.jpg page-2.jpg -o letter.pdf
+  pdfrc serve                                      then open localhost:8787
+  pdfrc scan --help                                one command's options
+
+Inputs are never changed, and only \`serve\` and \`worker\` use the network.`,
+  );
 program.addCommand(convertCommand);
 program.addCommand(mergeCommand);
 program.addCommand(compressCommand);

@@ -1,6 +1,7 @@
 import { Command, InvalidArgumentError, Option } from 'commander';
 import type { CompressLevel } from '#engine/compress/levels';
-import { type OutputOptions, openInput, runTask, writeOutput } from '../run-task';
+import { assertPdfName, type OutputOptions, openInput, writeOutput } from '../files';
+import { runTask } from '../run-task';
 
 /** Decimal, so that a result under "2MB" is under a form's limit whichever way the form counts. */
 const UNITS = { B: 1, KB: 1e3, MB: 1e6, GB: 1e9 };
@@ -53,6 +54,7 @@ Text, links, bookmarks and forms are kept, and every page is compared with the o
 A PDF that cannot shrink prints "Already optimised" and nothing is written.`,
   )
   .action(async (input: string, { level, maxSize, password, ...destination }: Options) => {
+    assertPdfName(destination.output);
     const source = await openInput(input);
     const { compressPdf } = await import('#engine/compress/compress-pdf');
     const goal = maxSize ? { maxBytes: maxSize } : { level };

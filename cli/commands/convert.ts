@@ -3,7 +3,8 @@ import { setFlagsFromString } from 'node:v8';
 import { Command } from 'commander';
 import type { ConversionReport, ConversionTarget } from '#engine/convert';
 import type { Task } from '#engine/host';
-import { type OutputOptions, openInput, runTask, writeOutput } from '../run-task';
+import { type OutputOptions, openInput, writeOutput } from '../files';
+import { runTask } from '../run-task';
 
 const TARGETS: ConversionTarget[] = ['docx', 'xlsx', 'pptx'];
 /**

@@ -34,7 +34,7 @@ test('tries each password, sizes the image page, and says that the result is unl
 test('names a locked input, and leaves no part of the output', () => {
   expect(merge()).toMatchObject({
     status: 1,
-    stderr: 'pdfrc: bank.pdf: This PDF is locked with a password\n',
+    stderr: 'pdfrc: bank.pdf: This PDF is locked with a password; give it with --password\n',
     files: Object.keys(inputs),
   });
 });

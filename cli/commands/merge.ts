@@ -1,6 +1,7 @@
 import { Command, Option } from 'commander';
 import type { PaperChoice } from '#engine/images/page-layout';
-import { type OutputOptions, openInput, runTask, writeOutput } from '../run-task';
+import { assertPdfName, type OutputOptions, openInput, writeOutput } from '../files';
+import { runTask } from '../run-task';
 
 interface MergeOptions extends OutputOptions {
   password?: string[];
@@ -34,6 +35,7 @@ Bookmarks, links, annotations, attachments, layers and form values are kept.
 The result has no password, and digital signatures do not carry over.`,
   )
   .action(async (paths: string[], options: MergeOptions) => {
+    assertPdfName(options.output);
     const sources = await Promise.all(paths.map(openInput));
     const inputs = sources.map((source) => ({ source }));
     const { mergeFiles } = await import('#engine/merge/merge-files');

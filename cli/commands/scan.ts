@@ -5,7 +5,8 @@ import type { PaperChoice } from '#engine/images/page-layout';
 import { memoryOutput } from '#engine/memory-file';
 import type { Scan } from '#engine/scan/export-scan';
 import type { ScanFilter } from '#engine/scan/scan-page';
-import { type OutputOptions, openInput, runTask, writeOutput } from '../run-task';
+import { type OutputOptions, openInput, writeOutput } from '../files';
+import { runTask } from '../run-task';
 
 interface ScanOptions extends Partial<OutputOptions> {
   filter: ScanFilter;

@@ -4,7 +4,8 @@ import { expect, test } from 'vitest';
 import type { OutputFile } from '#engine/host';
 import { scratchFolder } from '#testing/scratch';
 import { describeFailure } from './describe-failure';
-import { openInput, runTask, writeOutput } from './run-task';
+import { assertPdfName, openInput, writeOutput } from './files';
+import { runTask } from './run-task';
 
 const fill = (file: OutputFile) => file.write(Buffer.from('new'));
 
@@ -44,9 +45,29 @@ test('a file that appears during the work is kept', async () => {
 test('a place that cannot be written is refused before the work, under the name that was given', () => {
   const { input, output } = folderWithInput();
   mkdirSync(output);
-  for (const name of [output, join(input, 'out.pdf'), join(dirname(input), 'x'.repeat(300))]) {
+  for (const name of [
+    output,
+    `${output}-new/`,
+    join(input, 'out.pdf'),
+    join(dirname(input), 'x'.repeat(300)),
+  ]) {
     expect(() => writeOutput({ output: name, force: true }, [], fill)).toThrow(name);
   }
+});
+
+test('a PDF is not written under the name of another format', () => {
+  expect(() => assertPdfName('report.DOCX')).toThrow('report.DOCX: This command writes a PDF');
+  expect(() => assertPdfName('report.tmp')).not.toThrow();
+});
+
+test('a full disk is reported under the name of the output, and leaves none of it', async () => {
+  const { output, names } = folderWithInput();
+  const writing = writeOutput({ output }, [], async (file) => {
+    await fill(file);
+    throw Object.assign(new Error(), { code: 'ENOSPC', syscall: 'write' });
+  });
+  expect(await writing.catch(describeFailure)).toBe(`${output}: Not enough space`);
+  expect(names()).toEqual(['in.pdf']);
 });
 
 test('Ctrl-C leaves no part of the output', async () => {

@@ -1,10 +1,10 @@
-# Not yet run: see docs/self-hosting.md. Build from the repository's root.
-FROM node:20-bookworm AS build
+# Never built by Docker; see docs/self-hosting.md. Build from the repository's root.
+FROM node:26 AS build
 WORKDIR /src
 COPY . .
-RUN npm ci && npm run build:all && npm prune --omit=dev --ignore-scripts
+RUN npm run build:all && npm prune --omit=dev --ignore-scripts
 
-FROM node:20-bookworm-slim
+FROM node:26-slim
 WORKDIR /opt/pdfrc
 COPY --from=build /src/package.json ./
 COPY --from=build /src/bin bin

@@ -1,4 +1,4 @@
-# Not yet run: see docs/self-hosting.md.
+# Never started by Docker; see docs/self-hosting.md.
 x-pdfrc: &pdfrc
   build: { context: .., dockerfile: deploy/Dockerfile }
   environment:

@@ -5,8 +5,6 @@ import manifest from '../package.json';
 import { leanPdfLib } from './lean-pdf-lib';
 
 const ENTRY_SUFFIX = '.entry.ts';
-/** These come as hundreds of small modules, which take Node longer to load than a usual merge takes. */
-const BUNDLED = /^(@cantoo\/pdf-lib|@noble\/)/;
 
 /** Each `NAME.entry.ts` starts a process or a thread, and becomes `dist/NAME.js`. */
 const entryPoints = ['cli', 'server'].flatMap((folder) =>
@@ -22,7 +20,9 @@ await build({
   chunkNames: 'chunks/[name]-[hash]',
   bundle: true,
   splitting: true,
-  external: Object.keys(manifest.dependencies).filter((name) => !BUNDLED.test(name)),
+  // pdf-lib and @noble are development dependencies, and so bundled: their hundreds of small modules
+  // take Node longer to load than a usual merge takes.
+  external: Object.keys(manifest.dependencies),
   plugins: [leanPdfLib],
   platform: 'node',
   format: 'esm',

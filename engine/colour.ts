@@ -5,7 +5,7 @@ export function colourOf(red: number, green: number, blue: number): Colour {
   return rgb.toString(16).padStart(6, '0').toUpperCase();
 }
 
-function channelsOf(colour: Colour): [number, number, number] {
+export function channelsOf(colour: Colour): [number, number, number] {
   const rgb = Number.parseInt(colour, 16);
   return [rgb >> 16, (rgb >> 8) & 0xff, rgb & 0xff];
 }

@@ -1,6 +1,6 @@
+import { binaryText } from './bytes';
 import { EngineError } from './errors';
 import type { ByteSource } from './host';
-import { binaryText } from './pdf/file/syntax-reader';
 import { HEADER_WINDOW_BYTES } from './pdf/opening-errors';
 
 /** A `photo` (WebP, HEIC, AVIF) or a `drawing` (GIF, BMP) can be used only where the platform decodes it. */

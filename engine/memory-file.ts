@@ -1,3 +1,4 @@
+import { concatBytes } from './bytes';
 import type { ByteSource, OutputFile } from './host';
 
 export function memorySource(name: string, bytes: Uint8Array): ByteSource {
@@ -10,16 +11,6 @@ export function memorySource(name: string, bytes: Uint8Array): ByteSource {
       close: () => undefined,
     }),
   };
-}
-
-export function concatBytes(chunks: readonly Uint8Array[]): Uint8Array {
-  const whole = new Uint8Array(chunks.reduce((sum, chunk) => sum + chunk.length, 0));
-  let position = 0;
-  for (const chunk of chunks) {
-    whole.set(chunk, position);
-    position += chunk.length;
-  }
-  return whole;
 }
 
 export function memoryOutput(name: string): OutputFile & { bytes(): Uint8Array } {

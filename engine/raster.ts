@@ -64,3 +64,9 @@ export function turnRaster(raster: Raster, turn: Turn): Raster {
   }
   return turned;
 }
+
+/** For a raster with alpha. Resampling leaves a solid picture a shade short of full opacity. */
+export function isOpaque({ data }: Raster): boolean {
+  for (let alpha = 3; alpha < data.length; alpha += 4) if (data[alpha]! < 240) return false;
+  return true;
+}

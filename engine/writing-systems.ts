@@ -39,3 +39,15 @@ export function inLogicalOrder<Item extends { text: string }>(words: Item[], rig
   }
   return ordered;
 }
+
+export type EastAsianLanguage = 'ko-KR' | 'ja-JP' | 'zh-CN';
+
+/** Office needs a language to choose the fonts and line breaking for these scripts. */
+export function eastAsianLanguageOf(text: string): EastAsianLanguage | undefined {
+  if (HANGUL.test(text)) return 'ko-KR';
+  if (!UNSPACED.test(text)) return undefined;
+  return /[\u3041-\u30fa]/.test(text) ? 'ja-JP' : 'zh-CN';
+}
+
+export const rightToLeftLanguageOf = (text: string): string =>
+  /[\u0590-\u05ff]/.test(text) ? 'he-IL' : 'ar-SA';

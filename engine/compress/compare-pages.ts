@@ -3,6 +3,7 @@ import type { ByteSource, Raster, Task } from '../host';
 import { pace } from '../pace';
 import { openDocument, type PdfDocument } from '../pdfium/open-document';
 import { pageSize, renderLoadedPage } from '../pdfium/render-page';
+import { printedCharacters } from '../pdfium/text-page';
 
 const LONG_EDGE = 480;
 
@@ -36,12 +37,7 @@ function largestShift(before: Raster, after: Raster, cell: number): number {
 function inspect(document: PdfDocument, index: number, longEdge: number): { picture: Raster; facts: string } {
   const { calls } = document.pdfium;
   return document.withPage(index, (page) => {
-    const text = calls.FPDFText_LoadPage(page);
-    const characters = Array.from({ length: calls.FPDFText_CountChars(text) }, (_, at) =>
-      calls.FPDFText_GetUnicode(text, at),
-    );
-    calls.FPDFText_ClosePage(text);
-    const printed = characters.filter((character) => character > 0x20);
+    const printed = printedCharacters(document.pdfium, page);
     return {
       picture: renderLoadedPage(document.pdfium, page, longEdge),
       facts: `${calls.FPDFPage_GetAnnotCount(page)} ${printed}`,
@@ -70,7 +66,7 @@ function isSamePage(
   return largestShift(before.picture, after.picture, cell) <= shift;
 }
 
-export interface Comparison {
+interface Comparison {
   original: ByteSource;
   result: ByteSource;
   password?: string;

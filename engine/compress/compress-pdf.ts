@@ -6,14 +6,14 @@ import { type CompressLevel, LEVELS, QUALITY_LADDER } from './levels';
 
 export type CompressGoal = { level: CompressLevel } | { maxBytes: number };
 
-export interface CompressRequest {
+interface CompressRequest {
   source: ByteSource;
   goal: CompressGoal;
   /** The result is locked just as the source is. */
   password?: string;
 }
 
-export interface CompressReport {
+interface CompressReport {
   /** Unless it is `compressed`, the output is to be thrown away. */
   outcome: 'compressed' | 'already-optimised' | 'already-fits' | 'cannot-fit';
   originalBytes: number;

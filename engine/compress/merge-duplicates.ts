@@ -7,6 +7,7 @@ import {
   PDFRawStream,
   PDFRef,
 } from '@cantoo/pdf-lib';
+import { equalBytes } from '@noble/ciphers/utils.js';
 import { fingerprint } from '../fingerprint';
 import { spell } from '../pdf/file/syntax-writer';
 import { nameAt, rawAt, setEntries } from '../pdf/objects';
@@ -43,11 +44,6 @@ function isInterchangeable(object: PDFObject): boolean {
   );
 }
 
-function sameBytes(a: Uint8Array, b: Uint8Array): boolean {
-  for (let at = 0; at < a.length; at++) if (a[at] !== b[at]) return false;
-  return a.length === b.length;
-}
-
 /** Gives streams with the same bytes the same number, reading in full only those that look alike. */
 function dataNumbering(): (data: Uint8Array) => string {
   const numbers = new Map<Uint8Array, string>();
@@ -55,7 +51,7 @@ function dataNumbering(): (data: Uint8Array) => string {
   const numberOf = (data: Uint8Array): string => {
     const key = `${data.length} ${fingerprint(data.subarray(data.length >> 1, (data.length >> 1) + SAMPLE_BYTES))}`;
     const known = lookalikes.get(key) ?? lookalikes.set(key, []).get(key)!;
-    return `${key} ${known.findIndex((other) => sameBytes(data, other)) + 1 || known.push(data)}`;
+    return `${key} ${known.findIndex((other) => equalBytes(data, other)) + 1 || known.push(data)}`;
   };
   return (data) => numbers.get(data) ?? numbers.set(data, numberOf(data)).get(data)!;
 }

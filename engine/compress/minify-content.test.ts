@@ -1,7 +1,7 @@
 import { typedArrayFor } from '@cantoo/pdf-lib';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { binaryText } from '../pdf/file/syntax-reader';
+import { binaryText } from '../bytes';
 import { minifyContent } from './minify-content';
 
 const minified = (content: string, scale = 1) =>

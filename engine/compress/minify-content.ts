@@ -1,4 +1,5 @@
-import { ContentLexer, isRegular } from '../pdf/content-lexer';
+import { isRegular } from '../pdf/byte-kinds';
+import { ContentLexer } from '../pdf/content-lexer';
 
 /** Points of curves move by at most half of this many points: a thirtieth of a pixel at 500 DPI. */
 const CURVE_PRECISION = 0.01;

@@ -1,8 +1,6 @@
-import { PDFName } from '@cantoo/pdf-lib';
-import { type Matrix, multiply } from '../maths/matrix';
+import type { PDFName } from '@cantoo/pdf-lib';
+import { IDENTITY, type Matrix, multiply } from '../maths/matrix';
 import { ContentLexer } from '../pdf/content-lexer';
-
-export const IDENTITY: Matrix = [1, 0, 0, 1, 0, 0];
 
 /** What one content stream draws, by the names that its resources give. */
 export interface ContentScan {
@@ -30,7 +28,7 @@ export function scanContent(content: Uint8Array): ContentScan {
   for (let token = lexer.next(); token !== 'end'; token = lexer.next()) {
     if (token === 'number') numbers.push(lexer.number);
     else if (token === 'string') strings.push(lexer.stringValue());
-    else if (token === 'name') name = PDFName.of(lexer.text().slice(1));
+    else if (token === 'name') name = lexer.name();
     if (token !== 'operator') continue;
 
     const operator = lexer.text();

@@ -1,18 +1,17 @@
-import { type PDFDict, PDFRawStream } from '@cantoo/pdf-lib';
+import type { PDFRawStream } from '@cantoo/pdf-lib';
 import type { Task } from '../host';
 import { pace } from '../pace';
+import { plainData } from '../pdf/decode-stream';
 import type { LoadedPdf } from '../pdf/load-pdf';
-import { itemsAt, nameAt, numberAt } from '../pdf/objects';
+import { nameAt, numberAt } from '../pdf/objects';
+import { contentStreamsOf, pageContent } from '../pdf/page-parts';
 import { type Edit, replaceEntries, replaceStream } from './edit';
 import { minifyContent } from './minify-content';
-import { plainData, streamsOf, withPlainData } from './streams';
-import { pageContent, type Survey } from './survey';
+import { streamsOf, withPlainData } from './streams';
+import type { Survey } from './survey';
 
 /** Roughly what one more stream costs: its dictionary, keywords and cross-reference. */
 const STREAM_OVERHEAD_BYTES = 60;
-
-const partsOf = (page: PDFDict): PDFRawStream[] =>
-  itemsAt(page, 'Contents').filter((item) => item instanceof PDFRawStream);
 
 /** Joins each page's content into one minified stream, and minifies each form. */
 export async function shrinkContents(
@@ -22,11 +21,12 @@ export async function shrinkContents(
 ): Promise<Edit[]> {
   const edits: Edit[] = [];
   const uses = new Map<PDFRawStream, number>();
-  for (const part of pages.flatMap(({ dict }) => partsOf(dict))) uses.set(part, (uses.get(part) ?? 0) + 1);
+  for (const part of pages.flatMap(({ dict }) => contentStreamsOf(dict)))
+    uses.set(part, (uses.get(part) ?? 0) + 1);
 
   for (const [index, { dict }] of pages.entries()) {
     await pace(task);
-    const parts = partsOf(dict);
+    const parts = contentStreamsOf(dict);
     const content = parts[0] && pageContent(dict);
     if (!content) continue;
     const joined = await withPlainData(parts[0]!, minifyContent(content, numberAt(dict, 'UserUnit') ?? 1));

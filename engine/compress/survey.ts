@@ -1,24 +1,24 @@
 import { PDFDict, type PDFName, type PDFObject, PDFRawStream } from '@cantoo/pdf-lib';
 import type { Task } from '../host';
-import { type Matrix, multiply } from '../maths/matrix';
-import { concatBytes } from '../memory-file';
+import { IDENTITY, type Matrix, multiply } from '../maths/matrix';
 import { pace } from '../pace';
+import { plainData } from '../pdf/decode-stream';
 import type { LoadedPdf } from '../pdf/load-pdf';
 import {
   asDict,
   dictAt,
   dictsAt,
   holderOf,
-  itemsAt,
   nameAt,
   numberAt,
   numbersAt,
   streamAt,
   valueAt,
 } from '../pdf/objects';
+import { pageContent } from '../pdf/page-parts';
 import { believableScale, type PlacedImage } from './page-scale';
-import { type ContentScan, IDENTITY, scanContent } from './scan-content';
-import { plainData, streamsOf } from './streams';
+import { type ContentScan, scanContent } from './scan-content';
+import { streamsOf } from './streams';
 
 /** Where an image or drawing is shown, and how many points one unit of each of its axes spans at most. */
 export interface Placement {
@@ -44,21 +44,10 @@ export interface Survey {
 
 /** Real forms nest a few deep. */
 const MAX_DEPTH = 32;
-const LINE_BREAK = Uint8Array.of(10);
 
 function matrixAt(dict: PDFDict, key: string): Matrix {
   const numbers = numbersAt(dict, key);
   return numbers.length === 6 ? (numbers as unknown as Matrix) : IDENTITY;
-}
-
-/** A page's content streams as one. Undefined if any cannot be read. */
-export function pageContent(page: PDFDict): Uint8Array | undefined {
-  const parts = itemsAt(page, 'Contents')
-    .filter((item) => item instanceof PDFRawStream)
-    .map(plainData);
-  return parts.every((part) => part !== undefined)
-    ? concatBytes(parts.flatMap((part) => [part, LINE_BREAK]))
-    : undefined;
 }
 
 /** Maps an appearance onto its annotation's rectangle, as far as size goes. */

@@ -1,11 +1,12 @@
 import type { PDFRawStream } from '@cantoo/pdf-lib';
+import { binaryText } from '../bytes';
 import type { Task } from '../host';
 import { pace } from '../pace';
-import { binaryText } from '../pdf/file/syntax-reader';
+import { plainData } from '../pdf/decode-stream';
 import type { LoadedPdf } from '../pdf/load-pdf';
 import { dictAt, nameAt, setEntries, streamAt } from '../pdf/objects';
 import type { Edit } from './edit';
-import { plainData, streamsOf, withPlainData } from './streams';
+import { streamsOf, withPlainData } from './streams';
 import type { Survey } from './survey';
 
 /** The part of PDF/A that the file claims to meet, or 0. */

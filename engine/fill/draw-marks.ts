@@ -1,26 +1,22 @@
-import { type PDFDict, PDFRawStream, type PDFRef, PDFString } from '@cantoo/pdf-lib';
+import { type PDFDict, type PDFRef, PDFString } from '@cantoo/pdf-lib';
 import { holdsCentreOf, unionOf } from '../maths/geometry';
 import { mapRectangle, mapX, mapY, multiply } from '../maths/matrix';
 import { fieldTypeOf } from '../merge/catalog/fields';
-import { freeName } from '../merge/catalog/trees';
 import { detachPage } from '../merge/page-tree';
-import { decodeStream } from '../pdf/decode-stream';
-import { binaryText } from '../pdf/file/syntax-reader';
+import { ContentLexer } from '../pdf/content-lexer';
 import type { LoadedPage } from '../pdf/load-pdf';
 import {
   dictAt,
   dictsAt,
   holderOf,
-  itemsAt,
   numberAt,
   numbersAt,
-  rawAt,
   rawItemsAt,
   rounded,
   setEntries,
-  streamAt,
   textAt,
 } from '../pdf/objects';
+import { addResource, pageContent, surroundContent } from '../pdf/page-parts';
 import { colourFromHex, Drawing, type Lettering } from './drawing';
 import type { HighlightMark, Mark, MarkStyle } from './markup';
 import { boxAt, type ShownPage, shownPage } from './page-space';
@@ -54,30 +50,18 @@ export function drawMarks(page: LoadedPage, marks: Mark[], style: MarkStyle, let
 }
 
 function drawOver(page: PDFDict, form: PDFRef): void {
-  const { context } = page;
-  // Copied, since other pages may share them.
-  const resources = dictAt(page, 'Resources')?.clone() ?? context.obj({});
-  const drawings = dictAt(resources, 'XObject')?.clone() ?? context.obj({});
-  const name = freeName('Marks', (other) => rawAt(drawings, other) !== undefined);
-  setEntries(drawings, { [name]: form });
-  setEntries(resources, { XObject: drawings });
-
-  const own = streamAt(page, 'Contents') ? [rawAt(page, 'Contents')] : rawItemsAt(page, 'Contents');
-  const after = `\n${'Q '.repeat(1 + unclosedStates(page))}/${name} Do`;
-  const [opening, closing] = ['q\n', after].map((content) => context.register(context.stream(content)));
-  setEntries(page, { Resources: resources, Contents: [opening, ...own, closing] });
+  const name = addResource(page, 'XObject', 'Marks', form);
+  surroundContent(page, 'q\n', `\n${'Q '.repeat(1 + unclosedStates(page))}${name} Do`);
 }
 
 /** Some writers end a page without restoring the states that they saved, which would displace the marks. */
 function unclosedStates(page: PDFDict): number {
-  const streams = itemsAt(page, 'Contents').filter((item) => item instanceof PDFRawStream);
-  const content = streams.map((stream) => binaryText(decodeStream(stream))).join('\n');
-  const stringOrImageOrState =
-    /\((?:\\.|[^\\)])*\)|\sID\s.*?\sEI\s|%[^\r\n]*|(?<![^\s\])>])[qQ](?![^\s/[(<])/gs;
+  const lexer = new ContentLexer(pageContent(page) ?? new Uint8Array());
   let open = 0;
-  for (const [token] of content.matchAll(stringOrImageOrState)) {
-    if (token === 'q') open++;
-    if (token === 'Q') open = Math.max(0, open - 1);
+  for (let token = lexer.next(); token !== 'end'; token = lexer.next()) {
+    const operator = token === 'operator' && lexer.text();
+    if (operator === 'q') open++;
+    if (operator === 'Q') open = Math.max(0, open - 1);
   }
   return open;
 }

@@ -1,4 +1,5 @@
 import { type PDFContext, type PDFRef, StandardFontEmbedder, StandardFonts } from '@cantoo/pdf-lib';
+import { channelsOf } from '../colour';
 import { losslessImage } from '../images/raster-image';
 import { GLYPH_WIDTH, hexOf, registerInvisibleFont } from '../ocr/invisible-font';
 import { type Entries, rounded } from '../pdf/objects';
@@ -13,9 +14,8 @@ const PAINT_MARGINS = { above: 1.4, below: 0.6, side: 0.25 };
 
 export type Colour = readonly number[];
 
-export function colourFromHex(hex: string): Colour {
-  return [1, 3, 5].map((at) => Number.parseInt(hex.slice(at, at + 2), 16) / 255);
-}
+export const colourFromHex = (hex: string): Colour =>
+  channelsOf(hex.slice(1)).map((channel) => channel / 255);
 
 const COLOUR_MODELS: Record<number, { operator: string; space: string }> = {
   1: { operator: 'g', space: 'DeviceGray' },

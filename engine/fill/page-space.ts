@@ -1,9 +1,7 @@
 import type { PDFDict } from '@cantoo/pdf-lib';
 import { type Box, heightOf, intersectionOf, isEmpty, widthOf } from '../maths/geometry';
-import { invert, type Matrix, mapRectangle, multiply, turnToShown } from '../maths/matrix';
+import { IDENTITY, invert, type Matrix, mapRectangle, multiply, turnToShown } from '../maths/matrix';
 import { numberAt, numbersAt } from '../pdf/objects';
-
-const IDENTITY: Matrix = [1, 0, 0, 1, 0, 0];
 
 /** A stored rectangle, whose corners may come in any order. `top` is its least y. */
 export function boxAt(dict: PDFDict, key: string): Box {

@@ -1,7 +1,7 @@
 import { type PDFContext, type PDFDict, PDFHexString, type PDFObject, type PDFRef } from '@cantoo/pdf-lib';
+import { binaryText, hasTextAt } from '../bytes';
 import { type Box, heightOf, widthOf } from '../maths/geometry';
 import { multiply } from '../maths/matrix';
-import { binaryText, hasTextAt } from '../pdf/file/syntax-reader';
 import { rounded } from '../pdf/objects';
 import type { PageSize } from '../pdfium/render-page';
 import { UPRIGHT_MATRIX } from './orientation';

@@ -1,6 +1,5 @@
 import { typedArrayFor } from '@cantoo/pdf-lib';
-import { concatBytes } from '../memory-file';
-import { hasTextAt } from '../pdf/file/syntax-reader';
+import { concatBytes, hasTextAt } from '../bytes';
 import { type Orientation, readOrientation, writeOrientation } from './orientation';
 import type { PdfImage } from './pdf-image';
 

@@ -1,3 +1,4 @@
+import { viewOf } from '../bytes';
 import type { Matrix } from '../maths/matrix';
 import type { Turn } from '../raster';
 
@@ -33,7 +34,7 @@ export function turnOrientation(orientation: Orientation, turn: Turn): Orientati
 /** Reads the TIFF structure that EXIF is stored in. Anything unreadable counts as upright. */
 export function readOrientation(tiff: Uint8Array): Orientation {
   if (tiff.length < 8) return 1;
-  const view = new DataView(tiff.buffer, tiff.byteOffset, tiff.length);
+  const view = viewOf(tiff);
   const isLittleEndian = tiff[0] === 0x49;
   const directory = view.getUint32(4, isLittleEndian);
   const count = directory + 2 <= tiff.length ? view.getUint16(directory, isLittleEndian) : 0;

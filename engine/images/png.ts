@@ -1,7 +1,7 @@
 import { PDFContext } from '@cantoo/pdf-lib';
-import { concatBytes } from '../memory-file';
+import { binaryText, concatBytes, viewOf } from '../bytes';
+import { addToGroup } from '../groups';
 import { decodeStream } from '../pdf/decode-stream';
-import { binaryText } from '../pdf/file/syntax-reader';
 import { readOrientation } from './orientation';
 import type { PdfImage } from './pdf-image';
 import { onWhite, pngEncoding } from './raster-image';
@@ -32,7 +32,7 @@ export function pngImage(bytes: Uint8Array): PdfImage | undefined {
   const header = chunk('IHDR');
   const rows = chunks?.get('IDAT');
   if (header?.length !== 13 || !rows) return undefined;
-  const view = new DataView(header.buffer, header.byteOffset);
+  const view = viewOf(header);
   const [width, height] = [view.getUint32(0), view.getUint32(4)];
   const [bits = 8, kind, , , interlaced] = header.subarray(8);
   const alphas = chunk('tRNS');
@@ -65,14 +65,13 @@ function inflateProfile(chunk: Uint8Array): Uint8Array {
 
 function splitChunks(bytes: Uint8Array): Map<string, Uint8Array[]> | undefined {
   const chunks = new Map<string, Uint8Array[]>();
-  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  const view = viewOf(bytes);
   for (let start = SIGNATURE_BYTES; start + 12 <= bytes.length; ) {
     const end = start + 8 + view.getUint32(start);
     if (end + 4 > bytes.length || crc32(bytes.subarray(start + 4, end)) !== view.getInt32(end)) break;
     const type = binaryText(bytes.subarray(start + 4, start + 8));
     if (type === 'IEND') return chunks;
-    if (!chunks.has(type)) chunks.set(type, []);
-    chunks.get(type)!.push(bytes.subarray(start + 8, end));
+    addToGroup(chunks, type, bytes.subarray(start + 8, end));
     start = end + 4;
   }
   return undefined;

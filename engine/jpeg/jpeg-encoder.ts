@@ -1,5 +1,5 @@
+import { concatBytes } from '../bytes';
 import type { Raster } from '../host';
-import { concatBytes } from '../memory-file';
 import { planesOf, quantisationTables, quantisedBlocks } from './jpeg-blocks';
 
 const [FRAME, HUFFMAN_TABLE, START, END, SCAN, QUANTISATION_TABLE] = [0xc0, 0xc4, 0xd8, 0xd9, 0xda, 0xdb];

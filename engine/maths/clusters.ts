@@ -1,3 +1,4 @@
+import { groupBy } from '../groups';
 import { type Box, heightOf, unionOf, widthOf } from './geometry';
 
 /** Bounds the work for each box, however large the page. */
@@ -36,10 +37,5 @@ export function clustersOf<Item extends Box>(items: Item[], gap: number): Item[]
     }
   });
 
-  const groups = new Map<number, Item[]>();
-  items.forEach((item, index) => {
-    const root = rootOf(index);
-    if (!groups.get(root)?.push(item)) groups.set(root, [item]);
-  });
-  return [...groups.values()];
+  return [...groupBy(items, (_, index) => rootOf(index)).values()];
 }

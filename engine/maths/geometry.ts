@@ -6,6 +6,8 @@ export interface Box {
   bottom: number;
 }
 
+/** The box alone, without what else its owner holds. */
+export const boxOf = ({ left, top, right, bottom }: Box): Box => ({ left, top, right, bottom });
 export const widthOf = (box: Box): number => box.right - box.left;
 export const heightOf = (box: Box): number => box.bottom - box.top;
 export const areaOf = (box: Box): number => widthOf(box) * heightOf(box);

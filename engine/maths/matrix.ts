@@ -3,6 +3,8 @@ import type { Box } from './geometry';
 /** PDF's `[a b c d e f]`: x' = ax + cy + e, y' = bx + dy + f. */
 export type Matrix = readonly [number, number, number, number, number, number];
 
+export const IDENTITY: Matrix = [1, 0, 0, 1, 0, 0];
+
 /** Applies `first`, then `second`. */
 export function multiply(first: Matrix, second: Matrix): Matrix {
   const [a, b, c, d, e, f] = first;
@@ -54,3 +56,8 @@ export function turnToShown(
 
 export const scaleBox = ({ left, top, right, bottom }: Box, scale: number): Box =>
   mapRectangle([scale, 0, 0, scale, 0, 0], left, top, right, bottom);
+
+export function cosAndSin(degrees: number): [cos: number, sin: number] {
+  const radians = (degrees * Math.PI) / 180;
+  return [Math.cos(radians), Math.sin(radians)];
+}

@@ -26,10 +26,23 @@ export function sumOf<Item>(items: Iterable<Item>, valueFor: (item: Item) => num
 }
 
 /** `share` runs from 0 (the least) to 1 (the greatest). NaN for no values. */
-export function quantile(values: number[], share: number): number {
-  return values.toSorted((a, b) => a - b)[Math.round((values.length - 1) * share)] ?? Number.NaN;
+export function quantile(values: ArrayLike<number>, share: number): number {
+  return Float64Array.from(values).sort()[Math.round((values.length - 1) * share)] ?? Number.NaN;
 }
+
+/** 0 for no values. */
+export const mean = (values: number[]): number => sumOf(values, (value) => value) / (values.length || 1);
 
 export const spreadOf = (values: number[]): number => quantile(values, 1) - quantile(values, 0);
 
 export const isNear = (a: number, b: number, tolerance: number): boolean => Math.abs(a - b) <= tolerance;
+
+export function countOf<T>(items: readonly T[], test: (item: T, index: number) => unknown): number {
+  let count = 0;
+  for (let index = 0; index < items.length; index++) if (test(items[index]!, index)) count++;
+  return count;
+}
+
+/** The share of the items that pass the test; 0 of none. */
+export const shareOf = <T>(items: readonly T[], test: (item: T, index: number) => unknown): number =>
+  countOf(items, test) / Math.max(items.length, 1);

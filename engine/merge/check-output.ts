@@ -4,14 +4,17 @@ import type { LoadedPdf } from '../pdf/load-pdf';
 import type { WrittenFile } from '../pdf/write-pdf';
 import { openDocument, type PdfDocument } from '../pdfium/open-document';
 import { pageSize } from '../pdfium/render-page';
+import { printedCharacters } from '../pdfium/text-page';
 
 /** The letters on some pages, by index. */
 export type TextSamples = Map<number, Uint32Array>;
 
 /** Pages are copied by one rule, so the first, middle and last of each input show a fault as well as all would. */
 const SAMPLES_PER_INPUT = 3;
+/** PDFium reports another character for one that ends a line. */
+const HYPHEN = 0x2d;
 
-export interface Expectation {
+interface Expectation {
   pageCount: number;
   samples: TextSamples;
   password?: string;
@@ -77,15 +80,8 @@ export async function checkOutput(
 
 /** Sorted and without spaces, since turning a page changes the order in which PDFium reads it. */
 function lettersOf(document: PdfDocument, index: number): Uint32Array {
-  const { calls } = document.pdfium;
-  return document.withPage(index, (page) => {
-    const text = calls.FPDFText_LoadPage(page);
-    const codes = Uint32Array.from({ length: calls.FPDFText_CountChars(text) }, (_, at) =>
-      calls.FPDFText_GetUnicode(text, at),
-    );
-    calls.FPDFText_ClosePage(text);
-    return codes.filter((code) => code > 0x20 && code !== 0x2d).sort();
-  });
+  const codes = document.withPage(index, (page) => printedCharacters(document.pdfium, page));
+  return codes.filter((code) => code !== HYPHEN).sort();
 }
 
 /** Filling in a form adds letters, but nothing may take any away. */

@@ -10,11 +10,13 @@ export interface PdfInput {
   password?: string;
 }
 
-export interface Edit {
+interface Edit {
   /** The source's index of each page of the copy. By default all, in order. */
   order?: number[];
   /** By default the copy is locked as the source is. */
   unlock?: boolean;
+  /** Pages whose characters PDFium may read otherwise after the edit, and so cannot be compared. */
+  rewritten?: number[];
   apply?(pdf: LoadedPdf): void | Promise<void>;
 }
 
@@ -31,6 +33,7 @@ export async function editCopy(
   dropSignatures(pdf);
   await edit.apply?.(pdf);
   const samples = await sampleText(held, pdf, task.host, edit.order);
+  for (const index of edit.rewritten ?? []) samples.delete(index);
   const lock = edit.unlock ? undefined : pdf.lock;
   const written = await writePdf(pdf, transfer.output, { objectStreams: true, lock, signal: task.signal });
   const pageCount = (edit.order ?? pdf.pages).length;

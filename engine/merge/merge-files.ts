@@ -19,7 +19,7 @@ import { NewDocument } from './new-document';
 import { detachPage } from './page-tree';
 import { Transfer } from './transfer';
 
-export interface MergeRequest {
+interface MergeRequest {
   /** PDFs and images, in order. Only an image is turned. */
   inputs: readonly ImageInput[];
   /** Each is tried on each locked input. */
@@ -28,7 +28,7 @@ export interface MergeRequest {
   paper: PaperChoice;
 }
 
-export interface MergeReport {
+interface MergeReport {
   pageCount: number;
   /** The PDFs among the inputs. */
   pdfs: (InputFacts & { name: string })[];

@@ -1,10 +1,8 @@
 import { type PDFDict, type PDFName, PDFRawStream } from '@cantoo/pdf-lib';
-import { decodeStream } from '../pdf/decode-stream';
-import { binaryText, nameSpelt } from '../pdf/file/syntax-reader';
+import { ContentLexer } from '../pdf/content-lexer';
+import { plainData } from '../pdf/decode-stream';
 import type { LoadedPage } from '../pdf/load-pdf';
 import { asDict, dictAt, dictsAt, itemsAt, nameAt } from '../pdf/objects';
-
-const NAME = /\/[^\s/<>[\]()%]+/g;
 
 /**
  * Many writers list every page's images in one set of resources. Without this, the pictures of a deleted
@@ -42,20 +40,15 @@ function borrowersOf(page: PDFDict): unknown[] {
 
 /** Undefined if a stream cannot be read, since anything might then be in use. */
 function namesUsed(drawings: PDFDict, streams: Set<unknown>): Set<PDFName> | undefined {
-  const spellings = new Set<string>();
   const used = new Set<PDFName>();
   for (const stream of streams) {
     if (!(stream instanceof PDFRawStream) || nameAt(stream.dict, 'Subtype') === 'Image') continue;
-    let content: string;
-    try {
-      content = binaryText(decodeStream(stream));
-    } catch {
-      return undefined;
-    }
-    for (const [spelling] of content.matchAll(NAME)) {
-      if (spellings.has(spelling)) continue;
-      spellings.add(spelling);
-      const name = nameSpelt(spelling.slice(1));
+    const content = plainData(stream);
+    if (!content) return undefined;
+    const lexer = new ContentLexer(content);
+    for (let token = lexer.next(); token !== 'end'; token = lexer.next()) {
+      if (token !== 'name') continue;
+      const name = lexer.name();
       used.add(name);
       streams.add(drawings.lookup(name));
     }

@@ -1,4 +1,5 @@
 import { type PDFContext, type PDFRef, PDFString } from '@cantoo/pdf-lib';
+import { writeTables } from '../sfnt';
 
 /** In thousandths of the font size. Every character is the same box. */
 export const GLYPH_WIDTH = 500;
@@ -105,17 +106,5 @@ function trueTypeProgram(): Uint8Array {
     maxp: [...version, 2, 4, 1, 0, 0, 1, ...zeros(8)],
   });
 
-  const directory = [...version, tables.length, 64, 2, 32];
-  const bodies: number[] = [];
-  for (const [tag, words] of tables) {
-    const checksum = words.reduce(
-      (sum, word, at) => (sum + (word & 0xffff) * (at % 2 ? 1 : 0x10000)) >>> 0,
-      0,
-    );
-    const name = [0, 2].map((at) => (tag.charCodeAt(at) << 8) | tag.charCodeAt(at + 1));
-    const offset = 12 + 16 * tables.length + 2 * bodies.length;
-    directory.push(...name, ...long(checksum), ...long(offset), ...long(2 * words.length));
-    bodies.push(...words, ...zeros(words.length % 2));
-  }
-  return bigEndian([...directory, ...bodies]);
+  return writeTables(new Map(tables.map(([tag, words]) => [tag, bigEndian(words)])));
 }

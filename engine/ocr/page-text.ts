@@ -1,7 +1,8 @@
 import type { Task } from '../host';
 import { centreX, centreY, heightOf, widthOf } from '../maths/geometry';
-import { invert, type Matrix, mapX, mapY, multiply, scaleOf } from '../maths/matrix';
+import { cosAndSin, invert, type Matrix, mapX, mapY, multiply, scaleOf } from '../maths/matrix';
 import type { PdfDocument } from '../pdfium/open-document';
+import { withTextPage } from '../pdfium/text-page';
 import type { Turn } from '../raster';
 import { frameOf } from '../read/page-objects';
 import type { OcrLanguage, OcrLine, OcrWord } from './ocr-page';
@@ -61,15 +62,7 @@ export async function readPageText(
 }
 
 function withText<T>(document: PdfDocument, index: number, use: (page: number, text: number) => T): T {
-  const { calls } = document.pdfium;
-  return document.withPage(index, (page) => {
-    const text = calls.FPDFText_LoadPage(page);
-    try {
-      return use(page, text);
-    } finally {
-      calls.FPDFText_ClosePage(text);
-    }
-  });
+  return document.withPage(index, (page) => withTextPage(document.pdfium, page, (text) => use(page, text)));
 }
 
 const isLegible = ({ words }: OcrLine): boolean =>
@@ -82,7 +75,7 @@ const tenths = (value: number): number => Math.round(value * 10) / 10;
 
 function placeLine({ angle, textHeight, words }: OcrLine, toPage: Matrix): TextLine {
   const scale = scaleOf(toPage);
-  const [cos, sin] = [Math.cos((angle * Math.PI) / 180), Math.sin((angle * Math.PI) / 180)];
+  const [cos, sin] = cosAndSin(angle);
   const isLevel = Math.abs(cos) > Math.abs(sin);
   return {
     size: Math.max(1, tenths((textHeight * scale) / TEXT_HEIGHT_PER_SIZE)),

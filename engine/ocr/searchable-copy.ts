@@ -1,9 +1,5 @@
 import { type OutputFile, subtask, type Task } from '../host';
-import { dropSignatures } from '../merge/catalog/fields';
-import { checkOutput, sampleText } from '../merge/check-output';
-import type { PdfInput } from '../merge/edit-copy';
-import { loadPdf } from '../pdf/load-pdf';
-import { writePdf } from '../pdf/write-pdf';
+import { editCopy, type PdfInput } from '../merge/edit-copy';
 import { openDocument } from '../pdfium/open-document';
 import type { OcrLanguage } from './ocr-page';
 import { type PageText, readPageText } from './page-text';
@@ -42,29 +38,18 @@ export async function makeSearchable(
     input,
     texts.sort((a, b) => a.index - b.index),
     output,
-    task,
+    subtask(task, READING_SHARE, 1),
   );
   return texts.flatMap(({ lines }) => lines).reduce((sum, line) => sum + line.words.length, 0);
 }
 
 /** The copy is locked as the source is. */
 export async function writeSearchableCopy(
-  { source, password = '' }: PdfInput,
+  input: PdfInput,
   texts: PageText[],
   output: OutputFile,
   task: Task,
 ): Promise<void> {
-  const pdf = await loadPdf(source, { passwords: [password] });
-  dropSignatures(pdf);
-  addTextLayers(pdf, texts);
-  const samples = await sampleText(source, pdf, task.host);
-  for (const { index, lines } of texts) if (lines.length > 0) samples.delete(index);
-  const written = await writePdf(pdf, output, { objectStreams: true, lock: pdf.lock, signal: task.signal });
-  await checkOutput(
-    output,
-    written,
-    { pageCount: pdf.pages.length, samples, password: pdf.lock?.password },
-    task.host,
-  );
-  task.progress(1);
+  const rewritten = texts.filter(({ lines }) => lines.length > 0).map(({ index }) => index);
+  await editCopy(input, { rewritten, apply: (pdf) => addTextLayers(pdf, texts) }, output, task);
 }

@@ -1,9 +1,10 @@
 /// <reference path="./tesseract-core.d.ts" />
+
 import { gunzipSync } from 'fflate';
 import createCore from 'tesseract.js-core/tesseract-core-simd-lstm.js';
+import { concatBytes } from '../bytes';
 import type { Host, Raster } from '../host';
 import type { Box } from '../maths/geometry';
-import { concatBytes } from '../memory-file';
 import type { OcrLanguage, OcrLine } from './ocr-page';
 
 const LSTM_ONLY = 1;

@@ -1,6 +1,6 @@
-import { PDFArray, type PDFDict, PDFName, type PDFRef } from '@cantoo/pdf-lib';
 import type { LoadedPdf } from '../pdf/load-pdf';
-import { dictAt, holderOf, numberAt, rawAt, rounded, setEntries, valueAt } from '../pdf/objects';
+import { holderOf, numberAt, rounded, setEntries } from '../pdf/objects';
+import { addResource, surroundContent } from '../pdf/page-parts';
 import { addTurns } from '../raster';
 import { GLYPH_WIDTH, hexOf, registerInvisibleFont } from './invisible-font';
 import type { PageText, TextLine } from './page-text';
@@ -27,23 +27,11 @@ export function addTextLayers({ context, pages }: LoadedPdf, texts: PageText[]):
     if (!page) throw new RangeError(`This PDF has no page ${index + 1}`);
     if (turn) setEntries(page, { Rotate: addTurns(numberAt(holderOf(page, 'Rotate'), 'Rotate') ?? 0, turn) });
     if (!drawings[at]) continue;
-    const layer = `q BT ${INVISIBLE} Tr ${addFont(page, font)} 1 Tf\n${drawings[at]}\nET Q\n`;
-    const own = valueAt(page, 'Contents');
-    const streams = own instanceof PDFArray ? own.asArray() : own ? [rawAt(page, 'Contents')] : [];
-    // First, because the page's own drawing may leave the graphics state changed.
-    setEntries(page, { Contents: [context.register(context.flateStream(layer)), ...streams] });
-  }
-}
+    const layer = `q BT ${INVISIBLE} Tr ${addResource(page, 'Font', 'Ocr', font)} 1 Tf\n${drawings[at]}\nET Q\n`;
 
-/** Pages may share their resources, so this one gets its own copy. */
-function addFont(page: PDFDict, font: PDFRef): PDFName {
-  const resources = dictAt(holderOf(page, 'Resources'), 'Resources')?.clone() ?? page.context.obj({});
-  const fonts = dictAt(resources, 'Font')?.clone() ?? page.context.obj({});
-  const name = fonts.uniqueKey('Ocr');
-  fonts.set(name, font);
-  resources.set(PDFName.of('Font'), fonts);
-  setEntries(page, { Resources: resources });
-  return name;
+    // First, because the page's own drawing may leave the graphics state changed.
+    surroundContent(page, layer);
+  }
 }
 
 /**

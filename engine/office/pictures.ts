@@ -1,5 +1,5 @@
 import type { Figure } from '../layout/figures/figure';
-import type { Box } from '../maths/geometry';
+import { boxOf } from '../maths/geometry';
 import { type PageContent, RECOGNISED_Z, type Word } from '../read/page-content';
 import type { PageService } from '../read/page-service';
 import type { PictureRequest } from '../read/pictures/paint-pictures';
@@ -58,8 +58,9 @@ export class PictureStore {
   }
 }
 
-function requestFor({ shapes, images, words, left, top, right, bottom }: Figure): PictureRequest {
-  const box: Box = { left, top, right, bottom };
+function requestFor(figure: Figure): PictureRequest {
+  const { shapes, images, words } = figure;
+  const box = boxOf(figure);
   const only = images.length + shapes.length + words.length === 1 ? images[0] : undefined;
   if (only) return only.cutFrom ? { box: only.cutFrom, parts: 'all' } : { image: only };
   const isRecognised =

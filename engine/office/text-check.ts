@@ -1,9 +1,9 @@
 import { Unzip, UnzipInflate } from 'fflate';
+import type { Span } from '../bytes';
 import type { ByteSource } from '../host';
 import { isCode, isPageLabel } from '../layout/page/page-numbers';
 import { placeOf } from '../layout/page/repeats';
 import type { PageContent, Word } from '../read/page-content';
-import type { Span } from './ooxml/office-package';
 
 /** A run of letters, or one letter of a script that is written without spaces. */
 const TOKEN =

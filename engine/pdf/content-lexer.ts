@@ -1,4 +1,9 @@
-export type Token =
+import type { PDFName } from '@cantoo/pdf-lib';
+import { hasTextAt } from '../bytes';
+import { isRegular, isSpace } from './byte-kinds';
+import { nameSpelt } from './file/syntax-reader';
+
+type Token =
   | 'number'
   | 'name'
   | 'string'
@@ -9,11 +14,6 @@ export type Token =
   | 'inline-image'
   | 'end';
 
-const [REGULAR, SPACE, DELIMITER] = [0, 1, 2];
-const CLASSES = new Uint8Array(256);
-for (const byte of [0, 9, 10, 12, 13, 32]) CLASSES[byte] = SPACE;
-for (const character of '()<>[]{}/%') CLASSES[character.charCodeAt(0)] = DELIMITER;
-
 const [LINE_FEED, RETURN, PERCENT, OPEN, CLOSE, PLUS, MINUS, POINT, SLASH, ZERO, LESS, GREATER, BACKSLASH] =
   Array.from('\n\r%()+-./0<>\\', (character) => character.charCodeAt(0));
 const RESTORE = 'Q'.charCodeAt(0);
@@ -21,8 +21,6 @@ const ESCAPES: Record<string, string> = { n: '\n', r: '\r', t: '\t', b: '\b', f:
 
 /** Binary data that happens to hold `EI` is told from the real end by what follows. */
 const BYTES_AFTER_INLINE_IMAGE = 10;
-
-export const isRegular = (byte: number): boolean => CLASSES[byte] === REGULAR;
 
 /** Splits a content stream into tokens without allocating, since drawings run to millions of them. */
 export class ContentLexer {
@@ -47,7 +45,7 @@ export class ContentLexer {
       this.end = at;
       if (first === SLASH) return 'name';
       if (this.readNumber()) return 'number';
-      return this.spells('BI', this.start) && at === this.start + 2 ? this.inlineImage() : 'operator';
+      return hasTextAt(bytes, this.start, 'BI') && at === this.start + 2 ? this.inlineImage() : 'operator';
     }
     const doubled = (first === LESS || first === GREATER) && bytes[at] === first;
     if (first === LESS && !doubled) {
@@ -62,6 +60,11 @@ export class ContentLexer {
     let text = '';
     for (let at = this.start; at < this.end; at++) text += String.fromCharCode(this.bytes[at]!);
     return text;
+  }
+
+  /** The last `name` token. */
+  name(): PDFName {
+    return nameSpelt(this.text().slice(1));
   }
 
   /** The bytes of the last `string` token, one to a character. */
@@ -85,7 +88,7 @@ export class ContentLexer {
       const byte = bytes[at]!;
       if (inComment) inComment = byte !== LINE_FEED && byte !== RETURN;
       else if (byte === PERCENT) inComment = true;
-      else if (CLASSES[byte] !== SPACE) return at;
+      else if (!isSpace(byte)) return at;
     }
     return bytes.length;
   }
@@ -121,18 +124,13 @@ export class ContentLexer {
     return 'string';
   }
 
-  private spells(pair: string, at: number): boolean {
-    return this.bytes[at] === pair.charCodeAt(0) && this.bytes[at + 1] === pair.charCodeAt(1);
-  }
-
   private inlineImage(): Token {
     const { bytes } = this;
-    const isText = (byte: number): boolean =>
-      byte < 0x7f && (byte >= 0x20 || (byte > 0 && CLASSES[byte] === SPACE));
+    const isText = (byte: number): boolean => byte < 0x7f && (byte >= 0x20 || (byte > 0 && isSpace(byte)));
     const endsHere = (at: number): boolean =>
-      this.spells('EI', at) &&
-      (CLASSES[bytes[at - 1]!] === SPACE || bytes[at - 1] === GREATER || bytes[at + 3] === RESTORE) &&
-      CLASSES[bytes[at + 2] ?? 0] === SPACE &&
+      hasTextAt(bytes, at, 'EI') &&
+      (isSpace(bytes[at - 1]) || bytes[at - 1] === GREATER || bytes[at + 3] === RESTORE) &&
+      isSpace(bytes[at + 2] ?? 0) &&
       bytes.subarray(at, at + BYTES_AFTER_INLINE_IMAGE).every(isText);
     let at = this.end;
     while (at < bytes.length && !endsHere(at)) at++;

@@ -1,9 +1,12 @@
 import { decodePDFRawStream, type PDFRawStream } from '@cantoo/pdf-lib';
 import { undoPngPredictor } from './codecs/predictor';
-import { dictsAt, numberAt } from './objects';
+import { asName, dictsAt, itemsAt, numberAt } from './objects';
 
 /** Stops a few kilobytes that inflate without end from taking all memory. */
 const MAX_DECODED_BYTES = 512 * 2 ** 20;
+/** The same, for a stream that can as well be copied unread. */
+const MAX_PLAIN_BYTES = 128 * 2 ** 20;
+const LOSSLESS_FILTERS = ['FlateDecode', 'LZWDecode', 'ASCII85Decode', 'ASCIIHexDecode', 'RunLengthDecode'];
 const FIRST_PNG_PREDICTOR = 10;
 const USUAL_EXPANSION = 4;
 
@@ -31,4 +34,18 @@ export function decodeStream(stream: PDFRawStream, maxBytes = MAX_DECODED_BYTES)
     colours: numberAt(parameters, 'Colors') ?? 1,
     bits: numberAt(parameters, 'BitsPerComponent') ?? 8,
   });
+}
+
+export const filtersOf = (stream: PDFRawStream): string[] =>
+  itemsAt(stream.dict, 'Filter').map((filter) => asName(filter) ?? '');
+
+/** Undefined for a stream that is damaged, too large or in an image codec. Such a stream is to be left as it is. */
+export function plainData(stream: PDFRawStream): Uint8Array | undefined {
+  if (!filtersOf(stream).every((filter) => LOSSLESS_FILTERS.includes(filter))) return undefined;
+  try {
+    return decodeStream(stream, MAX_PLAIN_BYTES);
+  } catch {
+    // The library's decoders throw plain errors, which cannot be told apart.
+    return undefined;
+  }
 }

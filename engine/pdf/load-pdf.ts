@@ -1,10 +1,11 @@
 import { PDFArray, PDFContext, PDFDict, PDFNull, type PDFObject, PDFRef } from '@cantoo/pdf-lib';
+import { binaryText } from '../bytes';
 import { EngineError } from '../errors';
 import type { ByteSource } from '../host';
 import { isKnownLock, type Lock, openLock } from './file/lock';
 import { findStartXref, type ObjectIndex, readIndex, rebuildIndex } from './file/object-index';
 import { ObjectStore } from './file/object-store';
-import { binaryText, type ObjectHome } from './file/syntax-reader';
+import type { ObjectHome } from './file/syntax-reader';
 import { arrayAt, asDict, asString, dictAt, itemsAt, nameAt, rawAt, setEntries } from './objects';
 import { assertReadableSize, HEADER_WINDOW_BYTES, openingError } from './opening-errors';
 
@@ -28,7 +29,7 @@ export interface LoadedPdf {
   readonly lock?: Lock;
 }
 
-export interface LoadOptions {
+interface LoadOptions {
   /** Each is tried in turn, after the empty password. */
   passwords?: readonly string[];
   /** To load several files side by side. Objects are numbered afresh, so none clash. */

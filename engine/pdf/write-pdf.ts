@@ -8,6 +8,7 @@ import {
   PDFStream,
   typedArrayFor,
 } from '@cantoo/pdf-lib';
+import type { Span } from '../bytes';
 import type { ByteSink } from '../host';
 import { deflate } from './codecs/deflate';
 import { applyPngPredictor } from './codecs/predictor';
@@ -29,7 +30,7 @@ export interface WriteOptions {
 export interface WrittenFile {
   size: number;
   /** Where the data of each large image lies. */
-  imageSpans: (readonly [start: number, end: number])[];
+  imageSpans: Span[];
 }
 
 const LARGE_IMAGE_BYTES = 64 * 1024;

@@ -1,3 +1,4 @@
+import { binaryText } from '../bytes';
 import { EngineError } from '../errors';
 import type { ByteSource, Host } from '../host';
 import { assertReadableSize, HEADER_WINDOW_BYTES, openingError } from '../pdf/opening-errors';
@@ -18,11 +19,11 @@ export interface PdfDocument {
   /** Loads a page for the length of `use`. No handle taken from the page outlives it. */
   withPage<T>(index: number, use: (page: number) => T): T;
   /** For work that has to wait while it holds a page. */
-  loadPage(index: number): LoadedPage;
+  loadPage(index: number): OpenPage;
   close(): void;
 }
 
-export interface LoadedPage {
+export interface OpenPage {
   readonly handle: number;
   close(): void;
 }
@@ -70,7 +71,7 @@ export async function openDocument(source: ByteSource, host: Host, password = ''
     calls.FPDF_ClosePage(lingeringPage);
     lingeringPage = page;
   };
-  const loadPage = (index: number): LoadedPage => {
+  const loadPage = (index: number): OpenPage => {
     if (pagesInUse === 0 && bytesRead > REOPEN_AFTER_BYTES) {
       linger(0);
       calls.FPDF_CloseDocument(handle);
@@ -111,8 +112,8 @@ export async function openDocument(source: ByteSource, host: Host, password = ''
   };
 }
 
-export async function startsLikePdf(source: ByteSource): Promise<boolean> {
-  return String.fromCharCode(...(await source.read(0, HEADER_WINDOW_BYTES))).includes('%PDF-');
+async function startsLikePdf(source: ByteSource): Promise<boolean> {
+  return binaryText(await source.read(0, HEADER_WINDOW_BYTES)).includes('%PDF-');
 }
 
 async function explainFailure(

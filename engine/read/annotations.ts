@@ -1,5 +1,6 @@
 import { floatOut, type Pdfium, withCString } from '../pdfium/instance';
-import type { LoadedPage, PdfDocument } from '../pdfium/open-document';
+import type { OpenPage, PdfDocument } from '../pdfium/open-document';
+import { OBJECT_TYPE } from './page-objects';
 import { boxAround } from './shapes/outline';
 
 const SUBTYPE = { note: 1, link: 2, popup: 16, attachment: 17, widget: 20 };
@@ -7,7 +8,7 @@ const SUBTYPE = { note: 1, link: 2, popup: 16, attachment: 17, widget: 20 };
 const ICONS = [SUBTYPE.note, SUBTYPE.popup, SUBTYPE.attachment];
 const FLAG_NO_VIEW = 1 << 5;
 const FLATTENED = 1;
-const TEXT_OBJECT = 1;
+
 const STRING_VALUE = 3;
 
 /**
@@ -18,7 +19,7 @@ export function loadFlatPage(
   document: PdfDocument,
   index: number,
   beforeFlattening?: (page: number) => void,
-): LoadedPage {
+): OpenPage {
   const { pdfium } = document;
   const { calls, out } = pdfium;
   const page = document.loadPage(index);
@@ -75,7 +76,8 @@ function hidesItsValue(pdfium: Pdfium, widget: number): boolean {
   );
   if (!hasText) return false;
   for (let index = calls.FPDFAnnot_GetObjectCount(widget) - 1; index >= 0; index--) {
-    if (calls.FPDFPageObj_GetType(calls.FPDFAnnot_GetObject(widget, index)) === TEXT_OBJECT) return false;
+    if (calls.FPDFPageObj_GetType(calls.FPDFAnnot_GetObject(widget, index)) === OBJECT_TYPE.text)
+      return false;
   }
   return true;
 }

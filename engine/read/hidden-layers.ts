@@ -1,3 +1,4 @@
+import { addToGroup } from '../groups';
 import { intersectionOf, isEmpty, unionOf } from '../maths/geometry';
 import { intOut, readString, withCString } from '../pdfium/instance';
 import { averagePaint, drawObjects, withObjectsHidden } from './draw-objects';
@@ -14,8 +15,7 @@ export function withoutHiddenLayers(frame: PageFrame, objects: PageObject[]): Pa
   for (const object of objects) {
     const mark = findMark(pdfium, object, 'OC', names);
     if (mark === 0) continue;
-    const layer = layerName(frame, mark) || mark;
-    if (!layers.get(layer)?.push(object)) layers.set(layer, [object]);
+    addToGroup(layers, layerName(frame, mark) || mark, object);
   }
   if (layers.size === 0) return objects;
 

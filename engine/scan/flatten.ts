@@ -1,5 +1,5 @@
+import { concatBytes } from '../bytes';
 import type { Raster } from '../host';
-import { concatBytes } from '../memory-file';
 import { blankRaster } from '../raster';
 import { clamp } from './plane';
 import { distance, type Perspective, perspectiveOnto, type Quad } from './quad';

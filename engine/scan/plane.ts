@@ -1,4 +1,5 @@
 import type { Raster } from '../host';
+import { quantile } from '../maths/statistics';
 
 /** One channel of a picture. */
 export interface Plane {
@@ -85,13 +86,6 @@ export const clamp = (value: number, low: number, high: number): number =>
 /** Rises from 0 at `low` to 1 at `high`. */
 export const ramp = (value: number, low: number, high: number): number =>
   clamp((value - low) / (high - low), 0, 1);
-
-export function quantile(values: ArrayLike<number>, share: number): number {
-  return Float32Array.from(values).sort()[Math.floor(share * (values.length - 1))] ?? 0;
-}
-
-export const mean = (values: number[]): number =>
-  values.reduce((sum, value) => sum + value, 0) / (values.length || 1);
 
 /** Each row is valid until the next is read. */
 export type RowReader = (y: number) => Float32Array;

@@ -1,7 +1,7 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import type { Call } from '#contract/channel';
 import { CHUNK_BYTES, type fileAccessMethods, type LentFile } from '#contract/file-access';
-import { concatBytes } from '#engine/memory-file';
+import { concatBytes } from '#engine/bytes';
 
 export type CallApp = Call<typeof fileAccessMethods>;
 

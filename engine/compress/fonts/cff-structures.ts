@@ -1,8 +1,7 @@
-import { concatBytes } from '../../memory-file';
-import { viewOf } from './sfnt';
+import { concatBytes, viewOf } from '../../bytes';
 
 /** An operator's operands, already encoded. Operators after the escape byte are counted from 100. */
-export type CffDictionary = Map<number, number[]>;
+type CffDictionary = Map<number, number[]>;
 
 export const [CHARSET, ENCODING, CHAR_STRINGS, PRIVATE] = [15, 16, 17, 18] as const;
 const [ESCAPE, SHORT, LONG, FRACTION] = [12, 28, 29, 30] as const;

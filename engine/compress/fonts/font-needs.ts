@@ -1,7 +1,7 @@
 import type { PDFDict } from '@cantoo/pdf-lib';
+import { plainData } from '../../pdf/decode-stream';
 import { dictAt, dictsAt, nameAt, streamAt, valueAt } from '../../pdf/objects';
-import { plainData } from '../streams';
-import { mappedGlyphs, type Tables } from './sfnt';
+import { mappedGlyphs, type Tables } from '../../sfnt';
 import type { TrueTypeNeeds } from './subset-truetype';
 
 /** One font dictionary and the strings that it shows. Undefined strings may be any. */

@@ -1,5 +1,5 @@
 import { typedArrayFor } from '@cantoo/pdf-lib';
-import { binaryText } from '../../pdf/file/syntax-reader';
+import { binaryText } from '../../bytes';
 
 export interface Type1Font {
   name: string;

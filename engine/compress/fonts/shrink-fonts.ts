@@ -1,13 +1,15 @@
 import type { PDFDict, PDFRawStream } from '@cantoo/pdf-lib';
+import { addToGroup } from '../../groups';
 import type { Task } from '../../host';
 import { pace } from '../../pace';
+import { plainData } from '../../pdf/decode-stream';
 import type { LoadedPdf } from '../../pdf/load-pdf';
 import { asDict, dictAt, type Entries, nameAt, streamAt, valueAt } from '../../pdf/objects';
+import { drawingTables, readTables, writeTables } from '../../sfnt';
 import { type Edit, replaceEntries } from '../edit';
-import { plainData, withPlainData } from '../streams';
+import { withPlainData } from '../streams';
 import type { Survey } from '../survey';
 import { type FontUser, glyphFontOf, shownIdentifiers, trueTypeNeeds } from './font-needs';
-import { drawingTables, readTables, writeTables } from './sfnt';
 import { subsetCff } from './subset-cff';
 import { subsetTrueType } from './subset-truetype';
 import { type1ToCff } from './type1-to-cff';
@@ -93,7 +95,7 @@ export async function shrinkFonts(pdf: LoadedPdf, survey: Survey, task: Task): P
     const usersByFile = new Map<PDFRawStream, FontUser[]>();
     for (const user of allUsers) {
       const file = streamAt(descriptorOf(user.font), key);
-      if (file) (usersByFile.get(file) ?? usersByFile.set(file, []).get(file)!).push(user);
+      if (file) addToGroup(usersByFile, file, user);
     }
     for (const [file, users] of usersByFile) {
       await pace(task);

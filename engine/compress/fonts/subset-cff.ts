@@ -1,3 +1,4 @@
+import { viewOf } from '../../bytes';
 import {
   CHAR_STRINGS,
   CHARSET,
@@ -8,7 +9,6 @@ import {
   twoByteInteger,
   writeIndex,
 } from './cff-structures';
-import { viewOf } from './sfnt';
 
 const [LOCAL_SUBROUTINES, CID_SYSTEM, FONT_ARRAY, FONT_SELECTOR] = [19, 130, 136, 137];
 const [CALL_LOCAL, RETURN, ESCAPE, END, SHORT_INTEGER, CALL_GLOBAL] = [10, 11, 12, 14, 28, 29];

@@ -1,6 +1,5 @@
-import { concatBytes } from '../../memory-file';
-import { binaryText } from '../../pdf/file/syntax-reader';
-import { drawingTables, type Tables, viewOf, writeTables } from './sfnt';
+import { binaryText, concatBytes, viewOf } from '../../bytes';
+import { drawingTables, type Tables, writeTables } from '../../sfnt';
 
 export interface TrueTypeNeeds {
   /** Undefined keeps every glyph. */

@@ -1,5 +1,5 @@
 import { typedArrayFor } from '@cantoo/pdf-lib';
-import { concatBytes } from '../../memory-file';
+import { concatBytes } from '../../bytes';
 import {
   CHAR_STRINGS,
   CHARSET,

@@ -3,12 +3,12 @@ import { EngineError } from '../../errors';
 import type { Host, ImageCodec, Raster } from '../../host';
 import { jpegImage } from '../../images/jpeg';
 import { memoryOutput } from '../../memory-file';
+import { filtersOf } from '../../pdf/decode-stream';
 import { dictsAt, type Entries, rawAt, valueAt } from '../../pdf/objects';
 import { PdfWriter } from '../../pdf/write-pdf';
 import type { Pdfium } from '../../pdfium/instance';
 import { openDocument } from '../../pdfium/open-document';
 import { blankRaster, toGrey, withoutAlpha } from '../../raster';
-import { filtersOf } from '../streams';
 import type { StoredImage } from './stored-image';
 
 /** Bytes for each pixel, by PDFium's bitmap format. One with alpha is not handled. */

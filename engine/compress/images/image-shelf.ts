@@ -1,9 +1,8 @@
 import type { PDFContext, PDFRawStream } from '@cantoo/pdf-lib';
+import type { Span } from '../../bytes';
 import type { ByteSource } from '../../host';
 import { streamsOf } from '../streams';
 import type { ImageJob } from './image-job';
-
-type Span = readonly [start: number, end: number];
 
 /** Below this a file is no burden, and the workbench would have to fetch it from the app again. */
 const WORTH_SHELVING_BYTES = 64 * 2 ** 20;

@@ -2,8 +2,9 @@ import { PDFHexString, type PDFRawStream } from '@cantoo/pdf-lib';
 import { pngEncoding, toIndexed } from '../../images/raster-image';
 import { deflate } from '../../pdf/codecs/deflate';
 import { applyPngPredictor, type RowLayout, rowBytesOf } from '../../pdf/codecs/predictor';
+import { plainData } from '../../pdf/decode-stream';
 import { type Entries, rawAt } from '../../pdf/objects';
-import { plainData, withData } from '../streams';
+import { withData } from '../streams';
 import type { StoredImage } from './stored-image';
 
 const PREDICTOR_ENTRY_BYTES = 60;

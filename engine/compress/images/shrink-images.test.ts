@@ -5,8 +5,7 @@ import { expect, test } from 'vitest';
 import { compressed } from '#testing/compress';
 import { bilevelImagesOf, imagePdf, type StoredImage } from '#testing/image-pdf';
 import { photoPixels, storedPhotos } from '#testing/photos';
-import { toBilevel } from '../../pdf/codecs/bilevel';
-import { encodeCcittG4 } from '../../pdf/codecs/ccitt-encoder';
+
 import { cropRaster, toGrey } from '../../raster';
 import { LEVELS } from '../levels';
 
@@ -109,18 +108,28 @@ test('a colour key keeps its exact pixels', async () => {
   expect((await compressed(await imagePdf([image], PAGE))).shift().largest).toBe(0);
 });
 
-function faxOf(raster: typeof grey) {
-  const { width: Width, height: Height } = raster;
+/** A TIFF of one strip holds its Group 4 data between its header and its directory. */
+async function faxOf({ width: Width, height: Height, data }: typeof grey) {
+  const tiff = await sharp(data, { raw: { width: Width, height: Height, channels: 1 } })
+    .toColourspace('b-w')
+    .tiff({
+      compression: 'ccittfax4',
+      bitdepth: 1,
+      miniswhite: true,
+      predictor: 'none',
+      tileHeight: 16 * Height,
+    })
+    .toBuffer();
   const encoding = { Filter: 'CCITTFaxDecode', DecodeParms: { K: -1, Columns: Width }, BitsPerComponent: 1 };
   return {
-    bytes: encodeCcittG4(toBilevel(raster)),
+    bytes: new Uint8Array(tiff.subarray(8, tiff.readUInt32LE(4))),
     entries: { Width, Height, ColorSpace: 'DeviceGray', ...encoding },
   };
 }
 
 test('a black-and-white scan keeps every pixel, even at Strong', async () => {
   const original = await imagePdf(
-    [faxOf(cropRaster(grey, { left: 0, top: 0, right: 896, bottom: HEIGHT }))],
+    [await faxOf(cropRaster(grey, { left: 0, top: 0, right: 896, bottom: HEIGHT }))],
     PAGE,
   );
   const { outcome, bytes } = await compressed(original, { level: 'strong' });
@@ -132,7 +141,7 @@ test('a 600 DPI scan stays one bit deep at 300 DPI, and keeps its hairlines', as
   const [width, height] = [2400, 1800];
   const data = new Uint8Array(width * height).map((_, at) => ((at % width) % 41 === 20 ? 0 : 255));
   const { after, bytes } = await compressed(
-    await imagePdf([faxOf({ width, height, channels: 1, data })], PAGE),
+    await imagePdf([await faxOf({ width, height, channels: 1, data })], PAGE),
   );
   expect(after.images()).toMatchObject([{ dpi: 300, bits: 1 }]);
   const firstRow = [...bilevelImagesOf(bytes)[0]!.subarray(0, 150)].map((byte) =>

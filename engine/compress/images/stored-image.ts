@@ -1,6 +1,6 @@
 import { PDFArray, PDFBool, type PDFObject, PDFRawStream } from '@cantoo/pdf-lib';
+import { filtersOf } from '../../pdf/decode-stream';
 import { asName, type Entries, numberAt, rawAt, valueAt } from '../../pdf/objects';
-import { filtersOf } from '../streams';
 
 /** An image as the PDF holds it. */
 export interface StoredImage {

@@ -12,7 +12,7 @@ const SAFE_ROOM = 1.4;
 /** The share of its paragraph spacing that a page may lose to get that room. */
 const MAX_SQUEEZE = 0.2;
 
-export interface PageContext {
+interface PageContext {
   setup: PageSetup;
   heads: Section['heads'];
   mirrors: boolean;

@@ -15,7 +15,7 @@ const MAX_BLANK = 2.6;
 /** In ems: a column with less room than this at its foot is full. */
 export const FULL = 8;
 
-export interface Boundary {
+interface Boundary {
   kind: 'page' | 'column';
   /** What is left at the foot of the first column; Infinity where columns are balanced and not filled. */
   room: number;

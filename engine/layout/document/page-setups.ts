@@ -30,7 +30,7 @@ const isVertical = ({ page, floats }: PageLayout): boolean =>
   floats.every(({ content }) => content.kind === 'shape') &&
   page.items.some((item) => item.kind === 'text' && item.line.words[0]!.upright);
 
-export interface SetupContext {
+interface SetupContext {
   frame: Frame;
   em: number;
   /** Whether each page must start a section, whatever its margins. */

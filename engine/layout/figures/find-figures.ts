@@ -27,7 +27,7 @@ const MIN_BARS = 4;
 /** How far, in font sizes, an axis label may stand from its chart. */
 const LABEL_REACH = 1.2;
 
-export interface FoundFigures {
+interface FoundFigures {
   /** Pictures and drawings that stand by themselves. Their `words` are their labels. */
   figures: Figure[];
   /** Pictures and drawings that text lies over. They have no `words`. */

@@ -1,5 +1,5 @@
 import type { TextStyle } from '../../read/page-content';
-import { HANGUL } from '../../writing-systems';
+import type { EastAsianLanguage } from '../../writing-systems';
 import type { MeasuredFamily } from './metrics';
 
 const keyOf = (name: string): string => name.toLowerCase().replace(/[\s_-]/g, '');
@@ -52,13 +52,6 @@ export function substitutesFor(style: TextStyle): MeasuredFamily[] {
   const serif: MeasuredFamily[] = ['Times New Roman', 'Cambria'];
   if (serifs === undefined) return [...sans, ...serif];
   return serifs ? serif : sans;
-}
-
-export type EastAsianLanguage = 'ko-KR' | 'ja-JP' | 'zh-CN';
-
-export function eastAsianLanguageOf(text: string): EastAsianLanguage {
-  if (HANGUL.test(text)) return 'ko-KR';
-  return /[\u3041-\u30fa]/.test(text) ? 'ja-JP' : 'zh-CN';
 }
 
 const EAST_ASIAN_FAMILIES = {

@@ -1,5 +1,5 @@
 import { clustersOf } from '../../maths/clusters';
-import { type Box, heightOf, overlapY, unionOf } from '../../maths/geometry';
+import { type Box, boxOf, heightOf, overlapY, unionOf } from '../../maths/geometry';
 import type { Block, Cell, Float, TableBlock, TextBlock } from '../blocks';
 import type { Figure } from '../figures/figure';
 import type { Frame, Line, MarkedWord } from '../model';
@@ -8,7 +8,7 @@ import { findParagraphs, paragraphOf } from '../text/paragraphs';
 import type { HyphenRule } from '../text/runs';
 import { findColumns, type Slice } from './columns';
 import { pictureFloat } from './floats';
-import { boxOf, type Item, rowsOf, wordsIn } from './items';
+import { type Item, rowsOf, wordsIn } from './items';
 import { shareLineHeights, stack, textBlockOf } from './stack';
 import { PLAIN_STYLE, pictureWord } from './stand-ins';
 import { tableBlockOf } from './table-block';

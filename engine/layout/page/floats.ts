@@ -1,11 +1,10 @@
-import { type Box, heightOf, overlapX, overlapY } from '../../maths/geometry';
+import { type Box, boxOf, heightOf, overlapX, overlapY } from '../../maths/geometry';
 import type { Shape } from '../../read/page-content';
 import type { Block, Float, PageSetup, TextBlock } from '../blocks';
 import type { Figure } from '../figures/figure';
 import type { Frame } from '../model';
 import { lineOf } from '../text/lines';
 import { paragraphOf } from '../text/paragraphs';
-import { boxOf } from './items';
 import { BASELINE, textBlockOf, topOf } from './stack';
 import { PLAIN_STYLE } from './stand-ins';
 

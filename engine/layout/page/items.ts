@@ -17,8 +17,6 @@ export type Item =
   /** A table or a captioned figure that text wraps around. */
   | (Placed & { kind: 'inset'; items: Item[] });
 
-export const boxOf = ({ left, top, right, bottom }: Box): Box => ({ left, top, right, bottom });
-
 export function linesIn(items: readonly Item[]): Line[] {
   const lines: Line[] = [];
   for (const item of items) if (item.kind === 'text') lines.push(item.line);

@@ -1,4 +1,5 @@
 import type { Box } from '../../maths/geometry';
+import { scaleBox } from '../../maths/matrix';
 import type { PageContent, TextStyle } from '../../read/page-content';
 import type { Figure } from '../figures/figure';
 
@@ -7,10 +8,7 @@ const MAX_PAGE = 1584;
 
 const scaled = <Part extends Box>(part: Part, factor: number): Part => ({
   ...part,
-  left: part.left * factor,
-  top: part.top * factor,
-  right: part.right * factor,
-  bottom: part.bottom * factor,
+  ...scaleBox(part, factor),
 });
 
 export const shrinkFactorOf = ({ width, height }: PageContent): number =>

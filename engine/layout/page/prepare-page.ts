@@ -1,4 +1,4 @@
-import { areaOf, type Box, heightOf, holdsCentreOf, overlapX, overlapY } from '../../maths/geometry';
+import { areaOf, type Box, boxOf, heightOf, holdsCentreOf, overlapX, overlapY } from '../../maths/geometry';
 import type { PageContent, Shape } from '../../read/page-content';
 import { type Figure, figureOf } from '../figures/figure';
 import { findFigures } from '../figures/find-figures';
@@ -9,7 +9,7 @@ import { groupLines, splitAtGaps } from '../text/lines';
 import { markWords } from '../text/marks';
 import { MIN_GUTTER } from './columns';
 import { findFormulas } from './formulas';
-import { boxOf, type Item, textItem } from './items';
+import { type Item, textItem } from './items';
 import { PLAIN_STYLE, pictureWord, typeDrawnMarkers } from './stand-ins';
 
 /** In ems of the text beside it: the tallest picture that is set in a line, and its greatest distance. */

@@ -1,5 +1,6 @@
 import {
   type Box,
+  boxOf,
   centreX,
   centreY,
   heightOf,
@@ -8,12 +9,12 @@ import {
   unionOf,
   widthOf,
 } from '../../maths/geometry';
+import { cosAndSin } from '../../maths/matrix';
 import { sumOf } from '../../maths/statistics';
 import type { Float } from '../blocks';
 import type { Line, MarkedWord } from '../model';
 import { groupLines, lineOf } from '../text/lines';
 import { paragraphOf } from '../text/paragraphs';
-import { boxOf } from './items';
 import { stack, textBlockOf } from './stack';
 
 /** The box as it lies once the page is turned so that text at `angle` (0, 90 or 270) is upright. */
@@ -56,11 +57,10 @@ export function slantedFloats(words: MarkedWord[]): Float[] {
 
 /** Lays words of any slant along one level line through their centre. */
 function straightened(words: MarkedWord[]): Line {
-  const radians = (words[0]!.angle * Math.PI) / 180;
-  const [cos, sin] = [Math.abs(Math.cos(radians)), Math.abs(Math.sin(radians))];
+  const [cos, sin] = cosAndSin(words[0]!.angle);
   const { size } = words[0]!.style;
   const lengthOf = (word: MarkedWord): number =>
-    Math.max(size / 4, (widthOf(word) + heightOf(word)) / (cos + sin) - 1.1 * size);
+    Math.max(size / 4, (widthOf(word) + heightOf(word)) / (Math.abs(cos) + Math.abs(sin)) - 1.1 * size);
   const space = 0.28 * size;
   const whole = unionOf(words);
   const baseline = centreY(whole) + 0.33 * size;

@@ -1,4 +1,4 @@
-import { type Box, unionOf } from '../../maths/geometry';
+import { type Box, boxOf, unionOf } from '../../maths/geometry';
 import { commonest, isNear, quantile } from '../../maths/statistics';
 import type { Cell, TableBlock, TableRow, TextBlock } from '../blocks';
 import type { Frame, MarkedWord } from '../model';
@@ -6,7 +6,6 @@ import type { Table, TableCell } from '../tables/table';
 import { groupLines } from '../text/lines';
 import { findParagraphs, paragraphOf } from '../text/paragraphs';
 import type { BlockContext } from './column-blocks';
-import { boxOf } from './items';
 import { turnUpright, uprightWord } from './slanted-text';
 import { bottomOf, holdsOnlyPictures, stack, textBlockOf, tighten, topOf } from './stack';
 

@@ -1,11 +1,20 @@
-import { type Box, centreX, heightOf, overlapX, overlapY, unionOf, widthOf } from '../../maths/geometry';
+import {
+  type Box,
+  boxOf,
+  centreX,
+  heightOf,
+  overlapX,
+  overlapY,
+  unionOf,
+  widthOf,
+} from '../../maths/geometry';
 import { isNear } from '../../maths/statistics';
 import type { TextBlock } from '../blocks';
 import type { Frame, Line, MarkedWord } from '../model';
 import { lineOf, movedLine } from '../text/lines';
 import { paragraphOf } from '../text/paragraphs';
 import type { Slice } from './columns';
-import { boxOf, type Item, linesIn, rowsOf } from './items';
+import { type Item, linesIn, rowsOf } from './items';
 import { textBlockOf } from './stack';
 
 /** In points: the most that text is kept from something that it wraps around. */
@@ -90,7 +99,7 @@ function isPassage(side: Item[], above: Item[], below: Item[]): boolean {
   );
 }
 
-export interface DropCap extends Obstacle {
+interface DropCap extends Obstacle {
   word: MarkedWord;
   block: TextBlock;
 }

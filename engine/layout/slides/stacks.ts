@@ -1,3 +1,4 @@
+import { groupBy } from '../../groups';
 import {
   areaOf,
   type Box,
@@ -32,7 +33,7 @@ export interface Stack extends Box {
   holder?: Box;
 }
 
-export interface Surroundings {
+interface Surroundings {
   shapes: Shape[];
   /** Each word's place in the order of drawing. */
   order: Map<MarkedWord, number>;
@@ -47,11 +48,10 @@ export function findStacks(words: MarkedWord[], around: Surroundings): Stack[] {
   const holders = around.shapes
     .filter(({ kind, fill }) => kind === 'rectangle' || (kind === 'path' && fill))
     .sort((a, b) => areaOf(a) - areaOf(b));
-  const byHolder = new Map<Box | undefined, Line[]>();
-  for (const line of groupLines(words).flatMap((whole) => splitBetweenBoxes(whole, around))) {
-    const holder = holders.find((shape) => holds(shape, line));
-    if (!byHolder.get(holder)?.push(line)) byHolder.set(holder, [line]);
-  }
+  const byHolder = groupBy(
+    groupLines(words).flatMap((whole) => splitBetweenBoxes(whole, around)),
+    (line) => holders.find((shape) => holds(shape, line)),
+  );
   return [...byHolder].flatMap(([holder, lines]) =>
     pileUp(
       lines.map((line) => stackOf([line], holder)),

@@ -1,4 +1,5 @@
 import { type Box, centreX, centreY, heightOf, overlapY, unionOf, widthOf } from '../../maths/geometry';
+import { cosAndSin } from '../../maths/matrix';
 import { spreadOf } from '../../maths/statistics';
 import { ASCENT, DESCENT, type PageContent } from '../../read/page-content';
 import { isRightToLeft, UNSPACED } from '../../writing-systems';
@@ -56,7 +57,7 @@ export function findTextBoxes(page: PageContent): SlideItem[] {
 /** The word as it lies once the page is turned about its origin so that the word runs level. */
 function levelled(word: MarkedWord): MarkedWord {
   if (word.angle === 0) return word;
-  const [cos, sin] = [Math.cos((word.angle * Math.PI) / 180), Math.sin((word.angle * Math.PI) / 180)];
+  const [cos, sin] = cosAndSin(word.angle);
   const height = (ASCENT + DESCENT) * word.style.size;
   const length = (widthOf(word) + heightOf(word)) / (Math.abs(cos) + Math.abs(sin)) - height;
   const left = centreX(word) * cos + centreY(word) * sin - length / 2;

@@ -1,6 +1,6 @@
 import { centreX, overlapX } from '../../maths/geometry';
 import { slotAt } from '../../maths/sorted';
-import { countOf, shareOf } from './shares';
+import { countOf, shareOf } from '../../maths/statistics';
 import { isValue, type Phrase, phraseOf, phrasesOf, type Strip, stripOf } from './survey/strips';
 
 /** The stretch that a column's text covers. */

@@ -1,10 +1,10 @@
 import { centreX, unionOf, widthOf } from '../../maths/geometry';
 import { slotAt } from '../../maths/sorted';
-import { countOf } from './shares';
+import { countOf } from '../../maths/statistics';
 import { kindOf, startsInLowerCase } from './survey/text-kinds';
 import type { Table, TableCell } from './table';
 
-export interface Continuation {
+interface Continuation {
   /** How many rows at the top only repeat the header. */
   repeatedRows: number;
   /** For each column, the column of the earlier table that it carries on. */

@@ -1,7 +1,6 @@
 import { widthOf } from '../../maths/geometry';
-import { quantile } from '../../maths/statistics';
+import { countOf, quantile, shareOf } from '../../maths/statistics';
 import { type Column, holdsValues, rangeOf } from './columns';
-import { countOf, shareOf } from './shares';
 import type { DrawingOrder } from './survey/drawing-order';
 import { isValue, type Phrase, pitchOf, type Strip } from './survey/strips';
 import { endsOpenly, isBullet, startsInLowerCase } from './survey/text-kinds';

@@ -35,7 +35,7 @@ const SYMBOL_BULLETS: Record<number, string> = {
   254: '☑',
 };
 
-export interface ListItem {
+interface ListItem {
   marker: ListMarker;
   /** The line without its marker. */
   rest: Line;

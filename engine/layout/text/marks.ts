@@ -1,4 +1,5 @@
 import { centreY, heightOf, holdsCentreOf, overlapX, overlapY, unionOf, widthOf } from '../../maths/geometry';
+import { countBefore } from '../../maths/sorted';
 import type { Link, PageContent, Shape } from '../../read/page-content';
 import type { MarkedWord, Marks } from '../model';
 
@@ -20,6 +21,7 @@ export interface MarkedPage extends PageContent {
 export function markWords(page: PageContent): MarkedPage {
   const words: MarkedWord[] = [...page.words];
   const order = words.map((_, index) => index).sort((a, b) => words[a]!.baseline - words[b]!.baseline);
+  const firstBelow = (y: number): number => countBefore(order, y, (index) => words[index]!.baseline);
   const wordsNear = (shape: Shape | Link): number[] =>
     order
       .slice(firstBelow(shape.top - TALLEST_TEXT / 3), firstBelow(shape.bottom + TALLEST_TEXT / 2))
@@ -27,16 +29,6 @@ export function markWords(page: PageContent): MarkedPage {
   const mark = (index: number, marks: Marks): void => {
     words[index] = { ...words[index]!, marks: { ...words[index]!.marks, ...marks } };
   };
-
-  function firstBelow(y: number): number {
-    let [low, high] = [0, order.length];
-    while (low < high) {
-      const middle = (low + high) >> 1;
-      if (words[order[middle]!]!.baseline < y) low = middle + 1;
-      else high = middle;
-    }
-    return low;
-  }
 
   const shapes = page.shapes.filter((shape) => {
     if (shape.kind === 'path' || heightOf(shape) > TALLEST_TEXT) return true;

@@ -46,7 +46,7 @@ export function hyphenatedHalves(last: string, next: string): [string, string] |
   return head && tail ? [head[0], tail[0]] : null;
 }
 
-export interface RunOptions {
+interface RunOptions {
   /** Words that a tab precedes. */
   tabbed?: ReadonlySet<MarkedWord>;
   hyphenRule?: HyphenRule;

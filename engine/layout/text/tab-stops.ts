@@ -43,7 +43,7 @@ function splitAtDots(word: MarkedWord): MarkedWord[] {
   });
 }
 
-export interface Tabs {
+interface Tabs {
   stops: TabStop[];
   /** The words that a tab precedes. */
   tabbed: Set<MarkedWord>;

@@ -1,6 +1,6 @@
 import { PDFBool, type PDFContext, type PDFDict, type PDFObject, PDFRawStream } from '@cantoo/pdf-lib';
+import { binaryText } from '../../bytes';
 import { decodeStream } from '../../pdf/decode-stream';
-import { binaryText } from '../../pdf/file/syntax-reader';
 import type { LoadedPdf } from '../../pdf/load-pdf';
 import {
   asDict,

@@ -1,5 +1,5 @@
 import { type PDFContext, type PDFDict, PDFNumber, type PDFObject, PDFString } from '@cantoo/pdf-lib';
-import { binaryText } from '../../pdf/file/syntax-reader';
+import { binaryText } from '../../bytes';
 import { asNumber, asString, binaryString, dictsAt, rawItemsAt } from '../../pdf/objects';
 
 /** Keys have one character for each byte, which is also how PDF sorts them. Values are as stored. */

@@ -2,12 +2,10 @@ import type { Block, Float } from '../../layout/blocks';
 import type { Figure } from '../../layout/figures/figure';
 import { type Box, centreX, centreY, heightOf, widthOf } from '../../maths/geometry';
 import type { Shape } from '../../read/page-content';
-import { offsetAndExtentXml, pictureBodyXml } from '../ooxml/picture-xml';
-import { emu } from '../ooxml/xml';
+import { offsetAndExtentXml, pictureBodyXml, rectangleGeometryXml, solidXml } from '../ooxml/drawing-xml';
+import { emu, NAMESPACE } from '../ooxml/xml';
 import type { Context } from './context';
 
-const PICTURE_URI = 'http://schemas.openxmlformats.org/drawingml/2006/picture';
-const SHAPE_URI = 'http://schemas.microsoft.com/office/word/2010/wordprocessingShape';
 const VERTICAL_TEXT: Record<number, string> = { 90: 'vert', 270: 'vert270' };
 /** In points: anything thinner vanishes on a screen. */
 const MIN_EXTENT = 0.25;
@@ -20,8 +18,6 @@ const atOrigin = (box: Box): Box => ({
 });
 const extentXml = (box: Box): string =>
   `<wp:extent cx="${emu(atOrigin(box).right)}" cy="${emu(atOrigin(box).bottom)}"/>`;
-const fillXml = (colour: string | null): string =>
-  colour ? `<a:solidFill><a:srgbClr val="${colour}"/></a:solidFill>` : '<a:noFill/>';
 
 function graphicXml(name: string, uri: string, content: (id: number) => string, context: Context): string {
   const id = context.nextId();
@@ -57,7 +53,7 @@ function pictureXml(figure: Figure, context: Context): string {
   );
   const content = (id: number): string =>
     `<pic:pic><pic:nvPicPr><pic:cNvPr id="${id}" name="Picture ${id}"/><pic:cNvPicPr/></pic:nvPicPr>${body}</pic:pic>`;
-  return graphicXml('Picture', PICTURE_URI, content, context);
+  return graphicXml('Picture', NAMESPACE.picture, content, context);
 }
 
 export function inlinePictureXml(figure: Figure, context: Context): string {
@@ -69,16 +65,10 @@ function rectangleXml(
   { fill, stroke, strokeWidth, cornerRadius, pen }: Omit<Shape, keyof Box | 'kind' | 'z'>,
   angle = 0,
 ): string {
-  const rounding = Math.min(
-    50_000,
-    Math.round((100_000 * (cornerRadius ?? 0)) / Math.max(1, Math.min(widthOf(box), heightOf(box)))),
-  );
-  const geometry = rounding
-    ? `<a:prstGeom prst="roundRect"><a:avLst><a:gd name="adj" fmla="val ${rounding}"/></a:avLst></a:prstGeom>`
-    : '<a:prstGeom prst="rect"><a:avLst/></a:prstGeom>';
+  const geometry = rectangleGeometryXml(box, cornerRadius);
   const dashes = pen?.dashed ? '<a:prstDash val="dash"/>' : '';
   const turn = angle ? ` rot="${Math.round(angle * 60_000)}"` : '';
-  return `<wps:spPr><a:xfrm${turn}>${offsetAndExtentXml(atOrigin(box))}</a:xfrm>${geometry}${fillXml(fill)}<a:ln w="${emu(Math.min(strokeWidth, 100))}">${fillXml(stroke)}${dashes}</a:ln></wps:spPr>`;
+  return `<wps:spPr><a:xfrm${turn}>${offsetAndExtentXml(atOrigin(box))}</a:xfrm>${geometry}${solidXml(fill)}<a:ln w="${emu(Math.min(strokeWidth, 100))}">${solidXml(stroke)}${dashes}</a:ln></wps:spPr>`;
 }
 
 function floatGraphicXml(float: Float, context: Context, blocksXml: (blocks: Block[]) => string): string {
@@ -86,7 +76,7 @@ function floatGraphicXml(float: Float, context: Context, blocksXml: (blocks: Blo
   if (content.kind === 'picture') return pictureXml(content.figure, context);
   if (content.kind === 'shape') {
     const xml = `<wps:wsp><wps:cNvSpPr/>${rectangleXml(float, content.shape)}<wps:bodyPr/></wps:wsp>`;
-    return graphicXml('Rectangle', SHAPE_URI, () => xml, context);
+    return graphicXml('Rectangle', NAMESPACE.wordShape, () => xml, context);
   }
   if (content.kind === 'table') throw new TypeError('A floating table is not a drawing');
   const vertical = VERTICAL_TEXT[content.angle];
@@ -96,7 +86,7 @@ function floatGraphicXml(float: Float, context: Context, blocksXml: (blocks: Blo
     vertical ? 0 : content.angle,
   );
   const xml = `<wps:wsp><wps:cNvSpPr txBox="1"/>${outline}<wps:txbx><w:txbxContent>${blocksXml(content.blocks)}</w:txbxContent></wps:txbx><wps:bodyPr vert="${vertical ?? 'horz'}" wrap="square" lIns="0" tIns="0" rIns="0" bIns="0"><a:noAutofit/></wps:bodyPr></wps:wsp>`;
-  return graphicXml('Text Box', SHAPE_URI, () => xml, context);
+  return graphicXml('Text Box', NAMESPACE.wordShape, () => xml, context);
 }
 
 /** The run that anchors a float. */

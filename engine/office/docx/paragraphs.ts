@@ -1,12 +1,11 @@
 import type { Block, Note, TextBlock } from '../../layout/blocks';
 import { markerRoom } from '../../layout/document/lists';
-import { eastAsianLanguageOf } from '../../layout/fonts/families';
 import { isMeasured, NATURAL_LINE_HEIGHT } from '../../layout/fonts/metrics';
 import type { TabStop } from '../../layout/model';
 import { holdsOnlyPictures } from '../../layout/page/stack';
 import { hasSpaceBetween, runsText } from '../../layout/text/runs';
 import { isNear } from '../../maths/statistics';
-import { HANGUL, UNSPACED } from '../../writing-systems';
+import { eastAsianLanguageOf } from '../../writing-systems';
 import type { Context } from './context';
 import { floatXml } from './drawings';
 import { formatOf, formatXml } from './run-format';
@@ -37,7 +36,7 @@ export function bookmarksXml({ startsPages = [] }: Block, context: Context): str
 /** In two halves, since a section's properties go between them if the paragraph turns out to end one. */
 export function paragraphXml(block: TextBlock, context: Context, nesting: Nesting): [string, string] {
   const text = runsText(block.runs);
-  const language = UNSPACED.test(text) || HANGUL.test(text) ? eastAsianLanguageOf(text) : undefined;
+  const language = eastAsianLanguageOf(text);
   const format = formatOf(block.style, context.fonts, language);
   const style = context.styles.styleOf(block, format, context.plainStyle);
   const { list, dropLines } = block;

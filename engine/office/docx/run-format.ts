@@ -1,6 +1,7 @@
-import { type EastAsianLanguage, eastAsianFont } from '../../layout/fonts/families';
+import { eastAsianFont } from '../../layout/fonts/families';
 import type { FontBook } from '../../layout/fonts/font-book';
 import type { TextStyle } from '../../read/page-content';
+import type { EastAsianLanguage } from '../../writing-systems';
 import { escapeXml } from '../ooxml/xml';
 import { setting } from './wordml';
 

@@ -1,9 +1,13 @@
 import type { Note, TextBlock } from '../../layout/blocks';
 import { SOFT_HYPHEN } from '../../layout/document/hyphens';
-import type { EastAsianLanguage } from '../../layout/fonts/families';
 import type { Run } from '../../layout/model';
 import type { Link } from '../../read/page-content';
-import { directionOf, RIGHT_TO_LEFT } from '../../writing-systems';
+import {
+  directionOf,
+  type EastAsianLanguage,
+  RIGHT_TO_LEFT,
+  rightToLeftLanguageOf,
+} from '../../writing-systems';
 import { escapeXml } from '../ooxml/xml';
 import type { Context } from './context';
 import { inlinePictureXml } from './drawings';
@@ -21,7 +25,7 @@ const HIGHLIGHTS: Record<string, string> = {
 };
 const SPECIAL_CHARACTERS: Record<string, string> = { '\t': '<w:tab/>', [SOFT_HYPHEN]: '<w:softHyphen/>' };
 
-export interface RunSetting {
+interface RunSetting {
   /** The paragraph style's. */
   base: RunFormat;
   language?: EastAsianLanguage;
@@ -89,8 +93,7 @@ function propertiesXml(
   if (run.underline) xml += setting('u', 'single');
   if (run.highlight && !highlight) xml += shadingXml(run.highlight);
   if (run.script) xml += setting('vertAlign', `${run.script}script`);
-  if (run.rightToLeft)
-    xml += `<w:rtl/><w:lang w:bidi="${/[\u0590-\u05ff]/.test(run.text) ? 'he-IL' : 'ar-SA'}"/>`;
+  if (run.rightToLeft) xml += `<w:rtl/><w:lang w:bidi="${rightToLeftLanguageOf(run.text)}"/>`;
   else if (language) xml += `<w:lang w:eastAsia="${language}"/>`;
   return xml;
 }

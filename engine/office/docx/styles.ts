@@ -3,7 +3,7 @@ import type { Context } from './context';
 import { formatXml, type RunFormat } from './run-format';
 import { NAMESPACES, setting, wrapped } from './wordml';
 
-export interface ParagraphStyle {
+interface ParagraphStyle {
   id: string;
   name: string;
   format: RunFormat;

@@ -8,8 +8,8 @@ export const NAMESPACES = Object.entries({
   r: NAMESPACE.relationships,
   a: NAMESPACE.drawing,
   wp: 'http://schemas.openxmlformats.org/drawingml/2006/wordprocessingDrawing',
-  pic: 'http://schemas.openxmlformats.org/drawingml/2006/picture',
-  wps: 'http://schemas.microsoft.com/office/word/2010/wordprocessingShape',
+  pic: NAMESPACE.picture,
+  wps: NAMESPACE.wordShape,
 })
   .map(([prefix, uri]) => `xmlns:${prefix}="${uri}"`)
   .join(' ');

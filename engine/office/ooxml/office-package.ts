@@ -1,4 +1,5 @@
 import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
+import type { Span } from '../../bytes';
 import { EngineError } from '../../errors';
 import type { ByteSink, DeflatePiece } from '../../host';
 import { Relationships } from './relationships';
@@ -14,8 +15,6 @@ const ZIP_METHOD_DEFLATE = 8;
 const BATCH_CHARACTERS = 256 * 1024;
 
 const encoder = new TextEncoder();
-
-export type Span = [start: number, end: number];
 
 /** An XML part that is written piece by piece. It waits, compressed, in memory until it is closed. */
 export interface OpenPart {

@@ -3,6 +3,8 @@ export const XML_DECLARATION = '<?xml version="1.0" encoding="UTF-8" standalone=
 export const NAMESPACE = {
   drawing: 'http://schemas.openxmlformats.org/drawingml/2006/main',
   relationships: 'http://schemas.openxmlformats.org/officeDocument/2006/relationships',
+  picture: 'http://schemas.openxmlformats.org/drawingml/2006/picture',
+  wordShape: 'http://schemas.microsoft.com/office/word/2010/wordprocessingShape',
 } as const;
 
 const ENTITIES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;' };

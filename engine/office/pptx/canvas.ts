@@ -1,7 +1,7 @@
 import type { FontBook } from '../../layout/fonts/font-book';
 import type { Box } from '../../maths/geometry';
 import type { PageSize } from '../../pdfium/render-page';
-import type { Link, Paint } from '../../read/page-content';
+import type { Link } from '../../read/page-content';
 import type { Relationships } from '../ooxml/relationships';
 import { emu, NAMESPACE } from '../ooxml/xml';
 
@@ -11,14 +11,6 @@ const KEEP_TEXT_COLOUR =
   '<a:extLst><a:ext uri="{A12FA001-AC4F-418D-AE19-62706E023703}"><ahyp:hlinkClr xmlns:ahyp="http://schemas.microsoft.com/office/drawing/2018/hyperlinkcolor" val="tx"/></a:ext></a:extLst>';
 
 export const slidePath = (pageIndex: number): string => `ppt/slides/slide${pageIndex + 1}.xml`;
-
-export function fillXml(paint: Paint | null): string {
-  if (!paint) return '<a:noFill/>';
-  const alpha = paint.opacity < 1 ? `<a:alpha val="${Math.round(paint.opacity * 100_000)}"/>` : '';
-  return `<a:solidFill><a:srgbClr val="${paint.colour}">${alpha}</a:srgbClr></a:solidFill>`;
-}
-
-export const solidXml = (colour: string | null): string => fillXml(colour ? { colour, opacity: 1 } : null);
 
 /** One slide being written. All slides of a deck have one size, so a page is scaled to fit and centred. */
 export class Canvas {

@@ -1,10 +1,10 @@
 import type { Box } from '../../maths/geometry';
 import type { PageSize } from '../../pdfium/render-page';
 import type { Colour } from '../../read/page-content';
+import { offsetAndExtentXml, solidXml } from '../ooxml/drawing-xml';
 import type { OfficePackage } from '../ooxml/office-package';
-import { offsetAndExtentXml } from '../ooxml/picture-xml';
 import { emu } from '../ooxml/xml';
-import { NAMESPACES, solidXml } from './canvas';
+import { NAMESPACES } from './canvas';
 import { themeXml } from './theme';
 
 export const MASTER_PATH = 'ppt/slideMasters/slideMaster1.xml';

@@ -11,7 +11,7 @@ const MIN_SPACING = 0.6;
 const ALIGNMENTS = { left: 'l', centre: 'ctr', right: 'r', justify: 'just' };
 const MAX_TAB_STOPS = 32;
 
-export interface SetParagraphs {
+interface SetParagraphs {
   xml: string;
   /** Where the text must start for its baselines to fall as printed, and where it then ends. */
   top: number;

@@ -1,12 +1,13 @@
-import { eastAsianFont, eastAsianLanguageOf } from '../../layout/fonts/families';
+import { eastAsianFont } from '../../layout/fonts/families';
 import { measure } from '../../layout/fonts/metrics';
 import type { Frame, Paragraph, Run } from '../../layout/model';
 import { hasSpaceBetween } from '../../layout/text/runs';
 import { widthOf } from '../../maths/geometry';
 import type { TextStyle } from '../../read/page-content';
-import { HANGUL, RIGHT_TO_LEFT, UNSPACED } from '../../writing-systems';
+import { eastAsianLanguageOf, RIGHT_TO_LEFT, rightToLeftLanguageOf } from '../../writing-systems';
+import { solidXml } from '../ooxml/drawing-xml';
 import { escapeXml } from '../ooxml/xml';
-import { type Canvas, solidXml } from './canvas';
+import type { Canvas } from './canvas';
 
 /** PowerPoint prints a super- or subscript at about this share of its nominal size. */
 const SCRIPT_SCALE = 0.66;
@@ -59,7 +60,7 @@ export function squeezeOf({ lines, align, tabs }: Paragraph, frame: Frame, canva
   return squeeze;
 }
 
-export interface RunSetting {
+interface RunSetting {
   paragraph: Paragraph;
   squeeze: number;
   isSlideNumber: boolean;
@@ -76,8 +77,8 @@ function propertiesXml(run: Run, { paragraph, squeeze }: RunSetting, canvas: Can
   const { style, text } = run;
   const fit = fitOf(style, canvas);
   const size = run.script ? Math.min(fit.size / SCRIPT_SCALE, fitOf(paragraph.style, canvas).size) : fit.size;
-  const eastAsian = UNSPACED.test(text) || HANGUL.test(text) ? eastAsianLanguageOf(text) : undefined;
-  const complex = RIGHT_TO_LEFT.test(text) && (/[\u0590-\u05ff]/.test(text) ? 'he-IL' : 'ar-SA');
+  const eastAsian = eastAsianLanguageOf(text);
+  const complex = RIGHT_TO_LEFT.test(text) && rightToLeftLanguageOf(text);
   const language = eastAsian ?? complex;
   const spacing = language
     ? 0

@@ -1,15 +1,18 @@
 import { type Box, centreX, centreY, heightOf, widthOf } from '../../maths/geometry';
 import type { Link, Outline, Paint, Shape } from '../../read/page-content';
 import { boxAround } from '../../read/shapes/outline';
-import { offsetAndExtentXml, pictureBodyXml } from '../ooxml/picture-xml';
+import {
+  fillXml,
+  offsetAndExtentXml,
+  pictureBodyXml,
+  presetXml,
+  rectangleGeometryXml,
+} from '../ooxml/drawing-xml';
 import type { StoredPicture } from '../pictures';
-import { type Canvas, fillXml } from './canvas';
+import type { Canvas } from './canvas';
 
 /** Points within which an outline's last point closes it. */
 const CLOSING_GAP = 0.05;
-
-export const presetXml = (name: string, adjustments = ''): string =>
-  `<a:prstGeom prst="${name}"><a:avLst>${adjustments}</a:avLst></a:prstGeom>`;
 
 const frameXml = (box: Box, canvas: Canvas): string =>
   `<a:xfrm>${offsetAndExtentXml(canvas.place(box))}</a:xfrm>`;
@@ -30,7 +33,9 @@ export function shapeXml(shape: Shape, canvas: Canvas): string {
     return `<p:cxnSp><p:nvCxnSpPr>${canvas.identify('Line')}<p:cNvCxnSpPr/><p:nvPr/></p:nvCxnSpPr><p:spPr>${frameXml(line, canvas)}${presetXml('line')}${pen}</p:spPr></p:cxnSp>`;
   }
   const box = shape.outlines ? boxAround(shape.outlines.flat()) : shape;
-  const geometry = shape.outlines ? freeformXml(shape.outlines, box, canvas) : rectangleXml(shape);
+  const geometry = shape.outlines
+    ? freeformXml(shape.outlines, box, canvas)
+    : rectangleGeometryXml(shape, shape.cornerRadius);
   const look = fillXml(fill) + strokeXml(stroke, shape.strokeWidth, dashed, canvas);
   return plainShapeXml(
     canvas.identify(shape.outlines ? 'Freeform' : 'Rectangle'),
@@ -59,12 +64,6 @@ export function pictureXml(picture: StoredPicture, box: Box, canvas: Canvas): st
 
 const plainShapeXml = (identity: string, properties: string): string =>
   `<p:sp><p:nvSpPr>${identity}<p:cNvSpPr/><p:nvPr/></p:nvSpPr><p:spPr>${properties}</p:spPr></p:sp>`;
-
-function rectangleXml(shape: Shape): string {
-  if (!shape.cornerRadius) return presetXml('rect');
-  const share = Math.min(0.5, shape.cornerRadius / Math.min(widthOf(shape), heightOf(shape)));
-  return presetXml('roundRect', `<a:gd name="adj" fmla="val ${Math.round(share * 100_000)}"/>`);
-}
 
 function freeformXml(outlines: Outline[], box: Box, canvas: Canvas): string {
   let steps = '';

@@ -1,8 +1,8 @@
 import { setText } from '../../layout/slides/text-boxes';
 import type { Table, TableCell } from '../../layout/tables/table';
 import { groupLines } from '../../layout/text/lines';
-import { offsetAndExtentXml } from '../ooxml/picture-xml';
-import { type Canvas, solidXml } from './canvas';
+import { offsetAndExtentXml, solidXml } from '../ooxml/drawing-xml';
+import type { Canvas } from './canvas';
 import { setParagraphs } from './paragraphs';
 import { fontSize } from './runs';
 

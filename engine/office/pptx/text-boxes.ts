@@ -1,10 +1,10 @@
 import type { TextBox } from '../../layout/slides/slide';
 import { type Box, centreX, centreY, heightOf, widthOf } from '../../maths/geometry';
-import { offsetAndExtentXml } from '../ooxml/picture-xml';
+import { cosAndSin } from '../../maths/matrix';
+import { offsetAndExtentXml, presetXml } from '../ooxml/drawing-xml';
 import type { Canvas } from './canvas';
 import { type Layout, PLACEHOLDERS } from './master';
 import { setParagraphs } from './paragraphs';
-import { presetXml } from './shapes';
 
 export function textBoxXml(box: TextBox, layout: Layout, canvas: Canvas): string {
   const { xml, top, bottom } = setParagraphs(box.paragraphs, box, canvas, box.role === 'number');
@@ -22,7 +22,7 @@ export function textBoxXml(box: TextBox, layout: Layout, canvas: Canvas): string
 
 /** PowerPoint turns a box about its own centre, so only the centre is moved here. */
 function turned(box: Box, angle: number, swapSides: boolean): Box {
-  const [cos, sin] = [Math.cos((angle * Math.PI) / 180), Math.sin((angle * Math.PI) / 180)];
+  const [cos, sin] = cosAndSin(angle);
   const [x, y] = [centreX(box) * cos - centreY(box) * sin, centreX(box) * sin + centreY(box) * cos];
   const [width, height] = swapSides ? [heightOf(box), widthOf(box)] : [widthOf(box), heightOf(box)];
   return { left: x - width / 2, top: y - height / 2, right: x + width / 2, bottom: y + height / 2 };

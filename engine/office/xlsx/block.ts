@@ -5,7 +5,7 @@ import { ColumnReader } from './values/column-reader';
 import type { Conventions } from './values/conventions';
 import { printedDateOf } from './values/dates';
 
-export interface BlockColumn {
+interface BlockColumn {
   /** Absent where everything is to stay text. */
   reader?: ColumnReader;
   /** In characters. */

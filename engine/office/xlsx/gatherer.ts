@@ -1,10 +1,10 @@
 import type { Line } from '../../layout/model';
 import { cutsRow, looseContinuationOf } from '../../layout/tables/continuation';
 import { findTables } from '../../layout/tables/find-tables';
-import { countOf } from '../../layout/tables/shares';
 import { isCaption } from '../../layout/tables/survey/text-kinds';
 import type { Table } from '../../layout/tables/table';
 import { groupLines, splitAtGaps } from '../../layout/text/lines';
+import { countOf } from '../../maths/statistics';
 import type { PageContent } from '../../read/page-content';
 import { Block } from './block';
 import { cellText } from './cell-text';

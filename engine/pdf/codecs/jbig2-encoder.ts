@@ -1,4 +1,4 @@
-import { concatBytes } from '../../memory-file';
+import { concatBytes } from '../../bytes';
 import type { Bilevel } from './bilevel';
 
 // The probability states of ITU-T T.88, table E.1.

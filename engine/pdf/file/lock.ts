@@ -3,8 +3,8 @@ import { cbc } from '@noble/ciphers/aes.js';
 import { concatBytes, equalBytes, hexToBytes, randomBytes } from '@noble/ciphers/utils.js';
 import { md5 } from '@noble/hashes/legacy.js';
 import { sha256, sha384, sha512 } from '@noble/hashes/sha2.js';
+import { binaryText } from '../../bytes';
 import { bytesAt, dictAt, nameAt, numberAt, valueAt } from '../objects';
-import { binaryText } from './syntax-reader';
 
 // The standard security handler of ISO 32000-2, section 7.6.4.
 

@@ -1,14 +1,9 @@
 import { PDFDict, PDFRawStream } from '@cantoo/pdf-lib';
+import { indexOfText } from '../../bytes';
+import { isDigit, isSpace } from '../byte-kinds';
 import { decodeStream } from '../decode-stream';
 import { nameAt, numberAt, numbersAt } from '../objects';
-import {
-  indexOfText,
-  isDigit,
-  isSpace,
-  type ObjectHome,
-  SyntaxReader,
-  takeStreamData,
-} from './syntax-reader';
+import { type ObjectHome, SyntaxReader, takeStreamData } from './syntax-reader';
 
 /** A byte offset, the object stream that holds the object, or null for one that was deleted. */
 export type Location = number | { stream: number } | null;

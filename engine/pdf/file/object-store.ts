@@ -1,4 +1,5 @@
 import { type PDFContext, PDFDict, PDFNull, type PDFObject, PDFRawStream, PDFRef } from '@cantoo/pdf-lib';
+import { binaryText } from '../../bytes';
 import { decodeStream } from '../decode-stream';
 import {
   asDict,
@@ -14,7 +15,7 @@ import {
 } from '../objects';
 import type { Lock, ObjectId } from './lock';
 import type { ObjectIndex } from './object-index';
-import { binaryText, type ObjectHome, SyntaxReader, takeStreamData } from './syntax-reader';
+import { type ObjectHome, SyntaxReader, takeStreamData } from './syntax-reader';
 
 interface ObjectStream {
   reader: SyntaxReader;

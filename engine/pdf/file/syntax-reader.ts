@@ -10,25 +10,18 @@ import {
   type PDFObject,
   PDFString,
 } from '@cantoo/pdf-lib';
+import { binaryText, hasTextAt, indexOfText } from '../../bytes';
+import { isDigit, isRegular, isSpace } from '../byte-kinds';
 import type { AnyString } from '../objects';
 
 /** Real files nest fewer than 20 deep. */
 const MAX_NESTING = 200;
-const SPREAD_LIMIT = 8192;
+
 /** Also bounds how many words are remembered. */
 const HASH_MASK = 0xffff;
 
-const SPACE = 1;
-const DELIMITER = 2;
-const KINDS = new Uint8Array(256);
-for (const character of '\0\t\n\f\r ') KINDS[character.charCodeAt(0)] = SPACE;
-for (const character of '()<>[]{}/%') KINDS[character.charCodeAt(0)] = DELIMITER;
-
 const [LF, CR, PERCENT, OPEN_PAREN, CLOSE_PAREN, SLASH, LESS, GREATER] = [10, 13, 37, 40, 41, 47, 60, 62];
 const [UPPER_R, OPEN_BRACKET, BACKSLASH, CLOSE_BRACKET] = [82, 91, 92, 93];
-
-export const isSpace = (byte: number | undefined): boolean => KINDS[byte!] === SPACE;
-export const isDigit = (byte: number | undefined): boolean => byte! >= 48 && byte! <= 57;
 
 /** What the objects being read belong to. */
 export interface ObjectHome {
@@ -59,7 +52,7 @@ export class SyntaxReader {
       if (byte === undefined) return undefined;
       if (inComment) inComment = byte !== LF && byte !== CR;
       else if (byte === PERCENT) inComment = true;
-      else if (KINDS[byte] !== SPACE) return byte;
+      else if (!isSpace(byte)) return byte;
     }
   }
 
@@ -108,8 +101,8 @@ export class SyntaxReader {
     const { bytes, position: start } = this;
     let hash = bytes[start]!;
     let end = start + 1;
-    if (KINDS[hash] === 0 || hash === SLASH) {
-      while (KINDS[bytes[end]!] === 0) hash = (hash * 31 + bytes[end++]!) & HASH_MASK;
+    if (isRegular(hash) || hash === SLASH) {
+      while (isRegular(bytes[end])) hash = (hash * 31 + bytes[end++]!) & HASH_MASK;
     }
     this.position = end;
     const known = this.home.words.get(hash);
@@ -196,30 +189,6 @@ function valueSpelt(word: string): PDFObject {
 /** The library decodes only upper-case escapes. */
 export const nameSpelt = (spelling: string): PDFName =>
   PDFName.of(spelling.replace(/#[\da-f]{2}/gi, (code) => code.toUpperCase()));
-
-/** One character for each byte. */
-export function binaryText(bytes: Uint8Array): string {
-  let text = '';
-  for (let start = 0; start < bytes.length; start += SPREAD_LIMIT) {
-    text += Reflect.apply(String.fromCharCode, null, bytes.subarray(start, start + SPREAD_LIMIT));
-  }
-  return text;
-}
-
-export function hasTextAt(bytes: Uint8Array, position: number, text: string): boolean {
-  for (let index = 0; index < text.length; index++) {
-    if (bytes[position + index] !== text.charCodeAt(index)) return false;
-  }
-  return true;
-}
-
-/** -1 when it does not occur. */
-export function indexOfText(bytes: Uint8Array, text: string, from = 0): number {
-  const first = text.charCodeAt(0);
-  let position = bytes.indexOf(first, from);
-  while (position >= 0 && !hasTextAt(bytes, position, text)) position = bytes.indexOf(first, position + 1);
-  return position;
-}
 
 /**
  * The data of the stream whose dictionary `reader` has just taken, as a view of the file; undefined

@@ -1,7 +1,8 @@
-import type { ImageCodec, Raster } from '../../host';
+import { indexOfText } from '../../bytes';
+import type { ImageCodec } from '../../host';
 import type { Box } from '../../maths/geometry';
 import type { PdfDocument } from '../../pdfium/open-document';
-import type { Turn } from '../../raster';
+import { isOpaque, type Turn } from '../../raster';
 import { loadFlatPage } from '../annotations';
 import { setShown } from '../draw-objects';
 import type { PlacedImage } from '../page-content';
@@ -95,11 +96,6 @@ export class PicturePainter {
 
 /** Office obeys an orientation tag that PDF ignores. The JPEG reader is slow to load and seldom needed. */
 async function withoutExif(jpeg: Uint8Array): Promise<Uint8Array> {
-  if (!new TextDecoder('latin1').decode(jpeg.subarray(0, EXIF_WINDOW_BYTES)).includes('Exif\0')) return jpeg;
+  if (indexOfText(jpeg.subarray(0, EXIF_WINDOW_BYTES), 'Exif\0') < 0) return jpeg;
   return (await import('../../images/jpeg')).jpegImage(jpeg)?.data ?? jpeg;
-}
-
-function isOpaque({ data }: Raster): boolean {
-  for (let alpha = 3; alpha < data.length; alpha += 4) if (data[alpha]! < 240) return false;
-  return true;
 }

@@ -3,6 +3,7 @@ import type { Raster } from '../../host';
 import { areaOf, type Box, heightOf, widthOf } from '../../maths/geometry';
 import { angleOf, invert, type Matrix, mapRectangle } from '../../maths/matrix';
 import { intOut, readBytes, readString } from '../../pdfium/instance';
+import { isOpaque } from '../../raster';
 import { drawObjects } from '../draw-objects';
 import type { PlacedImage } from '../page-content';
 import { matrixOf, type PageFrame, type PageObject } from '../page-objects';
@@ -110,11 +111,10 @@ export interface Probe {
   key: string;
 }
 
-function probeOf({ width, height, data }: Raster): Probe {
-  let opaque = true;
-  for (let pixel = 0; pixel < width * height; pixel++) opaque &&= data[pixel * 4 + 3]! > 240;
-  return { opaque, key: fingerprint(data) };
-}
+const probeOf = (thumbnail: Raster): Probe => ({
+  opaque: isOpaque(thumbnail),
+  key: fingerprint(thumbnail.data),
+});
 
 function hasPlainColours({ pdfium, page }: PageFrame, object: PageObject): boolean {
   pdfium.calls.FPDFImageObj_GetImageMetadata(object.handle, page, pdfium.out);

@@ -1,7 +1,7 @@
 import { colourOf } from '../../colour';
 import type { Raster, Task } from '../../host';
 import { areaOf, type Box, centreX, centreY, heightOf, holdsCentreOf, widthOf } from '../../maths/geometry';
-import { type Matrix, mapRectangle, scaleBox } from '../../maths/matrix';
+import { type Matrix, mapRectangle, multiply, scaleBox, turnToShown } from '../../maths/matrix';
 import { quantile, sumOf } from '../../maths/statistics';
 import type { OcrLine } from '../../ocr/ocr-page';
 import type { PdfDocument } from '../../pdfium/open-document';
@@ -128,15 +128,8 @@ function swung(box: Box, radians: number, { width, height }: { width: number; he
   return mapRectangle([1, 0, 0, 1, across, down], box.left, box.top, box.right, box.bottom);
 }
 
-function turning(turn: Turn, { width, height }: PageContent): Matrix {
-  const matrices: Record<Turn, Matrix> = {
-    0: [1, 0, 0, 1, 0, 0],
-    90: [0, 1, -1, 0, height, 0],
-    180: [-1, 0, 0, -1, width, height],
-    270: [0, -1, 1, 0, 0, width],
-  };
-  return matrices[turn];
-}
+const turning = (turn: Turn, { width, height }: PageContent): Matrix =>
+  multiply([1, 0, 0, -1, 0, height], turnToShown(0, 0, width, height, turn / 90));
 
 function filled(kind: Shape['kind'], box: Box, grey: number): Shape {
   const level = Math.min(255, grey);

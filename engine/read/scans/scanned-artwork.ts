@@ -18,7 +18,7 @@ const CONTRAST = { ink: 90, tint: 28 };
 const TEXT_COVER = 0.09;
 const SOLID = 0.75;
 
-export interface ScannedArtwork {
+interface ScannedArtwork {
   /** Photographs, drawings, signatures, and whatever could not be read. */
   pictures: Box[];
   /** Evenly tinted areas behind text, with their grey as it would be on white paper. */

@@ -1,4 +1,6 @@
+import { binaryText, viewOf } from '../../bytes';
 import { intOut, type Pdfium, readBytes, readString, withHeap } from '../../pdfium/instance';
+import { readTables } from '../../sfnt';
 import { type FontName, parseFontName } from './font-name';
 
 const FLAG = { fixedPitch: 1, serif: 2, italic: 1 << 6, forceBold: 1 << 18 };
@@ -20,7 +22,7 @@ export function readFont(pdfium: Pdfium, handle: number, known: Map<string, Font
   const embedded = calls.FPDFFont_GetIsEmbedded(handle) === 1;
   const fileSize = embedded && calls.FPDFFont_GetFontData(handle, 0, 0, out) ? intOut(pdfium) : 0;
   const flags = calls.FPDFFont_GetFlags(handle);
-  const key = `${fileSize} ${flags} ${String.fromCharCode(...nameBytes.subarray(0, 200))}`;
+  const key = `${fileSize} ${flags} ${binaryText(nameBytes.subarray(0, 200))}`;
   const cached = known.get(key);
   if (cached) return cached;
 
@@ -51,24 +53,15 @@ function decodeName(bytes: Uint8Array): string {
 
 /** What a TrueType or OpenType file says of itself. The weight that PDFium reports is a guess from stem widths. */
 function readFileStyle(pdfium: Pdfium, handle: number, size: number): { bold: boolean; italic: boolean } {
-  const style = { bold: false, italic: false };
-  if (size < 12) return style;
+  if (size === 0) return { bold: false, italic: false };
   return withHeap(pdfium, size, (buffer) => {
     pdfium.calls.FPDFFont_GetFontData(handle, buffer, size, pdfium.out);
-    const file = new DataView(pdfium.memory.HEAPU8.buffer, buffer, size);
-    const tagAt = (at: number) => String.fromCharCode(...new Uint8Array(file.buffer, buffer + at, 4));
-    if (!['\0\x01\0\0', 'true', 'OTTO'].includes(tagAt(0))) return style;
-    const directoryEnd = Math.min(size, 12 + 16 * file.getUint16(4));
-    for (let entry = 12; entry + 16 <= directoryEnd; entry += 16) {
-      const table = file.getUint32(entry + 8);
-      if (table + 46 > size) continue;
-      if (tagAt(entry) === 'OS/2') style.bold ||= file.getUint16(table + 4) >= BOLD_WEIGHT;
-      if (tagAt(entry) === 'head') {
-        const macStyle = file.getUint16(table + 44);
-        style.bold ||= (macStyle & 1) !== 0;
-        style.italic = (macStyle & 2) !== 0;
-      }
-    }
-    return style;
+    const tables = readTables(pdfium.memory.HEAPU8.subarray(buffer, buffer + size));
+    const field = (tag: string, offset: number): number => {
+      const table = tables.get(tag);
+      return table && offset + 2 <= table.length ? viewOf(table).getUint16(offset) : 0;
+    };
+    const [weight, macStyle] = [field('OS/2', 4), field('head', 44)];
+    return { bold: weight >= BOLD_WEIGHT || (macStyle & 1) !== 0, italic: (macStyle & 2) !== 0 };
   });
 }

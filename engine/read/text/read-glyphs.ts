@@ -1,6 +1,7 @@
 import { heightOf, widthOf } from '../../maths/geometry';
-import { mapX, mapY } from '../../maths/matrix';
+import { cosAndSin, mapX, mapY } from '../../maths/matrix';
 import { floatOut, type Pdfium } from '../../pdfium/instance';
+import { withTextPage } from '../../pdfium/text-page';
 import { RIGHT_TO_LEFT } from '../../writing-systems';
 import { type PageFrame, rectangleOut } from '../page-objects';
 import { characterOf } from './characters';
@@ -29,20 +30,16 @@ export interface Glyph {
 }
 
 export function readGlyphs(frame: PageFrame, runs: TextRun[], styles: StyleBook): Glyph[] {
-  const { calls } = frame.pdfium;
-  const textPage = calls.FPDFText_LoadPage(frame.page);
-  try {
-    const tallest = new Map<number, number>();
-    const glyphs = listGlyphs(frame, textPage, runs, tallest);
-    for (const run of runs) {
-      const ems = (tallest.get(run.fontHandle) ?? TALL_LETTER) / TALL_LETTER;
-      if (ems < 0.5 || ems > 2)
-        run.style = styles.intern({ ...run.style, size: roundSize(ems * run.style.size) });
-    }
-    return glyphs;
-  } finally {
-    calls.FPDFText_ClosePage(textPage);
+  const tallest = new Map<number, number>();
+  const glyphs = withTextPage(frame.pdfium, frame.page, (textPage) =>
+    listGlyphs(frame, textPage, runs, tallest),
+  );
+  for (const run of runs) {
+    const ems = (tallest.get(run.fontHandle) ?? TALL_LETTER) / TALL_LETTER;
+    if (ems < 0.5 || ems > 2)
+      run.style = styles.intern({ ...run.style, size: roundSize(ems * run.style.size) });
   }
+  return glyphs;
 }
 
 /** Notes in `tallest` how many ems high each Type 3 font's glyphs reach. */
@@ -71,8 +68,7 @@ function listGlyphs(
     if (handle !== run?.object.handle) {
       run = byHandle.get(handle);
       if (!run) continue;
-      cos = Math.cos((run.angle * Math.PI) / 180);
-      sin = Math.sin((run.angle * Math.PI) / 180);
+      [cos, sin] = cosAndSin(run.angle);
       unmapped = calls.FPDFText_HasUnicodeMapError(textPage, index) === 1;
       lastOrigin = Number.NaN;
     }

@@ -1,5 +1,6 @@
+import { addToGroup } from '../../groups';
 import { type Box, isEmpty, overlapX, overlapY, widthOf } from '../../maths/geometry';
-import { mapRectangle } from '../../maths/matrix';
+import { cosAndSin, mapRectangle } from '../../maths/matrix';
 import { directionOf, RIGHT_TO_LEFT } from '../../writing-systems';
 import { ASCENT, DESCENT, type Word } from '../page-content';
 import type { PageFrame, PageObject } from '../page-objects';
@@ -177,7 +178,7 @@ function wordOf(glyphs: Glyph[], spacing: number): Word {
   if (/[^ -~]/.test(text)) {
     text = (RIGHT_TO_LEFT.test(text) ? logicalText(glyphs) : text).replace(/\p{Cs}/gu, '').normalize('NFC');
   }
-  const [cos, sin] = [Math.cos((angle * Math.PI) / 180), Math.sin((angle * Math.PI) / 180)];
+  const [cos, sin] = cosAndSin(angle);
   const { left, top, right, bottom } = mapRectangle(
     [cos, sin, -sin, cos, 0, 0],
     start,
@@ -223,7 +224,7 @@ function withoutDuplicates(words: Word[], styles: StyleBook): Word[] {
           word.style = styles.intern({ ...word.style, bold: true });
       }
     }
-    if (!rows.get(key)?.push(word)) rows.set(key, [word]);
+    addToGroup(rows, key, word);
   }
   return covered.size > 0 ? words.filter((word) => !covered.has(word)) : words;
 }

@@ -1,4 +1,5 @@
-import { blankPlane, type Plane, planeQuantile, quantile } from '../plane';
+import { quantile } from '../../maths/statistics';
+import { blankPlane, type Plane, planeQuantile } from '../plane';
 import { forEachRegion } from '../regions';
 
 /** A surface this much darker than the paper all round it is printed on the paper. */

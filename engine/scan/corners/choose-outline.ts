@@ -1,4 +1,5 @@
-import { mean, ramp } from '../plane';
+import { mean } from '../../maths/statistics';
+import { ramp } from '../plane';
 import { depthBehind, depthInside, sidesOf } from './lines';
 import { supportOf } from './outline';
 import type { RatedOutline, SideEvidence } from './rate-outline';

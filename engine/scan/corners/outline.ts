@@ -1,4 +1,4 @@
-import { mean } from '../plane';
+import { mean } from '../../maths/statistics';
 import { isConvex, type Point, type Quad } from '../quad';
 import { fitLine, type Line, meetingAlong, pointAlong, sidesOf, type WeightedPoint } from './lines';
 import type { Scene } from './scene';

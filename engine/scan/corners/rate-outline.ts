@@ -1,4 +1,5 @@
-import { mean, quantile, ramp } from '../plane';
+import { mean, quantile } from '../../maths/statistics';
+import { ramp } from '../plane';
 import { sheetShape, standardAspect } from '../proportions';
 import { areaOfQuad, type Point, perspectiveOnto, project, type Quad } from '../quad';
 import { type Line, sidesOf, type WeightedPoint } from './lines';

@@ -1,7 +1,6 @@
 import { overlapX, widthOf } from '../../../maths/geometry';
-import { quantile } from '../../../maths/statistics';
+import { countOf, quantile } from '../../../maths/statistics';
 import { linesUp } from '../columns';
-import { countOf } from '../shares';
 import { isValue, type Phrase, pitchOf, type Strip } from '../survey/strips';
 import { isCaption, isListLabel, isNote, isYear } from '../survey/text-kinds';
 import {

@@ -1,3 +1,4 @@
+import { groupBy } from '../../../groups';
 import { unionOf } from '../../../maths/geometry';
 import type { Word } from '../../../read/page-content';
 import { columnsOf } from '../columns';
@@ -13,12 +14,7 @@ export function groupsOf(
   words: Word[],
   keyOf: (cell: { table: number; row: number; column: number }) => number,
 ): Word[][] {
-  const groups = new Map<number, Word[]>();
-  for (const word of words) {
-    const key = keyOf(word.tag!.cell!);
-    if (!groups.has(key)) groups.set(key, []);
-    groups.get(key)!.push(word);
-  }
+  const groups = groupBy(words, (word) => keyOf(word.tag!.cell!));
   return [...groups].sort(([a], [b]) => a - b).map(([, group]) => group);
 }
 

@@ -1,7 +1,7 @@
 import { areaOf, type Box, holdsCentreOf, unionOf } from '../../../maths/geometry';
 import { clusters } from '../../../maths/sorted';
+import { countOf, shareOf } from '../../../maths/statistics';
 import type { Word } from '../../../read/page-content';
-import { countOf, shareOf } from '../shares';
 import { coverage, FULL_RAIL, placeOf, rulesNear, SNAP } from '../survey/rules';
 import { keepsTo, type Strip } from '../survey/strips';
 import type { Survey } from '../survey/survey';
@@ -10,7 +10,7 @@ import { isDiagram, isRuledTable } from './is-ruled-table';
 import { joinedSideways, type Lattice, latticesOf } from './lattices';
 import { ruledGridOf } from './ruled-grid';
 
-export interface RuledFinds {
+interface RuledFinds {
   whole: Grid[];
   /** Tables in themselves, unless alignment shows them to be part of a larger one. */
   fragments: Grid[];

@@ -1,7 +1,6 @@
 import { areaOf, holdsCentreOf } from '../../../maths/geometry';
-import { sumOf } from '../../../maths/statistics';
+import { countOf, shareOf, sumOf } from '../../../maths/statistics';
 import type { PageContent, Shape } from '../../../read/page-content';
-import { countOf, shareOf } from '../shares';
 import { curvesIn, hasBars, isInside } from '../survey/artwork';
 import { coverage, FULL_RAIL, rulesNear } from '../survey/rules';
 import { boxOfGrid, boxOfSpan, type Grid, type GridCell, overlaps } from '../table';

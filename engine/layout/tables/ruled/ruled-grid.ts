@@ -1,8 +1,8 @@
+import { addToGroup } from '../../../groups';
 import { centreX, centreY } from '../../../maths/geometry';
 import { slotAt } from '../../../maths/sorted';
-import { quantile } from '../../../maths/statistics';
+import { countOf, quantile, shareOf } from '../../../maths/statistics';
 import type { Word } from '../../../read/page-content';
-import { countOf, shareOf } from '../shares';
 import type { DrawingOrder } from '../survey/drawing-order';
 import { readsAsProse } from '../survey/running-text';
 import { isValue, type Phrase, phrasesOf, type Strip } from '../survey/strips';
@@ -73,8 +73,7 @@ function enclose(columns: Fence[], rows: Fence[], strips: Strip[]) {
   const slotTexts = new Map<number, Phrase[]>();
   texts.forEach((phrases, row) => {
     for (const phrase of phrases) {
-      const slot = row * width + slotAt(xs, centreX(phrase));
-      slotTexts.set(slot, [...(slotTexts.get(slot) ?? []), phrase]);
+      addToGroup(slotTexts, row * width + slotAt(xs, centreX(phrase)), phrase);
     }
   });
   const textAt = (row: number, column: number) => slotTexts.get(row * width + column) ?? [];

@@ -1,7 +1,6 @@
 import { type Box, overlapX, overlapY, unionOf, widthOf } from '../../../maths/geometry';
-import { quantile } from '../../../maths/statistics';
+import { countOf, quantile, shareOf } from '../../../maths/statistics';
 import { UNSPACED } from '../../../writing-systems';
-import { countOf, shareOf } from '../shares';
 import type { DrawingOrder } from './drawing-order';
 import { keepPhrases, type Phrase, phrasesOf, type Strip } from './strips';
 import { startsInLowerCase } from './text-kinds';

@@ -1,10 +1,10 @@
 import { type Box, unionOf, widthOf } from '../../../maths/geometry';
 import { clusters, slotAt } from '../../../maths/sorted';
+import { countOf } from '../../../maths/statistics';
 import type { TextStyle, Word } from '../../../read/page-content';
 import type { Line } from '../../model';
 import { groupLines, mainStyleOf } from '../../text/lines';
 import { lineText } from '../../text/runs';
-import { countOf } from '../shares';
 import { type Rule, rulesBetween } from './rules';
 import {
   isBullet,

@@ -1,12 +1,11 @@
-import { typedArrayFor } from '@cantoo/pdf-lib';
-import { concatBytes } from '../../memory-file';
-import { binaryText } from '../../pdf/file/syntax-reader';
+import { binaryText, concatBytes, viewOf } from './bytes';
 
 /** A TrueType or OpenType font's tables by tag. */
 export type Tables = Map<string, Uint8Array>;
 
 const HEADER_BYTES = 12;
 const ENTRY_BYTES = 16;
+const SIGNATURES = ['\0\x01\0\0', 'true', 'OTTO'];
 const TRUETYPE_VERSION = 0x00010000;
 const OPENTYPE_VERSION = 0x4f54544f;
 const FILE_CHECKSUM = 0xb1b0afba;
@@ -18,16 +17,13 @@ const DRAWING_TABLES = ['head', 'hhea', 'hmtx', 'maxp', 'OS/2', 'name', 'post'];
 export const drawingTables = (tables: Tables, others: string[]): Tables =>
   new Map([...tables].filter(([tag]) => DRAWING_TABLES.includes(tag) || others.includes(tag)));
 
-/** Reading past the end throws a RangeError, which is how a malformed font is noticed. */
-export const viewOf = (bytes: Uint8Array): DataView =>
-  new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
-
+/** Empty for a font of another format. */
 export function readTables(font: Uint8Array): Tables {
   const view = viewOf(font);
   const tables: Tables = new Map();
-  if (view.getUint32(0) !== TRUETYPE_VERSION && !/true|OTTO/.test(binaryText(font.subarray(0, 4))))
-    return tables;
-  for (let index = 0; index < view.getUint16(4); index++) {
+  if (font.length < HEADER_BYTES || !SIGNATURES.includes(binaryText(font.subarray(0, 4)))) return tables;
+  const count = Math.min(view.getUint16(4), Math.floor((font.length - HEADER_BYTES) / ENTRY_BYTES));
+  for (let index = 0; index < count; index++) {
     const entry = HEADER_BYTES + index * ENTRY_BYTES;
     const start = view.getUint32(entry + 8);
     tables.set(
@@ -66,7 +62,10 @@ export function writeTables(tables: Tables): Uint8Array {
       checksumAt = offset + HEAD_CHECKSUM_AT;
     }
     const entry = HEADER_BYTES + index * ENTRY_BYTES;
-    directory.set(typedArrayFor(tag), entry);
+    directory.set(
+      Array.from(tag, (letter) => letter.charCodeAt(0)),
+      entry,
+    );
     view.setUint32(entry + 4, checksum(padded));
     view.setUint32(entry + 8, offset);
     view.setUint32(entry + 12, table.length);

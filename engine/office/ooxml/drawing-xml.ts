@@ -1,4 +1,5 @@
 import { type Box, heightOf, widthOf } from '../../maths/geometry';
+import type { Colour, Paint } from '../../read/page-content';
 import type { StoredPicture } from '../pictures';
 import { emu } from './xml';
 
@@ -22,4 +23,21 @@ export function pictureBodyXml(prefix: 'pic' | 'p', picture: StoredPicture, id: 
   const turn = picture.angle ? ` rot="${picture.angle * 60_000}"` : '';
   const flip = picture.flipped ? ' flipV="1"' : '';
   return `<${prefix}:blipFill><a:blip r:embed="${id}"/>${crop}<a:stretch><a:fillRect/></a:stretch></${prefix}:blipFill><${prefix}:spPr><a:xfrm${turn}${flip}>${offsetAndExtentXml(frame)}</a:xfrm><a:prstGeom prst="rect"><a:avLst/></a:prstGeom></${prefix}:spPr>`;
+}
+
+export function fillXml(paint: Paint | null): string {
+  if (!paint) return '<a:noFill/>';
+  const alpha = paint.opacity < 1 ? `<a:alpha val="${percent(paint.opacity)}"/>` : '';
+  return `<a:solidFill><a:srgbClr val="${paint.colour}">${alpha}</a:srgbClr></a:solidFill>`;
+}
+
+export const solidXml = (colour: Colour | null): string => fillXml(colour ? { colour, opacity: 1 } : null);
+
+export const presetXml = (name: string, adjustments = ''): string =>
+  `<a:prstGeom prst="${name}"><a:avLst>${adjustments}</a:avLst></a:prstGeom>`;
+
+export function rectangleGeometryXml(box: Box, cornerRadius = 0): string {
+  if (cornerRadius === 0) return presetXml('rect');
+  const share = Math.min(0.5, cornerRadius / Math.min(widthOf(box), heightOf(box)));
+  return presetXml('roundRect', `<a:gd name="adj" fmla="val ${percent(share)}"/>`);
 }

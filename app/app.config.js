@@ -2,17 +2,24 @@ const APP_ID = 'app.pdfreaderconverter';
 
 /** Google Play may refuse all-files access; `PDFRC_ALL_FILES=0` builds without it. */
 const allFilesAccess = process.env.PDFRC_ALL_FILES !== '0';
+const { PDFRC_SERVER_URL: serverUrl = '', PDFRC_SENTRY_DSN: sentryDsn = '' } = process.env;
 
 const ICONS = './assets/generated';
 const RECEIVED_TYPES = ['application/pdf', 'image/*'];
 
 /** Apple's codes for why the app and its libraries use these system calls. */
 const REQUIRED_REASONS = {
-  FileTimestamp: ['C617.1', 'DDA9.1'],
+  FileTimestamp: ['C617.1', 'DDA9.1', '3B52.1'],
   DiskSpace: ['E174.1'],
   UserDefaults: ['CA92.1', '1C8F.1'],
   SystemBootTime: ['35F9.1'],
 };
+
+/** What can reach the publisher of this build: uploads with the install id, and crash reports. */
+const COLLECTED_DATA = [
+  ...(serverUrl ? ['OtherUserContent', 'PhotosorVideos', 'DeviceID'] : []),
+  ...(sentryDsn ? ['CrashData'] : []),
+];
 
 module.exports = {
   name: 'PDF Reader Converter',
@@ -39,14 +46,12 @@ module.exports = {
     privacyManifests: {
       NSPrivacyTracking: false,
       NSPrivacyTrackingDomains: [],
-      NSPrivacyCollectedDataTypes: [
-        {
-          NSPrivacyCollectedDataType: 'NSPrivacyCollectedDataTypeCrashData',
-          NSPrivacyCollectedDataTypeLinked: false,
-          NSPrivacyCollectedDataTypeTracking: false,
-          NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
-        },
-      ],
+      NSPrivacyCollectedDataTypes: COLLECTED_DATA.map((type) => ({
+        NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${type}`,
+        NSPrivacyCollectedDataTypeLinked: false,
+        NSPrivacyCollectedDataTypeTracking: false,
+        NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+      })),
       NSPrivacyAccessedAPITypes: Object.entries(REQUIRED_REASONS).map(([category, reasons]) => ({
         NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
         NSPrivacyAccessedAPITypeReasons: reasons,
@@ -78,11 +83,7 @@ module.exports = {
     ),
   },
   web: { output: 'single', favicon: `${ICONS}/web-icon.png` },
-  extra: {
-    allFilesAccess,
-    serverUrl: process.env.PDFRC_SERVER_URL ?? '',
-    sentryDsn: process.env.PDFRC_SENTRY_DSN ?? '',
-  },
+  extra: { allFilesAccess, serverUrl, sentryDsn },
   plugins: [
     'expo-router',
     'expo-sqlite',
@@ -96,6 +97,7 @@ module.exports = {
         dark: { backgroundColor: '#0E1512' },
       },
     ],
+    './plugins/with-extension-privacy',
     [
       'expo-sharing',
       {
@@ -124,6 +126,6 @@ module.exports = {
       'expo-image-picker',
       { photosPermission: 'The photos that you pick become pages of a PDF.', microphonePermission: false },
     ],
-    './plugins/with-legacy-storage',
+    './plugins/with-android-application',
   ],
 };

@@ -34,6 +34,7 @@ export const PageFrame: PageFrameComponent = ({ ref, html, title, onMessage, onG
       setSupportMultipleWindows={false}
       setBuiltInZoomControls={false}
       allowsLinkPreview={false}
+      fraudulentWebsiteWarningEnabled={false}
       bounces={false}
       overScrollMode="never"
       textZoom={100}

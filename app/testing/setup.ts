@@ -10,6 +10,16 @@ Object.defineProperty(Platform, 'Version', { value: Platform.OS === 'android' ? 
 jest.mock('expo-file-system', () => require('./stand-ins/expo-file-system'));
 jest.mock('expo-file-system/legacy', () => require('./stand-ins/expo-file-system'));
 jest.mock('expo-sqlite', () => require('./stand-ins/expo-sqlite'));
+jest.mock(
+  '../node_modules/expo-linking/build/ExpoLinking',
+  () => require('./stand-ins/other-apps').ExpoLinking,
+);
+jest.mock('expo-sharing', () => require('./stand-ins/other-apps'));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('@dr.pogodin/react-native-fs', () => require('./stand-ins/expo-file-system'));
+jest.mock('@/platform/build-settings', () => ({
+  buildSettings: { ...jest.requireActual('@/platform/build-settings').buildSettings, androidPackage: 'app' },
+}));
 jest.mock('expo-crypto', () => ({
   getRandomBytes: (count) => new Uint8Array(require('node:crypto').randomBytes(count)),
 }));

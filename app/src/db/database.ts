@@ -1,9 +1,12 @@
 import { drizzle } from 'drizzle-orm/sqlite-proxy';
 import { openDatabaseAsync, type SQLiteBindValue, type SQLiteDatabase } from 'expo-sqlite';
 import PQueue from 'p-queue';
+import { keepPrivateFolderOutOfBackups } from '@/platform/backups';
 import { environment } from '@/platform/environment';
 import { guardSpace } from '@/platform/no-space';
+import { reportError } from '@/platform/report-error';
 import { migrate } from './migrate';
+import { inTransaction } from './transaction';
 
 interface Query {
   sql: string;
@@ -14,6 +17,8 @@ interface Query {
 let opening: Promise<SQLiteDatabase> | undefined;
 
 async function open(): Promise<SQLiteDatabase> {
+  // At each launch, since iOS may drop the mark. A failure must not lock the user out of the library.
+  await keepPrivateFolderOutOfBackups().catch(reportError);
   const sqlite = await openDatabaseAsync('library.db', undefined, environment.databaseFolder());
   // Secure deletion, because the index holds the text of documents that the user may delete.
   await sqlite.execAsync('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
@@ -47,7 +52,7 @@ const builder = drizzle(
   (queries) =>
     inTurn(async (sqlite) => {
       const results: { rows: unknown[] }[] = [];
-      await sqlite.withTransactionAsync(async () => {
+      await inTransaction(sqlite, async () => {
         for (const query of queries) results.push(await execute(sqlite, query));
       });
       return results;

@@ -1,15 +1,73 @@
-import { readdirSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { getTableColumns, getTableName, is } from 'drizzle-orm';
 import { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { openDatabaseAsync } from 'expo-sqlite';
+import { Platform } from 'react-native';
+import { loadSettings, useSettings } from '@/features/settings/settings-store';
+import { environment } from '@/platform/environment';
+import { nativeUri } from '@/platform/native-uri';
+import { newDraftUri } from '@/storage/drafts';
+import { disk, File } from '../../testing/stand-ins/expo-file-system';
 import { db } from './database';
+import { documents, settings } from './library-tables';
 import { MIGRATIONS, migrate } from './migrate';
+import { scanPages } from './scan-tables';
+
+const RELEASED = readFileSync(`${__dirname}/../../testing/library-v5.sql`, 'utf8');
+
+const tables = readdirSync(__dirname)
+  .filter((file) => /-tables?\.ts$/.test(file))
+  .flatMap((file) => Object.values(require(`./${file}`)))
+  .filter((value) => is(value, SQLiteTable));
+
+async function databaseFrom(name, script) {
+  const sqlite = await openDatabaseAsync(name);
+  await sqlite.execAsync(script);
+  return sqlite;
+}
+
+const rowsOf = async (sqlite, query) =>
+  (await (await sqlite.prepareAsync(query)).executeForRawResultAsync([])).getAllAsync();
+
+beforeAll(() => databaseFrom('library.db', RELEASED));
+
+test('a released library opens whole', async () => {
+  const released = await databaseFrom('released', RELEASED);
+  for (const [name] of await rowsOf(released, "SELECT name FROM sqlite_schema WHERE type = 'table'")) {
+    const columns = await rowsOf(released, `SELECT name FROM pragma_table_info('${name}')`);
+    const query = `SELECT "${columns.join('", "')}" FROM ${name}`;
+    const rows = await rowsOf(released, query);
+    expect(rows).not.toEqual([]);
+    expect(await db.values(query)).toEqual(rows);
+  }
+  await loadSettings();
+  expect(useSettings.getState()).toMatchObject({ theme: 'dark', installId: expect.stringMatching(/^0123/) });
+  expect(await db.select().from(documents)).toMatchObject([
+    { name: 'Lease é.pdf', favourite: true, sizeBytes: 5e9 },
+  ]);
+  expect(await db.select().from(scanPages)).toMatchObject([
+    { rotation: 90, crop: expect.arrayContaining([[0, 0.5]]) },
+  ]);
+});
+
+test('the released migrations have not been edited', async () => {
+  const migrated = await openDatabaseAsync('migrated');
+  await migrate(migrated, MIGRATIONS.slice(0, 5));
+  const schema = 'SELECT sql FROM sqlite_schema';
+  expect(await rowsOf(migrated, schema)).toEqual(await rowsOf(await databaseFrom('kept', RELEASED), schema));
+});
+
+if (Platform.OS === 'ios') {
+  test('backups leave out the database and the drafts, but not the documents', async () => {
+    await db.select().from(settings);
+    const isBackedUp = (uri) =>
+      ![...disk.notBackedUp].some((folder) => new File(nativeUri(uri)).path.startsWith(`${folder}/`));
+    const uris = [environment.databaseFolder(), newDraftUri(), 'app:/documents/Lease.pdf'];
+    expect(uris.map(isBackedUp)).toEqual([false, false, true]);
+  });
+}
 
 test('the migrations make every table and column that the app declares', async () => {
-  const tables = readdirSync(__dirname)
-    .filter((file) => /-tables?\.ts$/.test(file))
-    .flatMap((file) => Object.values(require(`./${file}`)))
-    .filter((value) => is(value, SQLiteTable));
   expect(tables.map(getTableName)).toEqual(
     expect.arrayContaining(['documents', 'view_states', 'jobs', 'shared_links']),
   );
@@ -34,4 +92,14 @@ test('an older database keeps its rows, a failed step changes nothing, and a new
   expect(await version()).toBe(MIGRATIONS.length);
   expect(await sqlite.getFirstAsync('SELECT value FROM settings')).toEqual({ value: '"dark"' });
   await expect(migrate(sqlite, MIGRATIONS.slice(0, 1))).rejects.toThrow('newer version');
+});
+
+test('writes that fill the disk say "Not enough space" and leave nothing behind', async () => {
+  const before = await db.select().from(settings);
+  await db.run('PRAGMA max_page_count = 1');
+  const insert = (key, value) => db.insert(settings).values({ key, value });
+  await expect(db.batch([insert('small', 1), insert('large', 'x'.repeat(100_000))])).rejects.toMatchObject({
+    code: 'no-space',
+  });
+  expect(await db.select().from(settings)).toEqual(before);
 });

@@ -4,6 +4,7 @@ import { reader } from './migrations/002-reader';
 import { textIndex } from './migrations/003-text-index';
 import { jobs } from './migrations/004-jobs';
 import { scans } from './migrations/005-scans';
+import { inTransaction } from './transaction';
 
 /** The database's `user_version` counts those that have run. A released one is never edited. */
 export const MIGRATIONS: string[] = [library, reader, textIndex, jobs, scans];
@@ -14,7 +15,7 @@ export async function migrate(sqlite: SQLiteDatabase, migrations = MIGRATIONS): 
   if (version > migrations.length)
     throw new Error('Your library was saved by a newer version. Update the app to open it.');
   if (version === migrations.length) return;
-  await sqlite.withTransactionAsync(() =>
+  await inTransaction(sqlite, () =>
     sqlite.execAsync(
       [...migrations.slice(version), `PRAGMA user_version = ${migrations.length}`].join(';\n'),
     ),

@@ -5,8 +5,9 @@ import * as v from 'valibot';
 export const buildSettings = v.parse(
   v.object({
     allFilesAccess: v.optional(v.boolean(), true),
+    androidPackage: v.optional(v.string(), ''),
     serverUrl: v.optional(v.string(), ''),
     sentryDsn: v.optional(v.string(), ''),
   }),
-  Constants.expoConfig?.extra ?? {},
+  { ...Constants.expoConfig?.extra, androidPackage: Constants.expoConfig?.android?.package },
 );

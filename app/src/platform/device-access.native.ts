@@ -1,12 +1,13 @@
-import Constants from 'expo-constants';
-import { Directory } from 'expo-file-system';
+import { Directory, Paths } from 'expo-file-system';
 import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
 import { Linking, PermissionsAndroid, Platform } from 'react-native';
 import { buildSettings } from './build-settings';
 import type { DeviceAccess } from './device-access.types';
 import { documentIdOf, isGranted } from './native-uri';
 
-const SHARED_STORAGE = 'file:///storage/emulated/0/';
+/** A work profile or a second user has storage of its own, under the number in the app's folder. */
+const ANDROID_USER = /\/user\/(\d+)\//.exec(Paths.document.uri)?.[1] ?? 0;
+const SHARED_STORAGE = `file:///storage/emulated/${ANDROID_USER}/`;
 const FIRST_API_WITH_ALL_FILES = 30;
 
 const hasAllFilesSetting = (): boolean => Number(Platform.Version) >= FIRST_API_WITH_ALL_FILES;
@@ -39,7 +40,7 @@ const android: DeviceAccess = {
       if (Object.values(answers).includes('never_ask_again')) await Linking.openSettings();
     } else if (buildSettings.allFilesAccess) {
       await startActivityAsync(ActivityAction.MANAGE_APP_ALL_FILES_ACCESS_PERMISSION, {
-        data: `package:${Constants.expoConfig?.android?.package}`,
+        data: `package:${buildSettings.androidPackage}`,
       });
     }
   },

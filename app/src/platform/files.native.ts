@@ -1,11 +1,12 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
-import { readAsStringAsync } from 'expo-file-system/legacy';
+import { readAsStringAsync, readDirectoryAsync, StorageAccessFramework } from 'expo-file-system/legacy';
 import { CHUNK_BYTES } from '#contract/file-access';
 import { childUri, folderOf, isOwn } from '@/storage/own-uri';
-import type { Files } from './files.types';
+import type { Files, FolderEntry } from './files.types';
 import { documentIdOf, grantedFolderOf, isGranted, nativeUri } from './native-uri';
 import { guardSpace } from './no-space';
+import { createRest } from './rest';
 
 /** Android's natively encoding reader takes its position as a 32-bit integer. */
 const MAX_NATIVE_POSITION = 2 ** 31 - 1;
@@ -44,6 +45,18 @@ async function renameGranted(uri: string, name: string): Promise<string> {
   return target.uri;
 }
 
+function plainEntry(folderUri: string, name: string): FolderEntry {
+  const isFolder = Paths.info(nativeUri(childUri(folderUri, name))).isDirectory === true;
+  return { uri: childUri(folderUri, name, isFolder), name, isFolder };
+}
+
+function grantedEntry(uri: string): FolderEntry {
+  const isFolder = new Directory(uri).exists;
+  // Only the first colon ends the volume's name; a file's name may hold others.
+  const name = documentIdOf(uri).replace(/^[^:]*:(.*\/)?/s, '');
+  return { uri: isFolder ? `${uri}/` : uri, name, isFolder };
+}
+
 export const files: Files = {
   async stat(uri) {
     const file = fileAt(uri);
@@ -51,19 +64,18 @@ export const files: Files = {
   },
 
   async list(folderUri) {
-    const folder = new Directory(nativeUri(folderUri));
-    // Android lists a folder that it will not show as empty.
-    if (!folder.exists) {
-      if (isOwn(folderUri)) return [];
-      throw new Error('This folder cannot be read');
+    if (isOwn(folderUri) && !new Directory(nativeUri(folderUri)).exists) return [];
+    // The newer `list` blocks for the whole folder. These give names only, and each kind is asked in turn.
+    const [children, entryOf] = isGranted(folderUri)
+      ? [await StorageAccessFramework.readDirectoryAsync(folderUri), grantedEntry]
+      : [await readDirectoryAsync(nativeUri(folderUri)), (name: string) => plainEntry(folderUri, name)];
+    const rest = createRest();
+    const entries: FolderEntry[] = [];
+    for (const child of children) {
+      entries.push(entryOf(child));
+      await rest();
     }
-    return folder.list().map((entry) => {
-      const isFolder = entry instanceof Directory;
-      if (isGranted(folderUri))
-        return { uri: entry.uri, name: documentIdOf(entry.uri).replace(/^.*[:/]/, ''), isFolder };
-      const name = Paths.basename(entry.uri);
-      return { uri: childUri(folderUri, name, isFolder), name, isFolder };
-    });
+    return entries;
   },
 
   folderOf: (uri) => (isGranted(uri) ? grantedFolderOf(uri) : folderOf(uri)),

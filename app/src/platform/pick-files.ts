@@ -1,4 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { Platform } from 'react-native';
+import { newDraftUri } from '@/storage/drafts';
+import { files } from './files';
 import { pickedBlobs } from './picked-blobs';
 
 /** A file from outside that can be read for now. Copy it in to keep it. */
@@ -7,9 +10,21 @@ export interface IncomingFile {
   name: string;
 }
 
+/** iOS has made a copy that is ours to take; Android gives an address that cannot be read by ranges. */
+async function intoDraft(uri: string): Promise<string> {
+  const draftUri = newDraftUri();
+  await (Platform.OS === 'ios' ? files.move(uri, draftUri) : files.copy(uri, draftUri));
+  return draftUri;
+}
+
 /** Empty when the user cancels. */
 export async function pickFiles(mimeTypes: string[], { multiple = true } = {}): Promise<IncomingFile[]> {
-  const { assets } = await getDocumentAsync({ type: mimeTypes, multiple, base64: false });
-  for (const { uri, file } of assets ?? []) if (file) pickedBlobs.set(uri, file);
-  return (assets ?? []).map(({ uri, name }) => ({ uri, name }));
+  // The library would copy on the main thread, where a large file freezes the app until Android ends it.
+  const options = { type: mimeTypes, multiple, base64: false, copyToCacheDirectory: false };
+  const picked: IncomingFile[] = [];
+  for (const { uri, name, file: blob } of (await getDocumentAsync(options)).assets ?? []) {
+    if (blob) pickedBlobs.set(uri, blob);
+    picked.push({ name, uri: blob ? uri : await intoDraft(uri) });
+  }
+  return picked;
 }

@@ -1,17 +1,20 @@
 import { Directory, File } from 'expo-file-system';
-import { clearSharedPayloads, getResolvedSharedPayloadsAsync } from 'expo-sharing';
-import { Linking, Platform } from 'react-native';
-import { newDraftFolder } from '@/storage/drafts';
+import { clearInitialURL, getLinkingURL } from 'expo-linking';
+import { clearSharedPayloads, getSharedPayloads } from 'expo-sharing';
+import { AppState, Linking, Platform } from 'react-native';
+import { errorCodeOf } from '#contract/errors';
+import { newDraftFolder, newDraftUri } from '@/storage/drafts';
 import { files } from './files';
-import { nativeUri } from './native-uri';
+import { isOurOwnOffer, nativeUri } from './native-uri';
 import { guardSpace } from './no-space';
 import type { IncomingFile } from './pick-files';
-import type { OnFilesReceived } from './received-files.types';
-import { isReceivedUrl, isShareUrl } from './received-url';
+import type { Delivery, OnFilesReceived } from './received-files.types';
+import { isFileUrl } from './received-url';
 import { reportError } from './report-error';
+import { sharing } from './sharing';
 
 /** Copying into a folder is the one call that asks an Android provider for the file's real name. */
-async function copyIn(url: string): Promise<IncomingFile[]> {
+async function copyUnderItsName(url: string): Promise<IncomingFile[]> {
   const folderUri = newDraftFolder('cache');
   const folder = new Directory(nativeUri(folderUri));
   folder.create({ intermediates: true });
@@ -19,16 +22,19 @@ async function copyIn(url: string): Promise<IncomingFile[]> {
   return files.list(folderUri);
 }
 
-async function takeShared(): Promise<IncomingFile[]> {
-  const received: IncomingFile[] = [];
+async function copyIn(url: string): Promise<IncomingFile[]> {
   try {
-    for (const { contentUri } of await getResolvedSharedPayloadsAsync()) {
-      if (contentUri?.startsWith('file:')) received.push(...(await copyIn(contentUri)));
-    }
-  } finally {
-    clearSharedPayloads();
+    return await copyUnderItsName(url);
+  } catch (cause) {
+    if (errorCodeOf(cause) === 'no-space') throw cause;
+    // Android repeats a task's first intent when it is opened from Recents, but not the grant.
+    if (!new File(url).exists)
+      throw new Error('That file can no longer be read. Open it again from the other app.', { cause });
+    // The library uses the name as a path, so one with a slash or over 255 bytes fails.
+    const uri = newDraftUri();
+    await files.copy(url, uri);
+    return [{ uri, name: 'Document' }];
   }
-  return received;
 }
 
 async function takeOpened(url: string): Promise<IncomingFile[]> {
@@ -38,10 +44,56 @@ async function takeOpened(url: string): Promise<IncomingFile[]> {
   return received;
 }
 
+/** Not the resolved payloads: resolving fetches a web address that was shared beside a file. */
+const sharedUrls = (): string[] =>
+  getSharedPayloads()
+    .map(({ value }) => value)
+    .filter(isFileUrl);
+
+let shareBeingTaken = '';
+
+async function takeShared(urls: string[]): Promise<IncomingFile[]> {
+  const received: IncomingFile[] = [];
+  try {
+    for (const url of urls) received.push(...(await copyIn(url)));
+  } finally {
+    // A newer share may have taken its place meanwhile.
+    if (String(sharedUrls()) === String(urls)) {
+      clearSharedPayloads();
+      shareBeingTaken = '';
+    }
+  }
+  return received;
+}
+
+/**
+ * Reads what the native side holds instead of trusting events, which are lost while JavaScript is
+ * starting and are never sent for the intent of a recreated Android activity.
+ */
+async function takeWaiting(receive: (delivery: Delivery) => void): Promise<void> {
+  const urls = sharedUrls();
+  if (urls.length > 0 && String(urls) !== shareBeingTaken) {
+    shareBeingTaken = String(urls);
+    receive(() => takeShared(urls));
+  }
+
+  const url = getLinkingURL();
+  if (!url || !isFileUrl(url)) return;
+  clearInitialURL();
+  if (!isOurOwnOffer(url)) return receive(() => takeOpened(url));
+  // "Open with" comes straight back where this app is the default, so the other apps are offered instead.
+  const { name, type } = new File(url);
+  await sharing.sendFiles([{ uri: url, name, mediaType: type }]);
+}
+
 export const onFilesReceived: OnFilesReceived = (receive) => {
-  const take = (url: string | null): void => {
-    if (url && isReceivedUrl(url)) receive(() => (isShareUrl(url) ? takeShared() : takeOpened(url)));
+  const look = (): void => void takeWaiting(receive).catch(reportError);
+  const subscriptions = [
+    Linking.addEventListener('url', look),
+    AppState.addEventListener('change', (state) => state === 'active' && look()),
+  ];
+  look();
+  return () => {
+    for (const subscription of subscriptions) subscription.remove();
   };
-  Linking.addEventListener('url', ({ url }) => take(url));
-  Linking.getInitialURL().then(take, reportError);
 };

@@ -11,14 +11,17 @@ declare global {
 const incoming = (file: File): IncomingFile => ({ uri: URL.createObjectURL(file), name: file.name });
 
 export const onFilesReceived: OnFilesReceived = (receive) => {
-  window.addEventListener('dragover', (event) => event.preventDefault());
-  window.addEventListener('drop', (event) => {
+  const listening = new AbortController();
+  const takeDropped = (event: DragEvent): void => {
     event.preventDefault();
     const dropped = [...(event.dataTransfer?.files ?? [])].map(incoming);
     if (dropped.length > 0) receive(async () => dropped);
-  });
+  };
+  window.addEventListener('dragover', (event) => event.preventDefault(), { signal: listening.signal });
+  window.addEventListener('drop', takeDropped, { signal: listening.signal });
   window.launchQueue?.setConsumer(({ files }) => {
     if (files.length > 0)
       receive(() => Promise.all(files.map(async (handle) => incoming(await handle.getFile()))));
   });
+  return () => listening.abort();
 };

@@ -1,4 +1,4 @@
-export const isShareUrl = (url: string): boolean => url.endsWith('://expo-sharing');
+export const isFileUrl = (url: string): boolean => /^(content|file):/.test(url);
 
 /** Addresses by which a phone hands files over. They are not routes. */
-export const isReceivedUrl = (url: string): boolean => isShareUrl(url) || /^(content|file):/.test(url);
+export const isReceivedUrl = (url: string): boolean => isFileUrl(url) || url.endsWith('://expo-sharing');

@@ -5,11 +5,14 @@ import { Platform, Share } from 'react-native';
 import SystemShare from 'react-native-share';
 import { newDraftFolder } from '@/storage/drafts';
 import { childUri } from '@/storage/own-uri';
+import { buildSettings } from './build-settings';
 import { files } from './files';
 import { nativeUri } from './native-uri';
 import type { OutgoingFile, Sharing } from './sharing.types';
 
-const GRANT_READ_URI_PERMISSION = 1;
+const GRANT_READ_URI_PERMISSION = 0x1;
+/** Without it, choosing this app would start a second copy of its screens, and the call would wait for the other app. */
+const ACTIVITY_NEW_TASK = 0x1000_0000;
 
 /**
  * Another app may read long after the sheet closes, so it gets a copy that nothing will replace.
@@ -30,6 +33,8 @@ export const sharing: Sharing = {
       ...(urls.length === 1 ? { url: urls[0] } : { urls }),
       type: mediaTypes.length === 1 ? mediaTypes[0] : '*/*',
       failOnCancel: false,
+      // Android's sheet would start a second copy of this app's screens.
+      excludedActivityTypes: Platform.select({ android: [buildSettings.androidPackage] }),
     });
   },
 
@@ -40,7 +45,7 @@ export const sharing: Sharing = {
       await startActivityAsync('android.intent.action.VIEW', {
         data,
         type: outgoing.mediaType,
-        flags: GRANT_READ_URI_PERMISSION,
+        flags: GRANT_READ_URI_PERMISSION | ACTIVITY_NEW_TASK,
       });
     } catch (cause) {
       throw new Error('No app on this phone opens this kind of file', { cause });

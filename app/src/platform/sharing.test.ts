@@ -1,8 +1,13 @@
+import { getDocumentAsync } from 'expo-document-picker';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { printAsync } from 'expo-print';
 import { Platform } from 'react-native';
 import SystemShare from 'react-native-share';
 import { disk, File, Paths, SHARED } from '../../testing/stand-ins/expo-file-system';
+import { otherApps } from '../../testing/stand-ins/other-apps';
+import { files } from './files';
+import { pickFiles } from './pick-files';
+import { onFilesReceived } from './received-files';
 import { sharing } from './sharing';
 
 function deviceFile(name, mediaType) {
@@ -28,7 +33,7 @@ test('"Open with" grants another app a read of the file', async () => {
   expect(startActivityAsync).toHaveBeenCalledWith('android.intent.action.VIEW', {
     data: expect.stringMatching(/^content:.*\/Lease\.pdf$/),
     type: 'application/pdf',
-    flags: 1,
+    flags: 0x1000_0001,
   });
 });
 
@@ -39,3 +44,70 @@ test('printing gets a copy, and closing the print sheet is no failure', async ()
   await sharing.print(deviceFile('Lease.pdf', 'application/pdf'));
   expect(printAsync.mock.lastCall[0].uri.startsWith(Paths.cache.uri)).toBe(true);
 });
+
+/** The address by which this platform hands over another app's file. */
+function offered(name, content) {
+  if (Platform.OS === 'android') {
+    const url = `content://mail/${disk.offers.size}`;
+    disk.offers.set(url, { name, bytes: Buffer.from(content) });
+    return url;
+  }
+  const url = `${Paths.cache.uri}Inbox/${encodeURIComponent(name)}`;
+  disk.put(new File(url).path, content);
+  return url;
+}
+
+const described = (incoming) =>
+  Promise.all(incoming.map(async ({ name, uri }) => `${name}: ${atob(await files.readBase64(uri, 0, 99))}`));
+
+/** What arrives while the screens are mounted and `meanwhile` happens. */
+async function arrivals(meanwhile = () => undefined) {
+  const deliveries = [];
+  const stop = onFilesReceived((delivery) => deliveries.push(delivery()));
+  meanwhile();
+  stop();
+  return described((await Promise.all(deliveries)).flat());
+}
+
+test('files handed over while there are no screens arrive with the next ones, and only once', async () => {
+  otherApps.open(offered('Lease [1].pdf', 'lease'));
+  expect(await arrivals()).toEqual(['Lease [1].pdf: lease']);
+  otherApps.share([offered('a.jpg', 'a'), 'https://example.org/', offered('b.jpg', 'b')]);
+  expect(await arrivals()).toEqual(['a.jpg: a', 'b.jpg: b']);
+  expect(await arrivals()).toEqual([]);
+});
+
+test('a share that overtakes another is not lost, and neither arrives twice', async () => {
+  const shareBoth = () => ['first', 'second'].map((name) => otherApps.share([offered(name, 'x')]));
+  expect(await arrivals(shareBoth)).toEqual(['first: x', 'second: x']);
+  expect(await arrivals()).toEqual([]);
+});
+
+test('a file whose grant has ended says what to do', async () => {
+  await expect(arrivals(() => otherApps.open('content://mail/gone'))).rejects.toThrow('Open it again');
+});
+
+test('a picked file can be read by ranges, and is not copied by the picker', async () => {
+  const uri = offered('Picked.pdf', 'picked');
+  getDocumentAsync.mockResolvedValueOnce({ assets: [{ uri, name: 'Picked.pdf' }] });
+  expect(await described(await pickFiles(['application/pdf']))).toEqual(['Picked.pdf: picked']);
+  expect(getDocumentAsync.mock.lastCall[0].copyToCacheDirectory).toBe(false);
+  expect(new File(uri).exists).toBe(Platform.OS === 'android');
+});
+
+if (Platform.OS === 'android') {
+  test('a file whose name cannot be a path still arrives', async () => {
+    otherApps.open(offered('Invoice 1/2.pdf', 'invoice'));
+    expect(await arrivals()).toEqual(['Document: invoice']);
+  });
+
+  test('"Open with" offers the other apps when this one is the default', async () => {
+    await sharing.openWith(deviceFile('Lease.pdf', 'application/pdf'));
+    const sheet = new Promise((resolve) => SystemShare.open.mockImplementationOnce(resolve));
+    expect(await arrivals(() => otherApps.open(startActivityAsync.mock.lastCall[1].data))).toEqual([]);
+    expect(await sheet).toMatchObject({
+      url: expect.stringMatching(/\/Lease\.pdf$/),
+      excludedActivityTypes: ['app'],
+    });
+  });
+}

@@ -1,6 +1,6 @@
 /**
  * - `documents`: imports and outputs, under their own names. On iOS this is the shared Documents folder.
- * - `private`: durable, and hidden from the user: scans in progress, unfinished downloads.
+ * - `private`: durable, hidden from the user and never backed up: scans in progress, unfinished downloads.
  * - `cache`: the system may empty it.
  */
 export type OwnArea = 'documents' | 'private' | 'cache';

@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { usePageLink } from './page-link';
+import { restartPage, usePageLink } from './page-link';
 import { SandboxPage } from './sandbox-page';
 import { receiveFromWorkbench } from './workbench';
 
@@ -11,8 +11,8 @@ const onUnavailable = (unavailable: Error): void => usePageLink.setState({ unava
 /** Mounted once, behind the screens. The page starts with the first call. */
 export function WorkbenchHost(): ReactNode {
   const life = usePageLink((link) => link.life);
-  // Android rebuilds every view, but not the app's state, when the text size or language changes.
-  useEffect(() => onLost, []);
+  // Android can replace every view while the app's state lives on, and may mount the new before it drops the old.
+  useEffect(() => restartPage, []);
   return (
     <View style={styles.hidden} aria-hidden {...{ inert: true }}>
       {life > 0 && (

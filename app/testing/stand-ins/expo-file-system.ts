@@ -6,6 +6,7 @@ const SANDBOX = isAndroid ? '/data/user/0/app' : '/var/mobile/Containers/Data/Ap
 const [DOCUMENTS, CACHE] = isAndroid ? ['files', 'cache'] : ['Documents', 'Library/Caches'];
 export const SHARED = '/storage/emulated/0';
 const PROVIDER = 'content://com.android.externalstorage.documents';
+const OWN_PROVIDER = 'content://app.FileSystemFileProvider';
 
 const parentOf = (path) => path.slice(0, path.lastIndexOf('/'));
 const encodePath = (path) => path.split('/').map(encodeURIComponent).join('/');
@@ -14,6 +15,9 @@ const encodePath = (path) => path.split('/').map(encodeURIComponent).join('/');
 export const disk = {
   files: new Map<string, { bytes: Buffer; modifiedAt: number }>(),
   folders: new Set<string>(),
+  /** What other apps' providers offer, by address. They can be copied, but not read by ranges. */
+  offers: new Map<string, { name: string; bytes: Buffer }>(),
+  notBackedUp: new Set<string>(),
   hasAllFilesAccess: false,
   /** Relative to shared storage. */
   grantedFolder: null as string | null,
@@ -30,8 +34,9 @@ export const disk = {
 };
 for (const folder of [`${SANDBOX}/${DOCUMENTS}`, `${SANDBOX}/${CACHE}`, SHARED]) disk.makeFolder(folder);
 
+const treeUri = () => `${PROVIDER}/tree/${encodeURIComponent(`primary:${disk.grantedFolder}`)}`;
 const grantedUri = (path) =>
-  `${PROVIDER}/tree/${encodeURIComponent(`primary:${disk.grantedFolder}`)}/document/${encodeURIComponent(`primary:${path.slice(SHARED.length + 1)}`)}`;
+  `${treeUri()}/document/${encodeURIComponent(`primary:${path.slice(SHARED.length + 1)}`)}`;
 
 function checkSpace() {
   if (disk.isFull)
@@ -51,6 +56,7 @@ class Entry {
     const uri = this.uri.replace(/\/$/, '');
     if (this.isGranted)
       return `${SHARED}/${decodeURIComponent(uri.split('/').at(-1)).replace('primary:', '')}`;
+    if (uri.startsWith(OWN_PROVIDER)) return decodeURIComponent(uri.slice(OWN_PROVIDER.length));
     if (isAndroid && /[ [\]^|{}]/.test(uri)) throw new Error(`java.net.URISyntaxException: ${uri}`);
     return decodeURIComponent(uri.replace(/^file:\/+/, '/'));
   }
@@ -60,18 +66,21 @@ class Entry {
     return this.path.startsWith(SANDBOX) || disk.hasAllFilesAccess;
   }
 
-  protected childUri(path) {
+  childUri(path) {
     return this.isGranted ? grantedUri(path) : `file://${encodePath(path)}`;
   }
 }
 
 export class File extends Entry {
   get exists() {
-    return this.isReachable && disk.files.has(this.path);
+    return disk.offers.has(this.uri) || (this.isReachable && disk.files.has(this.path));
   }
   private get stored() {
     if (!this.exists) throw new Error(`No such file: ${this.uri}`);
-    return disk.files.get(this.path);
+    return disk.offers.get(this.uri) ?? disk.files.get(this.path);
+  }
+  get name() {
+    return Paths.basename(this.uri);
   }
   get size() {
     return this.stored.bytes.length;
@@ -84,7 +93,7 @@ export class File extends Entry {
   }
   get contentUri() {
     if (!this.path.startsWith(SANDBOX)) throw new Error('Failed to find configured root');
-    return `content://app.FileSystemFileProvider${encodePath(this.path)}`;
+    return OWN_PROVIDER + encodePath(this.path);
   }
 
   create() {
@@ -94,6 +103,7 @@ export class File extends Entry {
   }
 
   open(mode) {
+    if (disk.offers.has(this.uri)) throw new Error(`File handle is not supported for ${this.uri}`);
     const file = this.stored;
     if (mode === 'wt') file.bytes = Buffer.alloc(0);
     return {
@@ -115,7 +125,7 @@ export class File extends Entry {
     const path =
       destination instanceof File
         ? destination.path
-        : destination.path + this.path.slice(parentOf(this.path).length);
+        : `${destination.path}/${disk.offers.get(this.uri)?.name ?? this.name}`;
     if (!disk.folders.has(parentOf(path))) throw new Error('The destination does not exist');
     if (disk.files.has(path) && !overwrite) throw new Error('The destination already exists');
     return path;
@@ -160,15 +170,6 @@ export class Directory extends Entry {
     return new File(this.childUri(`${this.path}/${name}`));
   }
 
-  list() {
-    if (!this.exists) return [];
-    const inside = (paths) => [...paths].filter((path) => parentOf(path) === this.path);
-    return [
-      ...inside(disk.folders).map((path) => new Directory(`${this.childUri(path)}/`)),
-      ...(this.isReachable ? inside(disk.files.keys()) : []).map((path) => new File(this.childUri(path))),
-    ];
-  }
-
   delete() {
     for (const paths of [disk.files, disk.folders]) {
       for (const path of [...paths.keys()]) if (`${path}/`.startsWith(`${this.path}/`)) paths.delete(path);
@@ -178,7 +179,7 @@ export class Directory extends Entry {
   static async pickDirectoryAsync() {
     if (disk.grantedFolder === null)
       throw Object.assign(new Error('Cancelled'), { code: 'ERR_PICKER_CANCELLED' });
-    return new Directory(`${grantedUri(`${SHARED}/${disk.grantedFolder}`)}/`);
+    return new Directory(`${treeUri()}/`);
   }
 }
 
@@ -187,6 +188,7 @@ export const FileMode = { ReadOnly: 'r', Append: 'wa', Truncate: 'wt' };
 export const Paths = {
   document: new Directory(`file://${SANDBOX}/${DOCUMENTS}/`),
   cache: new Directory(`file://${SANDBOX}/${CACHE}/`),
+  info: (uri) => ({ isDirectory: new Directory(uri).exists }),
   basename: (uri) => decodeURIComponent(uri.replace(/\/$/, '').split('/').at(-1)),
 };
 
@@ -195,4 +197,26 @@ export async function readAsStringAsync(uri, { position, length }) {
   const handle = new File(uri).open('r');
   handle.offset = position;
   return Buffer.from(handle.readBytes(length)).toString('base64');
+}
+
+function childrenOf(uri) {
+  const folder = new Directory(uri);
+  if (!folder.exists) throw new Error(`Location '${uri}' isn't readable.`);
+  const paths = [...disk.folders, ...(folder.isReachable ? disk.files.keys() : [])];
+  return paths.filter((path) => parentOf(path) === folder.path).map((path) => folder.childUri(path));
+}
+
+export async function readDirectoryAsync(uri) {
+  if (uri.startsWith(PROVIDER)) throw new Error('Unsupported scheme');
+  return childrenOf(uri).map(Paths.basename);
+}
+
+export const StorageAccessFramework = { readDirectoryAsync: async (uri) => childrenOf(uri) };
+
+/** From `@dr.pogodin/react-native-fs`, which is linked only on iOS and does not decode addresses. */
+export async function mkdir(uri, { NSURLIsExcludedFromBackupKey }) {
+  if (isAndroid) throw new Error("'ReactNativeFs' could not be found");
+  const path = uri.replace(/^file:\/\/|\/$/g, '');
+  disk.makeFolder(path);
+  if (NSURLIsExcludedFromBackupKey) disk.notBackedUp.add(path);
 }

@@ -1,10 +1,13 @@
 // Real SQLite in memory, behind the few async calls of expo-sqlite that the app makes.
 import initSqlite from 'sql.js/dist/sql-wasm-inline.js';
 
-export async function openDatabaseAsync(_name, _options, folder = '') {
+const opened = new Map();
+
+export async function openDatabaseAsync(name, _options, folder = '') {
   // iOS parses the path as a URL, which before iOS 17 fails on a space.
   if (folder.includes(' ')) throw new Error(`Invalid database path: ${folder}`);
-  const sqlite = new (await initSqlite()).Database();
+  if (!opened.has(name)) opened.set(name, new (await initSqlite()).Database());
+  const sqlite = opened.get(name);
   return {
     execAsync: async (sql) => void sqlite.exec(sql),
 
@@ -21,14 +24,13 @@ export async function openDatabaseAsync(_name, _options, folder = '') {
       finalizeAsync: async () => undefined,
     }),
 
-    async withTransactionAsync(work) {
-      sqlite.exec('BEGIN');
+    // sql.js has no call for this, but transactions cannot nest.
+    async isInTransactionAsync() {
       try {
-        await work();
-        sqlite.exec('COMMIT');
-      } catch (error) {
-        sqlite.exec('ROLLBACK');
-        throw error;
+        sqlite.exec('BEGIN; ROLLBACK');
+        return false;
+      } catch {
+        return true;
       }
     },
   };

@@ -1,6 +1,6 @@
 import { files } from '@/platform/files';
 import type { FileInfo, FolderEntry } from '@/platform/files.types';
-
+import { createRest } from '@/platform/rest';
 import { ownFolder } from '@/storage/own-uri';
 
 const IOS_INBOX = ownFolder('documents', 'Inbox');
@@ -18,8 +18,6 @@ export interface Walk {
 
 /** Deeper than people file things, and an end to loops of links. */
 const MAX_DEPTH = 24;
-/** A phone lists folders on the JavaScript thread, so the walk rests to let the list scroll. */
-const BUSY_MS = 12;
 
 /** Hidden folders, the system's bin, other apps' private storage, and where iOS leaves files for us to copy in. */
 function isPassedOver({ uri, name }: FolderEntry): boolean {
@@ -33,13 +31,10 @@ function isPassedOver({ uri, name }: FolderEntry): boolean {
 
 export async function walkFolder(root: string, isWanted: (name: string) => boolean): Promise<Walk> {
   const walk: Walk = { found: [], unread: [] };
-  let restedAt = Date.now();
+  const rest = createRest();
 
   async function visit(entry: FolderEntry, depth: number): Promise<void> {
-    if (Date.now() - restedAt > BUSY_MS) {
-      await new Promise((resolve) => setTimeout(resolve));
-      restedAt = Date.now();
-    }
+    await rest();
     try {
       if (!entry.isFolder) {
         const info = await files.stat(entry.uri);

@@ -1,14 +1,11 @@
 import { environment } from '@/platform/environment';
-import { onFilesReceived } from '@/platform/received-files';
 import { reportError } from '@/platform/report-error';
 import { keepUploadsSettled } from '@/remote/uploads';
 import { removeOldDrafts } from '@/storage/drafts';
-import { attempt } from '@/ui/toast';
 import { keepTextIndexed } from '../content-search/indexer';
 import { resumeJobs } from '../jobs/job-runner';
 import { finishDeletions } from '../library/delete-documents';
 import { refreshDeviceIndex } from '../library/device-index';
-import { receiveFiles } from '../library/receive-files';
 import { finishReplacements } from '../library/replace-file';
 import { resumeOcr } from '../ocr/ocr-queue';
 import { startCrashReports } from '../privacy/crash-reports';
@@ -25,6 +22,5 @@ export function startBackgroundWork(): void {
   tidied.then(refreshDeviceIndex).catch(reportError);
   keepTextIndexed();
   tidied.then(resumeOcr).catch(reportError);
-  onFilesReceived((received) => attempt(() => receiveFiles(received)));
   environment.keepAppOffline().catch(reportError);
 }

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
-import { Linking } from 'react-native';
 import { disk, Paths } from '../../../testing/stand-ins/expo-file-system';
+import { otherApps } from '../../../testing/stand-ins/other-apps';
 import { TOOLS } from '../tools/tools';
 
 const SLOW = { timeout: 60_000 };
@@ -32,9 +32,7 @@ test('every screen renders, and a file from another app is copied in once and op
   for (const _time of [1, 2]) {
     disk.put(`${Paths.cache.path}/Inbox/Lease 1.pdf`, '%PDF-1.7');
     const url = `${Paths.cache.uri}Inbox/Lease%201.pdf`;
-    await act(async () =>
-      Linking.addEventListener.mock.calls.forEach(([, listener]) => void listener({ url })),
-    );
+    await act(async () => otherApps.open(url));
     await find('heading', 'Lease 1.pdf');
     expect(screen.getPathname()).toMatch(/^\/viewer\//);
     act(() => router.back());

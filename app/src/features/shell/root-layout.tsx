@@ -9,11 +9,13 @@ import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { queryClient } from '@/db/query-client';
 import { environment } from '@/platform/environment';
+import { onFilesReceived } from '@/platform/received-files';
 import { reportError } from '@/platform/report-error';
 import { OverlayHost } from '@/ui/overlays';
 import { PALETTES, type Scheme, SchemeContext, TITLE_FONT, useColours } from '@/ui/theme';
-import { ToastHost } from '@/ui/toast';
+import { attempt, ToastHost } from '@/ui/toast';
 import { WorkbenchHost } from '@/workbench/workbench-host';
+import { receiveFiles } from '../library/receive-files';
 import { ReaderHost } from '../reader/reader-host';
 import { loadSettings, useSettings } from '../settings/settings-store';
 import { startBackgroundWork } from './background-work';
@@ -34,6 +36,11 @@ function useChosenScheme(): Scheme {
 function Screens(): ReactNode {
   const { ground } = useColours();
   const { data: isLaunched, error } = useQuery({ queryKey: ['launch'], queryFn: launch, gcTime: Infinity });
+  // Only while there are screens to show them on: Android drops the screens but keeps the app's state.
+  useEffect(
+    () => isLaunched && onFilesReceived((delivery) => attempt(() => receiveFiles(delivery))),
+    [isLaunched],
+  );
   if (error) {
     return (
       <FailureScreen

@@ -1,0 +1,42 @@
+// What expo-linking's and expo-sharing's native sides hold for the app until it is read and cleared.
+import { AppState, Linking } from 'react-native';
+
+let openedUrl = null;
+let sharedValues = [];
+
+const listeners = { url: new Set(), change: new Set() };
+for (const emitter of [Linking, AppState]) {
+  emitter.addEventListener = (event, listener) => {
+    listeners[event]?.add(listener);
+    return { remove: () => listeners[event]?.delete(listener) };
+  };
+}
+
+/** A running app hears of both the address and its return to the front. */
+function announce(url) {
+  for (const listener of listeners.url) listener({ url });
+  for (const listener of listeners.change) listener('active');
+}
+
+export const otherApps = {
+  open(url) {
+    openedUrl = url;
+    announce(url);
+  },
+  share(values) {
+    sharedValues = values;
+    announce('pdfrc://expo-sharing');
+  },
+};
+
+export const ExpoLinking = {
+  getLinkingURL: () => openedUrl,
+  clearInitialURL() {
+    openedUrl = null;
+  },
+};
+
+export const getSharedPayloads = () => sharedValues.map((value) => ({ value }));
+export function clearSharedPayloads() {
+  sharedValues = [];
+}

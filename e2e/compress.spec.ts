@@ -6,14 +6,9 @@ import { readBack } from '#testing/read-back';
 import { textPdf } from '#testing/text-pdf';
 import type { App } from './support/app';
 import { expect, test } from './support/test';
-import { centreOf, moveFingers } from './support/touch';
+import { centreOf, drag, pinch } from './support/touch';
 
 const album = await imagePdf(await storedPhotos(2, 1200, 900), [288, 216]);
-
-async function openCompress(app: App, name: string, bytes: Uint8Array) {
-  await app.addPdfs({ [name]: bytes });
-  await app.menu(name, 'Compress');
-}
 
 async function keep(app: App, name: string) {
   await app.tap('Keep');
@@ -21,11 +16,11 @@ async function keep(app: App, name: string) {
   return app.readBack(name);
 }
 
-test('acceptance 12: an already small PDF at Low is "Already optimised", and no new file is kept', async ({
+test('acceptance check 12: an already small PDF at Low is "Already optimised", and no new file is kept', async ({
   app,
 }) => {
   const bytes = await textPdf(['A short note']);
-  await openCompress(app, 'Note.pdf', bytes);
+  await app.addAndOpenIn('Compress', 'Note.pdf', bytes);
   await app.choose(/^Low/);
   await app.tap('Compress');
   await expect(app.text('Already optimised')).toBeVisible();
@@ -38,7 +33,7 @@ test('with no upload, shows the saving and a before-and-after that zooms, then k
   app,
   page,
 }) => {
-  await openCompress(app, 'Album.pdf', album);
+  await app.addAndOpenIn('Compress', 'Album.pdf', album);
   page.on('request', (request) => expect(request.method()).toBe('GET'));
   await app.tap('Compress');
   await expect(page.getByRole('group', { name: /^Saved: \d\d%$/ })).toBeVisible();
@@ -51,26 +46,10 @@ test('with no upload, shows the saving and a before-and-after that zooms, then k
       images.map((image) => Math.round(image.getBoundingClientRect().width / 100)),
     );
   const { x, y } = await centreOf(frame);
-  await moveFingers(
-    page,
-    [-1, 1].map((side) => [
-      { x: x + 60, y: y + 30 * side },
-      { x: x + 60, y: y + 150 * side },
-    ]),
-  );
+  await pinch(page, { x, y }, 60, 320);
   await expect.poll(async () => Math.min(...(await widths()))).toBeGreaterThan(7);
   const line = page.getByTestId('dividing-line');
-  // The finger rests before it lifts, or the next tap would only stop a fling.
-  await moveFingers(
-    page,
-    [
-      [
-        { x, y },
-        { x: x - 100, y },
-      ],
-    ],
-    { holdMs: 400 },
-  );
+  await drag(page, { x, y }, { x: x - 100, y });
   await expect.poll(async () => (await centreOf(line)).x).toBeLessThan(x - 70);
 
   const kept = await keep(app, 'Album compressed.pdf');
@@ -84,22 +63,17 @@ test('with no upload, shows the saving and a before-and-after that zooms, then k
 
 test('a size that cannot be met leads to the smallest that can, and a locked PDF stays locked', async ({
   app,
-  page,
 }) => {
-  await openCompress(app, 'Passport.pdf', lockedPdf(album, 'secret'));
+  await app.addAndOpenIn('Compress', 'Passport.pdf', lockedPdf(album, 'secret'));
   await app.choose(/^Under a size/);
   await expect(app.text('This PDF is already under that size')).toBeVisible();
   await app.choose('KB');
-  const unlock = async () => {
-    await page.getByLabel('Password', { exact: true }).fill('secret');
-    await app.tap('Unlock');
-  };
   await app.tap('Compress');
-  await unlock();
+  await app.enterPassword('secret', 'Unlock');
   await expect(app.text("It won't fit under 2 KB")).toBeVisible();
   const limit = Number(/\d+/.exec(await app.button(/^Compress to/).innerText())) * 1000;
   await app.tap(/^Compress to/);
-  await unlock();
+  await app.enterPassword('secret', 'Unlock');
   await expect(app.text('1 / 2').or(app.text('2 / 2'))).toBeVisible();
 
   const kept = await keep(app, 'Passport compressed.pdf');
@@ -123,10 +97,12 @@ test('a PDF over 50 MB goes to the server only after the user agrees', async ({ 
   expect(readBack(await keep(app, 'file compressed.pdf')).images()).toHaveLength(2);
 });
 
-test('a stalled workbench can be cancelled, or is restarted and the user told', async ({ app }) => {
+test('a stalled workbench can be cancelled, or is restarted and the user told', async ({
+  unopenedApp: app,
+}) => {
   await app.page.clock.install();
   await app.open();
-  await openCompress(app, 'Album.pdf', album);
+  await app.addAndOpenIn('Compress', 'Album.pdf', album);
   const workbench = () => app.page.frameLocator('iframe[title="Workbench"]').locator('body');
   await workbench().evaluate(() => {
     const { postMessage } = Worker.prototype;

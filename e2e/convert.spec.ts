@@ -2,7 +2,8 @@ import { storedIn } from '#testing/api-client';
 import { unzipOffice, validationErrors } from '#testing/office';
 import { TABLE_PDF_SENTENCE, tablePdf } from '#testing/table-pdf';
 import { textPdf } from '#testing/text-pdf';
-import { openConvert, recordCalls, throttle } from './support/jobs';
+import type { App } from './support/app';
+import { recordCalls } from './support/jobs';
 import { expect, test } from './support/test';
 
 /** The text of each `tag` element. */
@@ -28,6 +29,26 @@ const TARGETS = {
 };
 const EXTENSIONS = { Word: 'docx', Excel: 'xlsx', PowerPoint: 'pptx' } as const;
 
+/** The states that the screen shows, in order. The server keeps the app in each until it has been seen. */
+async function watchStates(app: App) {
+  const seen = new Set<string>();
+  const bar = (state: string) => app.control('progressbar', state);
+  await app.page.route('**/files/*', async (route) => {
+    const state = { PATCH: 'Uploading', GET: 'Downloading' }[route.request().method()];
+    if (state && !seen.has(state)) {
+      await expect(bar(state)).toBeVisible();
+      seen.add(state);
+    }
+    await route.fallback();
+  });
+  await app.page.route('**/jobs/*', async (route) => {
+    if (await bar('Processing').isVisible()) seen.add('Processing');
+    if (route.request().method() !== 'GET' || seen.has('Processing')) await route.fallback();
+    else await route.fulfill({ json: { state: 'processing', progress: 0 } });
+  });
+  return seen;
+}
+
 test('acceptance check 10: offline conversion', async ({ app, context }) => {
   await app.addPdfs({ 'Budget.pdf': await tablePdf() });
   await context.setOffline(true);
@@ -41,35 +62,38 @@ test('acceptance check 10: offline conversion', async ({ app, context }) => {
   await expect(app.text('Conversion needs internet')).toBeHidden();
 });
 
-for (const [format, check] of Object.entries(TARGETS)) {
-  const extension = EXTENSIONS[format as keyof typeof TARGETS];
+test('acceptance check 11: conversion to each format goes through its states', async ({ app, server }) => {
+  const before = storedIn(server.data, 'files');
+  const states = await watchStates(app);
+  await app.addPdfs({ 'Budget.pdf': await tablePdf() });
 
-  test(`acceptance check 11: conversion to ${format}`, async ({ app, server }) => {
-    const before = storedIn(server.data, 'files');
-    await openConvert(app, 'Budget.pdf', await tablePdf());
+  const outputs = [];
+  for (const [format, check] of Object.entries(TARGETS)) {
+    const extension = EXTENSIONS[format];
+    states.clear();
+    await app.menu('Budget.pdf', 'Convert');
     await app.choose(new RegExp(`^${format}`));
-    await throttle(app, 50);
-    const seen = Promise.all(
-      ['Uploading', 'Downloading'].map((state) => app.control('progressbar', state).waitFor()),
-    );
     await app.tap('Upload and convert');
-    await seen;
     await expect(app.text(`Your ${format} file is ready`)).toBeVisible();
+    expect([...states]).toEqual(['Uploading', 'Processing', 'Downloading']);
     await expect.poll(() => storedIn(server.data, 'files')).toEqual(before);
 
     await app.tap('Back');
     await app.tab('Outputs');
-    await expect(app.names).toHaveText([`Budget.${extension}`]);
+    outputs.unshift(`Budget.${extension}`);
+    await expect(app.names).toHaveText(outputs);
     const { bytes } = await app.received(() => app.openFile(`Budget.${extension}`));
     check(unzipOffice(bytes));
     expect(await validationErrors(bytes, extension)).toEqual([]);
     await app.tab('Jobs');
     await expect(app.text(new RegExp(`^Done · To ${format}`))).toBeVisible();
-  });
-}
+    await app.tab('Files');
+    await app.tab('All');
+  }
+});
 
 test('each target converts on the phone, with no request', async ({ app }) => {
-  await openConvert(app, 'Budget.pdf', await tablePdf());
+  await app.addAndOpenIn('Convert', 'Budget.pdf', await tablePdf());
   const calls = recordCalls(app);
   for (const [format, check] of Object.entries(TARGETS)) {
     await app.choose(new RegExp(`^${format}`));
@@ -81,21 +105,23 @@ test('each target converts on the phone, with no request', async ({ app }) => {
 });
 
 test('a locked PDF is unlocked on the phone, and a result with no table says so', async ({ app }) => {
-  await openConvert(app, 'Letter.pdf', await textPdf([TABLE_PDF_SENTENCE], { password: 'sesame' }));
+  await app.addAndOpenIn(
+    'Convert',
+    'Letter.pdf',
+    await textPdf([TABLE_PDF_SENTENCE], { password: 'sesame' }),
+  );
   await app.choose(/^Excel/);
   await app.tap('Upload and convert');
   await expect(app.text(/An unlocked copy of the PDF will be sent/)).toBeVisible();
-  await app.page.getByLabel('Password').fill('wrong');
-  await app.tap('Unlock and upload');
+  await app.enterPassword('wrong', 'Unlock and upload');
   await expect(app.text(/password is wrong/)).toBeVisible();
-  await app.page.getByLabel('Password').fill('sesame');
-  await app.tap('Unlock and upload');
+  await app.enterPassword('sesame', 'Unlock and upload');
   await expect(app.text('No table was found')).toBeVisible();
 });
 
 test('a damaged PDF fails with the server’s reason, and is not left there', async ({ app, server }) => {
   const before = storedIn(server.data, 'files');
-  await openConvert(app, 'Torn.pdf', (await textPdf(['Torn'])).subarray(0, 200));
+  await app.addAndOpenIn('Convert', 'Torn.pdf', (await textPdf(['Torn'])).subarray(0, 200));
   await app.tap('Upload and convert');
   await expect(app.text('This PDF is damaged')).toBeVisible();
   await expect.poll(() => storedIn(server.data, 'files')).toEqual(before);

@@ -1,11 +1,10 @@
-import { setTimeout } from 'node:timers/promises';
 import { delay, getResponse, HttpResponse, http, type RequestHandler } from 'msw';
 import { storedIn } from '#testing/api-client';
 import { heavyPdf, slowPdf } from '#testing/costly-pdf';
 import { unzipOffice } from '#testing/office';
 import { textPdf } from '#testing/text-pdf';
 import type { App } from './support/app';
-import { API_PATH, openConvert, recordCalls, throttle } from './support/jobs';
+import { API_PATH, recordCalls } from './support/jobs';
 import { expect, test } from './support/test';
 
 /** msw answers the requests that it has a handler for, and the real server the rest. */
@@ -26,20 +25,23 @@ function mock(app: App, ...handlers: RequestHandler[]) {
   );
 }
 
-/** Runs the page's clock about ten times as fast until `text` shows. */
-async function hurryUntil(app: App, text: string) {
-  while (!(await app.text(text).isVisible())) {
-    await app.page.clock.runFor(500);
-    await setTimeout(50);
-  }
+/** Runs the page's clock, `stepMs` at a time, until `hasHappened`. */
+function hurryUntil(app: App, hasHappened: () => Promise<boolean>, stepMs = 2000) {
+  const step = () => app.page.clock.runFor(stepMs).then(hasHappened);
+  return expect.poll(step, { intervals: [20], timeout: 60_000 }).toBe(true);
 }
+
+const hurryUntilUnreachable = (app: App) =>
+  hurryUntil(app, () => app.text('Server unreachable, retry').isVisible());
 
 const letter = () => textPdf(['The figures are enclosed.']);
 
-test('a reply slower than 15 s is retried after 2, 4 and 8 s, and then the job fails', async ({ app }) => {
+test('a reply slower than 15 s is retried after 2, 4 and 8 s, and then the job fails', async ({
+  unopenedApp: app,
+}) => {
   await app.page.clock.install();
   await app.open();
-  await openConvert(app, 'Letter.pdf', await letter());
+  await app.addAndOpenIn('Convert', 'Letter.pdf', await letter());
   await app.page.evaluate(() => {
     const [realFetch, times] = [fetch, [] as number[]];
     const timed: typeof fetch = (url, init) => {
@@ -52,10 +54,11 @@ test('a reply slower than 15 s is retried after 2, 4 and 8 s, and then the job f
     app,
     http.post('*/jobs', () => delay('infinite')),
   );
-  const asked = app.page.waitForRequest('**/jobs');
+  // From here the page's time passes only when it is told to, so a busy machine adds none.
+  await app.page.clock.pauseAt(Date.now() + 60_000);
   await app.tap('Upload and convert');
-  await asked;
-  await hurryUntil(app, 'Server unreachable, retry');
+  await hurryUntil(app, () => app.page.evaluate('times.length > 0'), 10);
+  await hurryUntilUnreachable(app);
 
   const times = await app.page.evaluate<number[]>('times');
   expect(times.slice(1).map((time, index) => Math.round((time - times[index]!) / 1000))).toEqual([
@@ -64,7 +67,7 @@ test('a reply slower than 15 s is retried after 2, 4 and 8 s, and then the job f
 });
 
 test('a request whose reply was lost makes no second job', async ({ app, server }) => {
-  await openConvert(app, 'Letter.pdf', await letter());
+  await app.addAndOpenIn('Convert', 'Letter.pdf', await letter());
   const before = storedIn(server.data, 'jobs').length;
   const arriveUnanswered = async ({ request }: { request: Request }) =>
     fetch(request).then(HttpResponse.error);
@@ -75,7 +78,7 @@ test('a request whose reply was lost makes no second job', async ({ app, server 
 });
 
 test('a 4xx shows the server’s message and is not retried', async ({ app }) => {
-  await openConvert(app, 'Letter.pdf', await letter());
+  await app.addAndOpenIn('Convert', 'Letter.pdf', await letter());
   const refusal = { error: 'This server takes files of up to 100 B', code: 'too-large' };
   await mock(
     app,
@@ -87,17 +90,17 @@ test('a 4xx shows the server’s message and is not retried', async ({ app }) =>
   expect(calls).toHaveLength(1);
 });
 
-test('a retry is a fresh job that continues the upload', async ({ app }) => {
+test('a retry is a fresh job that continues the upload', async ({ unopenedApp: app }) => {
   await app.page.clock.install();
   await app.open();
-  await openConvert(app, 'Heavy.pdf', await heavyPdf(600_000));
+  await app.addAndOpenIn('Convert', 'Heavy.pdf', await heavyPdf(600_000));
   const cutAfterFirstChunk = ({ request }: { request: Request }) =>
     request.headers.get('Upload-Offset') === '0' ? undefined : HttpResponse.error();
   await mock(app, http.patch('*/files/:key', cutAfterFirstChunk));
   const cut = app.page.waitForEvent('requestfailed');
   await app.tap('Upload and convert');
   await cut;
-  await hurryUntil(app, 'Server unreachable, retry');
+  await hurryUntilUnreachable(app);
 
   await app.page.unrouteAll();
   const calls = recordCalls(app);
@@ -114,7 +117,7 @@ test('a retry is a fresh job that continues the upload', async ({ app }) => {
 });
 
 test('a job carries on after a restart in each state', async ({ app }) => {
-  await openConvert(app, 'Heavy.pdf', await heavyPdf(600_000));
+  await app.addAndOpenIn('Convert', 'Heavy.pdf', await heavyPdf(600_000));
   const calls = recordCalls(app);
   const stalled = new Set<string>();
   const stallOnce = (state: string) =>
@@ -139,7 +142,7 @@ test('a job carries on after a restart in each state', async ({ app }) => {
 
 test('cancelling stops the job on the server and takes back the upload', async ({ app, server }) => {
   const before = storedIn(server.data, 'files');
-  await openConvert(app, 'Slow.pdf', await slowPdf());
+  await app.addAndOpenIn('Convert', 'Slow.pdf', await slowPdf());
   await app.tap('Upload and convert');
   await expect(app.control('progressbar', 'Processing')).toBeVisible();
   await app.tap('Back');
@@ -149,21 +152,28 @@ test('cancelling stops the job on the server and takes back the upload', async (
   await expect.poll(() => storedIn(server.data, 'files', 'work')).toEqual(before);
 });
 
-test('neither a 200 kbit/s link nor a minute frozen fails a job', async ({ app }) => {
-  test.slow();
+test('neither a 200 kbit/s link nor a minute frozen fails a job', async ({ unopenedApp: app, context }) => {
+  await app.page.clock.install();
+  await app.open();
   // Over 15 s of upload, so it would time out if it went in one piece.
-  await openConvert(app, 'Heavy.pdf', await heavyPdf(420_000));
-  const devtools = await throttle(app, 200);
-  await devtools.send('Debugger.enable');
+  await app.addAndOpenIn('Convert', 'Heavy.pdf', await heavyPdf(420_000));
+  const devtools = await context.newCDPSession(app.page);
+  await devtools.send('Network.enable');
+  await devtools.send('Network.emulateNetworkConditions', {
+    offline: false,
+    latency: 100,
+    uploadThroughput: 200_000 / 8,
+    downloadThroughput: 200_000 / 8,
+  });
   const calls = recordCalls(app);
+  const count = (method: string) => calls.filter((call) => call.method() === method).length;
   await app.tap('Upload and convert');
-  await expect.poll(() => calls.length).toBeGreaterThan(2);
+  await expect.poll(() => count('PATCH')).toBeGreaterThan(1);
 
-  await devtools.send('Debugger.pause');
-  await setTimeout(60_000);
-  const callsWhileFrozen = calls.length;
-  await devtools.send('Debugger.disable');
+  // As on waking: the clock has jumped, and each timer that fell due fires once.
+  await app.page.clock.fastForward(60_000);
+  const chunksBeforeWaking = count('PATCH');
   await expect(app.text('Your Word file is ready')).toBeVisible({ timeout: 60_000 });
-  expect(callsWhileFrozen).toBeLessThan(5);
-  expect(calls.filter((call) => call.method() === 'HEAD')).toEqual([]);
+  expect(count('PATCH')).toBeGreaterThan(chunksBeforeWaking);
+  expect(count('HEAD')).toBe(0);
 });

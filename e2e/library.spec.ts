@@ -1,10 +1,9 @@
 import { plainCard } from '#testing/colour-cards';
-import { textPdf } from '#testing/text-pdf';
+import { numberedPdf } from '#testing/reader-pdfs';
 import { grantDeviceFolder } from './support/device-folder';
 import { Reader } from './support/reader';
 import { expect, test } from './support/test';
-
-const pages = (count) => textPdf(Array.from({ length: count }, (_, index) => `Page ${index + 1}`));
+import { centreOf, putFingers } from './support/touch';
 
 test('acceptance check 1: empty start', async ({ app }) => {
   await expect(app.text('No PDFs yet')).toBeVisible();
@@ -15,7 +14,7 @@ test('acceptance check 1: empty start', async ({ app }) => {
 test('acceptance check 2: device index', async ({ app }) => {
   const folder = await grantDeviceFolder(app);
   await expect(app.text('No PDFs yet')).toBeVisible();
-  await folder.put('Manual.pdf', await pages(20));
+  await folder.put('Manual.pdf', await numberedPdf(20));
   await app.pullToRefresh();
   await app.openFile('Manual.pdf');
   const reader = new Reader(app);
@@ -23,11 +22,22 @@ test('acceptance check 2: device index', async ({ app }) => {
   await expect(reader.indicator).toHaveText('1 / 20');
 });
 
+test('a pull to refresh ends even if what the finger is on goes away', async ({ app }) => {
+  const start = await centreOf(app.button('Pick files'));
+  const finger = await putFingers(app.page, [start]);
+  await finger.moveTo([{ x: start.x, y: start.y + 80 }]);
+  await expect(app.refreshSpinner).toBeVisible();
+  await app.control('textbox', 'Filter').fill('lease');
+  await expect(app.button('Pick files')).toBeHidden();
+  await finger.lift();
+  await expect(app.refreshSpinner).toBeHidden();
+});
+
 test('picked PDFs get thumbnails, sort, filter and star, and survive a restart', async ({ app }) => {
   await app.addPdfs({
-    'Note 10.pdf': await pages(1),
-    'Résumé.pdf': await pages(30),
-    'note 2.pdf': await pages(9),
+    'Note 10.pdf': await numberedPdf(1),
+    'Résumé.pdf': await numberedPdf(30),
+    'note 2.pdf': await numberedPdf(9),
   });
   await expect(app.page.getByTestId('thumbnail').locator('img')).toHaveCount(3);
 
@@ -54,8 +64,8 @@ test('picked PDFs get thumbnails, sort, filter and star, and survive a restart',
 });
 
 test('a rename follows the name rules and keeps the file and its star', async ({ app }) => {
-  const draft = await pages(2);
-  await app.addPdfs({ 'Lease.pdf': await pages(1), 'Draft.pdf': draft });
+  const draft = await numberedPdf(2);
+  await app.addPdfs({ 'Lease.pdf': await numberedPdf(1), 'Draft.pdf': draft });
   await app.control('checkbox', 'Favourite Draft.pdf').tap();
   await app.menu('Draft.pdf', 'Rename');
   await app.control('textbox', 'Name').fill('a/b');
@@ -68,18 +78,18 @@ test('a rename follows the name rules and keeps the file and its star', async ({
 });
 
 test('the same file is added once, and one that is not a PDF is refused by name', async ({ app }) => {
-  const lease = await pages(1);
+  const lease = await numberedPdf(1);
   await app.addPdfs({ 'Lease.pdf': lease });
   await app.addPdfs({ 'Lease.pdf': lease });
   await app.tap('Add');
-  await app.pick(/^Pick files/, { 'notes.txt': Buffer.from('hello'), 'Lease.pdf': await pages(2) });
+  await app.pick(/^Pick files/, { 'notes.txt': Buffer.from('hello'), 'Lease.pdf': await numberedPdf(2) });
   await expect(app.text('notes.txt: This file is not a PDF')).toBeVisible();
   await expect(app.names).toHaveText(['Lease (2).pdf', 'Lease.pdf']);
 });
 
 test('deleting several files asks first and can be undone', async ({ app }) => {
-  const first = await pages(1);
-  await app.addPdfs({ 'A.pdf': first, 'B.pdf': await pages(2), 'C.pdf': await pages(3) });
+  const first = await numberedPdf(1);
+  await app.addPdfs({ 'A.pdf': first, 'B.pdf': await numberedPdf(2), 'C.pdf': await numberedPdf(3) });
   const deleteTwo = async () => {
     await app.tap('Select');
     await app.openFile('A.pdf');
@@ -102,8 +112,8 @@ test('deleting several files asks first and can be undone', async ({ app }) => {
 
 test('a granted folder is indexed, and a denied scan never counts as files gone', async ({ app }) => {
   const folder = await grantDeviceFolder(app);
-  await folder.put('Tax/2026 [final].PDF', await pages(1));
-  await folder.put('Old.pdf', await pages(2));
+  await folder.put('Tax/2026 [final].PDF', await numberedPdf(1));
+  await folder.put('Old.pdf', await numberedPdf(2));
   await folder.put('photo.jpg', Buffer.from('not listed'));
   await app.pullToRefresh();
   await expect(app.names).toHaveText(['Old.pdf', '2026 [final].PDF']);
@@ -123,7 +133,7 @@ test('a granted folder is indexed, and a denied scan never counts as files gone'
 
 test('renaming or deleting a device file says that the original is affected', async ({ app }) => {
   const folder = await grantDeviceFolder(app);
-  await folder.put('Old.pdf', await pages(1));
+  await folder.put('Old.pdf', await numberedPdf(1));
   await app.pullToRefresh();
   await app.menu('Old.pdf', 'Rename');
   await expect(app.text(/renames the original file/)).toBeVisible();
@@ -147,7 +157,7 @@ test('a PDF handed to the app opens, and a photo leads to Images to PDF', async 
       },
       [name, [...bytes]],
     );
-  await drop('attachment', await pages(2));
+  await drop('attachment', await numberedPdf(2));
   await expect(new Reader(app).indicator).toHaveText('1 / 2');
   await app.tap('Back');
   await expect(app.names).toHaveText(['attachment.pdf']);

@@ -132,11 +132,9 @@ test('merge asks for a password by name, and warns of what will not hold', async
     'Deed.pdf': await signedPdf(),
   });
   await expect(app.text('Bank.pdf is locked')).toBeVisible();
-  await app.page.getByLabel('Password').fill('guess');
-  await app.tap('Unlock');
+  await app.enterPassword('guess', 'Unlock');
   await expect(app.text('Bank.pdf: The password is wrong')).toBeVisible();
-  await app.page.getByLabel('Password').fill('secret');
-  await app.tap('Unlock');
+  await app.enterPassword('secret', 'Unlock');
   await expect(app.text('The merged PDF will be unlocked')).toBeVisible();
   await expect(app.text('The digital signature won’t hold')).toBeVisible();
   await app.menu('Deed.pdf', 'Move up');

@@ -1,13 +1,12 @@
 import { textPdf } from '#testing/text-pdf';
-import { expect, test } from './support/test';
+import { expect, testInWholeChromium as test } from './support/test';
 
 test.use({ serviceWorkers: 'allow' });
 
 test('after one visit the app can be installed and works with no network', async ({ app, context }) => {
   await app.page.evaluate(() => navigator.serviceWorker.ready);
   const devtools = await context.newCDPSession(app.page);
-  const { installabilityErrors } = await devtools.send('Page.getInstallabilityErrors');
-  expect(installabilityErrors.filter(({ errorId }) => errorId !== 'in-incognito')).toEqual([]);
+  expect(await devtools.send('Page.getInstallabilityErrors')).toEqual({ installabilityErrors: [] });
 
   await context.setOffline(true);
   await app.open('/settings');

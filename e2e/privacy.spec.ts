@@ -1,6 +1,6 @@
 import type { Request } from '@playwright/test';
 import { textPdf } from '#testing/text-pdf';
-import { API_PATH, openConvert } from './support/jobs';
+import { API_PATH } from './support/jobs';
 import { expect, test } from './support/test';
 
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
@@ -52,7 +52,7 @@ test('a link opens a page with the file, until it is revoked', async ({ app, con
 });
 
 test('in a whole session, nothing leaves but the chosen files and the install id', async ({
-  app,
+  unopenedApp: app,
   context,
 }) => {
   const requests: Request[] = [];
@@ -68,17 +68,16 @@ test('in a whole session, nothing leaves but the chosen files and the install id
   await expect(app.text('Your Word file is ready')).toBeVisible();
   await app.tap('Back');
 
-  await openConvert(app, 'Salary.pdf', converted);
+  await app.addAndOpenIn('Convert', 'Salary.pdf', converted);
   await app.tap('Upload and convert');
   await expect(app.text('Your Word file is ready')).toBeVisible();
   await app.tap('Back');
   await app.menu('Menu.pdf', 'Share');
   await app.tap(/^Send link/);
   await app.tap('Share link');
-  await openConvert(app, 'Bank.pdf', await textPdf(['Locked'], { password: 'sesame' }));
+  await app.addAndOpenIn('Convert', 'Bank.pdf', await textPdf(['Locked'], { password: 'sesame' }));
   await app.tap('Upload and convert');
-  await app.page.getByLabel('Password').fill('sesame');
-  await app.tap('Unlock and upload');
+  await app.enterPassword('sesame', 'Unlock and upload');
   await expect(app.text('Your Word file is ready')).toBeVisible();
 
   expect(new Set(requests.map((request) => new URL(request.url()).origin))).toEqual(new Set([app.url]));
@@ -107,7 +106,7 @@ test('in a whole session, nothing leaves but the chosen files and the install id
   ]);
 });
 
-test('crash reports wait to be switched on, and hold no name, path or key', async ({ app }) => {
+test('crash reports wait to be switched on, and hold no name, path or key', async ({ unopenedApp: app }) => {
   // The DSN is a build setting, so it is written into the bundle on its way to the page.
   await app.page.route('**/entry-*.js', async (route) => {
     const bundle = await (await route.fetch()).text();

@@ -2,6 +2,7 @@ import { linkedPdf, numberedPdf } from '#testing/reader-pdfs';
 import { textPdf } from '#testing/text-pdf';
 import { Reader } from './support/reader';
 import { expect, test } from './support/test';
+import { doubleTap } from './support/touch';
 
 const widthOf = async (reader: Reader, page: number) => (await reader.sheet(page).boundingBox())!.width;
 
@@ -58,8 +59,7 @@ test('zoom and place outlast turning the phone, losing the page and restarting t
   const expectZoom = (zoom: number) =>
     expect.poll(async () => (await widthOf(reader, 20)) / fit).toBeCloseTo(zoom, 1);
   for (const zoom of [2.5, 1]) {
-    await app.page.touchscreen.tap(200, 300);
-    await app.page.touchscreen.tap(200, 300);
+    await doubleTap(app.page, { x: 200, y: 300 });
     await expectZoom(zoom);
   }
   await reader.pinch({ x: 195, y: 300 }, 100, 200);
@@ -108,11 +108,8 @@ test('links, contents, thumbnails and the fast scroller lead through a document 
   await expect(app.text('A4, 210 × 297 mm')).toBeVisible();
   await app.tap('Close');
 
-  // Chromium routes touches to the frame only some time after the sheet over it has gone.
-  await expect(async () => {
-    await reader.drag({ x: 200, y: 600 }, { x: 200, y: 300 });
-    await expect(app.text('Contents')).not.toBeInViewport({ timeout: 2000 });
-  }).toPass({ timeout: 30_000 });
+  await reader.drag({ x: 200, y: 600 }, { x: 200, y: 300 });
+  await expect(app.text('Contents')).not.toBeInViewport();
   const thumb = (await reader.frame.locator('.fast-scroller').boundingBox())!;
   await reader.drag({ x: 375, y: thumb.y + 24 }, { x: 375, y: 830 });
   await expect(reader.indicator).toHaveText('12 / 12');
@@ -129,11 +126,10 @@ test('selected text is copied, an outside link opens once agreed to, and printin
   const letter = await Reader.open(app, 'Letter.pdf', await textPdf(['Enclosed please find']));
   await letter.expectSharp(1);
   const { x, y } = await letter.pointOn(1, 90, 78);
-  await expect(async () => {
-    await app.page.mouse.dblclick(x, y);
-    await app.page.keyboard.press('Control+C');
-    expect(await app.page.evaluate(() => navigator.clipboard.readText())).toBe('Enclosed');
-  }).toPass();
+  await expect(letter.sheet(1)).toContainText('Enclosed');
+  await app.page.mouse.dblclick(x, y);
+  await app.page.keyboard.press('Control+C');
+  await expect.poll(() => app.page.evaluate(() => navigator.clipboard.readText())).toBe('Enclosed');
 
   await app.open();
   const terms = await linkedPdf();
@@ -151,12 +147,9 @@ test('selected text is copied, an outside link opens once agreed to, and printin
 test('locked, damaged and textless files each say so', async ({ app }) => {
   await app.addPdfs({ 'Broken.pdf': (await numberedPdf(3)).slice(0, 40), 'Blank.pdf': await textPdf(['']) });
   const reader = await Reader.open(app, 'Locked.pdf', await textPdf(['Secret'], { password: 'sésame' }));
-  const password = app.page.getByLabel('Password', { exact: true });
-  await password.fill('guess');
-  await app.tap('Open');
+  await app.enterPassword('guess', 'Open');
   await expect(app.text('Wrong password. Try again.')).toBeVisible();
-  await password.fill('sésame');
-  await app.tap('Open');
+  await app.enterPassword('sésame', 'Open');
   await expect(reader.sheet(1)).toContainText('Secret');
   await app.tap('Back');
 
@@ -169,10 +162,9 @@ test('locked, damaged and textless files each say so', async ({ app }) => {
   await expect(app.text('No searchable text')).toBeVisible();
 });
 
-test('a WebView that is too old says what to update', async ({ app }) => {
-  await app.addPdfs({ 'Letter.pdf': await numberedPdf(1) });
+test('a WebView that is too old says what to update', async ({ unopenedApp: app }) => {
   await app.page.addInitScript('if (window !== top) delete window.OffscreenCanvas');
   await app.open();
-  await app.openFile('Letter.pdf');
+  await Reader.open(app, 'Letter.pdf', await numberedPdf(1));
   await expect(app.text(/too old\. Update it/)).toBeVisible();
 });

@@ -1,10 +1,9 @@
-import { expect, test } from '@playwright/test';
 import { PROSE, photograph, printedSheet, writeProse } from '#testing/photographed-page';
 import { readBack } from '#testing/read-back';
+import { expect, test } from './support/test';
 import { openWorkbench } from './support/workbench';
 
 test('the sandboxed workbench turns a sideways photo into an upright, searchable page', async ({ page }) => {
-  test.slow();
   const workbench = await openWorkbench(page);
   const shot = photograph(await printedSheet((sheet) => writeProse(sheet, 3, 16)), {
     width: 1600,

@@ -2,22 +2,15 @@ import sharp from 'sharp';
 import { imagePdf } from '#testing/image-pdf';
 import { readBack } from '#testing/read-back';
 import type { App } from './support/app';
-import { fakeCamera, sheetOnDesk } from './support/fake-camera';
-import { LAUNCH_OPTIONS } from './support/phone';
+import { type FakeCamera, sheetOnDesk } from './support/fake-camera';
 import { Reader } from './support/reader';
-import { expect, test } from './support/test';
-import { centreOf, holdAndDrag, moveFingers } from './support/touch';
-
-const camera = fakeCamera();
-test.use({
-  launchOptions: { ...LAUNCH_OPTIONS, args: [...LAUNCH_OPTIONS.args, ...camera.args] },
-  permissions: ['camera'],
-});
+import { expect, test, testInWholeChromium } from './support/test';
+import { centreOf, drag, holdAndDrag } from './support/touch';
 
 const tiles = (app: App) => app.page.getByTestId('scan-page');
 const photo = (title: string) => sheetOnDesk(title).jpeg().toBuffer();
 
-async function shoot(app: App, title: string, pageCount: number) {
+async function shoot(app: App, camera: FakeCamera, title: string, pageCount: number) {
   await camera.show(app.page, title);
   await app.tap('Take photo');
   await expect(tiles(app)).toHaveCount(pageCount);
@@ -37,10 +30,11 @@ const storedPhotos = (app: App) =>
     return (await Array.fromAsync((await own.getDirectoryHandle('scan', { create: true })).keys())).length;
   });
 
-test('acceptance check 5: scan to PDF', async ({ app }) => {
+test('acceptance check 5: scan to PDF', async ({ app, camera }) => {
   await app.tap('Scan');
   await expect(app.button('Done')).toBeDisabled();
-  for (const [index, title] of ['Apple', 'Banana', 'Cherry'].entries()) await shoot(app, title, index + 1);
+  for (const [index, title] of ['Apple', 'Banana', 'Cherry'].entries())
+    await shoot(app, camera, title, index + 1);
   await expect(app.page.getByTestId('scan-thumbnail').locator('img')).toHaveCount(3);
   await holdAndDrag(app.button('Page 3'), app.button('Page 1'));
   await expect
@@ -65,8 +59,7 @@ test('acceptance check 5: scan to PDF', async ({ app }) => {
   expect(await storedPhotos(app)).toBe(0);
 });
 
-test('acceptance check 6: camera denied', async ({ app, context }) => {
-  await context.clearPermissions();
+testInWholeChromium('acceptance check 6: camera denied', async ({ app, context }) => {
   await context.grantPermissions([]);
   await app.tap('Scan');
   await expect(app.text(/^Scanning needs the camera/)).toBeVisible();
@@ -76,10 +69,11 @@ test('acceptance check 6: camera denied', async ({ app, context }) => {
 
 test('a session and its OCR each survive a restart, with a retaken page in black and white', async ({
   app,
+  camera,
 }) => {
   await app.tap('Scan');
-  await shoot(app, 'Apple', 1);
-  await shoot(app, 'Banana', 2);
+  await shoot(app, camera, 'Apple', 1);
+  await shoot(app, camera, 'Banana', 2);
   await app.open();
   await expect(app.text(/^2 pages/)).toBeVisible();
   await app.tap('Resume');
@@ -91,7 +85,7 @@ test('a session and its OCR each survive a restart, with a retaken page in black
   await app.tap('Page 1');
   await app.tap('More');
   await app.tap('Retake');
-  await shoot(app, 'Damson', 2);
+  await shoot(app, camera, 'Damson', 2);
   await expect(app.text('Retake page 1')).toBeHidden();
   await save(app);
 
@@ -122,7 +116,7 @@ test('a dragged corner changes the crop, Reset undoes it, and pages save as JPEG
     await app.tap('Crop');
     for (const corner of ['Bottom left corner', 'Bottom right corner']) {
       const from = await centreOf(app.button(corner));
-      await moveFingers(app.page, [[from, { x: from.x, y: from.y - 180 }]], { holdMs: 250, steps: 5 });
+      await drag(app.page, from, { x: from.x, y: from.y - 180 });
     }
     if (number === 2) await app.tap('Reset');
     await app.tap('Apply');
@@ -180,13 +174,4 @@ test('a PDF with no text gets a searchable copy, in a language fetched from the 
   await expect(app.text('Saved Old (searchable).pdf')).toBeVisible({ timeout: 90_000 });
   await app.open();
   expect(readBack(await app.readBack('Old (searchable).pdf')).texts()[0]).toContain('Reçu du château');
-});
-
-test('the self-check passes', async ({ app }) => {
-  await app.tab('Settings');
-  await app.tap('Self-check');
-  await app.tap('Run the check');
-  await expect(app.page.getByText(/^(Works|Failed)/)).toHaveText(Array(4).fill(/^Works/), {
-    timeout: 90_000,
-  });
 });

@@ -27,3 +27,12 @@ test('a licence can be read, and Escape closes only its sheet', async ({ app }) 
   await expect(app.page.getByRole('dialog')).toBeHidden();
   await expect(app.text('Third-party licences')).toBeVisible();
 });
+
+test('the self-check passes', async ({ app }) => {
+  await app.tab('Settings');
+  await app.tap('Self-check');
+  await app.tap('Run the check');
+  await expect(app.page.getByText(/^(Works|Failed)/)).toHaveText(Array(4).fill(/^Works/), {
+    timeout: 90_000,
+  });
+});

@@ -1,9 +1,10 @@
 import { spawnSync } from 'node:child_process';
-import { CHROMIUM_NAMES, findProgram } from '#testing/find-program';
+import { CHROMIUM_NAMES, findProgram, HEADLESS_SHELL_NAMES } from '#testing/find-program';
 
 /** Each Debian package that the tests need, with the names that its program may have. */
 const TOOLS: Record<string, string[]> = {
   chromium: CHROMIUM_NAMES,
+  'chromium-headless-shell': HEADLESS_SHELL_NAMES,
   'redis-server': ['redis-server'],
   'poppler-utils': ['pdftotext'],
   qpdf: ['qpdf'],

@@ -8,3 +8,5 @@ export function findProgram(...names: string[]): string | undefined {
 }
 
 export const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+/** Chromium without its windows, which opens a fresh page with a fraction of the work. */
+export const HEADLESS_SHELL_NAMES = ['chromium-headless-shell', 'chrome-headless-shell'];

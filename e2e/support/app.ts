@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { expect, type Locator, type Page } from '@playwright/test';
-import { moveFingers } from './touch';
+import { drag } from './touch';
 
 /** Bytes by file name, or paths on disk for files too large to hold. */
 export type Picked = Record<string, Uint8Array> | string[];
@@ -43,6 +43,11 @@ export class App {
     return this.control('radio', name).tap();
   }
 
+  async enterPassword(password: string, button: string) {
+    await this.page.getByLabel('Password', { exact: true }).fill(password);
+    await this.tap(button);
+  }
+
   /** Taps a button that opens the system's picker, and picks `files`. */
   async pick(button: string | RegExp, files: Picked) {
     const chooser = this.page.waitForEvent('filechooser');
@@ -81,6 +86,12 @@ export class App {
     await this.tap(item);
   }
 
+  /** Adds a PDF, and picks `item` from its menu. */
+  async addAndOpenIn(item: string, name: string, bytes: Uint8Array) {
+    await this.addPdfs({ [name]: bytes });
+    await this.menu(name, item);
+  }
+
   /** What another app gets when `action` shares or opens a file. */
   async received(action: () => Promise<unknown>) {
     const download = this.page.waitForEvent('download');
@@ -93,20 +104,12 @@ export class App {
     return (await this.received(() => this.menu(name, 'Open with'))).bytes;
   }
 
+  get refreshSpinner() {
+    return this.control('progressbar', 'Looking for PDFs');
+  }
+
   async pullToRefresh() {
-    await moveFingers(
-      this.page,
-      [
-        [
-          { x: 30, y: 260 },
-          { x: 30, y: 520 },
-        ],
-      ],
-      { steps: 8, holdMs: 300 },
-    );
-    await this.page
-      .getByRole('progressbar', { name: 'Looking for PDFs' })
-      .first()
-      .waitFor({ state: 'hidden' });
+    await drag(this.page, { x: 30, y: 260 }, { x: 30, y: 520 });
+    await expect(this.refreshSpinner).toBeHidden();
   }
 }

@@ -60,3 +60,5 @@ export function fakeCamera() {
     },
   };
 }
+
+export type FakeCamera = ReturnType<typeof fakeCamera>;

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import type { App } from './app';
-import { moveFingers, type Point } from './touch';
+import { drag, type Point, pinch } from './touch';
 
 /** The open document, as a person sees and touches it. */
 export class Reader {
@@ -46,20 +46,11 @@ export class Reader {
     await this.app.tap('Go');
   }
 
-  /** The finger rests before it lifts, so nothing is flung. */
   drag(from: Point, to: Point) {
-    return moveFingers(this.app.page, [[from, to]], { holdMs: 250, steps: 10 });
+    return drag(this.app.page, from, to);
   }
 
-  /**
-   * Two fingers about a point, from one distance apart to another. After it Chromium's emulation sends
-   * every touch to the viewer's frame, so reload before tapping the app's own controls.
-   */
-  pinch({ x, y }: Point, from: number, to: number, steps = 10) {
-    const finger = (side: number): [Point, Point] => [
-      { x: x + (side * from) / 2, y },
-      { x: x + (side * to) / 2, y },
-    ];
-    return moveFingers(this.app.page, [finger(-1), finger(1)], { steps });
+  pinch(about: Point, from: number, to: number, steps?: number) {
+    return pinch(this.app.page, about, from, to, steps);
   }
 }

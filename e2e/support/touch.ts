@@ -1,34 +1,72 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 export interface Point {
   x: number;
   y: number;
 }
 
+/** Chromium flings nothing if a finger lifts this long after its last move. A fling would swallow the next tap. */
+const REST_SECONDS = 0.2;
+
 export async function centreOf(target: Locator): Promise<Point> {
   const box = (await target.boundingBox())!;
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
 
-/** Real touch events: each finger goes from its first point to its second, after holding still for `holdMs`. */
-export async function moveFingers(page: Page, fingers: [Point, Point][], { holdMs = 0, steps = 20 } = {}) {
+/** Real touch events, one finger at each point, until `lift`. */
+export async function putFingers(page: Page, start: Point[]) {
   const devtools = await page.context().newCDPSession(page);
-  const at = (share: number) =>
-    fingers.map(([from, to], id) => ({
-      id,
-      x: from.x + (to.x - from.x) * share,
-      y: from.y + (to.y - from.y) * share,
-    }));
-  await devtools.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: at(0) });
-  await page.waitForTimeout(holdMs);
-  for (let step = 1; step <= steps; step++) {
-    await devtools.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: at(step / steps) });
-  }
-  await page.waitForTimeout(holdMs / 2);
-  await devtools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-  await devtools.detach();
+  // Chromium works out speeds from these stamps, so a gesture means the same however late it arrives.
+  const send = (type: 'touchStart' | 'touchMove' | 'touchEnd', points: Point[], secondsAgo: number) =>
+    devtools.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: points.map((point, id) => ({ id, ...point })),
+      timestamp: Date.now() / 1000 - secondsAgo,
+    });
+  await send('touchStart', start, REST_SECONDS);
+
+  return {
+    async moveTo(end: Point[], steps = 8) {
+      for (let step = 1; step <= steps; step++) {
+        const along = (from: number, to: number) => from + ((to - from) * step) / steps;
+        const points = start.map(({ x, y }, id) => ({ x: along(x, end[id]!.x), y: along(y, end[id]!.y) }));
+        await send('touchMove', points, REST_SECONDS);
+      }
+    },
+    async lift() {
+      await send('touchEnd', [], 0);
+      await devtools.detach();
+    },
+  };
 }
 
-export async function holdAndDrag(from: Locator, to: Locator) {
-  await moveFingers(from.page(), [[await centreOf(from), await centreOf(to)]], { holdMs: 750 });
+export async function drag(page: Page, from: Point, to: Point) {
+  const finger = await putFingers(page, [from]);
+  await finger.moveTo([to]);
+  await finger.lift();
+}
+
+/** Two fingers side by side about a point, from one distance apart to another. */
+export async function pinch(page: Page, { x, y }: Point, from: number, to: number, steps?: number) {
+  const apart = (distance: number) => [-1, 1].map((side) => ({ x: x + (side * distance) / 2, y }));
+  const fingers = await putFingers(page, apart(from));
+  await fingers.moveTo(apart(to), steps);
+  await fingers.lift();
+}
+
+/** The second tap does not wait for the first to be answered, which could take longer than a double tap may. */
+export async function doubleTap(page: Page, { x, y }: Point) {
+  await Promise.all([page.touchscreen.tap(x, y), page.touchscreen.tap(x, y)]);
+}
+
+/** Holds `item` until it rises, and lets go over `place` once that has made way. */
+export async function holdAndDrag(item: Locator, place: Locator) {
+  for (const target of [place, item]) await target.tap({ trial: true });
+  const { width } = (await item.boundingBox())!;
+  const destination = await centreOf(place);
+  const finger = await putFingers(item.page(), [await centreOf(item)]);
+  await expect.poll(async () => (await item.boundingBox())!.width).toBeGreaterThan(width + 1);
+  await finger.moveTo([destination]);
+  await expect.poll(() => centreOf(place)).not.toEqual(destination);
+  await finger.lift();
 }

@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { expect, type Page } from '@playwright/test';
+import { scratchFolder } from '#testing/scratch';
 import { freePort } from '#testing/server-process';
 
 /** The little that the viewer page's tests need of a browser. Scripts run inside the viewer's frame. */
@@ -27,6 +28,8 @@ export async function startWebKit(): Promise<Browser> {
   const driver = spawn('xvfb-run', ['-a', 'WebKitWebDriver', `--port=${port}`], {
     stdio: 'ignore',
     detached: true,
+    // xvfb-run leaves its temporary folder behind when it is stopped.
+    env: { ...process.env, TMPDIR: scratchFolder() },
   });
   await once(driver, 'spawn');
 

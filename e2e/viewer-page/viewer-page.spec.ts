@@ -1,16 +1,18 @@
 import { randomBytes } from 'node:crypto';
-import { expect, test } from '@playwright/test';
 import sharp from 'sharp';
 import { NO_MARKUP } from '#contract/markup';
 import { imagePdf } from '#testing/image-pdf';
 import { applicationPdf, linkedPdf, numberedPdf, softMaskPdf } from '#testing/reader-pdfs';
 import { textPdf } from '#testing/text-pdf';
+import { expect, test } from '../support/test';
 import { type Browser, chromiumBrowser, startWebKit } from './browsers';
 import * as inPage from './in-page';
 import { type StandInApp, startStandInApp } from './stand-in-app';
 
 for (const engine of ['Chromium', 'WebKit']) {
   test.describe(`the viewer page in ${engine}`, () => {
+    // One after another, in one page.
+    test.describe.configure({ mode: 'default' });
     let browser: Browser;
     let app: StandInApp;
     const untilSharp = (page: number) => expect.poll(() => browser.run(inPage.isSharp, page)).toBe(true);
@@ -20,7 +22,10 @@ for (const engine of ['Chromium', 'WebKit']) {
     };
 
     test.beforeAll(async ({ browser: chromium }) => {
-      browser = engine === 'WebKit' ? await startWebKit() : chromiumBrowser(await chromium.newPage());
+      browser =
+        engine === 'WebKit'
+          ? await startWebKit()
+          : chromiumBrowser(await chromium.newPage({ deviceScaleFactor: 2 }));
       app = await startStandInApp(browser);
     });
     test.afterAll(async () => {

@@ -26,7 +26,8 @@ export function assertPdfName(output: string): void {
 function assertWritable({ output, force }: OutputOptions, inputs: ByteSource[]): void {
   if (!output) throw new Error('The name after -o is empty');
   if (output.endsWith(sep)) throw new Error(`${output}: This is not a file; name the file to write`);
-  if (!existsSync(dirname(output))) throw new Error(`${dirname(output)}: No such folder`);
+  if (!existsSync(`${dirname(output)}${sep}`))
+    throw new Error(`${output}: There is no folder ${dirname(output)}`);
   const existing = statSync(output, { bigint: true, throwIfNoEntry: false });
   accessSync(dirname(output), constants.W_OK);
   if (!existing) return;

@@ -1,5 +1,5 @@
-import { readFileSync } from 'node:fs';
-import { link, rename, writeFile } from 'node:fs/promises';
+import { readFileSync, writeFileSync } from 'node:fs';
+import { link, rename } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { remove, unless } from './disk';
 import { randomKey } from './keys';
@@ -13,7 +13,8 @@ export async function readRecord<T>(path: string): Promise<T | undefined> {
 async function publishRecord(path: string, record: object, publish: typeof rename): Promise<void> {
   const draft = join(dirname(path), `${randomKey()}.draft`);
   try {
-    await writeFile(draft, JSON.stringify(record));
+    // On Node 26 the asynchronous call fails with no stack, which leaves a crash report empty.
+    writeFileSync(draft, JSON.stringify(record));
     await publish(draft, path);
   } finally {
     await remove(draft);

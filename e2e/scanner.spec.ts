@@ -83,7 +83,6 @@ test('a session and its OCR each survive a restart, with a retaken page in black
   await app.control('switch', 'Use this filter on all pages').tap();
   await app.tap('Apply');
   await app.tap('Page 1');
-  await app.tap('More');
   await app.tap('Retake');
   await shoot(app, camera, 'Damson', 2);
   await expect(app.text('Retake page 1')).toBeHidden();

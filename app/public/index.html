@@ -14,6 +14,7 @@
       #root { overflow: clip; }
       body { overflow: hidden; background: #f7f9f5; }
       #root { display: flex; }
+      ::selection { background: rgb(60 170 115 / 40%); }
       @media (prefers-color-scheme: dark) { body { background: #0e1512; } }
     </style>
   </head>

@@ -5,6 +5,9 @@ export const PAGE_GAP = 8;
 /** Pages laid out on each side of the current one. Browsers cap the height of a scrolling area. */
 export const LAYOUT_REACH = 1000;
 
+/** In a wider window, a page that filled the width would show only a few huge lines. */
+const WIDEST_FIT = 1000;
+
 export interface LayoutInput {
   mode: ReadingMode;
   zoom: number;
@@ -21,7 +24,7 @@ export interface Layout extends Size {
 }
 
 function column({ zoom, page, pageCount, view, insets, sizeOf }: LayoutInput): Layout {
-  const pageWidth = (view.width - 2 * PAGE_GAP) * zoom;
+  const pageWidth = Math.min(WIDEST_FIT, view.width - 2 * PAGE_GAP) * zoom;
   const width = Math.max(view.width, pageWidth + 2 * PAGE_GAP);
   const boxes = new Map<number, Box>();
   let y = insets.top + PAGE_GAP;

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { createContext, type ReactNode, useContext } from 'react';
+import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { type Glyph, Icon } from './icon';
 import { Text } from './text';
 import { type ColourName, radius, space, useColours } from './theme';
@@ -11,6 +11,23 @@ const KINDS = {
   plain: { fill: null, text: 'accent' },
   danger: { fill: 'dangerSoft', text: 'danger' },
 } satisfies Record<string, { fill: ColourName | null; text: ColourName }>;
+
+const InRow = createContext(false);
+
+/** Buttons that share a line, or take one each if their words need it. The first stands last, under the thumb. */
+export function ButtonRow({
+  style,
+  children,
+}: {
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}): ReactNode {
+  return (
+    <View style={[styles.row, style]}>
+      <InRow value>{children}</InRow>
+    </View>
+  );
+}
 
 interface ButtonProps extends TouchableProps {
   label: string;
@@ -29,13 +46,19 @@ export function Button({
   ...props
 }: ButtonProps): ReactNode {
   const colours = useColours();
+  const isInRow = useContext(InRow);
   const { fill, text } = KINDS[kind];
   return (
     <Touchable
       aria-label={label}
       {...props}
       disabled={disabled || busy}
-      style={[styles.button, fill && { minHeight: 52, backgroundColor: colours[fill] }, style]}
+      style={[
+        styles.button,
+        fill && { minHeight: 52, backgroundColor: colours[fill] },
+        isInRow && styles.inRow,
+        style,
+      ]}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={colours[text]} />
@@ -65,6 +88,20 @@ export function IconButton({ icon, label, colour, filled, style, ...props }: Ico
   );
 }
 
+/** An icon that is either on or off. */
+export function IconSwitch({ isOn, ...props }: IconButtonProps & { isOn: boolean }): ReactNode {
+  const { accentSoft } = useColours();
+  return (
+    <IconButton
+      role="switch"
+      aria-checked={isOn}
+      colour={isOn ? 'accent' : 'ink'}
+      style={isOn && { backgroundColor: accentSoft, borderRadius: radius.control }}
+      {...props}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
   button: {
     flexDirection: 'row',
@@ -75,6 +112,8 @@ const styles = StyleSheet.create({
     paddingVertical: space.s,
     borderRadius: radius.control,
   },
+  row: { flexDirection: 'row-reverse', flexWrap: 'wrap', gap: space.s },
+  inRow: { flexGrow: 1, minWidth: 132, maxWidth: '100%' },
   label: { flexShrink: 1 },
   centre: { alignItems: 'center', justifyContent: 'center' },
 });

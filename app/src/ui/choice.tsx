@@ -4,6 +4,10 @@ import { Section } from './section';
 import { Text } from './text';
 import { radius, space, useColours } from './theme';
 import { Touchable } from './touchable';
+import { useRoom } from './use-room';
+
+/** In a narrower window the fourth option would stand on a line by itself. */
+const FOUR_ABREAST_WIDTH = 375;
 
 export interface Option<Value> {
   value: Value;
@@ -27,6 +31,7 @@ export function Choice<Value extends string>({
   onChange,
 }: ChoiceProps<Value>): ReactNode {
   const colours = useColours();
+  const isInPairs = useRoom().width < FOUR_ABREAST_WIDTH && options.length === 4;
   return (
     <Section title={label} note={note}>
       <View role="radiogroup" aria-label={label} style={styles.group}>
@@ -40,6 +45,7 @@ export function Choice<Value extends string>({
               onPress={() => onChange(option.value)}
               style={[
                 styles.option,
+                isInPairs && styles.half,
                 isChosen
                   ? { backgroundColor: colours.accentSoft, borderColor: colours.accent }
                   : { backgroundColor: colours.surface, borderColor: colours.rule },
@@ -58,6 +64,7 @@ export function Choice<Value extends string>({
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
+  half: { minWidth: '40%' },
   option: {
     flexGrow: 1,
     maxWidth: '100%',

@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { type TextInputProps, View } from 'react-native';
 import { messageOf } from '#contract/errors';
-import { Button } from './button';
+import { Button, ButtonRow } from './button';
 import { Row, type RowProps } from './row';
-import { openSheet } from './sheet';
+import { openSheet, type SheetHeading } from './sheet';
 import { Text } from './text';
 import { TextField } from './text-field';
 
@@ -23,8 +23,10 @@ export async function confirm({
   const answer = await openSheet<boolean>({ title }, (close) => (
     <>
       {message && <Text colour="muted">{message}</Text>}
-      <Button label={action} kind={danger ? 'danger' : 'primary'} onPress={() => close(true)} />
-      <Button label="Cancel" kind="plain" onPress={() => close(false)} />
+      <ButtonRow>
+        <Button label={action} kind={danger ? 'danger' : 'primary'} onPress={() => close(true)} />
+        <Button label="Cancel" kind="secondary" onPress={() => close(false)} />
+      </ButtonRow>
     </>
   ));
   return answer === true;
@@ -35,10 +37,7 @@ export interface MenuItem extends Omit<RowProps, 'onPress'> {
   onPress(): unknown;
 }
 
-export async function showMenu(
-  heading: { title: string; detail?: string },
-  items: (MenuItem | false)[],
-): Promise<void> {
+export async function showMenu(heading: SheetHeading, items: (MenuItem | false)[]): Promise<void> {
   const chosen = await openSheet<MenuItem>(heading, (close) => (
     <View>{items.map((item) => item && <Row key={item.title} {...item} onPress={() => close(item)} />)}</View>
   ));
@@ -107,4 +106,26 @@ export async function askForText(question: TextQuestion): Promise<boolean> {
     <TextForm {...question} onDone={() => close(true)} />
   ));
   return done === true;
+}
+
+interface NumberQuestion extends Question {
+  /** What is counted, as the field's label starts. */
+  noun: string;
+  most: number;
+  initial?: number;
+  submit(number: number): unknown;
+}
+
+/** Asks for a whole number from 1 to `most`. */
+export function askForNumber({ noun, most, initial, submit, ...question }: NumberQuestion): Promise<boolean> {
+  const isAllowed = (text: string): boolean =>
+    /^\s*\d+\s*$/.test(text) && Number(text) >= 1 && Number(text) <= most;
+  return askForText({
+    ...question,
+    label: `${noun}, from 1 to ${most}`,
+    initial: initial?.toString(),
+    input: { inputMode: 'numeric', enterKeyHint: 'go' },
+    problem: (text) => (isAllowed(text) ? null : `Enter a number from 1 to ${most}`),
+    submit: async (text) => submit(Number(text)),
+  });
 }

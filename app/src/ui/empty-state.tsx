@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { type Glyph, Icon } from './icon';
 import { Text } from './text';
 import { radius, space, useColours } from './theme';
-
-/** On a screen this low, the picture would push the words and buttons out of sight. */
-const LANDSCAPE_PHONE_HEIGHT = 480;
+import { useRoom } from './use-room';
 
 interface EmptyStateProps {
   icon: Glyph;
@@ -20,10 +18,10 @@ interface EmptyStateProps {
 /** Fills a screen that has nothing to show, or that has failed. */
 export function EmptyState({ icon, title, message, danger, children }: EmptyStateProps): ReactNode {
   const colours = useColours();
-  const isTall = useWindowDimensions().height > LANDSCAPE_PHONE_HEIGHT;
+  const { isLow } = useRoom();
   return (
     <View style={styles.centre}>
-      {isTall && (
+      {!isLow && (
         <View style={[styles.leaf, { backgroundColor: danger ? colours.dangerSoft : colours.accentSoft }]}>
           <Icon glyph={icon} size={34} colour={danger ? 'danger' : 'accent'} />
         </View>

@@ -3,8 +3,8 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type Glyph, Icon } from './icon';
-import { Text } from './text';
 import { radius, space, useColours } from './theme';
+import { Titled } from './titled';
 
 interface NoticeProps {
   title: string;
@@ -25,14 +25,7 @@ export function Notice({ title, detail, icon, danger, children }: NoticeProps): 
     >
       <View style={styles.message}>
         <Icon glyph={icon ?? (danger ? CircleAlert : Info)} colour={danger ? 'danger' : 'accent'} />
-        <View style={styles.texts}>
-          <Text variant="strong">{title}</Text>
-          {detail && (
-            <Text variant="detail" colour="muted">
-              {detail}
-            </Text>
-          )}
-        </View>
+        <Titled title={title} titleProps={{ variant: 'strong' }} detail={detail} />
       </View>
       {children && <View style={styles.actions}>{children}</View>}
     </View>
@@ -42,7 +35,6 @@ export function Notice({ title, detail, icon, danger, children }: NoticeProps): 
 const styles = StyleSheet.create({
   notice: { borderRadius: radius.control },
   message: { flexDirection: 'row', gap: space.m, padding: space.l },
-  texts: { flex: 1 },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,17 +1,17 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from './button';
 import { Icon } from './icon';
 import { HOLD_IS_NO_TAP, SortableList } from './sortable-list';
 import { Text } from './text';
-import { column, radius, space, useColours } from './theme';
+import { radius, space, spread, useColours } from './theme';
 import { Touchable } from './touchable';
+import { useRoom } from './use-room';
 
-const MIN_TILE_WIDTH = 112;
+const MIN_TILE_WIDTH = { phone: 112, tablet: 168 };
 /** Every tile that can be dragged is mounted, so a long book is shown a part at a time. */
 const TILES_AT_ONCE = 120;
 
@@ -20,21 +20,19 @@ interface PageGridProps<Page> {
   /** Fills a square. */
   renderPicture(page: Page): ReactNode;
   /** Read aloud after the page's number. */
-  describe?(page: Page): string;
+  describe(page: Page): string;
   onReorder(pages: Page[]): unknown;
   onPress(page: Page): unknown;
-  /** Makes each tile a tick box. */
-  isChosen?(page: Page): boolean;
-  /** Gives each tile a menu button. */
-  onMenu?(page: Page): unknown;
+  isChosen(page: Page): boolean;
   header?: ReactNode;
   footer?: ReactNode;
 }
 
-/** Numbered pages that are reordered by holding and dragging. */
+/** Numbered pages that are chosen by tapping, and reordered by holding and dragging. */
 export function PageGrid<Page extends { id: string }>(props: PageGridProps<Page>): ReactNode {
   const { pages, onReorder, header, footer } = props;
-  const width = Math.min(useWindowDimensions().width, column.maxWidth) - 2 * space.margin;
+  const room = useRoom();
+  const width = Math.min(room.width, spread.maxWidth) - 2 * space.margin;
   const [wantedPart, setPart] = useState(0);
   const parts = Math.ceil(pages.length / TILES_AT_ONCE);
   const part = Math.max(0, Math.min(wantedPart, parts - 1));
@@ -62,7 +60,7 @@ export function PageGrid<Page extends { id: string }>(props: PageGridProps<Page>
     <SortableList
       key={part}
       items={pages.slice(start, end)}
-      columns={Math.max(2, Math.floor(width / MIN_TILE_WIDTH))}
+      columns={Math.max(2, Math.floor(width / MIN_TILE_WIDTH[room.isTablet ? 'tablet' : 'phone']))}
       onReorder={(shown) => onReorder([...pages.slice(0, start), ...shown, ...pages.slice(end)])}
       renderItem={(page, index) => <Tile {...props} page={page} number={start + index + 1} />}
       header={
@@ -88,17 +86,16 @@ function Tile<Page>({
   describe,
   isChosen,
   onPress,
-  onMenu,
 }: PageGridProps<Page> & { page: Page; number: number }): ReactNode {
   const colours = useColours();
-  const chosen = isChosen?.(page);
+  const chosen = isChosen(page);
   return (
     <View testID="page-tile">
       <Touchable
         {...HOLD_IS_NO_TAP}
-        role={isChosen ? 'checkbox' : 'button'}
+        role="checkbox"
         aria-checked={chosen}
-        aria-label={[`Page ${number}`, describe?.(page)].filter(Boolean).join(', ')}
+        aria-label={`Page ${number}, ${describe(page)}`}
         onPress={() => onPress(page)}
         style={[
           styles.tile,
@@ -118,16 +115,6 @@ function Tile<Page>({
           </Text>
         </View>
       </Touchable>
-      {onMenu && (
-        <IconButton
-          {...HOLD_IS_NO_TAP}
-          icon={EllipsisVertical}
-          label={`More for page ${number}`}
-          colour="muted"
-          onPress={() => onMenu(page)}
-          style={styles.menu}
-        />
-      )}
     </View>
   );
 }
@@ -144,5 +131,4 @@ const styles = StyleSheet.create({
     gap: space.xs,
     minHeight: 36,
   },
-  menu: { position: 'absolute', right: -space.xs, bottom: -space.xs },
 });

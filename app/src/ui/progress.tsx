@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 import type { CallContext } from '#contract/channel';
 import { Button } from './button';
@@ -23,34 +23,50 @@ export function ProgressBar({ label, fraction }: { label: string; fraction: numb
       <View style={[styles.track, { backgroundColor: colours.rule }]}>
         <View style={{ width: `${percent}%`, flex: 1, backgroundColor: colours.accent }} />
       </View>
-      <Text variant="detail" colour="muted" style={styles.percent}>
-        {percent}%
-      </Text>
+      {percent === 0 ? (
+        <ActivityIndicator aria-hidden color={colours.accent} style={styles.percent} />
+      ) : (
+        <Text variant="detail" colour="muted" style={[styles.percent, styles.right]}>
+          {percent}%
+        </Text>
+      )}
     </View>
   );
 }
 
-/** Runs `work` behind a sheet that shows its progress. Closing the sheet cancels it. */
-export async function withProgress<T>(title: string, work: (context: CallContext) => Promise<T>): Promise<T> {
+/**
+ * Runs `work` behind a sheet that shows its progress. Closing the sheet cancels it. With `afterMs`, work that ends
+ * sooner shows no sheet.
+ */
+export async function withProgress<T>(
+  title: string,
+  work: (context: CallContext) => Promise<T>,
+  afterMs = 0,
+): Promise<T> {
   const cancellation = new AbortController();
   const useFraction = create<number>(() => 0);
   const Bar = (): ReactNode => <ProgressBar label={title} fraction={useFraction()} />;
   let finish: ((isDone: boolean) => void) | undefined;
-  void openSheet<boolean>({ title }, (close) => {
-    finish = close;
-    return (
-      <>
-        <Bar />
-        <Button label="Cancel" kind="secondary" onPress={() => close(false)} />
-      </>
-    );
-  }).then((isDone) => isDone || cancellation.abort());
+  async function show(): Promise<void> {
+    const isDone = await openSheet<boolean>({ title }, (close) => {
+      finish = close;
+      return (
+        <>
+          <Bar />
+          <Button label="Cancel" kind="secondary" onPress={() => close(false)} />
+        </>
+      );
+    });
+    if (!isDone) cancellation.abort();
+  }
+  const timer = afterMs > 0 ? setTimeout(show, afterMs) : void show();
   try {
     return await work({
       signal: cancellation.signal,
       progress: (fraction) => useFraction.setState(fraction, true),
     });
   } finally {
+    clearTimeout(timer);
     finish?.(true);
   }
 }
@@ -58,5 +74,6 @@ export async function withProgress<T>(title: string, work: (context: CallContext
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.m },
   track: { flex: 1, height: 6, borderRadius: radius.round, overflow: 'hidden' },
-  percent: { minWidth: 38, textAlign: 'right' },
+  percent: { minWidth: 38 },
+  right: { textAlign: 'right' },
 });

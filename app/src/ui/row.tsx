@@ -1,10 +1,11 @@
-import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type Glyph, Icon } from './icon';
-import { Text } from './text';
 import { space, useColours } from './theme';
+import { Titled } from './titled';
 import { Touchable } from './touchable';
 
 export interface RowProps {
@@ -22,6 +23,12 @@ export interface RowProps {
   danger?: boolean;
   disabled?: boolean;
   onPress?(): unknown;
+  /** Under the detail. */
+  children?: ReactNode;
+}
+
+export function Tick({ isOn }: { isOn: boolean }): ReactNode {
+  return <Icon glyph={isOn ? CircleCheck : Circle} colour={isOn ? 'accent' : 'muted'} size={24} />;
 }
 
 /** A ruled line of a list, menu or settings section. */
@@ -36,23 +43,21 @@ export function Row({
   danger,
   disabled,
   onPress,
+  children,
 }: RowProps): ReactNode {
   const colours = useColours();
   const content = (
     <>
       {leading ?? (icon && <Icon glyph={icon} colour={danger ? 'danger' : 'accent'} />)}
-      <View style={styles.texts}>
-        <Text colour={danger ? 'danger' : 'ink'} numberOfLines={3}>
-          {title}
-        </Text>
-        {detail && (
-          <Text variant="detail" colour="muted">
-            {detail}
-          </Text>
-        )}
-      </View>
+      <Titled
+        title={title}
+        titleProps={{ colour: danger ? 'danger' : 'ink', numberOfLines: 3 }}
+        detail={detail}
+      >
+        {children}
+      </Titled>
       {leadsOn && <Icon glyph={ChevronRight} colour="muted" size={18} />}
-      {chosen && <Icon glyph={Check} colour="accent" />}
+      {chosen !== undefined && <Tick isOn={chosen} />}
     </>
   );
   return (
@@ -85,5 +90,4 @@ const styles = StyleSheet.create({
     minHeight: 56,
     paddingVertical: space.s,
   },
-  texts: { flex: 1 },
 });

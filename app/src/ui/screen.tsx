@@ -3,10 +3,11 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { type ReactNode, useCallback, useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from './button';
+import { ButtonRow, IconButton } from './button';
 import { Text } from './text';
-import { column, space, useColours } from './theme';
+import { column, FLOATING_BUTTON_SIZE, space, spread, TAB_BAR, useColours } from './theme';
 import { useFootHeight } from './toast';
+import { useRoom } from './use-room';
 
 /** A screen opened by its address has nothing behind it. */
 export function goBack(): void {
@@ -21,30 +22,48 @@ interface ScreenProps {
   onBack?(): unknown;
   /** Icon buttons beside the title. */
   actions?: ReactNode;
-  /** The main action, kept within thumb reach and above the keyboard. */
+  /** Buttons, the main one first, kept within thumb reach and above the keyboard. */
   footer?: ReactNode;
+  /** Goes with the footer's buttons, over them or beside them: a summary of what they will do, or a toolbar. */
+  aside?: ReactNode;
+  /** A button over the content's lower corner. */
+  floating?: ReactNode;
   /** Off for content that scrolls by itself; it then gets no margins either. */
   scrolls?: boolean;
+  /** For content that makes use of a tablet's width. A tab always does. */
+  spreads?: boolean;
   children: ReactNode;
 }
 
-/** Tells toasts its height, so that none covers the main action. */
-function Footer({ children }: { children: ReactNode }): ReactNode {
-  const { rule } = useColours();
-  const [height, setHeight] = useState(0);
+function Foot({ footer, aside }: Pick<ScreenProps, 'footer' | 'aside'>): ReactNode {
+  const { isWide } = useRoom();
+  return (
+    <View style={[styles.margins, styles.foot, isWide && styles.wideFoot]}>
+      {typeof aside === 'string' ? (
+        <Text
+          variant="detail"
+          colour="muted"
+          centred={!isWide}
+          numberOfLines={1}
+          style={isWide && styles.fill}
+        >
+          {aside}
+        </Text>
+      ) : (
+        aside
+      )}
+      {footer && <ButtonRow style={isWide && styles.wideButtons}>{footer}</ButtonRow>}
+    </View>
+  );
+}
+
+/** While the screen is in front, toasts stay above `height`, so that none covers the main action. */
+function useToastsAbove(height: number): void {
   useFocusEffect(
     useCallback(() => {
       useFootHeight.setState(height, true);
       return () => useFootHeight.setState(0, true);
     }, [height]),
-  );
-  return (
-    <View
-      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-      style={{ borderTopWidth: StyleSheet.hairlineWidth, borderColor: rule }}
-    >
-      <View style={[column, styles.margins, styles.footer]}>{children}</View>
-    </View>
   );
 }
 
@@ -54,40 +73,73 @@ export function Screen({
   onBack = goBack,
   actions,
   footer,
+  aside,
+  floating,
   scrolls = true,
+  spreads = tab,
   children,
 }: ScreenProps): ReactNode {
   const colours = useColours();
   const { top, bottom, left, right } = useSafeAreaInsets();
+  const { isWide, isLow } = useRoom();
+  const [footHeight, setFootHeight] = useState(0);
+  const [hasTabBar, hasRail] = [tab && !isWide, tab && isWide];
+  const hasFoot = Boolean(footer || aside);
+  const hasLargeTitle = tab && !isLow;
+  const frame = spreads ? spread : column;
+  useToastsAbove(
+    (hasTabBar ? TAB_BAR.height : 0) + (hasFoot ? footHeight : floating ? FLOATING_BUTTON_SIZE + space.l : 0),
+  );
+
+  const edges = {
+    paddingTop: top,
+    paddingRight: right,
+    paddingBottom: hasTabBar ? 0 : bottom,
+    paddingLeft: hasRail ? 0 : left,
+  };
   return (
-    <View
-      style={[
-        styles.fill,
-        { backgroundColor: colours.ground, paddingTop: top, paddingLeft: left, paddingRight: right },
-        !tab && { paddingBottom: bottom },
-      ]}
-    >
+    <View style={[styles.fill, edges, { backgroundColor: colours.ground }]}>
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={0} style={styles.fill}>
-        <View style={[column, styles.header, tab && styles.tabHeader]}>
+        <View style={[frame, styles.header, tab && styles.tabHeader, hasLargeTitle && styles.largeHeader]}>
           {!tab && <IconButton icon={ArrowLeft} label="Back" onPress={onBack} />}
-          <Text role="heading" variant={tab ? 'display' : 'title'} numberOfLines={1} style={styles.fill}>
+          <Text
+            role="heading"
+            variant={hasLargeTitle ? 'display' : 'title'}
+            numberOfLines={tab ? 1 : 2}
+            style={styles.fill}
+          >
             {title}
           </Text>
           {actions}
         </View>
         {tab && (
-          <View style={[column, styles.margins]}>
+          <View style={[frame, styles.margins]}>
             <View style={[styles.doubleRule, { borderColor: colours.accent }]} />
           </View>
         )}
         {scrolls ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[column, styles.content]}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[frame, styles.content, isLow && styles.lowContent]}
+          >
             {children}
           </ScrollView>
         ) : (
-          <View style={[column, styles.fill]}>{children}</View>
+          <View style={[frame, styles.fill]}>
+            {children}
+            {floating && <View style={styles.floating}>{floating}</View>}
+          </View>
         )}
-        {footer && <Footer>{footer}</Footer>}
+        {hasFoot && (
+          <View
+            onLayout={({ nativeEvent }) => setFootHeight(nativeEvent.layout.height)}
+            style={{ borderTopWidth: StyleSheet.hairlineWidth, borderColor: colours.rule }}
+          >
+            <View style={frame}>
+              <Foot footer={footer} aside={aside} />
+            </View>
+          </View>
+        )}
       </KeyboardAvoidingView>
     </View>
   );
@@ -103,8 +155,19 @@ const styles = StyleSheet.create({
     minHeight: 56,
     paddingHorizontal: space.s,
   },
-  tabHeader: { paddingLeft: space.margin, paddingTop: space.l, paddingBottom: space.xs },
+  tabHeader: { paddingLeft: space.margin },
+  largeHeader: { minHeight: 64, paddingTop: space.l, paddingBottom: space.xs },
   doubleRule: { height: 4, borderTopWidth: 1, borderBottomWidth: 1 },
   content: { flexGrow: 1, gap: space.xl, padding: space.margin },
-  footer: { gap: space.s, paddingVertical: space.m },
+  lowContent: { gap: space.m, paddingVertical: space.m },
+  floating: { position: 'absolute', right: space.margin, bottom: space.l },
+  foot: { gap: space.s, paddingVertical: space.m },
+  wideFoot: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: space.xl,
+    paddingVertical: space.s,
+  },
+  wideButtons: { flexShrink: 1, minWidth: 240 },
 });

@@ -1,54 +1,81 @@
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useEffect, useId, useLayoutEffect, useState } from 'react';
+import { type ReactNode, useCallback, useEffect, useMemo, useState } from 'react';
 import {
   Animated,
   Easing,
+  type GestureResponderHandlers,
   KeyboardAvoidingView,
+  PanResponder,
   Platform,
   Pressable,
   ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { setOverlay } from './overlays';
-import { Text } from './text';
 import { radius, space, useColours } from './theme';
+import { Titled } from './titled';
 import { useDismiss } from './use-dismiss';
+import { useRoom } from './use-room';
 
-interface SheetProps {
+export interface SheetHeading {
   title: string;
   /** A line under the title. */
   detail?: string;
+  /** A picture of the file that the sheet is about. The title is then its name. */
+  leading?: ReactNode;
+}
+
+interface SheetProps extends SheetHeading {
   onClose(): void;
   /** Off for content that scrolls by itself; the sheet then takes most of the screen's height. */
   scrolls?: boolean;
   children: ReactNode;
 }
 
-const ENTER_MS = 180;
+const SLIDE = { duration: 180, easing: Easing.out(Easing.cubic), useNativeDriver: Platform.OS !== 'web' };
+/** A sheet comes up from this far down, and closes when it is dragged back there. */
+const TRAVEL = 80;
+const DRAG_SLOP = 8;
 
-function SheetView({ title, detail, onClose, scrolls = true, children }: SheetProps): ReactNode {
+/** How far the sheet is below its place, and the handlers that let a finger push it away. */
+function useSlide(onClose: () => void): [Animated.Value, GestureResponderHandlers] {
+  const isStill = useReducedMotion();
+  const [offset] = useState(() => new Animated.Value(isStill ? 0 : TRAVEL));
+  const settle = useCallback(() => Animated.timing(offset, { ...SLIDE, toValue: 0 }).start(), [offset]);
+  useEffect(settle, [settle]);
+  const { panHandlers } = useMemo(
+    () =>
+      PanResponder.create({
+        onMoveShouldSetPanResponder: (_, { dy }) => dy > DRAG_SLOP,
+        onPanResponderMove: (_, { dy }) => offset.setValue(Math.max(0, dy)),
+        onPanResponderRelease: (_, { dy }) => (dy > TRAVEL ? onClose() : settle()),
+        onPanResponderTerminate: settle,
+      }),
+    [offset, settle, onClose],
+  );
+  return [offset, panHandlers];
+}
+
+function SheetView({ title, detail, leading, onClose, scrolls = true, children }: SheetProps): ReactNode {
   const colours = useColours();
   const { top, bottom } = useSafeAreaInsets();
-  const [entered] = useState(() => new Animated.Value(0));
+  const { isTablet, isLow } = useRoom();
+  const [translateY, dragHandlers] = useSlide(onClose);
   useDismiss(onClose);
 
-  useEffect(() => {
-    const useNativeDriver = Platform.OS !== 'web';
-    Animated.timing(entered, {
-      toValue: 1,
-      duration: ENTER_MS,
-      easing: Easing.out(Easing.cubic),
-      useNativeDriver,
-    }).start();
-  }, [entered]);
-
-  const translateY = entered.interpolate({ inputRange: [0, 1], outputRange: [80, 0] });
+  const opacity = translateY.interpolate({
+    inputRange: [0, TRAVEL],
+    outputRange: [1, 0],
+    extrapolate: 'clamp',
+  });
+  const edges = { paddingTop: top + (isLow ? space.s : space.xl) };
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.frame, { paddingTop: top + space.xl }]}>
-      <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: colours.scrim, opacity: entered }]}>
+    <KeyboardAvoidingView behavior="padding" style={[styles.frame, edges, isTablet && styles.centred]}>
+      <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: colours.scrim, opacity }]}>
         <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.fill} />
       </Animated.View>
       <Animated.View
@@ -58,20 +85,20 @@ function SheetView({ title, detail, onClose, scrolls = true, children }: SheetPr
         onAccessibilityEscape={onClose}
         style={[
           styles.sheet,
-          !scrolls && styles.tall,
-          { backgroundColor: colours.surface, paddingBottom: bottom, transform: [{ translateY }] },
+          !scrolls && { height: isLow ? '100%' : '85%' },
+          isTablet ? styles.floating : { paddingBottom: bottom },
+          { backgroundColor: colours.surface, transform: [{ translateY }] },
         ]}
       >
-        <View style={styles.header}>
-          <View style={styles.titles}>
-            <Text role="heading" variant="title" numberOfLines={3}>
-              {title}
-            </Text>
-            {detail && (
-              <Text variant="detail" colour="muted">
-                {detail}
-              </Text>
-            )}
+        <View {...dragHandlers} style={styles.header}>
+          {!isTablet && <View style={[styles.grip, { backgroundColor: colours.rule }]} />}
+          <View style={styles.heading}>
+            {leading}
+            <Titled
+              title={title}
+              titleProps={{ role: 'heading', variant: leading ? 'strong' : 'title', numberOfLines: 3 }}
+              detail={detail}
+            />
           </View>
           <IconButton icon={X} label="Close" colour="muted" onPress={onClose} />
         </View>
@@ -87,17 +114,12 @@ function SheetView({ title, detail, onClose, scrolls = true, children }: SheetPr
   );
 }
 
-/** A bottom sheet, shown for as long as it is mounted. Its content renders at the root, outside the screen's contexts. */
-export function Sheet(props: SheetProps): ReactNode {
-  const key = useId();
-  useLayoutEffect(() => setOverlay(key, <SheetView {...props} />));
-  useLayoutEffect(() => () => setOverlay(key, null), [key]);
-  return null;
-}
-
 let sheetsOpened = 0;
 
-/** Opens a sheet from anywhere. Settles with what `close` is given, or undefined if it is dismissed. */
+/**
+ * Opens a sheet, at the foot of a phone or in the middle of a tablet. Its content renders at the root, outside the
+ * screen's contexts. Settles with what `close` is given, or undefined if it is dismissed.
+ */
 export function openSheet<Answer = void>(
   props: Omit<SheetProps, 'onClose' | 'children'>,
   render: (close: (answer: Answer) => void) => ReactNode,
@@ -127,7 +149,17 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
-  tall: { height: '85%' },
+  centred: { justifyContent: 'center' },
+  floating: { maxHeight: 800, marginBottom: space.xl, borderRadius: radius.sheet, overflow: 'hidden' },
+  grip: {
+    position: 'absolute',
+    top: 6,
+    left: '50%',
+    marginLeft: -18,
+    width: 36,
+    height: 4,
+    borderRadius: radius.round,
+  },
   header: {
     flexDirection: 'row',
     alignItems: 'flex-start',
@@ -135,6 +167,6 @@ const styles = StyleSheet.create({
     paddingLeft: space.margin,
     paddingBottom: space.s,
   },
-  titles: { flex: 1, paddingTop: space.s },
+  heading: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.m, paddingTop: space.s },
   content: { gap: space.m, paddingHorizontal: space.margin, paddingBottom: space.margin },
 });

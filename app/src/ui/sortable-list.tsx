@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
-import Sortable from 'react-native-sortables';
+import Sortable, { type SortableGridProps } from 'react-native-sortables';
 import { space } from './theme';
 import { attempt } from './toast';
 
@@ -9,6 +9,23 @@ const HOLD_MS = 280;
 
 /** For whatever can be tapped inside an item, so that letting go after a drag is not also a tap. */
 export const HOLD_IS_NO_TAP = { delayLongPress: HOLD_MS, onLongPress: (): void => undefined };
+
+/** How every sortable list of the app answers a finger. */
+export function dragProps<Item>(
+  onReorder: (items: Item[]) => unknown,
+): Pick<
+  SortableGridProps<Item>,
+  'dragActivationDelay' | 'activeItemShadowOpacity' | 'enableActiveItemSnap' | 'onDragEnd'
+> {
+  return {
+    dragActivationDelay: HOLD_MS,
+    activeItemShadowOpacity: 0,
+    enableActiveItemSnap: false,
+    onDragEnd({ data, fromIndex, toIndex }) {
+      if (fromIndex !== toIndex) attempt(() => onReorder(data));
+    },
+  };
+}
 
 interface SortableListProps<Item> {
   items: Item[];
@@ -44,15 +61,10 @@ export function SortableList<Item extends { id: string }>({
         rowGap={gap}
         columnGap={gap}
         scrollableRef={scrollableRef}
-        dragActivationDelay={HOLD_MS}
+        {...dragProps(onReorder)}
         activeItemScale={columns > 1 ? 1.08 : 1.02}
-        activeItemShadowOpacity={0}
-        enableActiveItemSnap={false}
         overDrag={columns > 1 ? 'both' : 'vertical'}
         renderItem={({ item, index }) => renderItem(item, index)}
-        onDragEnd={({ data, fromIndex, toIndex }) => {
-          if (fromIndex !== toIndex) attempt(() => onReorder(data));
-        }}
       />
       {footer}
     </Animated.ScrollView>

@@ -76,6 +76,7 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     minHeight: TOUCH_TARGET,
+    paddingRight: space.m,
     fontSize: TEXT_STYLES.body.fontSize,
     outlineWidth: 0,
     outlineStyle: 'solid',

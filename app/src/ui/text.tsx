@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 import { environment } from '@/platform/environment';
 import { type ColourName, TITLE_FONT, useColours } from './theme';
 
@@ -23,13 +23,13 @@ export const TEXT_STYLES = {
   caption: sized(12, 16, { fontWeight: '600', fontVariant: ['tabular-nums'] }, MOST_GROWTH.caption),
 };
 
-interface Props extends TextProps {
+export interface TextProps extends NativeTextProps {
   variant?: keyof typeof TEXT_STYLES;
   colour?: ColourName;
   centred?: boolean;
 }
 
-export function Text({ variant = 'body', colour = 'ink', centred, style, ...props }: Props): ReactNode {
+export function Text({ variant = 'body', colour = 'ink', centred, style, ...props }: TextProps): ReactNode {
   const color = useColours()[colour];
   return (
     <NativeText

@@ -52,3 +52,9 @@ export const TITLE_FONT = 'ZillaSlab-SemiBold';
 
 /** Keeps content readable on a tablet or in landscape. */
 export const column = { width: '100%', maxWidth: 720, alignSelf: 'center' } as const;
+/** For grids, pictures and two columns, which gain from more room. */
+export const spread = { ...column, maxWidth: 1200 } as const;
+
+/** The tabs stand in a bar at the foot, or in a wide window in a rail at the side. */
+export const TAB_BAR = { height: 66, railWidth: 88 } as const;
+export const FLOATING_BUTTON_SIZE = 56;

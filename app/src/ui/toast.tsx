@@ -9,7 +9,7 @@ import { errorCodeOf, messageOf } from '#contract/errors';
 import { reportError } from '@/platform/report-error';
 import { Icon } from './icon';
 import { Text } from './text';
-import { radius, space, TOUCH_TARGET, useColours } from './theme';
+import { radius, space, TAB_BAR, TOUCH_TARGET, useColours } from './theme';
 
 interface Notice {
   message: string;
@@ -66,13 +66,11 @@ function NoticeView({ message, isError, action }: Notice): ReactNode {
 
 const config: ToastConfig = { notice: ({ props, isVisible }) => isVisible && <NoticeView {...props} /> };
 
-const TAB_BAR_HEIGHT = 72;
-
 /** The height of what stands at the foot of the screen in front. */
 export const useFootHeight = create<number>(() => 0);
 
 export function ToastHost(): ReactNode {
-  const foot = Math.max(TAB_BAR_HEIGHT, useFootHeight());
+  const foot = Math.max(TAB_BAR.height, useFootHeight());
   return (
     <Toast config={config} position="bottom" bottomOffset={useSafeAreaInsets().bottom + foot + space.m} />
   );

@@ -8,22 +8,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Turn } from '#contract/workbench/assemble';
 import { Button, IconButton } from '@/ui/button';
-import { askForText } from '@/ui/dialogs';
-import { type Glyph, Icon } from '@/ui/icon';
+import { askForNumber } from '@/ui/dialogs';
 import { moveItemsTo, stepItems } from '@/ui/reorder';
 import { Text } from '@/ui/text';
 import { space, TOUCH_TARGET } from '@/ui/theme';
-import { Touchable } from '@/ui/touchable';
+import { Toolbar, type ToolbarItem } from '@/ui/toolbar';
 import type { EditablePage, PageEditor } from './use-page-editor';
 
 interface EditorProps<Page> {
   editor: PageEditor<Page>;
-}
-
-export interface PageTool {
-  label: string;
-  icon: Glyph;
-  onPress(): unknown;
 }
 
 /** For a screen's header. */
@@ -49,17 +42,12 @@ export function UndoAndSelectAll<Page>({ editor }: EditorProps<Page>): ReactNode
 export function SelectionLine<Page>({ editor }: EditorProps<Page>): ReactNode {
   const { pages, chosen } = editor;
   const askWhere = (): Promise<boolean> =>
-    askForText({
+    askForNumber({
       title: 'Move to',
-      label: `Position, from 1 to ${pages.length}`,
+      noun: 'Position',
+      most: pages.length,
       action: 'Move',
-      input: { inputMode: 'numeric' },
-      problem: (text) =>
-        /^\d+$/.test(text.trim()) && Number(text) >= 1 && Number(text) <= pages.length
-          ? null
-          : `Enter a number from 1 to ${pages.length}`,
-      submit: async (text) =>
-        editor.change((before) => moveItemsTo(before, editor.isChosen, Number(text) - 1)),
+      submit: (position) => editor.change((before) => moveItemsTo(before, editor.isChosen, position - 1)),
     });
   return (
     <View style={styles.line}>
@@ -77,7 +65,7 @@ export function PageTools<Page extends EditablePage>({
   editor,
   removeLabel,
   more = [],
-}: EditorProps<Page> & { removeLabel: string; more?: PageTool[] }): ReactNode {
+}: EditorProps<Page> & { removeLabel: string; more?: ToolbarItem[] }): ReactNode {
   const { change, isChosen } = editor;
   const turned = (page: Page): Page =>
     isChosen(page) ? { ...page, turn: ((page.turn + 90) % 360) as Turn } : page;
@@ -85,29 +73,14 @@ export function PageTools<Page extends EditablePage>({
     change((pages) => pages.filter((page) => !isChosen(page)));
     editor.choose([]);
   };
-  const tools: PageTool[] = [
+  const tools: ToolbarItem[] = [
     { label: 'Move up', icon: ArrowUp, onPress: () => change((pages) => stepItems(pages, isChosen, -1)) },
     { label: 'Move down', icon: ArrowDown, onPress: () => change((pages) => stepItems(pages, isChosen, 1)) },
     { label: 'Rotate', icon: RotateCw, onPress: () => change((pages) => pages.map(turned)) },
     ...more,
-    { label: removeLabel, icon: Trash, onPress: remove },
+    { label: removeLabel, icon: Trash, danger: true, onPress: remove },
   ];
-  return (
-    <View role="toolbar" style={styles.tools}>
-      {tools.map(({ label, icon, onPress }) => (
-        <Touchable
-          key={label}
-          aria-label={label}
-          disabled={editor.chosen.length === 0}
-          onPress={onPress}
-          style={styles.tool}
-        >
-          <Icon glyph={icon} colour={icon === Trash ? 'danger' : 'accent'} />
-          <Text variant="caption">{label}</Text>
-        </Touchable>
-      ))}
-    </View>
-  );
+  return <Toolbar items={tools.map((tool) => ({ ...tool, disabled: editor.chosen.length === 0 }))} />;
 }
 
 const styles = StyleSheet.create({
@@ -119,13 +92,5 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     minHeight: TOUCH_TARGET,
     marginVertical: -space.s,
-  },
-  tools: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -space.s },
-  tool: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.xs / 2,
-    paddingHorizontal: space.xs,
   },
 });

@@ -18,6 +18,8 @@ interface PreviewProps extends IncomingFile {
   password?: string;
   turn?: Turn;
   edgePixels?: number;
+  /** Shown until the picture is drawn. */
+  placeholder?: ReactNode;
   onPageCount?(pageCount: number): void;
   onFailure?(error: unknown): void;
 }
@@ -30,6 +32,7 @@ export const Preview = memo(function Preview({
   password,
   turn = 0,
   edgePixels = EDGE_PIXELS,
+  placeholder,
   onPageCount,
   onFailure,
 }: PreviewProps): ReactNode {
@@ -63,6 +66,7 @@ export const Preview = memo(function Preview({
     };
   }, [uri, name, page, password, edgePixels]);
 
+  if (!picture && placeholder) return placeholder;
   if (picture === 'failed') {
     return (
       <View style={styles.failure}>

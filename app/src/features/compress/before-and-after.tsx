@@ -1,6 +1,6 @@
 import ChevronsLeftRight from 'lucide-react-native/icons/chevrons-left-right';
 import { type ReactNode, useMemo } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { Button } from '@/ui/button';
@@ -46,10 +46,7 @@ export function BeforeAndAfter({
   const atLine = useAnimatedStyle(() => ({ transform: [{ translateX: split.value * frame.value.width }] }));
 
   const layer = (picture: ReactNode): ReactNode => (
-    <>
-      <ActivityIndicator aria-hidden color={colours.muted} style={StyleSheet.absoluteFill} />
-      <Animated.View style={[StyleSheet.absoluteFill, zoomed]}>{picture}</Animated.View>
-    </>
+    <Animated.View style={[StyleSheet.absoluteFill, zoomed]}>{picture}</Animated.View>
   );
   const ground = { backgroundColor: colours.well };
   return (
@@ -92,7 +89,7 @@ const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
   labels: { flexDirection: 'row', justifyContent: 'space-between' },
   label: { paddingHorizontal: 0 },
-  frame: { flexGrow: 1, minHeight: 240 },
+  frame: { flexGrow: 1, minHeight: 160 },
   window: { overflow: 'hidden', borderRadius: radius.control },
   clip: { overflow: 'hidden' },
   divider: {

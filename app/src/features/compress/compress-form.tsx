@@ -7,6 +7,7 @@ import { Level } from '#contract/jobs';
 import { useIsOffline } from '@/remote/network';
 import { Button } from '@/ui/button';
 import { Choice } from '@/ui/choice';
+import { Columns } from '@/ui/columns';
 import { Notice } from '@/ui/notice';
 import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
@@ -72,49 +73,51 @@ export function CompressForm({ documentId }: { documentId?: string }): ReactNode
   return (
     <Screen
       title="Compress"
+      spreads
       footer={<Button label="Compress" busy={isStarting} disabled={isBarred} onPress={start} />}
     >
       {isRemote && <ServerNotice hasServer={hasServer} isOffline={isOffline} />}
-      <PdfField document={document} onChange={({ id }) => router.setParams({ id })} />
-      <Section title="Level">
-        <View role="radiogroup" aria-label="Level">
-          {Level.options.map((level) => (
+      <Columns first={<PdfField document={document} onChange={({ id }) => router.setParams({ id })} />}>
+        <Section title="Level">
+          <View role="radiogroup" aria-label="Level">
+            {Level.options.map((level) => (
+              <Row
+                key={level}
+                {...LEVEL_TEXTS[level]}
+                chosen={choice === level}
+                onPress={() => setChoice(level)}
+              />
+            ))}
             <Row
-              key={level}
-              {...LEVEL_TEXTS[level]}
-              chosen={choice === level}
-              onPress={() => setChoice(level)}
-            />
-          ))}
-          <Row
-            title="Under a size"
-            detail="The best quality that fits a limit"
-            chosen={choice === 'size'}
-            onPress={() => setChoice('size')}
-          />
-        </View>
-      </Section>
-      {choice === 'size' && (
-        <View style={styles.size}>
-          <View style={styles.part}>
-            <TextField
-              autoFocus
-              selectTextOnFocus
-              label="Largest size"
-              inputMode="decimal"
-              value={amount}
-              error={sizeProblem}
-              onChangeText={setAmount}
+              title="Under a size"
+              detail="The best quality that fits a limit"
+              chosen={choice === 'size'}
+              onPress={() => setChoice('size')}
             />
           </View>
-          <View style={styles.part}>
-            <Choice label="Unit" options={UNITS} value={unit} onChange={setUnit} />
+        </Section>
+        {choice === 'size' && (
+          <View style={styles.size}>
+            <View style={styles.part}>
+              <TextField
+                autoFocus
+                selectTextOnFocus
+                label="Largest size"
+                inputMode="decimal"
+                value={amount}
+                error={sizeProblem}
+                onChangeText={setAmount}
+              />
+            </View>
+            <View style={styles.part}>
+              <Choice label="Unit" options={UNITS} value={unit} onChange={setUnit} />
+            </View>
           </View>
-        </View>
-      )}
-      <Text variant="detail" colour="muted">
-        Text, links and forms stay as they are, and so does your original.
-      </Text>
+        )}
+        <Text variant="detail" colour="muted">
+          Text, links and forms stay as they are, and so does your original.
+        </Text>
+      </Columns>
     </Screen>
   );
 }

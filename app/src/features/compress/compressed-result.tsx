@@ -6,16 +6,16 @@ import { untilUnheld } from '@/storage/file-holds';
 import { Button } from '@/ui/button';
 import { formatSize } from '@/ui/format';
 import { Notice } from '@/ui/notice';
-import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
+import { useRoom } from '@/ui/use-room';
+import { SIGNATURE_WARNING } from '../assemble/inspect-file';
 import { discardResult, keepResult } from '../jobs/job-actions';
 import { resultUriOf } from '../jobs/job-records';
 import { backToForm } from '../jobs/unfinished-job';
-import { describeDocument } from '../library/document-menu';
-import { DocumentThumbnail } from '../library/document-thumbnail';
+import { DocumentLine } from '../library/document-line';
 import { useDocument } from '../library/documents';
 import { stemOf } from '../library/file-names';
 import { openDocument } from '../library/open-document';
@@ -49,19 +49,14 @@ function Settled({ job }: { job: Job }): ReactNode {
     );
   return (
     <Section title="Saved in Outputs">
-      <Row
-        leadsOn
-        leading={<DocumentThumbnail document={output} />}
-        title={output.name}
-        detail={describeDocument(output)}
-        onPress={() => openDocument(output)}
-      />
+      <DocumentLine leadsOn document={output} onPress={() => openDocument(output)} />
     </Section>
   );
 }
 
 export function CompressedResult({ job, report }: { job: Job; report: CompressionReport }): ReactNode {
   const input = useDocument(job.inputDocumentId);
+  const { isLow } = useRoom();
   const [deciding, setDeciding] = useState<'keep' | 'discard'>();
 
   async function decide(choice: 'keep' | 'discard'): Promise<void> {
@@ -76,48 +71,49 @@ export function CompressedResult({ job, report }: { job: Job; report: Compressio
   }
 
   const footer = job.resultUri ? (
-    <View style={styles.buttons}>
-      <Button
-        label="Discard"
-        kind="secondary"
-        disabled={Boolean(deciding)}
-        style={styles.button}
-        onPress={() => decide('discard')}
-      />
+    <>
       <Button
         label="Keep"
         busy={deciding === 'keep'}
         disabled={Boolean(deciding)}
-        style={styles.button}
         onPress={() => decide('keep')}
       />
-    </View>
+      <Button
+        label="Discard"
+        kind="secondary"
+        disabled={Boolean(deciding)}
+        onPress={() => decide('discard')}
+      />
+    </>
   ) : (
     <Button label="Compress again" kind="secondary" onPress={() => backToForm(job)} />
   );
   return (
     <Screen title="Compress" footer={footer}>
-      <View style={styles.figures}>
-        <Figure label="Original" value={formatSize(report.originalBytes)} />
-        <Figure label="Compressed" value={formatSize(report.resultBytes)} />
-        <Figure label="Saved" value={`${percentSaved(report)}%`} isMain />
+      <View style={[styles.fill, isLow && styles.abreast]}>
+        <View style={[styles.figures, isLow && styles.down]}>
+          <Figure label="Original" value={formatSize(report.originalBytes)} />
+          <Figure label="Compressed" value={formatSize(report.resultBytes)} />
+          <Figure label="Saved" value={`${percentSaved(report)}%`} isMain />
+        </View>
+        <View style={[styles.fill, isLow && styles.rest]}>
+          {job.resultUri && report.breaksSignature && (
+            <Notice title={SIGNATURE_WARNING.title} detail={SIGNATURE_WARNING.message} />
+          )}
+          {job.resultUri && input && !deciding && (
+            <PageComparison job={job} input={input} firstPage={report.mostChangedPage ?? 1} />
+          )}
+          {!job.resultUri && !deciding && <Settled job={job} />}
+        </View>
       </View>
-      {job.resultUri && report.breaksSignature && (
-        <Notice
-          title="The digital signature will not hold"
-          detail="Send the original wherever the signature matters."
-        />
-      )}
-      {job.resultUri && input && !deciding && (
-        <PageComparison job={job} input={input} firstPage={report.mostChangedPage ?? 1} />
-      )}
-      {!job.resultUri && !deciding && <Settled job={job} />}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   figures: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: space.l },
-  buttons: { flexDirection: 'row', gap: space.m },
-  button: { flex: 1 },
+  fill: { flexGrow: 1, gap: space.l },
+  abreast: { flexDirection: 'row', gap: space.xxl },
+  down: { flexDirection: 'column', flexWrap: 'nowrap', justifyContent: 'flex-start' },
+  rest: { flex: 1 },
 });

@@ -15,7 +15,7 @@ import { startCompression } from './start-compression';
 /** A compression that ended with no file. */
 export function NothingKept({ job, report }: { job: Job; report: CompressionReport }): ReactNode {
   const input = useDocument(job.inputDocumentId);
-  const changeOptions = <Button label="Change options" kind="plain" onPress={() => backToForm(job)} />;
+  const changeOptions = <Button label="Change options" kind="secondary" onPress={() => backToForm(job)} />;
 
   if (report.outcome === 'cannot-fit') {
     const maxBytes = Math.min(roundedUp(report.resultBytes), report.originalBytes);
@@ -38,7 +38,7 @@ export function NothingKept({ job, report }: { job: Job; report: CompressionRepo
       >
         <EmptyState
           icon={Ruler}
-          title={`It won't fit under ${formatSize(job.maxBytes ?? 0)}`}
+          title={`It won’t fit under ${formatSize(job.maxBytes ?? 0)}`}
           message={`The smallest legible size is ${smallest}. To go lower, take out pages with Organise pages.`}
         />
       </Screen>

@@ -9,6 +9,7 @@ import { errorCodeOf } from '#contract/errors';
 import type { Job } from '@/db/job-tables';
 import type { Document } from '@/db/library-tables';
 import { Button, IconButton } from '@/ui/button';
+import { Loading } from '@/ui/empty-state';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { Preview } from '../assemble/preview';
@@ -53,6 +54,7 @@ export function PageComparison({
     <Preview
       key={page}
       {...{ uri, name: input.name, page, password, edgePixels: EDGE_PIXELS }}
+      placeholder={<Loading label="Drawing the page" />}
       onPageCount={setPageCount}
       onFailure={(error) => setLocked(errorCodeOf(error) === 'password-required')}
     />

@@ -4,13 +4,11 @@ import type { ReactNode } from 'react';
 import type { Job } from '@/db/job-tables';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
-import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { backToForm, UnfinishedJob } from '../jobs/unfinished-job';
-import { describeDocument } from '../library/document-menu';
-import { DocumentThumbnail } from '../library/document-thumbnail';
+import { DocumentLine } from '../library/document-line';
 import { useDocument } from '../library/documents';
 import { FILE_KINDS } from '../library/file-names';
 import { openDocument } from '../library/open-document';
@@ -36,11 +34,7 @@ function Converted({ job, format }: { job: Job; format: string }): ReactNode {
       </Text>
       {output && (
         <Section title="Saved in Outputs">
-          <Row
-            leading={<DocumentThumbnail document={output} />}
-            title={output.name}
-            detail={describeDocument(output)}
-          />
+          <DocumentLine document={output} />
         </Section>
       )}
       {output === null && (

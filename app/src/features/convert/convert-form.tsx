@@ -1,8 +1,5 @@
 import { router } from 'expo-router';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import FileText from 'lucide-react-native/icons/file-text';
-import Presentation from 'lucide-react-native/icons/presentation';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactNode, useState } from 'react';
@@ -10,22 +7,23 @@ import { View } from 'react-native';
 import { Target } from '#contract/jobs';
 import { hostOf, useIsOffline } from '@/remote/network';
 import { Button } from '@/ui/button';
-import type { Glyph } from '@/ui/icon';
+import { Columns } from '@/ui/columns';
 import { Notice } from '@/ui/notice';
 import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
+import { OFFICE_ICONS } from '../library/document-thumbnail';
 import { useDocument } from '../library/documents';
 import { FILE_KINDS } from '../library/file-names';
 import { PdfField } from '../library/pdf-field';
 import { useServerUrl } from '../settings/server-address';
 import { fitsPhone, PHONE_LIMIT, startConversion } from './start-conversion';
 
-const TARGETS: Record<Target, { icon: Glyph; detail: string }> = {
-  docx: { icon: FileText, detail: 'Text that you can edit' },
-  xlsx: { icon: FileSpreadsheet, detail: 'Tables, with numbers that add up' },
-  pptx: { icon: Presentation, detail: 'A slide for each page' },
+const USES: Record<Target, string> = {
+  docx: 'Text that you can edit',
+  xlsx: 'Tables, with numbers that add up',
+  pptx: 'A slide for each page',
 };
 
 export function ConvertForm({ documentId }: { documentId?: string }): ReactNode {
@@ -49,6 +47,7 @@ export function ConvertForm({ documentId }: { documentId?: string }): ReactNode 
   return (
     <Screen
       title="Convert"
+      spreads
       footer={
         <>
           {serverUrl && (
@@ -78,24 +77,27 @@ export function ConvertForm({ documentId }: { documentId?: string }): ReactNode 
           <Button label="Open Settings" kind="plain" onPress={() => router.navigate('/settings')} />
         </Notice>
       )}
-      <PdfField document={document} onChange={({ id }) => router.setParams({ id })} />
-      <Section title="Convert to">
-        <View role="radiogroup" aria-label="Convert to">
-          {Target.options.map((option) => (
-            <Row
-              key={option}
-              {...TARGETS[option]}
-              title={`${FILE_KINDS[option].label} (.${option})`}
-              chosen={option === target}
-              onPress={() => setTarget(option)}
-            />
-          ))}
-        </View>
-      </Section>
-      <Text variant="detail" colour="muted">
-        {serverUrl && `An upload goes to ${hostOf(serverUrl)} and is deleted as soon as the result is back. `}
-        Converting on this phone sends nothing, and takes PDFs of up to {PHONE_LIMIT}.
-      </Text>
+      <Columns first={<PdfField document={document} onChange={({ id }) => router.setParams({ id })} />}>
+        <Section title="Convert to">
+          <View role="radiogroup" aria-label="Convert to">
+            {Target.options.map((option) => (
+              <Row
+                key={option}
+                icon={OFFICE_ICONS[option]}
+                detail={USES[option]}
+                title={`${FILE_KINDS[option].label} (.${option})`}
+                chosen={option === target}
+                onPress={() => setTarget(option)}
+              />
+            ))}
+          </View>
+        </Section>
+        <Text variant="detail" colour="muted">
+          {serverUrl &&
+            `An upload goes to ${hostOf(serverUrl)} and is deleted as soon as the result is back. `}
+          Converting on this phone sends nothing, and takes PDFs of up to {PHONE_LIMIT}.
+        </Text>
+      </Columns>
     </Screen>
   );
 }

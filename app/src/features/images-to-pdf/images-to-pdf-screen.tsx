@@ -67,18 +67,14 @@ export function ImagesToPdfScreen(): ReactNode {
     if (errorCodeOf(error) === 'unsupported-image') editor.forget(page);
   }
 
-  const footer = pages.length > 0 && (
-    <>
-      <PageTools editor={editor} removeLabel="Remove" />
-      <Button label="Convert to PDF" onPress={() => convert(pages)} />
-    </>
-  );
   return (
     <Screen
       title="Images to PDF"
       scrolls={pages.length === 0}
       actions={editor.canUndo && <UndoAndSelectAll editor={editor} />}
-      footer={footer}
+      spreads
+      aside={pages.length > 0 && <PageTools editor={editor} removeLabel="Remove" />}
+      footer={pages.length > 0 && <Button label="Convert to PDF" onPress={() => convert(pages)} />}
     >
       {pages.length === 0 ? (
         <EmptyState

@@ -1,17 +1,14 @@
-import { CodedError } from '#contract/errors';
 import type { Job } from '@/db/job-tables';
 import type { Document } from '@/db/library-tables';
 import { files } from '@/platform/files';
 import { getDocument } from '../library/documents';
 import { addDocument } from '../library/own-documents';
-import { getJob, resultUriOf, updateJob } from './job-records';
-import { passwordOf, restartJob } from './job-runner';
+import { resultUriOf, updateJob } from './job-records';
+import { inputOf, passwordOf, restartJob } from './job-runner';
 import { openLockedPdf } from './open-locked-pdf';
 
-async function prepareRetry(id: string): Promise<string> {
-  const job = await getJob(id);
-  const input = job && (await getDocument(job.inputDocumentId));
-  if (!job || !input) throw new CodedError('not-found', 'The PDF is no longer on this device');
+async function prepareRetry(job: Job): Promise<string> {
+  const input = await inputOf(job);
   const place = job.serverUrl ? 'server' : 'phone';
   return restartJob(job, passwordOf(job) ?? (await openLockedPdf(input, place, job.kind)).password);
 }
@@ -19,18 +16,21 @@ async function prepareRetry(id: string): Promise<string> {
 const retrying = new Map<string, Promise<string>>();
 
 /** Resolves to the fresh job's id, one for a double tap. Asks again for a password that a restart has lost. */
-export function retryJob(id: string): Promise<string> {
-  const retry = retrying.get(id) ?? prepareRetry(id).finally(() => retrying.delete(id));
+export function retryJob(job: Job): Promise<string> {
+  const { id } = job;
+  const retry = retrying.get(id) ?? prepareRetry(job).finally(() => retrying.delete(id));
   retrying.set(id, retry);
   return retry;
 }
 
 /** Puts a compressed file in the library. */
 export async function keepResult(job: Job, name: string): Promise<Document> {
+  const input = await getDocument(job.inputDocumentId);
   const output = await addDocument(resultUriOf(job), {
     name,
     mimeType: 'application/pdf',
     source: 'compress',
+    pageCount: input?.pageCount ?? undefined,
   });
   await updateJob(job.id, { resultUri: null, outputDocumentId: output.id });
   return output;

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { and, desc, eq, inArray } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNotNull, or } from 'drizzle-orm';
 import { useEffect } from 'react';
 import { db } from '@/db/database';
 import { type Job, jobs } from '@/db/job-tables';
@@ -43,6 +43,14 @@ export function useJobs(): Job[] | undefined {
     queryFn: () => db.select().from(jobs).orderBy(desc(jobs.createdAt)),
     throwOnError: true,
   }).data;
+}
+
+/** Whether a job is running, or has a result that is still to be kept or discarded. */
+export function useHasOpenJobs(): boolean {
+  const isOpen = or(stillActive, isNotNull(jobs.resultUri));
+  const queryFn = async (): Promise<boolean> =>
+    (await db.select({ id: jobs.id }).from(jobs).where(isOpen).limit(1)).length > 0;
+  return useQuery({ queryKey: [JOBS_KEY, { isOpen: true }], queryFn }).data ?? false;
 }
 
 /** Jobs that a screen is showing, and that therefore need no toast when they end. */

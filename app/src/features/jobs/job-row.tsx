@@ -9,9 +9,9 @@ import { Button } from '@/ui/button';
 import { formatDate } from '@/ui/format';
 import { type Glyph, Icon } from '@/ui/icon';
 import { ProgressBar } from '@/ui/progress';
+import { Row } from '@/ui/row';
 import { Text } from '@/ui/text';
-import { type ColourName, space, useColours } from '@/ui/theme';
-import { Touchable } from '@/ui/touchable';
+import { type ColourName, space } from '@/ui/theme';
 import { FILE_KINDS } from '../library/file-names';
 import { retryJob } from './job-actions';
 import { STATE_LABELS } from './job-progress';
@@ -27,6 +27,7 @@ const MARKS: Partial<Record<Job['state'], { glyph: Glyph; colour: ColourName }>>
 
 function noteOn({ error, resultUri, compression }: Job): string | null {
   if (resultUri) return 'Tap to keep or discard the result';
+  if (compression?.outcome === 'cannot-fit') return 'It won’t fit under that size';
   return compression?.outcome === 'already-optimised' ? 'Already optimised' : error;
 }
 
@@ -34,38 +35,31 @@ export function JobRow({ job }: { job: Job }): ReactNode {
   const { id, state, inputName, target } = job;
   const task = target ? `To ${FILE_KINDS[target].label}` : 'Compress';
   const note = noteOn(job);
+  const isRunning = isActive(job);
   return (
-    <View role="listitem" style={[styles.row, { borderColor: useColours().rule }]}>
-      <Touchable onPress={() => showJob(job)} style={styles.main}>
-        <Icon {...(MARKS[state] ?? { glyph: Clock, colour: 'accent' })} />
-        <View style={styles.texts}>
-          <Text numberOfLines={2}>{inputName}</Text>
-          <Text variant="detail" colour="muted">
-            {[STATE_LABELS[state], task, ...(isActive(job) ? [] : [formatDate(job.createdAt)])].join(' · ')}
+    <View role="listitem" style={styles.margins}>
+      <Row
+        leading={<Icon {...(MARKS[state] ?? { glyph: Clock, colour: 'accent' })} />}
+        title={inputName}
+        detail={[STATE_LABELS[state], task, ...(isRunning ? [] : [formatDate(job.createdAt)])].join(' · ')}
+        onPress={() => showJob(job)}
+        trailing={
+          isRunning ? (
+            <Button label="Cancel" kind="plain" onPress={() => cancelJob(id)} />
+          ) : (
+            state !== 'done' && <Button label="Retry" kind="plain" onPress={() => retryJob(job)} />
+          )
+        }
+      >
+        {isRunning && <ProgressBar label={STATE_LABELS[state]} fraction={job.progress / 100} />}
+        {note && (
+          <Text variant="detail" colour={job.error ? 'danger' : 'accent'}>
+            {note}
           </Text>
-          {isActive(job) && <ProgressBar label={STATE_LABELS[state]} fraction={job.progress / 100} />}
-          {note && (
-            <Text variant="detail" colour={job.error ? 'danger' : 'accent'}>
-              {note}
-            </Text>
-          )}
-        </View>
-      </Touchable>
-      {isActive(job) && <Button label="Cancel" kind="plain" onPress={() => cancelJob(id)} />}
-      {!isActive(job) && state !== 'done' && (
-        <Button label="Retry" kind="plain" onPress={() => retryJob(id)} />
-      )}
+        )}
+      </Row>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginHorizontal: space.margin,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-  },
-  main: { flex: 1, flexDirection: 'row', gap: space.l, paddingVertical: space.m },
-  texts: { flex: 1 },
-});
+const styles = StyleSheet.create({ margins: { marginHorizontal: space.margin } });

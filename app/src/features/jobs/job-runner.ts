@@ -31,7 +31,7 @@ const running = new Map<string, AbortController>();
 /** By job, for a retry or for previewing a compressed copy. Never stored. */
 const passwords = new Map<string, string>();
 
-async function inputOf({ inputDocumentId }: Job): Promise<Document> {
+export async function inputOf({ inputDocumentId }: Job): Promise<Document> {
   const document = await getDocument(inputDocumentId);
   if (!document) throw new CodedError('not-found', 'The PDF is no longer on this device');
   return document;

@@ -30,8 +30,8 @@ export function UnfinishedJob({
     <Button label="Cancel" kind="secondary" onPress={() => cancelJob(job.id)} />
   ) : (
     <>
-      <Button label="Retry" onPress={async () => router.setParams({ job: await retryJob(job.id) })} />
-      <Button label="Change options" kind="plain" onPress={() => backToForm(job)} />
+      <Button label="Retry" onPress={async () => router.setParams({ job: await retryJob(job) })} />
+      <Button label="Change options" kind="secondary" onPress={() => backToForm(job)} />
     </>
   );
   return (

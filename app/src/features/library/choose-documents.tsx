@@ -2,7 +2,7 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { type ReactNode, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import type { Document } from '@/db/library-tables';
-import { Button } from '@/ui/button';
+import { Button, ButtonRow } from '@/ui/button';
 import { countOf } from '@/ui/format';
 import { openSheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
@@ -51,15 +51,15 @@ function Chooser({ multiple, onChosen }: ChooserProps): ReactNode {
           </Text>
         }
       />
-      <View style={[styles.margins, styles.footer]}>
-        <Button label="Pick files" kind="secondary" icon={FolderOpen} onPress={browse} />
+      <ButtonRow style={[styles.margins, styles.footer]}>
         {selection.chosen.length > 0 && (
           <Button
             label={`Add ${countOf(selection.chosen.length, 'PDF')}`}
             onPress={() => onChosen(selection.chosen)}
           />
         )}
-      </View>
+        <Button label="Pick files" kind="secondary" icon={FolderOpen} onPress={browse} />
+      </ButtonRow>
     </>
   );
 }
@@ -75,6 +75,6 @@ export async function choosePdfs({ multiple = false } = {}): Promise<Document[]>
 
 const styles = StyleSheet.create({
   margins: { paddingHorizontal: space.margin },
-  footer: { gap: space.s, paddingVertical: space.m },
+  footer: { paddingVertical: space.m },
   empty: { padding: space.xxl },
 });

@@ -57,6 +57,8 @@ export interface DocumentList {
   /** Undefined until the first rows are there. */
   rows: Document[] | undefined;
   error: Error | null;
+  /** The rows are those of the query before. */
+  isStale: boolean;
   showMore(): void;
 }
 
@@ -64,11 +66,20 @@ export function useDocumentList(query: ListQuery): DocumentList {
   const key = JSON.stringify(query);
   const [grown, setGrown] = useState({ key, limit: FIRST_ROWS });
   const limit = grown.key === key ? grown.limit : FIRST_ROWS;
-  const { data: rows, error } = useQuery({
+  const {
+    data: rows,
+    error,
+    isPlaceholderData: isStale,
+  } = useQuery({
     queryKey: [DOCUMENTS_KEY, 'list', key, limit],
     queryFn: () => listDocuments(query, limit),
     placeholderData: keepPreviousData,
     gcTime: 0,
   });
-  return { rows, error, showMore: () => rows?.length === limit && setGrown({ key, limit: limit * 2 }) };
+  return {
+    rows,
+    error,
+    isStale,
+    showMore: () => rows?.length === limit && setGrown({ key, limit: limit * 2 }),
+  };
 }

@@ -6,17 +6,14 @@ import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import type { Document } from '@/db/library-tables';
 import { type MenuItem, showMenu } from '@/ui/dialogs';
-import { formatDate, formatSize } from '@/ui/format';
 import { useOcr } from '../ocr/ocr-queue';
 import { openWith } from '../share/send-files';
 import { showShareSheet } from '../share/share-sheet';
 import { TOOLS } from '../tools/tools';
 import { askToDelete } from './delete-documents';
+import { headingFor } from './document-line';
 import { isPdf } from './documents';
 import { askToRename } from './rename-document';
-
-export const describeDocument = ({ sizeBytes, modifiedAt }: Document): string =>
-  `${formatSize(sizeBytes)} · ${formatDate(modifiedAt)}`;
 
 /** The tools that can be started on a document. */
 export function toolItems(document: Document): MenuItem[] {
@@ -30,7 +27,7 @@ export function toolItems(document: Document): MenuItem[] {
 
 export function showDocumentMenu(document: Document): Promise<void> {
   const ocr = useOcr.getState()[document.id];
-  return showMenu({ title: document.name, detail: describeDocument(document) }, [
+  return showMenu(headingFor(document), [
     { icon: Share, title: 'Share', onPress: () => showShareSheet([document]) },
     { icon: ExternalLink, title: 'Open with', onPress: () => openWith(document) },
     ...toolItems(document),

@@ -1,17 +1,16 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Star from 'lucide-react-native/icons/star';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Document } from '@/db/library-tables';
 import { IconButton } from '@/ui/button';
-import { Icon } from '@/ui/icon';
-import { Text } from '@/ui/text';
+import { Tick } from '@/ui/row';
 import { space, useColours } from '@/ui/theme';
+import { Titled } from '@/ui/titled';
 import { Touchable } from '@/ui/touchable';
 import { useOcr } from '../ocr/ocr-queue';
-import { describeDocument, showDocumentMenu } from './document-menu';
+import { describeDocument } from './document-line';
+import { showDocumentMenu } from './document-menu';
 import { DocumentThumbnail } from './document-thumbnail';
 import { updateDocument } from './documents';
 
@@ -23,6 +22,8 @@ interface DocumentRowProps {
   isSelected?: boolean;
   /** Shows the star and the menu. */
   hasActions?: boolean;
+  /** Makes it a card with a large picture, one of so many across. */
+  columns?: number;
   onPress(document: Document): unknown;
   onLongPress?(document: Document): void;
 }
@@ -32,6 +33,7 @@ export const DocumentRow = memo(function DocumentRow({
   detail,
   isSelected,
   hasActions,
+  columns = 1,
   onPress,
   onLongPress,
 }: DocumentRowProps): ReactNode {
@@ -39,35 +41,37 @@ export const DocumentRow = memo(function DocumentRow({
   const { id, name, favourite } = document;
   const ocr = useOcr((states) => states[id]);
   const isSelecting = isSelected !== undefined;
+  const isCard = columns > 1;
   return (
-    <View testID="document-row" style={[styles.row, { borderColor: colours.rule }]}>
+    <View
+      testID="document-row"
+      style={
+        isCard ? [styles.card, { width: `${100 / columns}%` }] : [styles.row, { borderColor: colours.rule }]
+      }
+    >
       <Touchable
         role={isSelecting ? 'checkbox' : 'button'}
         aria-checked={isSelected}
         onPress={() => onPress(document)}
         onLongPress={onLongPress && (() => onLongPress(document))}
-        style={styles.main}
+        style={isCard ? styles.cardMain : styles.main}
       >
-        <DocumentThumbnail document={document} />
-        <View style={styles.texts}>
-          <Text testID="document-name" variant="strong" numberOfLines={2} style={styles.name}>
-            {name}
-          </Text>
-          <Text variant="detail" colour="muted" numberOfLines={2}>
-            {detail ??
-              (ocr ? `Reading text · ${Math.round(ocr.fraction * 100)}%` : describeDocument(document))}
-          </Text>
-        </View>
-        {isSelecting && (
-          <Icon
-            glyph={isSelected ? CircleCheck : Circle}
-            colour={isSelected ? 'accent' : 'muted'}
-            size={24}
+        <DocumentThumbnail document={document} isLarge={isCard} />
+        <View style={styles.words}>
+          <Titled
+            title={name}
+            titleProps={{ testID: 'document-name', variant: 'strong', numberOfLines: 2 }}
+            detail={
+              detail ??
+              (ocr ? `Reading text · ${Math.round(ocr.fraction * 100)}%` : describeDocument(document))
+            }
+            detailLines={2}
           />
-        )}
+          {isSelecting && <Tick isOn={isSelected} />}
+        </View>
       </Touchable>
       {hasActions && !isSelecting && (
-        <View style={styles.actions}>
+        <View style={isCard ? styles.cardActions : styles.actions}>
           <IconButton
             icon={Star}
             role="checkbox"
@@ -97,8 +101,9 @@ const styles = StyleSheet.create({
     borderBottomWidth: StyleSheet.hairlineWidth,
   },
   main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.m, paddingVertical: space.m },
-  // A right-to-left name would otherwise stand apart from its size and date.
-  name: { textAlign: 'left' },
-  texts: { flex: 1, gap: 2 },
+  words: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.m },
+  card: { padding: space.s, paddingTop: space.l },
+  cardMain: { gap: space.s },
+  cardActions: { position: 'absolute', top: space.l, right: space.s },
   actions: { flexDirection: 'row', marginRight: -space.m },
 });

@@ -6,13 +6,15 @@ import Lock from 'lucide-react-native/icons/lock';
 import Presentation from 'lucide-react-native/icons/presentation';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Target } from '#contract/jobs';
 import type { Document } from '@/db/library-tables';
 import { FileImage } from '@/ui/file-image';
 import { type Glyph, Icon } from '@/ui/icon';
-import { radius, useColours } from '@/ui/theme';
+import { radius, space, TOUCH_TARGET, useColours } from '@/ui/theme';
+import { isOffice } from './documents';
 import { thumbnailOf } from './thumbnails';
 
-export const OFFICE_ICONS: Partial<Record<Document['mimeType'], Glyph>> = {
+export const OFFICE_ICONS: Record<Target, Glyph> = {
   docx: FileText,
   xlsx: FileSpreadsheet,
   pptx: Presentation,
@@ -20,9 +22,15 @@ export const OFFICE_ICONS: Partial<Record<Document['mimeType'], Glyph>> = {
 const STATE_ICONS = { locked: Lock, unreadable: FileX };
 
 /** A document's first page, made when it is first shown; a row that scrolls away cancels the work. */
-export function DocumentThumbnail({ document }: { document: Document }): ReactNode {
+export function DocumentThumbnail({
+  document,
+  isLarge,
+}: {
+  document: Document;
+  isLarge?: boolean;
+}): ReactNode {
   const colours = useColours();
-  const officeIcon = OFFICE_ICONS[document.mimeType];
+  const officeIcon = isOffice(document.mimeType) ? OFFICE_ICONS[document.mimeType] : undefined;
   const { data: thumbnail } = useQuery({
     queryKey: ['thumbnail', document.id, document.sizeBytes, document.modifiedAt],
     queryFn: ({ signal }) => thumbnailOf(document, signal),
@@ -30,13 +38,21 @@ export function DocumentThumbnail({ document }: { document: Document }): ReactNo
   });
   const backgroundColor = officeIcon ? colours.accentSoft : colours.well;
   return (
-    <View aria-hidden style={[styles.page, { backgroundColor, borderColor: colours.rule }]}>
+    <View
+      aria-hidden
+      style={[
+        styles.page,
+        isLarge ? styles.large : styles.small,
+        { backgroundColor, borderColor: colours.rule },
+      ]}
+    >
       {typeof thumbnail === 'object' ? (
         <FileImage testID="thumbnail" uri={thumbnail.uri} style={styles.image} />
       ) : (
         <Icon
           glyph={officeIcon ?? (thumbnail ? STATE_ICONS[thumbnail] : FileText)}
           colour={officeIcon ? 'accent' : 'muted'}
+          size={isLarge ? 44 : undefined}
         />
       )}
     </View>
@@ -44,9 +60,16 @@ export function DocumentThumbnail({ document }: { document: Document }): ReactNo
 }
 
 const styles = StyleSheet.create({
+  small: { width: 46, height: 62 },
+  // The margins leave room for a card's buttons.
+  large: {
+    width: '100%',
+    aspectRatio: 1,
+    paddingHorizontal: TOUCH_TARGET,
+    paddingVertical: space.m,
+    borderRadius: radius.control,
+  },
   page: {
-    width: 46,
-    height: 62,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1,

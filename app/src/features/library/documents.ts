@@ -1,6 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { and, eq, isNull } from 'drizzle-orm';
 import PQueue from 'p-queue';
+import * as v from 'valibot';
+import { Target } from '#contract/jobs';
 import { foldText } from '#contract/text-search';
 import { db } from '@/db/database';
 import { type Document, documents } from '@/db/library-tables';
@@ -24,6 +26,8 @@ export const documentsChanged = (): Promise<void> =>
 export const notDeleted = isNull(documents.deletedAt);
 
 export const isPdf = (document: Document): boolean => document.mimeType === 'application/pdf';
+
+export const isOffice = (kind: Document['mimeType']): kind is Target => v.is(Target, kind);
 
 const changes = new PQueue({ concurrency: 1 });
 

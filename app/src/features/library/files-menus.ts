@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { deviceAccess } from '@/platform/device-access';
 import { showMenu } from '@/ui/dialogs';
 import { type Settings, saveSetting, useSettings } from '../settings/settings-store';
-import { grantFolder } from './device-index';
+import { grantFolder, refreshDeviceIndex } from './device-index';
 import { pickAndImportPdfs } from './import-files';
 
 const SORTS: { sort: Settings['sort']; title: string; detail: string }[] = [
@@ -35,6 +36,12 @@ export function showAddMenu(): Promise<void> {
       title: 'Add a folder',
       detail: 'Lists its PDFs where they are',
       onPress: grantFolder,
+    },
+    !!deviceAccess.pickFolder && {
+      icon: RefreshCw,
+      title: 'Look for new PDFs',
+      detail: 'Or pull the list down',
+      onPress: refreshDeviceIndex,
     },
   ]);
 }

@@ -9,8 +9,9 @@ import { PullToRefresh } from '@/platform/pull-to-refresh';
 import { IconButton } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Screen } from '@/ui/screen';
-import { radius, space, useColours } from '@/ui/theme';
+import { FLOATING_BUTTON_SIZE, radius, space, spread, TAB_BAR, useColours } from '@/ui/theme';
 import { showError } from '@/ui/toast';
+import { useRoom } from '@/ui/use-room';
 import { ContentHits } from '../content-search/content-hits';
 import { useContentHits } from '../content-search/find-in-documents';
 import { ResumeBanner } from '../scanner/resume-banner';
@@ -27,18 +28,29 @@ import { useSelection } from './selection';
 import { SelectionBar } from './selection-bar';
 import { ShelfTabs } from './shelf-tabs';
 
+const MIN_CARD_WIDTH = 230;
+
+/** A phone has a list, and a tablet a grid. */
+function useColumns(): number {
+  const { width, isTablet } = useRoom();
+  return isTablet ? Math.floor(Math.min(width - TAB_BAR.railWidth, spread.maxWidth) / MIN_CARD_WIDTH) : 1;
+}
+
 export function FilesScreen(): ReactNode {
   const colours = useColours();
   const [shelf, setShelf] = useState<Shelf>('all');
   const [filter, setFilter] = useState('');
   const [isRefreshing, setRefreshing] = useState(false);
   const sort = useSettings((settings) => settings.sort);
-  const { rows, error, showMore } = useDocumentList({ shelf, sort, filter });
+  const { rows, error, isStale, showMore } = useDocumentList({ shelf, sort, filter });
   const { hits, unreadCount } = useContentHits(filter, shelf);
   const selection = useSelection();
   const [askedToSelect, setAskedToSelect] = useState(false);
   const isSelecting = askedToSelect || selection.chosen.length > 0;
   const hasRows = !!rows?.length;
+  const isLibraryEmpty = rows?.length === 0 && shelf === 'all' && filter === '' && !isStale;
+  const { isWide } = useRoom();
+  const columns = useColumns();
 
   const { clear } = selection;
   const stopSelecting = useCallback(() => {
@@ -70,10 +82,25 @@ export function FilesScreen(): ReactNode {
           )
         )
       }
-      footer={isSelecting && <SelectionBar chosen={selection.chosen} onDone={stopSelecting} />}
+      floating={
+        hasRows &&
+        !isSelecting && (
+          <IconButton
+            icon={Plus}
+            label="Add"
+            colour="onAccent"
+            onPress={showAddMenu}
+            style={[styles.add, { backgroundColor: colours.accent }]}
+          />
+        )
+      }
+      aside={isSelecting && <SelectionBar chosen={selection.chosen} onDone={stopSelecting} />}
     >
       <FlatList
+        key={columns}
         testID="documents"
+        numColumns={columns}
+        columnWrapperStyle={columns > 1 && styles.cards}
         data={rows}
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"
@@ -94,14 +121,23 @@ export function FilesScreen(): ReactNode {
           <View style={styles.header}>
             <AccessBanner />
             <ResumeBanner />
-            <FilterBox placeholder="Search names and contents" value={filter} onChange={setFilter} />
-            <ShelfTabs shelf={shelf} onChange={setShelf} />
+            {!isLibraryEmpty && (
+              <View style={isWide ? styles.abreast : styles.stacked}>
+                <View style={isWide && styles.half}>
+                  <FilterBox placeholder="Search names and contents" value={filter} onChange={setFilter} />
+                </View>
+                <View style={isWide && styles.half}>
+                  <ShelfTabs shelf={shelf} onChange={setShelf} />
+                </View>
+              </View>
+            )}
           </View>
         }
         renderItem={({ item }) => (
           <DocumentRow
             document={item}
             hasActions
+            columns={columns}
             isSelected={isSelecting ? selection.has(item) : undefined}
             onPress={isSelecting ? selection.toggle : openDocument}
             onLongPress={selection.toggle}
@@ -116,31 +152,17 @@ export function FilesScreen(): ReactNode {
           ) : null
         }
       />
-      {hasRows && !isSelecting && (
-        <IconButton
-          icon={Plus}
-          label="Add"
-          colour="onAccent"
-          onPress={showAddMenu}
-          style={[styles.add, { backgroundColor: colours.accent }]}
-        />
-      )}
     </Screen>
   );
 }
 
-const ADD_BUTTON_SIZE = 56;
-
 const styles = StyleSheet.create({
   list: { flexGrow: 1 },
-  clearOfButton: { paddingBottom: ADD_BUTTON_SIZE + 2 * space.l },
+  clearOfButton: { paddingBottom: FLOATING_BUTTON_SIZE + 2 * space.l },
   header: { gap: space.s, paddingHorizontal: space.margin, paddingTop: space.l },
-  add: {
-    position: 'absolute',
-    right: space.margin,
-    bottom: space.l,
-    width: ADD_BUTTON_SIZE,
-    height: ADD_BUTTON_SIZE,
-    borderRadius: radius.sheet,
-  },
+  stacked: { gap: space.s },
+  abreast: { flexDirection: 'row-reverse', gap: space.xl },
+  half: { flex: 1 },
+  cards: { paddingHorizontal: space.m },
+  add: { width: FLOATING_BUTTON_SIZE, height: FLOATING_BUTTON_SIZE, borderRadius: radius.sheet },
 });

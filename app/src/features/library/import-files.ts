@@ -1,4 +1,5 @@
 import { and, eq } from 'drizzle-orm';
+import type { CallContext } from '#contract/channel';
 import { CodedError } from '#contract/errors';
 import { CHUNK_BYTES } from '#contract/file-access';
 import { db } from '@/db/database';
@@ -8,12 +9,15 @@ import { photos } from '@/platform/photos';
 import { type IncomingFile, pickFiles } from '@/platform/pick-files';
 import { reportError } from '@/platform/report-error';
 import { newDraftUri } from '@/storage/drafts';
+import { countOf } from '@/ui/format';
+import { withProgress } from '@/ui/progress';
 import { showError } from '@/ui/toast';
 import { notDeleted } from './documents';
 import { safeStem, stemOf } from './file-names';
 import { addDocument, infoOf } from './own-documents';
 
 const HEADER_WINDOW_BYTES = 1024;
+const PROGRESS_AFTER_MS = 1000;
 
 export async function startsLikePdf(uri: string): Promise<boolean> {
   return String.fromCharCode(...(await files.readBytes(uri, 0, HEADER_WINDOW_BYTES))).includes('%PDF-');
@@ -46,7 +50,7 @@ async function findTwin(uri: string, name: string): Promise<Document | undefined
 }
 
 /** Copies a PDF into the library, or returns the copy that is already there. */
-export async function importPdf({ uri, name }: IncomingFile): Promise<Document> {
+export async function importPdf({ uri, name }: IncomingFile, signal?: AbortSignal): Promise<Document> {
   // Copied first, since what another app hands over often cannot be read by ranges.
   const draftUri = newDraftUri();
   try {
@@ -55,6 +59,7 @@ export async function importPdf({ uri, name }: IncomingFile): Promise<Document> 
       throw new CodedError('not-pdf', `${name}: This file is not a PDF`);
     }
     const twin = await findTwin(draftUri, name);
+    if (signal?.aborted) throw new CodedError('cancelled', 'Cancelled');
     return twin ?? (await addDocument(draftUri, { name, mimeType: 'application/pdf', source: 'device' }));
   } finally {
     await files.remove(draftUri);
@@ -62,10 +67,17 @@ export async function importPdf({ uri, name }: IncomingFile): Promise<Document> 
 }
 
 /** One file that fails is shown, and does not stop the rest. */
-export async function importPdfs(incoming: IncomingFile[]): Promise<Document[]> {
-  const imported: Document[] = [];
-  for (const file of incoming) await importPdf(file).then((document) => imported.push(document), showError);
-  return imported;
+export function importPdfs(incoming: IncomingFile[]): Promise<Document[]> {
+  async function importEach({ signal, progress }: CallContext): Promise<Document[]> {
+    const imported: Document[] = [];
+    for (const [index, file] of incoming.entries()) {
+      if (signal.aborted) break;
+      progress(index / incoming.length);
+      await importPdf(file, signal).then((document) => imported.push(document), showError);
+    }
+    return imported;
+  }
+  return withProgress(`Adding ${countOf(incoming.length, 'file')}`, importEach, PROGRESS_AFTER_MS);
 }
 
 export async function pickAndImportPdfs({ multiple = true } = {}): Promise<Document[]> {

@@ -40,7 +40,7 @@ export function ShelfTabs({ shelf, onChange }: { shelf: Shelf; onChange(shelf: S
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, borderBottomWidth: StyleSheet.hairlineWidth },
+  strip: { flexGrow: 1, borderBottomWidth: StyleSheet.hairlineWidth },
   tabs: { flexGrow: 1 },
   tab: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.s, borderBottomWidth: 2 },
 });

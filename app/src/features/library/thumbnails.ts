@@ -1,16 +1,18 @@
 import { eq } from 'drizzle-orm';
+import { Dimensions } from 'react-native';
 import { errorCodeOf } from '#contract/errors';
 import { db } from '@/db/database';
 import { type Document, documents } from '@/db/library-tables';
 import { files } from '@/platform/files';
 import { childUri, ownFolder } from '@/storage/own-uri';
+import { roomOf } from '@/ui/use-room';
 import { withWorkbench } from '@/workbench/workbench';
 import { isPdf } from './documents';
 
 export type Thumbnail = { uri: string } | 'locked' | 'unreadable';
 
-/** Sharp at three pixels a point in a row's 48 by 62 points. */
-const PIXELS = { width: 144, height: 186 };
+/** Sharp at three pixels a point in a phone's rows, and at two on a tablet's cards. */
+const PIXELS = { phone: { width: 144, height: 186 }, tablet: { width: 432, height: 558 } };
 
 const folderFor = (documentId: string): string => ownFolder('cache', 'thumbnails', documentId);
 
@@ -18,14 +20,18 @@ export const removeThumbnails = (documentId: string): Promise<void> => files.rem
 
 /** From the cache, or drawn once in the workbench. */
 export async function thumbnailOf(document: Document, signal: AbortSignal): Promise<Thumbnail> {
-  const uri = childUri(folderFor(document.id), `${document.sizeBytes}-${document.modifiedAt}.jpg`);
+  const pixels = PIXELS[roomOf(Dimensions.get('screen')).isTablet ? 'tablet' : 'phone'];
+  const uri = childUri(
+    folderFor(document.id),
+    `${document.sizeBytes}-${document.modifiedAt}-${pixels.width}.jpg`,
+  );
   if (await files.stat(uri)) return { uri };
   try {
     await withWorkbench({ urgency: 'quick', signal }, async ({ call, lend, uriOf }) => {
       const file = await lend(document);
       const { image, pageCount } = isPdf(document)
-        ? await call('renderPage', { file, page: 1, ...PIXELS })
-        : { image: await call('shrinkImage', { file, maxEdge: PIXELS.height }), pageCount: 1 };
+        ? await call('renderPage', { file, page: 1, ...pixels })
+        : { image: await call('shrinkImage', { file, maxEdge: pixels.height }), pageCount: 1 };
       await removeThumbnails(document.id);
       await files.move(uriOf(image), uri);
       await db.update(documents).set({ pageCount }).where(eq(documents.id, document.id));

@@ -116,19 +116,19 @@ export function MergeScreen(): ReactNode {
       ? 'Add at least 2 files'
       : `${countOf(pageCount, 'page')} · ${formatSize(totalSize(inputs))}`;
   const footer = !isEmpty && (
-    <>
-      <Text variant="detail" colour="muted" centred numberOfLines={1}>
-        {adding ? `Reading ${adding}` : summary}
-      </Text>
-      <Button
-        label="Merge"
-        disabled={inputs.length < MIN_INPUTS || adding !== null || nameProblem(name) !== null}
-        onPress={merge}
-      />
-    </>
+    <Button
+      label="Merge"
+      disabled={inputs.length < MIN_INPUTS || adding !== null || nameProblem(name) !== null}
+      onPress={merge}
+    />
   );
   return (
-    <Screen title="Merge" scrolls={isEmpty} footer={footer}>
+    <Screen
+      title="Merge"
+      scrolls={isEmpty}
+      aside={!isEmpty && (adding ? `Reading ${adding}` : summary)}
+      footer={footer}
+    >
       {isEmpty ? (
         <EmptyState
           icon={Combine}
@@ -146,7 +146,6 @@ export function MergeScreen(): ReactNode {
           )}
           header={
             <>
-              <NameField name={name} onChange={setName} />
               <Warnings inputs={inputs} />
               <Text variant="detail" colour="muted">
                 Hold and drag to reorder.
@@ -162,6 +161,7 @@ export function MergeScreen(): ReactNode {
                 busy={adding !== null}
                 onPress={askWhatToAdd}
               />
+              <NameField name={name} onChange={setName} />
               {inputs.some(({ kind }) => kind === 'image') && (
                 <Choice
                   label="Page size for images"

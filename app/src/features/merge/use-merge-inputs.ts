@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { CodedError } from '#contract/errors';
+import { CodedError, errorCodeOf } from '#contract/errors';
 import { MAX_ASSEMBLED_BYTES } from '#contract/workbench/assemble';
 import type { IncomingFile } from '@/platform/pick-files';
 import { newId } from '@/storage/new-id';
@@ -52,7 +52,12 @@ export function useMergeInputs(): MergeInputs {
           room -= input.size;
           setInputs((before) => [...before, input]);
         } catch (error) {
-          showError(error);
+          const hasNoPassword = errorCodeOf(error) === 'cancelled' && !leaving.signal.aborted;
+          showError(
+            hasNoPassword
+              ? new CodedError('password-required', `${file.name} is locked, so it was not added`)
+              : error,
+          );
         }
       }
       setAdding(null);

@@ -2,13 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Document } from '@/db/library-tables';
 import { Button } from '@/ui/button';
-import { confirm } from '@/ui/dialogs';
 import { ProgressBar } from '@/ui/progress';
 import { goBack } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { radius, space, useColours } from '@/ui/theme';
-import { withWorkbench } from '@/workbench/workbench';
-import { assertFitsOnPhone, SIGNATURE_WARNING } from '../assemble/inspect-file';
+import { agreeToEdit } from '../assemble/inspect-file';
 import { openDocument } from '../library/open-document';
 import { startOcr, untilOcr, useOcr } from './ocr-queue';
 
@@ -25,11 +23,7 @@ export function SearchableOffer({ document, password, hit }: SearchableOfferProp
   const state = useOcr((states) => states[document.id]);
 
   async function makeCopy(): Promise<void> {
-    assertFitsOnPhone(document.name, document.sizeBytes);
-    const { signed } = await withWorkbench({ urgency: 'quick' }, async ({ call, lend }) =>
-      call('inspectInput', { file: await lend(document), password }),
-    );
-    if (signed && !(await confirm({ ...SIGNATURE_WARNING, action: 'Make a copy' }))) return;
+    await agreeToEdit(document, password, 'Make a copy');
     await startOcr(document, { outcome: 'copy', turnedPages: [], password });
   }
 

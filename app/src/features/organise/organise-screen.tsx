@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import FileX from 'lucide-react-native/icons/file-x';
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Layers from 'lucide-react-native/icons/layers';
 import type { ReactNode } from 'react';
 import { errorCodeOf } from '#contract/errors';
 import { Button } from '@/ui/button';
@@ -44,12 +44,12 @@ export function OrganiseScreen(): ReactNode {
       {isFetching && id ? (
         <Loading label="Opening the PDF" />
       ) : hasFailed ? (
-        <EmptyState danger icon={FileX} title="This file can’t be opened" message={error.message}>
+        <EmptyState danger icon={FileX} title="This file can't be opened" message={error.message}>
           {button}
         </EmptyState>
       ) : (
         <EmptyState
-          icon={LayoutGrid}
+          icon={Layers}
           title="No PDF chosen"
           message="Reorder, rotate, delete or extract pages. The original is never changed."
         >

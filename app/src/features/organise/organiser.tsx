@@ -83,22 +83,22 @@ export function Organiser({ pdf }: { pdf: InspectedFile }): ReactNode {
     if (saved.length > 0) leaveWithSaved(saved);
   }
 
-  const footer = (
-    <>
-      <PageTools
-        editor={editor}
-        removeLabel="Delete"
-        more={[{ label: 'Extract', icon: FileOutput, onPress: extract }]}
-      />
-      <Button label="Save a copy" disabled={!editor.canUndo || pages.length === 0} onPress={saveCopy} />
-    </>
-  );
   return (
     <Screen
       title={ORGANISE_TITLE}
       scrolls={pages.length === 0}
       actions={<UndoAndSelectAll editor={editor} />}
-      footer={footer}
+      spreads
+      aside={
+        <PageTools
+          editor={editor}
+          removeLabel="Delete"
+          more={[{ label: 'Extract', icon: FileOutput, onPress: extract }]}
+        />
+      }
+      footer={
+        <Button label="Save a copy" disabled={!editor.canUndo || pages.length === 0} onPress={saveCopy} />
+      }
     >
       {pages.length === 0 ? (
         <EmptyState icon={Trash} title="No pages left" message="A PDF needs at least one page.">

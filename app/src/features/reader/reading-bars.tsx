@@ -11,8 +11,10 @@ import type { ReactNode } from 'react';
 import type { Document } from '@/db/library-tables';
 import { IconButton } from '@/ui/button';
 import { goBack } from '@/ui/screen';
+import { Toolbar, type ToolbarItem } from '@/ui/toolbar';
+import { useRoom } from '@/ui/use-room';
 import { showShareSheet } from '../share/share-sheet';
-import { Bar, BarButton, BarTitle } from './bar';
+import { Bar, BarTitle } from './bar';
 import { startFilling } from './fill/fill-state';
 import { PageIndicator } from './page-indicator';
 import { openSearch, toggleMode } from './reader-actions';
@@ -24,24 +26,29 @@ import { showReaderMenu } from './sheets/reader-menu';
 export function ReadingBars({ document }: { document: Document }): ReactNode {
   const isAway = useReader(({ barsShown }) => !barsShown);
   const isSingle = useReader(({ mode }) => mode === 'single');
+  const { isLow } = useRoom();
+  const tools: ToolbarItem[] = [
+    { icon: LayoutGrid, label: 'Pages', onPress: showPageGrid },
+    { icon: List, label: 'Contents', onPress: showContents },
+    {
+      icon: isSingle ? GalleryVertical : File,
+      label: isSingle ? 'Continuous' : 'Single page',
+      onPress: toggleMode,
+    },
+    { icon: Signature, label: 'Fill & sign', onPress: startFilling },
+  ];
   return (
     <>
       <Bar edge="top" isAway={isAway}>
         <IconButton icon={ArrowLeft} label="Back" onPress={goBack} />
         <BarTitle>{document.name}</BarTitle>
+        {isLow && tools.map((tool) => <IconButton key={tool.label} {...tool} />)}
         <IconButton icon={Search} label="Search" onPress={openSearch} />
         <IconButton icon={Share} label="Share" onPress={() => showShareSheet([document])} />
         <IconButton icon={EllipsisVertical} label="More" onPress={() => showReaderMenu(document)} />
       </Bar>
       <Bar edge="bottom" isAway={isAway} above={<PageIndicator barsAway={isAway} />}>
-        <BarButton icon={LayoutGrid} label="Pages" onPress={showPageGrid} />
-        <BarButton icon={List} label="Contents" onPress={showContents} />
-        <BarButton
-          icon={isSingle ? GalleryVertical : File}
-          label={isSingle ? 'Continuous' : 'Single page'}
-          onPress={toggleMode}
-        />
-        <BarButton icon={Signature} label="Fill & sign" onPress={startFilling} />
+        {!isLow && <Toolbar items={tools} />}
       </Bar>
     </>
   );

@@ -8,7 +8,6 @@ import { Button } from '@/ui/button';
 import { Choice, type Option } from '@/ui/choice';
 import { countOf, formatSize } from '@/ui/format';
 import { Screen } from '@/ui/screen';
-import { Text } from '@/ui/text';
 import type { Workbench } from '@/workbench/workbench';
 import { nameProblem } from '../library/file-names';
 import { PAGE_SIZE_OPTIONS } from '../settings/page-sizes';
@@ -74,14 +73,8 @@ function SaveForm({ request }: { request: SaveRequest & { id: string } }): React
   return (
     <Screen
       title="Save"
-      footer={
-        <>
-          <Text variant="detail" colour="muted" centred>
-            {bytes ? `${extent} · about ${formatSize(bytes)}` : extent}
-          </Text>
-          <Button label="Save" disabled={nameProblem(name) !== null} onPress={save} />
-        </>
-      }
+      aside={bytes ? `${extent} · about ${formatSize(bytes)}` : extent}
+      footer={<Button label="Save" disabled={nameProblem(name) !== null} onPress={save} />}
     >
       <NameField name={name} onChange={setName} />
       <Choice

@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
 import type { Document } from '@/db/library-tables';
-import { Button } from '@/ui/button';
+import { Button, ButtonRow } from '@/ui/button';
 import { countOf, formatSize } from '@/ui/format';
-import { Row } from '@/ui/row';
 import { openSheet } from '@/ui/sheet';
 import { attempt } from '@/ui/toast';
-import { DocumentThumbnail } from '../library/document-thumbnail';
+import { DocumentLine } from '../library/document-line';
 import { openDocument } from '../library/open-document';
 import { showShareSheet } from '../share/share-sheet';
 
@@ -15,24 +14,27 @@ export function showSaved(saved: Document[]): void {
   const [first, ...more] = saved;
   if (!first) return;
   const size = formatSize(saved.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0));
-  const extent = more.length > 0 ? countOf(saved.length, 'file') : countOf(first.pageCount ?? 1, 'page');
+  const extent =
+    more.length > 0 ? countOf(saved.length, 'file') : first.pageCount && countOf(first.pageCount, 'page');
   attempt(async () => {
     const next = await openSheet<() => unknown>(
       { title: 'Saved', detail: 'In Files, under Outputs' },
       (close) => (
         <>
-          <Row
-            leading={<DocumentThumbnail document={first} />}
+          <DocumentLine
+            document={first}
             title={more.length > 0 ? `${first.name} and ${more.length} more` : first.name}
-            detail={`${extent} · ${size}`}
+            detail={extent ? `${extent} · ${size}` : size}
           />
-          <Button
-            label="Share"
-            kind="secondary"
-            icon={Share}
-            onPress={() => close(() => showShareSheet(saved))}
-          />
-          <Button label="Open" onPress={() => close(() => openDocument(first))} />
+          <ButtonRow>
+            <Button label="Open" onPress={() => close(() => openDocument(first))} />
+            <Button
+              label="Share"
+              kind="secondary"
+              icon={Share}
+              onPress={() => close(() => showShareSheet(saved))}
+            />
+          </ButtonRow>
         </>
       ),
     );

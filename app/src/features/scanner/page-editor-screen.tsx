@@ -3,10 +3,13 @@ import { Redirect, Stack, useLocalSearchParams } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import Crop from 'lucide-react-native/icons/crop';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Eye from 'lucide-react-native/icons/eye';
+import Maximize from 'lucide-react-native/icons/maximize';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import { type ReactNode, useEffect, useState } from 'react';
-import { ActivityIndicator, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import type { Turn } from '#contract/workbench/assemble';
 import type { ScanFilter } from '#contract/workbench/scan';
 import type { ScanPage } from '@/db/scan-tables';
@@ -20,7 +23,9 @@ import { goBack, Screen } from '@/ui/screen';
 import { SwitchRow } from '@/ui/switch-row';
 import { SchemeContext, space, useColours } from '@/ui/theme';
 import { attempt } from '@/ui/toast';
+import { Toolbar, type ToolbarItem } from '@/ui/toolbar';
 import { useDismiss } from '@/ui/use-dismiss';
+import { useRoom } from '@/ui/use-room';
 import { CornerEditor, WHOLE_PHOTO } from './corner-editor';
 import { ensureDetected } from './page-pictures';
 import { askToRemove, useRetake } from './scan-actions';
@@ -35,13 +40,13 @@ const FILTERS: Option<ScanFilter>[] = [
 ];
 const UNEDITED: PageEdit = { crop: null, rotation: 0, filter: 'original' };
 
+function retake({ id }: ScanPage): void {
+  useRetake.setState({ pageId: id });
+  goBack();
+}
+
 function showPageMenu(page: ScanPage, pages: ScanPage[]): Promise<void> {
-  function retake(): void {
-    useRetake.setState({ pageId: page.id });
-    goBack();
-  }
   return showMenu({ title: `Page ${page.order + 1}` }, [
-    { icon: Camera, title: 'Retake', onPress: retake },
     ...moveMenuItems(pages, page, reorderPages),
     {
       icon: Trash,
@@ -54,7 +59,7 @@ function showPageMenu(page: ScanPage, pages: ScanPage[]): Promise<void> {
 
 function PageEditor({ page, pages }: { page: ScanPage; pages: ScanPage[] }): ReactNode {
   const colours = useColours();
-  const { width, height } = useWindowDimensions();
+  const { isLandscape } = useRoom();
   const [stored] = useState<PageEdit>({ crop: page.crop, rotation: page.rotation, filter: page.filter });
   const [edit, setEdit] = useState(stored);
   const [isCropping, setCropping] = useState(false);
@@ -74,15 +79,32 @@ function PageEditor({ page, pages }: { page: ScanPage; pages: ScanPage[] }): Rea
 
   const apply = useMutation({ mutationFn: () => editPage(page, edit, filtersAll), onSuccess: goBack });
 
+  const cropTools: ToolbarItem[] = [
+    { label: 'Reset', icon: Undo2, onPress: () => change({ crop: page.detectedCrop }) },
+    { label: 'Whole photo', icon: Maximize, onPress: () => change({ crop: null }) },
+    { label: 'Preview', icon: Eye, onPress: () => setCropping(false) },
+  ];
+  const pageTools: ToolbarItem[] = [
+    { label: 'Crop', icon: Crop, onPress: () => setCropping(true) },
+    {
+      label: 'Rotate',
+      icon: RotateCw,
+      onPress: () => change({ rotation: ((edit.rotation + 90) % 360) as Turn }),
+    },
+    { label: 'Retake', icon: Camera, onPress: () => retake(page) },
+  ];
+
   return (
     <Screen
       title={`Page ${page.order + 1} of ${pages.length}`}
       scrolls={false}
+      spreads
       onBack={leave}
+      aside={<Toolbar items={isCropping ? cropTools : pageTools} />}
       actions={<IconButton icon={EllipsisVertical} label="More" onPress={() => showPageMenu(page, pages)} />}
       footer={<Button label="Apply" busy={apply.isPending} onPress={apply.mutateAsync} />}
     >
-      <View style={[styles.fill, width > height && styles.row]}>
+      <View style={[styles.fill, isLandscape && styles.row]}>
         <View style={[styles.fill, { backgroundColor: colours.well }]}>
           {isCropping ? (
             photo && (
@@ -109,61 +131,22 @@ function PageEditor({ page, pages }: { page: ScanPage; pages: ScanPage[] }): Rea
             />
           )}
         </View>
-        <ScrollView
-          style={width > height ? styles.fill : styles.under}
-          contentContainerStyle={styles.controls}
-        >
-          {isCropping ? (
-            <View style={styles.buttons}>
-              <Button
-                label="Reset"
-                kind="secondary"
-                style={styles.grow}
-                onPress={() => change({ crop: page.detectedCrop })}
-              />
-              <Button
-                label="Whole photo"
-                kind="secondary"
-                style={styles.grow}
-                onPress={() => change({ crop: null })}
-              />
-              <Button
-                label="Preview"
-                kind="secondary"
-                style={styles.grow}
-                onPress={() => setCropping(false)}
-              />
-            </View>
-          ) : (
-            <>
-              <View style={styles.buttons}>
-                <Button
-                  label="Crop"
-                  kind="secondary"
-                  icon={Crop}
-                  style={styles.grow}
-                  onPress={() => setCropping(true)}
-                />
-                <Button
-                  label="Rotate"
-                  kind="secondary"
-                  icon={RotateCw}
-                  style={styles.grow}
-                  onPress={() => change({ rotation: ((edit.rotation + 90) % 360) as Turn })}
-                />
-              </View>
-              <Choice
-                label="Filter"
-                options={FILTERS}
-                value={edit.filter}
-                onChange={(filter) => change({ filter })}
-              />
-              {pages.length > 1 && (
-                <SwitchRow title="Use this filter on all pages" value={filtersAll} onChange={setFiltersAll} />
-              )}
-            </>
-          )}
-        </ScrollView>
+        {!isCropping && (
+          <ScrollView
+            style={isLandscape ? styles.beside : styles.under}
+            contentContainerStyle={styles.controls}
+          >
+            <Choice
+              label="Filter"
+              options={FILTERS}
+              value={edit.filter}
+              onChange={(filter) => change({ filter })}
+            />
+            {pages.length > 1 && (
+              <SwitchRow title="Use this filter on all pages" value={filtersAll} onChange={setFiltersAll} />
+            )}
+          </ScrollView>
+        )}
       </View>
     </Screen>
   );
@@ -198,7 +181,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   under: { flexGrow: 0, maxHeight: '50%' },
   preview: { flex: 1, margin: space.m },
-  controls: { gap: space.s, paddingHorizontal: space.margin, paddingVertical: space.m },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
-  grow: { flexGrow: 1 },
+  controls: { paddingHorizontal: space.margin, paddingTop: space.m, paddingBottom: space.s },
+  beside: { flexGrow: 0, width: 390, maxWidth: '60%' },
 });

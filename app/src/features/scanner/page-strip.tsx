@@ -9,10 +9,10 @@ import Sortable from 'react-native-sortables';
 import type { ScanPage } from '@/db/scan-tables';
 import { FileImage } from '@/ui/file-image';
 import { Icon } from '@/ui/icon';
-import { HOLD_IS_NO_TAP } from '@/ui/sortable-list';
+import { dragProps, HOLD_IS_NO_TAP } from '@/ui/sortable-list';
 import { Text } from '@/ui/text';
 import { radius, space, TOUCH_TARGET, useColours } from '@/ui/theme';
-import { attempt, showError } from '@/ui/toast';
+import { showError } from '@/ui/toast';
 import { Touchable } from '@/ui/touchable';
 import { thumbnailOf } from './page-pictures';
 import { askToRemove, useRetake } from './scan-actions';
@@ -97,13 +97,8 @@ export function PageStrip({ pages }: { pages: ScanPage[] }): ReactNode {
         rowHeight={TILE.height + OVERHANG}
         scrollableRef={scrollableRef}
         autoScrollDirection="horizontal"
-        dragActivationDelay={HOLD_IS_NO_TAP.delayLongPress}
-        activeItemShadowOpacity={0}
-        enableActiveItemSnap={false}
+        {...dragProps(reorderPages)}
         renderItem={({ item, index }) => <Tile page={item} number={index + 1} />}
-        onDragEnd={({ data, fromIndex, toIndex }) =>
-          fromIndex !== toIndex && attempt(() => reorderPages(data))
-        }
       />
     </Animated.ScrollView>
   );

@@ -5,13 +5,14 @@ import IdCard from 'lucide-react-native/icons/id-card';
 import Images from 'lucide-react-native/icons/images';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useEffect, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { MAX_SCAN_PAGES } from '#contract/workbench/scan';
-import { Button, IconButton } from '@/ui/button';
+import { Button, IconButton, IconSwitch } from '@/ui/button';
 import { Loading } from '@/ui/empty-state';
 import { goBack, Screen } from '@/ui/screen';
 import { radius, SchemeContext, space, useColours } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
+import { useRoom } from '@/ui/use-room';
 import { CameraDenied } from './camera-denied';
 import { PageStrip } from './page-strip';
 import { saveScan } from './save-scan';
@@ -32,7 +33,7 @@ function Scanner({ scan }: { scan: OpenScan }): ReactNode {
   const colours = useColours();
   const camera = useCamera();
   const isFocused = useIsFocused();
-  const { width, height } = useWindowDimensions();
+  const { isLandscape } = useRoom();
   const [hasTorchOn, setTorchOn] = useState(false);
   const retakenId = useRetake(({ pageId }) => pageId);
   useEffect(() => () => useRetake.setState({ pageId: undefined }), []);
@@ -41,30 +42,24 @@ function Scanner({ scan }: { scan: OpenScan }): ReactNode {
   const isCards = scan.session?.layout === 'cards';
   const hasRoom = pages.length < MAX_SCAN_PAGES || !!retakenId;
   const isComplete = useArrivals() === 0 && !camera.isShooting && pages.length > 0;
-  const isWide = width > height;
 
   return (
     <Screen
       title="Scan"
       scrolls={false}
+      spreads
       actions={
         <>
-          <IconButton
+          <IconSwitch
             icon={IdCard}
-            role="switch"
-            aria-checked={isCards}
             label="Card: front and back on one page"
-            colour={isCards ? 'accent' : 'ink'}
-            style={isCards && [styles.on, { backgroundColor: colours.accentSoft }]}
+            isOn={isCards}
             onPress={() => setLayout(isCards ? 'pages' : 'cards')}
           />
-          <IconButton
+          <IconSwitch
             icon={Flashlight}
-            role="switch"
-            aria-checked={hasTorchOn}
             label="Torch"
-            colour={hasTorchOn ? 'accent' : 'ink'}
-            style={hasTorchOn && [styles.on, { backgroundColor: colours.accentSoft }]}
+            isOn={hasTorchOn}
             disabled={camera.access !== 'granted'}
             onPress={() => setTorchOn(!hasTorchOn)}
           />
@@ -78,7 +73,7 @@ function Scanner({ scan }: { scan: OpenScan }): ReactNode {
       }
     >
       {isFocused && <StatusBar style="light" />}
-      <View style={[styles.fill, isWide && styles.sideBySide]}>
+      <View style={[styles.fill, isLandscape && styles.sideBySide]}>
         <View style={[styles.fill, { backgroundColor: colours.well }]}>
           {camera.access === 'asking' && <Loading label="Starting the camera" />}
           {camera.access === 'denied' && <CameraDenied />}
@@ -86,7 +81,7 @@ function Scanner({ scan }: { scan: OpenScan }): ReactNode {
             <Viewfinder camera={camera} hasTorchOn={hasTorchOn} hint={hintFor(scan, retakenId)} />
           )}
         </View>
-        <View style={isWide && styles.panel}>
+        <View style={isLandscape && styles.panel}>
           {pages.length > 0 && <PageStrip pages={pages} />}
           <View style={styles.controls}>
             <View style={styles.start}>
@@ -125,7 +120,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   sideBySide: { flexDirection: 'row' },
   panel: { width: 320, justifyContent: 'center' },
-  on: { borderRadius: radius.control },
   controls: {
     flexDirection: 'row',
     alignItems: 'center',

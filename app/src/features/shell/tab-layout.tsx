@@ -7,8 +7,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
-import { column, radius, space, useColours } from '@/ui/theme';
+import { radius, space, TAB_BAR, useColours } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
+import { useRoom } from '@/ui/use-room';
+import { useHasOpenJobs } from '../jobs/job-records';
 
 const TABS = [
   { name: 'index', label: 'Files', icon: Files },
@@ -20,14 +22,17 @@ const TABS = [
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const colours = useColours();
   const current = state.routes[state.index]?.name;
+  const { isWide } = useRoom();
+  const hasOpenJobs = useHasOpenJobs();
+  const edges = isWide ? [styles.rail, { paddingTop: insets.top, paddingLeft: insets.left }] : styles.bar;
   return (
     <View
       style={[
-        styles.bar,
+        edges,
         { backgroundColor: colours.surface, borderColor: colours.rule, paddingBottom: insets.bottom },
       ]}
     >
-      <View role="tablist" style={[column, styles.tabs]}>
+      <View role="tablist" style={isWide ? styles.down : styles.across}>
         {TABS.map(({ name, label, icon }) => {
           const colour = name === current ? 'accent' : 'muted';
           return (
@@ -36,10 +41,13 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
               role="tab"
               aria-selected={name === current}
               onPress={() => navigation.navigate(name)}
-              style={styles.tab}
+              style={[styles.tab, !isWide && styles.share]}
             >
               <View style={[styles.mark, name === current && { backgroundColor: colours.accentSoft }]}>
                 <Icon glyph={icon} colour={colour} />
+                {name === 'jobs' && hasOpenJobs && (
+                  <View style={[styles.dot, { backgroundColor: colours.accent }]} />
+                )}
               </View>
               <Text variant="caption" colour={colour} numberOfLines={1}>
                 {label}
@@ -53,12 +61,19 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
 }
 
 export function TabLayout(): ReactNode {
-  return <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }} />;
+  const tabBarPosition = useRoom().isWide ? 'left' : 'bottom';
+  return (
+    <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false, tabBarPosition }} />
+  );
 }
 
 const styles = StyleSheet.create({
   bar: { borderTopWidth: StyleSheet.hairlineWidth },
-  tabs: { flexDirection: 'row' },
-  tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 2, paddingVertical: space.s },
+  rail: { borderRightWidth: StyleSheet.hairlineWidth },
+  across: { flexDirection: 'row' },
+  down: { width: TAB_BAR.railWidth, gap: space.xs, paddingTop: space.m },
+  share: { flex: 1 },
+  dot: { position: 'absolute', top: 2, right: 6, width: 8, height: 8, borderRadius: radius.round },
+  tab: { alignItems: 'center', gap: 2, paddingVertical: space.s },
   mark: { paddingHorizontal: space.l, paddingVertical: space.xs, borderRadius: radius.control },
 });

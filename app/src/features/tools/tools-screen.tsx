@@ -5,15 +5,17 @@ import { Icon } from '@/ui/icon';
 import { Screen } from '@/ui/screen';
 import { TEXT_STYLES, Text } from '@/ui/text';
 import { radius, space, useColours } from '@/ui/theme';
+import { useRoom } from '@/ui/use-room';
 import { TOOLS } from './tools';
 
 export function ToolsScreen(): ReactNode {
   const colours = useColours();
+  const { isWide, isTablet } = useRoom();
   return (
     <Screen tab title="Tools">
       <View style={styles.grid}>
         {TOOLS.map(({ title, detail, icon, route }) => (
-          <View key={title} style={[styles.tile, { borderColor: colours.rule }]}>
+          <View key={title} style={[styles.tile, isWide && styles.third, { borderColor: colours.rule }]}>
             {/* Behind the words, so that the button's name is the title alone. */}
             <Pressable
               role="button"
@@ -24,8 +26,8 @@ export function ToolsScreen(): ReactNode {
                 { backgroundColor: pressed ? colours.accentSoft : colours.surface },
               ]}
             />
-            <View style={styles.words}>
-              <Icon glyph={icon} colour="accent" size={30} />
+            <View style={isTablet ? styles.roomyWords : styles.words}>
+              <Icon glyph={icon} colour="accent" size={isTablet ? 40 : 30} />
               <Text aria-hidden variant="title" style={styles.title}>
                 {title}
               </Text>
@@ -52,6 +54,8 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.control,
   },
+  third: { flexBasis: '30%' },
+  roomyWords: { padding: space.xl, paddingVertical: space.xxl, pointerEvents: 'none' },
   words: { padding: space.l, pointerEvents: 'none' },
   title: { marginTop: space.l, fontSize: TITLE_SIZE },
 });

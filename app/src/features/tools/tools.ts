@@ -1,7 +1,7 @@
 import Combine from 'lucide-react-native/icons/combine';
 import FileOutput from 'lucide-react-native/icons/file-output';
 import Images from 'lucide-react-native/icons/images';
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Layers from 'lucide-react-native/icons/layers';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Shrink from 'lucide-react-native/icons/shrink';
 import type { Glyph } from '@/ui/icon';
@@ -30,7 +30,7 @@ export const TOOLS: Tool[] = [
   {
     title: 'Organise pages',
     detail: 'Reorder, rotate, delete, extract',
-    icon: LayoutGrid,
+    icon: Layers,
     route: '/organise',
     takesDocument: true,
   },

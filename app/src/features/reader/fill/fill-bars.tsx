@@ -8,9 +8,10 @@ import { confirm } from '@/ui/dialogs';
 import { Text } from '@/ui/text';
 import { space, TOUCH_TARGET, useColours } from '@/ui/theme';
 import { attempt } from '@/ui/toast';
+import { Toolbar } from '@/ui/toolbar';
 import { useDismiss } from '@/ui/use-dismiss';
 import { saveFilledCopy } from '../../save/save-filled-copy';
-import { Bar, BarButton, BarTitle } from '../bar';
+import { Bar, BarTitle } from '../bar';
 import { PageIndicator } from '../page-indicator';
 import { useReader } from '../reader-state';
 import { callViewer } from '../viewer-link';
@@ -56,7 +57,7 @@ export function FillBars({ document }: { document: Document }): ReactNode {
 
   const hint = tool && (
     <View style={[styles.hint, { backgroundColor: accentSoft }]}>
-      <Text role="status" variant="label" style={styles.words}>
+      <Text role="status" variant="label" centred={tool.name !== 'signature'} style={styles.words}>
         {tool.hint}
       </Text>
       {tool.name === 'signature' && <Button label="Redraw" kind="plain" onPress={drawSignature} />}
@@ -76,15 +77,14 @@ export function FillBars({ document }: { document: Document }): ReactNode {
         />
       </Bar>
       <Bar edge="bottom" above={hint ?? <PageIndicator />}>
-        {FILL_TOOLS.map(({ name, icon, label }) => (
-          <BarButton
-            key={name}
-            icon={icon}
-            label={label}
-            chosen={name === tool?.name}
-            onPress={() => choose(name)}
-          />
-        ))}
+        <Toolbar
+          items={FILL_TOOLS.map(({ name, icon, label }) => ({
+            icon,
+            label,
+            chosen: name === tool?.name,
+            onPress: () => choose(name),
+          }))}
+        />
       </Bar>
     </>
   );
@@ -92,6 +92,6 @@ export function FillBars({ document }: { document: Document }): ReactNode {
 
 const styles = StyleSheet.create({
   save: { minHeight: TOUCH_TARGET, marginHorizontal: space.xs },
-  hint: { flexDirection: 'row', alignItems: 'center', minHeight: TOUCH_TARGET, paddingLeft: space.margin },
+  hint: { flexDirection: 'row', alignItems: 'center', minHeight: TOUCH_TARGET, paddingHorizontal: space.l },
   words: { flex: 1 },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
 import { INK_COLOUR, type Ink, inkPath } from '#contract/markup';
-import { Button } from '@/ui/button';
+import { Button, ButtonRow } from '@/ui/button';
 import { openSheet } from '@/ui/sheet';
 import { PALETTES, radius, space, useColours } from '@/ui/theme';
 import { saveSetting, useSettings } from '../../settings/settings-store';
@@ -53,16 +53,18 @@ function SignaturePad({ onDone }: { onDone(signature: Ink): void }): ReactNode {
           </Svg>
         </View>
       </GestureDetector>
-      <Button label="Use signature" disabled={isBlank} onPress={() => onDone(toSignature(strokes))} />
-      {isBlank && hasSignature() ? (
-        <Button
-          label="Delete saved signature"
-          kind="danger"
-          onPress={() => onDone({ strokes: [], lineWidth: 0 })}
-        />
-      ) : (
-        <Button label="Clear" kind="plain" disabled={isBlank} onPress={() => setStrokes([])} />
-      )}
+      <ButtonRow>
+        <Button label="Use signature" disabled={isBlank} onPress={() => onDone(toSignature(strokes))} />
+        {isBlank && hasSignature() ? (
+          <Button
+            label="Delete saved signature"
+            kind="danger"
+            onPress={() => onDone({ strokes: [], lineWidth: 0 })}
+          />
+        ) : (
+          <Button label="Clear" kind="secondary" disabled={isBlank} onPress={() => setStrokes([])} />
+        )}
+      </ButtonRow>
     </>
   );
 }

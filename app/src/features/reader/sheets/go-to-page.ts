@@ -1,18 +1,15 @@
-import { askForText } from '@/ui/dialogs';
+import { askForNumber } from '@/ui/dialogs';
 import { jumpTo } from '../reader-actions';
 import { useReader } from '../reader-state';
 
-export async function askForPage(): Promise<void> {
+export function askForPage(): Promise<boolean> {
   const { pageCount, place } = useReader.getState();
-  const isPage = (text: string): boolean =>
-    /^\s*\d+\s*$/.test(text) && Number(text) >= 1 && Number(text) <= pageCount;
-  await askForText({
+  return askForNumber({
     title: 'Go to page',
-    label: `Page, from 1 to ${pageCount}`,
+    noun: 'Page',
+    most: pageCount,
     action: 'Go',
-    initial: String(place.page),
-    input: { inputMode: 'numeric', enterKeyHint: 'go' },
-    problem: (text) => (isPage(text) ? null : `Enter a number from 1 to ${pageCount}`),
-    submit: (text) => jumpTo({ page: Number(text), offset: 0 }),
+    initial: place.page,
+    submit: (page) => jumpTo({ page, offset: 0 }),
   });
 }

@@ -6,6 +6,7 @@ import Printer from 'lucide-react-native/icons/printer';
 import Sun from 'lucide-react-native/icons/sun';
 import type { Document } from '@/db/library-tables';
 import { showMenu } from '@/ui/dialogs';
+import { headingFor } from '../../library/document-line';
 import { toolItems } from '../../library/document-menu';
 import { saveSetting, useSettings } from '../../settings/settings-store';
 import { openWith, printDocument } from '../../share/send-files';
@@ -17,7 +18,7 @@ export function showReaderMenu(document: Document): Promise<void> {
   const { nightMode } = useSettings.getState();
   // The system's print service is handed the file as it is, and is not given the password.
   const isLocked = useReader.getState().password !== undefined;
-  return showMenu({ title: document.name }, [
+  return showMenu(headingFor(document), [
     {
       icon: nightMode ? Sun : Moon,
       title: nightMode ? 'Turn off night mode' : 'Night mode',

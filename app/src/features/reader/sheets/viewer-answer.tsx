@@ -12,6 +12,6 @@ interface ViewerAnswerProps<Answer> {
 export function ViewerAnswer<Answer>({ ask, children }: ViewerAnswerProps<Answer>): ReactNode {
   const { data, error } = useQuery({ queryKey: ['viewer', useId()], queryFn: ask, gcTime: 0 });
   if (error)
-    return <EmptyState danger icon={CircleAlert} title="This can't be read" message={error.message} />;
+    return <EmptyState danger icon={CircleAlert} title="This can’t be read" message={error.message} />;
   return data === undefined ? <Loading label="Loading" /> : children(data);
 }

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { type Glyph, Icon } from './icon';
+import { Text } from './text';
+import { radius, space, useColours } from './theme';
+import { Touchable } from './touchable';
+
+export interface ToolbarItem {
+  icon: Glyph;
+  label: string;
+  /** Makes it one of a set, of which one is in use. */
+  chosen?: boolean;
+  danger?: boolean;
+  disabled?: boolean;
+  onPress(): unknown;
+}
+
+/** A row of labelled icons. */
+export function Toolbar({ items }: { items: ToolbarItem[] }): ReactNode {
+  const { accentSoft } = useColours();
+  return (
+    <View role="toolbar" style={styles.bar}>
+      {items.map(({ icon, label, chosen, danger, ...press }) => {
+        const colour = danger ? 'danger' : chosen ? 'accent' : 'ink';
+        return (
+          <Touchable
+            key={label}
+            role={chosen === undefined ? 'button' : 'radio'}
+            aria-checked={chosen}
+            aria-label={label}
+            {...press}
+            style={[styles.item, chosen && { backgroundColor: accentSoft }]}
+          >
+            <Icon glyph={icon} colour={colour} />
+            <Text variant="caption" colour={colour} centred>
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexGrow: 1, flexShrink: 1, flexDirection: 'row' },
+  item: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: space.xs,
+    borderRadius: radius.control,
+  },
+});

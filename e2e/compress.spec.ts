@@ -70,7 +70,7 @@ test('a size that cannot be met leads to the smallest that can, and a locked PDF
   await app.choose('KB');
   await app.tap('Compress');
   await app.enterPassword('secret', 'Unlock');
-  await expect(app.text("It won't fit under 2 KB")).toBeVisible();
+  await expect(app.text('It won’t fit under 2 KB')).toBeVisible();
   const limit = Number(/\d+/.exec(await app.button(/^Compress to/).innerText())) * 1000;
   await app.tap(/^Compress to/);
   await app.enterPassword('secret', 'Unlock');

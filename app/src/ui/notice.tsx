@@ -3,6 +3,7 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type Glyph, Icon } from './icon';
+import { useRoom } from './use-room';
 import { radius, space, useColours } from './theme';
 import { Titled } from './titled';
 
@@ -18,16 +19,17 @@ interface NoticeProps {
 /** A banner that stays for as long as what it says is true. */
 export function Notice({ title, detail, icon, danger, children }: NoticeProps): ReactNode {
   const colours = useColours();
+  const { isWide } = useRoom();
   return (
     <View
       role="status"
-      style={[styles.notice, { backgroundColor: danger ? colours.dangerSoft : colours.accentSoft }]}
+      style={[styles.notice, isWide && styles.abreast, { backgroundColor: danger ? colours.dangerSoft : colours.accentSoft }]}
     >
-      <View style={styles.message}>
+      <View style={[styles.message, isWide && styles.fill]}>
         <Icon glyph={icon ?? (danger ? CircleAlert : Info)} colour={danger ? 'danger' : 'accent'} />
         <Titled title={title} titleProps={{ variant: 'strong' }} detail={detail} />
       </View>
-      {children && <View style={styles.actions}>{children}</View>}
+      {children && <View style={[styles.actions, !isWide && styles.under]}>{children}</View>}
     </View>
   );
 }
@@ -39,7 +41,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
-    marginTop: -space.m,
-    paddingBottom: space.xs,
   },
+  under: { marginTop: -space.m, paddingBottom: space.xs },
+  abreast: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
 });

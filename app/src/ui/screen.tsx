@@ -38,7 +38,7 @@ interface ScreenProps {
 function Foot({ footer, aside }: Pick<ScreenProps, 'footer' | 'aside'>): ReactNode {
   const { isWide } = useRoom();
   return (
-    <View style={[styles.margins, styles.foot, isWide && styles.wideFoot]}>
+    <View style={[spread, styles.margins, styles.foot, isWide && styles.wideFoot]}>
       {typeof aside === 'string' ? (
         <Text
           variant="detail"
@@ -100,7 +100,7 @@ export function Screen({
   return (
     <View style={[styles.fill, edges, { backgroundColor: colours.ground }]}>
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={0} style={styles.fill}>
-        <View style={[frame, styles.header, tab && styles.tabHeader, hasLargeTitle && styles.largeHeader]}>
+        <View style={[spread, styles.header, tab && styles.tabHeader, hasLargeTitle && styles.largeHeader]}>
           {!tab && <IconButton icon={ArrowLeft} label="Back" onPress={onBack} />}
           <Text
             role="heading"
@@ -113,7 +113,7 @@ export function Screen({
           {actions}
         </View>
         {tab && (
-          <View style={[frame, styles.margins]}>
+          <View style={[spread, styles.margins]}>
             <View style={[styles.doubleRule, { borderColor: colours.accent }]} />
           </View>
         )}
@@ -135,9 +135,7 @@ export function Screen({
             onLayout={({ nativeEvent }) => setFootHeight(nativeEvent.layout.height)}
             style={{ borderTopWidth: StyleSheet.hairlineWidth, borderColor: colours.rule }}
           >
-            <View style={frame}>
-              <Foot footer={footer} aside={aside} />
-            </View>
+<Foot footer={footer} aside={aside} />
           </View>
         )}
       </KeyboardAvoidingView>

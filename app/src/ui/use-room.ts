@@ -1,7 +1,8 @@
-import { useWindowDimensions } from 'react-native';
+import { Dimensions, useWindowDimensions } from 'react-native';
 
-const WIDE_FROM = 640;
-const LOW_UP_TO = 480;
+const WIDE_FROM = 580;
+/** The shorter side of a screen, from which Android too counts it as a tablet's. */
+const TABLET_FROM = 600;
 
 /** The kind of window that the app has. Every layout that adapts asks here. */
 export interface Room {
@@ -14,9 +15,15 @@ export interface Room {
   isLandscape: boolean;
 }
 
-export function roomOf({ width, height }: { width: number; height: number }): Room {
-  const [isWide, isLow] = [width >= WIDE_FROM, height <= LOW_UP_TO];
-  return { width, isWide, isLow, isTablet: isWide && !isLow, isLandscape: width > height };
+/** The window's height can't tell, since a browser's keyboard takes some of it. */
+export function hasLargeScreen(): boolean {
+  const { width, height } = Dimensions.get('screen');
+  return Math.min(width, height) >= TABLET_FROM;
 }
 
-export const useRoom = (): Room => roomOf(useWindowDimensions());
+export function useRoom(): Room {
+  const { width, height } = useWindowDimensions();
+  const isWide = width >= WIDE_FROM;
+  const isTablet = isWide && hasLargeScreen();
+  return { width, isWide, isLow: isWide && !isTablet, isTablet, isLandscape: width > height };
+}

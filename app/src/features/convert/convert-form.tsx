@@ -22,7 +22,7 @@ import { fitsPhone, PHONE_LIMIT, startConversion } from './start-conversion';
 
 const USES: Record<Target, string> = {
   docx: 'Text that you can edit',
-  xlsx: 'Tables, with numbers that add up',
+  xlsx: 'Tables, with real numbers',
   pptx: 'A slide for each page',
 };
 

@@ -65,6 +65,7 @@ const styles = StyleSheet.create({
   large: {
     width: '100%',
     aspectRatio: 1,
+    maxHeight: 380,
     paddingHorizontal: TOUCH_TARGET,
     paddingVertical: space.m,
     borderRadius: radius.control,

@@ -1,11 +1,10 @@
 import { eq } from 'drizzle-orm';
-import { Dimensions } from 'react-native';
 import { errorCodeOf } from '#contract/errors';
 import { db } from '@/db/database';
 import { type Document, documents } from '@/db/library-tables';
 import { files } from '@/platform/files';
 import { childUri, ownFolder } from '@/storage/own-uri';
-import { roomOf } from '@/ui/use-room';
+import { hasLargeScreen } from '@/ui/use-room';
 import { withWorkbench } from '@/workbench/workbench';
 import { isPdf } from './documents';
 
@@ -20,7 +19,7 @@ export const removeThumbnails = (documentId: string): Promise<void> => files.rem
 
 /** From the cache, or drawn once in the workbench. */
 export async function thumbnailOf(document: Document, signal: AbortSignal): Promise<Thumbnail> {
-  const pixels = PIXELS[roomOf(Dimensions.get('screen')).isTablet ? 'tablet' : 'phone'];
+  const pixels = PIXELS[hasLargeScreen() ? 'tablet' : 'phone'];
   const uri = childUri(
     folderFor(document.id),
     `${document.sizeBytes}-${document.modifiedAt}-${pixels.width}.jpg`,

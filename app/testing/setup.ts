@@ -36,6 +36,11 @@ jest.mock('expo-network', () => ({
 jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
 jest.mock('react-native-share', () => ({ open: jest.fn(async () => ({ success: true })) }));
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+// The library's own stand-in leaves this hook out.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => true,
+}));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('@sentry/react-native', () => ({}));
 jest.mock('@/platform/bundled-files', () => ({ bundledFiles: { readText: async () => '[]' } }));

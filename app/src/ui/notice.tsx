@@ -3,9 +3,9 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type Glyph, Icon } from './icon';
-import { useRoom } from './use-room';
 import { radius, space, useColours } from './theme';
 import { Titled } from './titled';
+import { useRoom } from './use-room';
 
 interface NoticeProps {
   title: string;
@@ -23,7 +23,11 @@ export function Notice({ title, detail, icon, danger, children }: NoticeProps): 
   return (
     <View
       role="status"
-      style={[styles.notice, isWide && styles.abreast, { backgroundColor: danger ? colours.dangerSoft : colours.accentSoft }]}
+      style={[
+        styles.notice,
+        isWide && styles.abreast,
+        { backgroundColor: danger ? colours.dangerSoft : colours.accentSoft },
+      ]}
     >
       <View style={[styles.message, isWide && styles.fill]}>
         <Icon glyph={icon ?? (danger ? CircleAlert : Info)} colour={danger ? 'danger' : 'accent'} />

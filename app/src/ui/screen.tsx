@@ -135,7 +135,7 @@ export function Screen({
             onLayout={({ nativeEvent }) => setFootHeight(nativeEvent.layout.height)}
             style={{ borderTopWidth: StyleSheet.hairlineWidth, borderColor: colours.rule }}
           >
-<Foot footer={footer} aside={aside} />
+            <Foot footer={footer} aside={aside} />
           </View>
         )}
       </KeyboardAvoidingView>

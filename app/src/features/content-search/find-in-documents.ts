@@ -30,7 +30,7 @@ function matching(term: string): SQL | undefined {
 }
 
 /** The newest documents that have every word of the query, each with its first hit. */
-export async function findInDocuments(query: string, shelf: Shelf): Promise<ContentHit[]> {
+async function findInDocuments(query: string, shelf: Shelf): Promise<ContentHit[]> {
   const phrase = foldQuery(query);
   const wanted = [...new Set(termsOf(phrase))].sort((a, b) => b.length - a.length).slice(0, MAX_TERMS);
   const [longest] = wanted;

@@ -20,8 +20,7 @@ export function onLibraryChanged(listener: () => void): void {
   listeners.add(listener);
 }
 
-export const documentsChanged = (): Promise<void> =>
-  queryClient.invalidateQueries({ queryKey: [DOCUMENTS_KEY] });
+const documentsChanged = (): Promise<void> => queryClient.invalidateQueries({ queryKey: [DOCUMENTS_KEY] });
 
 export const notDeleted = isNull(documents.deletedAt);
 

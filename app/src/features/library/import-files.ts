@@ -50,7 +50,7 @@ async function findTwin(uri: string, name: string): Promise<Document | undefined
 }
 
 /** Copies a PDF into the library, or returns the copy that is already there. */
-export async function importPdf({ uri, name }: IncomingFile, signal?: AbortSignal): Promise<Document> {
+async function importPdf({ uri, name }: IncomingFile, signal?: AbortSignal): Promise<Document> {
   // Copied first, since what another app hands over often cannot be read by ranges.
   const draftUri = newDraftUri();
   try {

@@ -23,8 +23,8 @@ import { callViewer } from './viewer-link';
 const QUERY_LIMIT = 200;
 
 function describe({ count, current, progress, hasText }: SearchStatus): string {
-  if (count > 0)
-    return `${current === null ? '' : `${current + 1} of `}${count} ${count === 1 ? 'match' : 'matches'}`;
+  const matches = `${count} ${count === 1 ? 'match' : 'matches'}${progress < 1 ? ' so far' : ''}`;
+  if (count > 0) return current === null ? matches : `${current + 1} of ${matches}`;
   if (progress < 1) return `Searching… ${Math.floor(progress * 100)}%`;
   return hasText ? 'No matches' : 'No searchable text';
 }

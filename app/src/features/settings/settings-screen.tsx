@@ -6,6 +6,7 @@ import Server from 'lucide-react-native/icons/server';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactNode } from 'react';
 import { Choice } from '@/ui/choice';
+import { Columns } from '@/ui/columns';
 import { askForText } from '@/ui/dialogs';
 import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
@@ -38,60 +39,67 @@ export function SettingsScreen(): ReactNode {
   const serverUrl = useServerUrl();
   return (
     <Screen tab title="Settings">
-      <Choice
-        label="Default reading mode"
-        options={[
-          { value: 'continuous', label: 'Continuous' },
-          { value: 'single', label: 'Single page' },
-        ]}
-        value={defaultMode}
-        onChange={(mode) => attempt(() => saveSetting('defaultMode', mode))}
-      />
-      <Choice
-        label="Default page size"
-        options={PAGE_SIZE_OPTIONS}
-        value={defaultPageSize}
-        onChange={(size) => attempt(() => saveSetting('defaultPageSize', size))}
-      />
-      <Choice
-        label="Theme"
-        options={[
-          { value: 'system', label: 'System' },
-          { value: 'light', label: 'Light' },
-          { value: 'dark', label: 'Dark' },
-        ]}
-        value={theme}
-        onChange={(chosen) => attempt(() => saveSetting('theme', chosen))}
-      />
-      <Section title="Scanning">
-        <Row
-          icon={Languages}
-          title="Language of scans"
-          detail={describeLanguage(ocrLanguage)}
-          leadsOn
-          onPress={chooseLanguage}
-        />
-      </Section>
-      <FoldersSection />
-      <Section title="Server" note="A file is uploaded only when you tap a button that says so.">
-        <Row
-          icon={Server}
-          title="Server address"
-          detail={serverUrl ?? 'None'}
-          leadsOn
-          onPress={editServerAddress}
-        />
-      </Section>
-      <PrivacySection />
-      <Section title="About" note={`PDF Reader Converter ${Constants.expoConfig?.version ?? ''}`}>
-        <Row icon={Stethoscope} title="Self-check" leadsOn onPress={() => router.push('/self-check')} />
-        <Row
-          icon={ScrollText}
-          title="Third-party licences"
-          leadsOn
-          onPress={() => router.push('/licences')}
-        />
-      </Section>
+      <Columns
+        first={
+          <>
+            <Choice
+              label="Default reading mode"
+              options={[
+                { value: 'continuous', label: 'Continuous' },
+                { value: 'single', label: 'Single page' },
+              ]}
+              value={defaultMode}
+              onChange={(mode) => attempt(() => saveSetting('defaultMode', mode))}
+            />
+            <Choice
+              label="Default page size"
+              options={PAGE_SIZE_OPTIONS}
+              value={defaultPageSize}
+              onChange={(size) => attempt(() => saveSetting('defaultPageSize', size))}
+            />
+            <Choice
+              label="Theme"
+              options={[
+                { value: 'system', label: 'System' },
+                { value: 'light', label: 'Light' },
+                { value: 'dark', label: 'Dark' },
+              ]}
+              value={theme}
+              onChange={(chosen) => attempt(() => saveSetting('theme', chosen))}
+            />
+            <Section title="Scanning">
+              <Row
+                icon={Languages}
+                title="Language of scans"
+                detail={describeLanguage(ocrLanguage)}
+                leadsOn
+                onPress={chooseLanguage}
+              />
+            </Section>
+            <FoldersSection />
+          </>
+        }
+      >
+        <Section title="Server" note="A file is uploaded only when you tap a button that says so.">
+          <Row
+            icon={Server}
+            title="Server address"
+            detail={serverUrl ?? 'None'}
+            leadsOn
+            onPress={editServerAddress}
+          />
+        </Section>
+        <PrivacySection />
+        <Section title="About" note={`PDF Reader Converter ${Constants.expoConfig?.version ?? ''}`}>
+          <Row icon={Stethoscope} title="Self-check" leadsOn onPress={() => router.push('/self-check')} />
+          <Row
+            icon={ScrollText}
+            title="Third-party licences"
+            leadsOn
+            onPress={() => router.push('/licences')}
+          />
+        </Section>
+      </Columns>
     </Screen>
   );
 }

@@ -6,9 +6,11 @@ const { env } = process;
 const isGlobal = env.npm_config_global === 'true';
 const isTemporaryClone = Boolean(env._PACOTE_NO_PREPARE_);
 
-if (isGlobal && isTemporaryClone && env.npm_config_install_links !== 'true') {
-  // npm would report success, and leave a link to the clone that it then deletes.
-  console.error('To install from git globally, run: npm install --global --install-links GIT_ADDRESS');
+if (isGlobal && isTemporaryClone) {
+  // npm installs the clone globally as well, over the real install: that ends in a dead link or a race.
+  console.error(
+    'npm cannot install this globally from git. Run: npm install --global "./$(npm pack -s GIT_ADDRESS)"',
+  );
   process.exit(1);
 }
 

@@ -7,6 +7,7 @@ import { convertBytes } from '#testing/office';
 import { TABLE_PDF_SENTENCE, tablePdf } from '#testing/table-pdf';
 import { testTask } from '#testing/task';
 import { textPdf } from '#testing/text-pdf';
+import { Typesetter } from '#testing/typesetter';
 import { convertPdf } from './convert';
 import { memoryOutput, memorySource } from './memory-file';
 import { TextCheck } from './office/text-check';
@@ -93,4 +94,13 @@ test('the check names a page whose words are not in the finished file', async ()
     incomplete: [],
     judged: 2,
   });
+});
+
+test('the result has the PDF’s own title, or none', async () => {
+  const pdf = await Typesetter.create();
+  const titleOf = async () => textsOf((await pdf.toWord()).xml('docProps/core.xml'), 'dc:title');
+  pdf.paragraph('Levels fell.');
+  expect(await titleOf()).toEqual(['']);
+  pdf.document.setTitle('Relevé <2>');
+  expect(await titleOf()).toEqual(['Relevé &lt;2&gt;']);
 });

@@ -4,7 +4,7 @@ import type { Notice, Writer } from './office/conversion';
 import { OfficePackage } from './office/ooxml/office-package';
 import { PictureStore } from './office/pictures';
 import { TextCheck } from './office/text-check';
-import { openDocument, type PdfDocument } from './pdfium/open-document';
+import { openDocument, type PdfDocument, titleOf } from './pdfium/open-document';
 import type { PageContent } from './read/page-content';
 import { type PageService, pageServiceOf } from './read/page-service';
 import { readPages, usualPageSize } from './read/read-pages';
@@ -107,7 +107,7 @@ async function convertDocument(
     markDoubtful: (index) => doubtful.add(index),
     notify: (notice) => notices.add(notice),
   });
-  await office.finish(name.replace(/\.pdf$/i, ''));
+  await office.finish(titleOf(document));
 
   const { missing, incomplete, judged } = await check.run(await output.reopen(), office.mediaSpans);
   if (missing.length > Math.max(1, judged / 2)) {

@@ -18,6 +18,11 @@ const SIGNATURES: [FileKind, RegExp][] = [
 export async function fileKindOf(source: ByteSource): Promise<FileKind> {
   const start = binaryText(await source.read(0, HEADER_WINDOW_BYTES));
   const match = SIGNATURES.find(([, signature]) => signature.test(start));
-  if (!match) throw new EngineError('unsupported-image', source.name, 'This file is not a PDF, JPEG or PNG');
+  if (!match)
+    throw new EngineError(
+      'unsupported-image',
+      source.name,
+      'This file is not a PDF or a picture that can be read',
+    );
   return match[0];
 }

@@ -152,7 +152,7 @@ describe('locked and signed inputs', async () => {
 
 it('refuses a file of another kind by name', async () => {
   await expect(merge({ 'notes.pdf': Buffer.from('just text') })).rejects.toThrow(
-    'notes.pdf: This file is not a PDF, JPEG or PNG',
+    'notes.pdf: This file is not a PDF or a picture that can be read',
   );
 });
 

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { nodeHost } from '#server/node-host/node-host';
+import { lockedPdf } from '#testing/locked-pdf';
 import { textPdf } from '#testing/text-pdf';
 import { memorySource } from '../memory-file';
 import { openDocument } from './open-document';
@@ -31,4 +32,11 @@ test('a stop inside PDFium is a damaged file, and the next file opens afresh', a
   const second = await open(bytes);
   expect(second.pdfium).not.toBe(first.pdfium);
   expect(renderPage(second, 0, 100).height).toBe(100);
+});
+
+test('opens a locked PDF that has bytes after its end', async () => {
+  const locked = lockedPdf(await textPdf(['One', 'Two']), '', undefined, '--object-streams=generate');
+  const document = await open(Buffer.concat([locked, Buffer.alloc(9000)]));
+  expect(document.pageCount).toBe(2);
+  document.close();
 });

@@ -2,13 +2,18 @@ import { binaryText } from '../bytes';
 import { EngineError } from '../errors';
 import type { ByteSource, Host } from '../host';
 import { assertReadableSize, HEADER_WINDOW_BYTES, openingError } from '../pdf/opening-errors';
-import { guardTraps, loadPdfium, type Pdfium, withCString } from './instance';
+import { guardTraps, loadPdfium, type Pdfium, readString, withCString } from './instance';
 
+const FORMAT_ERROR = 3;
 const PASSWORD_ERROR = 4;
 const SECURITY_ERROR = 5;
 
 /** PDFium keeps every stream that it has read until the document closes, so long walks reopen it. */
 const REOPEN_AFTER_BYTES = 64 * 2 ** 20;
+
+/** Mail gateways and download scripts pad a file or add to it, but by less than this. */
+const MAX_TRAILING_BYTES = 2 ** 20;
+const END_MARK = '%%EOF';
 
 export interface PdfDocument {
   readonly name: string;
@@ -56,6 +61,12 @@ export async function openDocument(source: ByteSource, host: Host, password = ''
     });
 
   let handle = load();
+  if (handle === 0 && calls.FPDF_GetLastError() === FORMAT_ERROR) {
+    // PDFium looks for the index in the last 4 KB alone, and cannot rebuild that of a locked file.
+    const length = await lengthWithoutTrailingBytes(source);
+    memory.HEAPU32[fileAccess >>> 2] = length;
+    handle = load();
+  }
   const pageCount = handle === 0 ? 0 : calls.FPDF_GetPageCount(handle);
   if (pageCount === 0) {
     const pdfiumError = handle === 0 ? calls.FPDF_GetLastError() : 0;
@@ -112,6 +123,12 @@ export async function openDocument(source: ByteSource, host: Host, password = ''
   };
 }
 
+async function lengthWithoutTrailingBytes(source: ByteSource): Promise<number> {
+  const start = Math.max(0, source.size - MAX_TRAILING_BYTES);
+  const end = binaryText(await source.read(start, source.size - start)).lastIndexOf(END_MARK);
+  return end < 0 ? source.size : start + end + END_MARK.length;
+}
+
 async function startsLikePdf(source: ByteSource): Promise<boolean> {
   return binaryText(await source.read(0, HEADER_WINDOW_BYTES)).includes('%PDF-');
 }
@@ -125,4 +142,13 @@ async function explainFailure(
     return openingError(password ? 'wrong-password' : 'password-required', source.name);
   if (pdfiumError === SECURITY_ERROR) return openingError('unknown-lock', source.name);
   return openingError((await startsLikePdf(source)) ? 'damaged' : 'not-pdf', source.name);
+}
+
+/** The title in the document's properties, or ''. */
+export function titleOf({ pdfium, handle }: PdfDocument): string {
+  return withCString(pdfium, 'Title', (key) =>
+    readString(pdfium, 'utf-16le', (buffer, length) =>
+      pdfium.calls.FPDF_GetMetaText(handle, key, buffer, length),
+    ),
+  );
 }

@@ -86,7 +86,7 @@ export interface Shape extends Box {
   cornerRadius?: number;
   /** Found on a scan, and so no object of its own. */
   scanned?: boolean;
-  /** How exactly it is painted. Absent for a gradient or a pattern. */
+  /** How exactly it is painted. Absent for a gradient, a pattern or a shadow. */
   pen?: Pen;
   /** The subpaths of a `path`, unless it is very long or cut by its clip. */
   outlines?: Outline[];

@@ -193,3 +193,44 @@ test('form values and highlights are read even without an appearance, and only s
   expect(page.shapes).toMatchObject([{ fill: 'FFFF00', pen: { fill: { opacity: 0.5 } } }]);
   expect(page.links.map(({ target }) => target)).toEqual([{ url: 'https://example.org/a%20b' }]);
 });
+
+test('a shadow is no plain shape, though a translucent box is', async () => {
+  const { shapes } = await read('q /Shadow gs 100 100 200 100 re f Q q /Tint gs 100 400 200 100 re f Q', {
+    extras(context) {
+      const form = {
+        Subtype: 'Form',
+        BBox: [0, 0, 595, 842],
+        Group: { S: 'Transparency', CS: 'DeviceGray' },
+      };
+      const G = context.register(context.stream('1 g 120 120 160 60 re f', form));
+      return {
+        resources: { ExtGState: { Tint: { ca: 0.2 }, Shadow: { ca: 0.2, SMask: { S: 'Luminosity', G } } } },
+      };
+    },
+  });
+  expect(shapes.map(({ fill, pen }) => [fill, pen?.fill?.opacity])).toEqual([
+    [null, undefined],
+    ['CCCCCC', 0.2],
+  ]);
+});
+
+test('TeX’s enlarged brackets are read, though their font names no characters', async () => {
+  const Encoding = { Differences: [0, 'parenleftbig', 'parenrightbig', 'bracketleftbig', 'bracketrightbig'] };
+  const font = {
+    Type: 'Font',
+    Subtype: 'Type1',
+    BaseFont: 'CMEX10',
+    FirstChar: 0,
+    LastChar: 3,
+    Widths: [450, 450, 450, 450],
+    Encoding,
+  };
+  const sign = (code: string, x: number) => `BT /X 12 Tf ${x} 700 Td <${code}> Tj ET `;
+  const { texts } = await read(
+    sign('02', 60) + sign('00', 70) + printed('a+b', 80, 700) + sign('01', 110) + sign('03', 120),
+    {
+      extras: (context) => ({ resources: { Font: { X: context.register(context.obj(font)) } } }),
+    },
+  );
+  expect(texts.join('')).toBe('[(a+b)]');
+});

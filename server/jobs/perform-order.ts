@@ -9,7 +9,7 @@ export async function performOrder(
   { order, input, output, timeBudgetSeconds }: Assignment,
   task: Task,
 ): Promise<Pick<JobStatus, 'conversion' | 'compression'>> {
-  // The server is never told the file's name, and this one becomes the result's title.
+  // The server is never told the file's name.
   const source = await diskSource(input, 'Document.pdf');
   if (order.kind === 'convert') {
     const request = { source, target: order.target, timeBudgetSeconds };

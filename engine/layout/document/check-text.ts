@@ -34,7 +34,7 @@ function weighBlocks(blocks: Block[]): number {
 
 /** Whether the page's blocks hold all of its text. */
 export function keepsText({ page, bands, heads, floats }: PageLayout): boolean {
-  const printed = sumOf(page.items.flatMap(wordsOf), weigh) + sumOf(page.slanted, weigh);
+  const printed = sumOf(page.items.flatMap(wordsOf), weigh) + sumOf(page.stamps, weigh);
   const blocks = [
     ...bands.flat().flatMap((column) => column.blocks),
     ...(heads.header?.blocks ?? []),

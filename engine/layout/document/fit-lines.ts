@@ -1,4 +1,5 @@
 import { overlapX, widthOf } from '../../maths/geometry';
+import type { TextStyle } from '../../read/page-content';
 import { UNSPACED } from '../../writing-systems';
 import type { TextBlock } from '../blocks';
 import type { Face, FontBook } from '../fonts/font-book';
@@ -103,8 +104,7 @@ function piecesOf(block: TextBlock, fonts: FontBook): Piece[] {
       const em = (face.size * face.scale) / 100;
       const startsLine = word === words[0];
       const isUnspaced = UNSPACED.test(word.text);
-      let space =
-        em * (face.advances ? face.advances[32]! / 1000 : word.style.monospace ? MONOSPACE : USUAL_SPACE);
+      let space = spaceWidth(word.style.monospace && previous ? previous.style : word.style, fonts);
       if (!previous || (!startsLine && !hasSpaceBetween(previous, word))) space = 0;
       else if (!startsLine && block.tabs.length > 0 && line === block.lines[0]) {
         space = Math.max(space, -overlapX(previous, word));
@@ -128,6 +128,12 @@ function piecesOf(block: TextBlock, fonts: FontBook): Piece[] {
     }
   }
   return pieces;
+}
+
+function spaceWidth(style: TextStyle, fonts: FontBook): number {
+  const { size, scale, advances } = fonts.faceOf(style);
+  const ems = advances ? advances[32]! / 1000 : style.monospace ? MONOSPACE : USUAL_SPACE;
+  return ((size * scale) / 100) * ems;
 }
 
 /** Cuts a word wherever a line may break within it. */

@@ -109,6 +109,7 @@ function joinTables(last: TableBlock, next: TableBlock, { kind, room, em, hyphen
   if (room > next.rows[repeatedRows]!.height + MAX_BLANK * em) return false;
   if (!last.continues) for (const row of last.rows.slice(0, repeatedRows)) row.isHeader = true;
   next.rows = next.rows.slice(repeatedRows);
+  if (repeatedRows > 0) dropHeaderRule(next.rows);
   if (room < MAX_BLANK * em && last.rows.length > 0 && cutsRow(last.source!, next.source!, repeatedRows)) {
     mendRow(last.rows.at(-1)!, next.rows, hyphenRule);
   }
@@ -116,6 +117,11 @@ function joinTables(last: TableBlock, next: TableBlock, { kind, room, em, hyphen
   next.spaceBefore = 0;
 
   return true;
+}
+
+/** The rule under a repeated header is also the top of the row below, which now stands amid the others. */
+function dropHeaderRule([first]: TableRow[]): void {
+  for (const cell of first!.cells) cell.borders = { ...cell.borders, top: null };
 }
 
 /** Takes the first of `rows`, which is the rest of `head`, and adds its text to that row's cells. */

@@ -10,6 +10,7 @@ import { shrinkFactorOf, shrinkPage } from '../page/oversize';
 import { layOutPage, type PageLayout, settlePage } from '../page/page-layout';
 import { type PreparedPage, preparePage, preparePlainPage } from '../page/prepare-page';
 import { separateRunningHeads } from '../page/running-heads';
+import { withStampsLifted } from '../page/serial-stamps';
 import { groupSlices } from '../page/slice-groups';
 import { PLAIN_STYLE } from '../page/stand-ins';
 import type { HyphenRule } from '../text/runs';
@@ -152,10 +153,8 @@ class DocumentLayout {
     count: number,
     em: number,
   ): { layouts: PageLayout[]; frame: Frame; hyphenRule: HyphenRule } {
-    const parts = separateRunningHeads(
-      known.map((page) => page.prepared),
-      em,
-    ).slice(0, count);
+    const prepared = withStampsLifted(known.map((page) => page.prepared));
+    const parts = separateRunningHeads(prepared, em).slice(0, count);
     const numbers = parts.map(({ number }) => {
       const next = { value: this.#number.value + 1, format: this.#number.format };
       this.#number = number
@@ -173,7 +172,7 @@ class DocumentLayout {
     );
     const layouts = parts.map((part, at) => {
       const [page, number, frame] = [known[at]!, numbers[at]!, frames[at]!];
-      const layout = layOutPage(page.prepared, { ...part, number }, groups[at]!, frame, shared);
+      const layout = layOutPage(prepared[at]!, { ...part, number }, groups[at]!, frame, shared);
       if (keepsText(layout)) return layout;
       Object.assign(page, {
         prepared: preparePlainPage(page.content, page.prepared.figures),

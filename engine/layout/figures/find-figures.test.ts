@@ -49,3 +49,10 @@ test('strips and tiles are joined, but photographs side by side are not', () => 
     2, 3, 1, 1,
   ]);
 });
+
+test('the text of a sidebar stays text, though artwork stands on it too', () => {
+  const page = sketchedPage('\n\n\n\n\n\n\n\nContact\nLeeds');
+  const rules = [200, 300, 400].map((top) => shape('rule', 20, top, 160, 1));
+  const shapes = [shape('rectangle', 0, 0, 200, 842), shape('path', 50, 20, 90, 90), ...rules];
+  expect(findFigures({ ...page, shapes }).figures).toMatchObject([{ left: 50, right: 140, words: [] }]);
+});

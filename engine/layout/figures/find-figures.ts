@@ -22,6 +22,8 @@ const MAX_TILE_PIXELS = 20;
 const PROSE_WORDS = 7;
 /** Artwork is a ground for text when sentences cover this share of it. */
 const PROSE_COVER = 0.06;
+/** A tinted area that runs along this share of a side of the page is no part of a chart. */
+const PANEL_SPAN = 0.9;
 /** Fewer bars than this are more likely decoration than a chart. */
 const MIN_BARS = 4;
 /** How far, in font sizes, an axis label may stand from its chart. */
@@ -54,7 +56,7 @@ export function findFigures(page: PageContent): FoundFigures {
   for (const picture of joinStrips(page.images)) (isGround(picture) ? found.backdrops : pieces).push(picture);
   const loose: Shape[] = [];
   for (const shape of page.shapes) {
-    if (isGround(shape)) {
+    if (isGround(shape) || isPanel(shape, page)) {
       if (shape.kind === 'path') grounds.push(shape);
     } else if (shape.kind !== 'rule' || !prose.some((run) => decorates(shape, run))) loose.push(shape);
   }
@@ -130,6 +132,17 @@ function isProse({ words }: Run): boolean {
   const text = words.map((word) => word.text).join(' ');
   const count = text.match(/[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}]{2}|\p{L}{2,12}/gu)?.length ?? 0;
   return words[0]!.angle === 0 && count >= PROSE_WORDS;
+}
+
+/** A sidebar or a banner. What is written on it is the page's own text, though artwork may stand there too. */
+function isPanel(shape: Shape, { width, height, words }: PageContent): boolean {
+  const spansPage = widthOf(shape) > PANEL_SPAN * width || heightOf(shape) > PANEL_SPAN * height;
+  return (
+    spansPage &&
+    shape.fill !== null &&
+    shape.kind === 'rectangle' &&
+    words.some((word) => holdsCentreOf(shape, word))
+  );
 }
 
 const decorates = (rule: Shape, run: Run): boolean =>

@@ -83,7 +83,7 @@ export function layOutPage(
     ...context.floats,
     ...page.backdrops.map(pictureFloat),
     ...shapeFloats(shapes, page.figures),
-    ...slantedFloats(page.slanted),
+    ...slantedFloats(page.stamps),
   ];
   return { page, heads, bands, floats, number: parts.number };
 }

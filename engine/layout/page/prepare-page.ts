@@ -30,7 +30,8 @@ export interface PreparedPage extends Pick<PageContent, 'index' | 'turn' | 'widt
   backdrops: Figure[];
   /** Rules and rectangles that nothing else accounts for. */
   shapes: Shape[];
-  slanted: MarkedWord[];
+  /** Words that are placed by position: all that are not upright, and serial numbers in the margin. */
+  stamps: MarkedWord[];
 }
 
 type DrawingOrder = Map<MarkedWord, number>;
@@ -79,7 +80,7 @@ export function preparePage(content: PageContent): PreparedPage {
     items.push(textItem(line, order.get(line.words[0]!)!));
   }
   const { index, turn, width, height } = page;
-  const slanted = free(page.words).filter((word) => word.angle !== 0);
+  const stamps = free(page.words).filter((word) => word.angle !== 0);
   return {
     index,
     turn,
@@ -89,7 +90,7 @@ export function preparePage(content: PageContent): PreparedPage {
     figures,
     backdrops,
     shapes,
-    slanted,
+    stamps,
   };
 }
 
@@ -99,9 +100,9 @@ export function preparePlainPage(
   figures = images.map((image) => figureOf({ images: [image] })),
 ): PreparedPage {
   const items = groupLines(words.filter((word) => word.angle === 0)).map(textItem);
-  const slanted = words.filter((word) => word.angle !== 0);
+  const stamps = words.filter((word) => word.angle !== 0);
   const backdrops = figures.filter((figure) => figure.words.length === 0);
-  return { index, turn, width, height, items, figures, backdrops, shapes: [], slanted };
+  return { index, turn, width, height, items, figures, backdrops, shapes: [], stamps };
 }
 
 /** Sorts what tables and formulas have left into figures, backdrops and the shapes that belong to neither. */

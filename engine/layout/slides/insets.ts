@@ -1,11 +1,12 @@
 import { clustersOf } from '../../maths/clusters';
 import { type Box, centreY, holdsCentreOf, overlapX, overlapY, unionOf, widthOf } from '../../maths/geometry';
 import type { PageContent, Shape, Word } from '../../read/page-content';
+import { isExtensionFont } from '../../read/text/tex-extension';
 import { type Figure, figureOf } from '../figures/figure';
 
-/** Fonts of icons, and of the pieces of tall brackets. No other font has their glyphs. */
+/** No other font has their glyphs. */
 const ICON_FONT = /^(Font ?Awesome|Material (Icons|Symbols))/;
-const BRACKET_FONT = /^(CMEX|LMMath ?Extension)/;
+
 // Lengths are in ems.
 /** How far a bracket's piece may hang below its baseline. */
 const BRACKET_DEPTH = 3;
@@ -16,7 +17,7 @@ const FRACTION = { reach: 1.1, overhang: 0.3, maxWidth: 12 };
 /** What a text box cannot set, to be painted in place: icons, fractions, and matrices with their brackets. */
 export function findInsets({ words, shapes }: PageContent): Figure[] {
   const brackets = clustersOf(
-    words.filter(({ style }) => BRACKET_FONT.test(style.font)),
+    words.filter(({ style }) => isExtensionFont(style.font)),
     1,
   ).map(unionOf);
   const bars = shapes.filter((shape) => shape.kind === 'rule' && widthOf(shape) > shape.bottom - shape.top);
@@ -24,14 +25,14 @@ export function findInsets({ words, shapes }: PageContent): Figure[] {
   const isWithin = (part: Box): boolean => areas.some((area) => holdsCentreOf(area, part));
   const parts: (Word | Shape)[] = [
     ...words.filter(
-      (word) => ICON_FONT.test(word.style.font) || BRACKET_FONT.test(word.style.font) || isWithin(word),
+      (word) => ICON_FONT.test(word.style.font) || isExtensionFont(word.style.font) || isWithin(word),
     ),
     ...bars.filter((bar) => isWithin(bar) || brackets.some((bracket) => isBrace(bracket, bar))),
   ];
   return clustersOf(parts, 6).map((cluster) => {
     const own = cluster.filter((part) => 'text' in part);
     const ink = own
-      .filter(({ style }) => BRACKET_FONT.test(style.font))
+      .filter(({ style }) => isExtensionFont(style.font))
       .map((word) => ({ ...word, bottom: word.baseline + BRACKET_DEPTH * word.style.size }));
     return {
       ...figureOf({ words: own, shapes: cluster.filter((part) => 'kind' in part) }),

@@ -15,6 +15,8 @@ const CLOSE_PITCH = 1.62;
 /** A pitch this much above its neighbours' is paragraph spacing. */
 const PITCH_STEP = 0.17;
 const SIZE_STEP = 0.08;
+/** Lines that differ more in size are two things, such as a name and an address, whatever their wording. */
+const TYPE_STEP = 0.3;
 const EDGE = 0.35;
 const CENTRED = 0.2;
 /** The space before a word, and some slack, when asking whether it would have fitted the line above. */
@@ -130,7 +132,10 @@ function isSpacedAsWrapped(rows: Row[], first: number, index: number): boolean {
   const continues = runsOn(above, row);
   const sharesSize = (): boolean => above.line.words.at(-1)!.style.size === row.line.words[0]!.style.size;
   let pitch = pitchAbove(rows, index);
-  if (pitch === Infinity && (continues || sharesSize())) {
+  if (
+    pitch === Infinity &&
+    ((continues && isNear(above.line.size, row.line.size, TYPE_STEP * row.line.size)) || sharesSize())
+  ) {
     pitch = (row.line.baseline - above.line.baseline) / Math.max(row.line.size, above.line.size);
     return pitch < CLOSE_PITCH;
   }

@@ -134,3 +134,32 @@ describe('text', () => {
     );
   });
 });
+
+describe('gaps and sizes', () => {
+  it('keeps evenly spaced labels apart with tabs', () => {
+    expect(textsOf(['Python   SQL   Audit'])).toEqual(['Python\tSQL\tAudit']);
+  });
+
+  it('takes a wide gap after a sentence for a space, in text that wraps', () => {
+    expect(textsOf(['We start at the weir.   Then we all walk', 'back to the van.'])).toEqual([
+      'We start at the weir. Then we all walk back to the van.',
+    ]);
+  });
+
+  it('does not run a name on into a much smaller line', () => {
+    const words = [
+      ...printedWords('The Upper River Trust', 0, 20, { ...BODY_STYLE, size: 18 }),
+      ...printedWords('post at example.org', 0, 40),
+    ];
+    expect(findParagraphs(groupLines(words), { left: 0, right: 200 })).toHaveLength(2);
+  });
+
+  it('sets the space after a term of code in the font of the prose', () => {
+    const words = [
+      ...printedWords('bzip2', 0, 20, { ...BODY_STYLE, monospace: true }),
+      ...printedWords('packs', 30, 20),
+    ];
+    const [paragraph] = findParagraphs(groupLines(words), { left: 0, right: 200 });
+    expect(paragraph!.runs.map(({ text }) => text)).toEqual(['bzip2', ' packs']);
+  });
+});

@@ -43,7 +43,11 @@ export function paragraphOf(printed: Line[], frame: Frame, options: ParagraphOpt
 
   // A wide gap further down is a loosely justified line, since a tab there would not survive rewrapping.
   const tabbedLine = lastWithoutLeader ?? lines[0]!;
-  const { stops, tabbed } = findTabs(tabbedLine, frame, rightToLeft, lastWithoutLeader !== null);
+  const { stops, tabbed } = findTabs(tabbedLine, frame, {
+    rightToLeft,
+    hasLeader: lastWithoutLeader !== null,
+    wrapsOnto: lastWithoutLeader ? undefined : lines[1],
+  });
   const natural = rightToLeft ? 'right' : 'left';
   const align =
     stops.length > 0 && printed.length === 1

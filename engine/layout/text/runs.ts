@@ -116,7 +116,10 @@ function append(runs: Run[], separator: string, run: Run): void {
     return;
   }
   // A space between differently marked words belongs to neither's underline or link.
-  if (last && (!isDecorated(last) || sameMarks(last, run)) && !last.script) last.text += separator;
+  // Nor is the space after a term of code as wide as one within it.
+  const leavesCode = last?.style.monospace && !run.style.monospace && !isDecorated(run);
+  if (last && (!isDecorated(last) || sameMarks(last, run)) && !last.script && !leavesCode)
+    last.text += separator;
   else if (!isDecorated(run)) run.text = separator + run.text;
   else if (separator) runs.push({ text: separator, style: run.style });
   runs.push(run);

@@ -7,15 +7,16 @@ import { lineOf } from './lines';
 const TAB_GAP = 1.1;
 const TAB_OVER_SPACE = 2.2;
 const CERTAIN_TAB_GAP = 5;
+const MAX_SENTENCE_SPACE = 3;
 const LEADER = /^[.·…]+$/;
 const MIN_LEADER_DOTS = 5;
 
-/** Indexes of the words that a gap too wide for a space precedes. */
-export function tabGapsOf({ words, size }: Line): number[] {
+/** Indexes of the words that a gap too wide for a space precedes. A paragraph of one line is never justified. */
+export function tabGapsOf({ words, size }: Line, mayBeJustified = true): number[] {
   const gaps = words.slice(1).map((word, index) => word.left - words[index]!.right);
   if (gaps.every((gap) => gap < TAB_GAP * size)) return [];
   const spaces = gaps.filter((gap) => gap > 0.1 * size);
-  const usual = spaces.length > 1 ? quantile(spaces, 0.2) : 0;
+  const usual = mayBeJustified && spaces.length > 1 ? quantile(spaces, 0.2) : 0;
   const least = Math.min(CERTAIN_TAB_GAP * size, Math.max(TAB_GAP * size, TAB_OVER_SPACE * usual));
   return gaps.flatMap((gap, index) => (gap >= least ? [index + 1] : []));
 }
@@ -49,8 +50,27 @@ interface Tabs {
   tabbed: Set<MarkedWord>;
 }
 
-export function findTabs(line: Line, frame: Frame, rightToLeft: boolean, hasLeader: boolean): Tabs {
-  const starts = tabGapsOf(line);
+interface TabbedLine {
+  rightToLeft: boolean;
+  hasLeader: boolean;
+  /** The next line of its paragraph. */
+  wrapsOnto?: Line;
+}
+
+/** Justification can stretch the space after a sentence far more than the others. */
+function isSentenceSpace({ words, size }: Line, index: number, next: Line): boolean {
+  const [before, word] = [words[index - 1]!, words[index]!];
+  return (
+    /\p{Ll}{2}[.!?]$/u.test(before.text) &&
+    word.left - before.right < MAX_SENTENCE_SPACE * size &&
+    !isNear(word.left, next.left, size / 2)
+  );
+}
+
+export function findTabs(line: Line, frame: Frame, { rightToLeft, hasLeader, wrapsOnto }: TabbedLine): Tabs {
+  const starts = tabGapsOf(line, hasLeader || wrapsOnto !== undefined).filter(
+    (index) => !wrapsOnto || !isSentenceSpace(line, index, wrapsOnto),
+  );
   const last = line.words.length - 1;
   if (hasLeader && !starts.includes(last)) starts.push(last);
   const pieces = [0, ...starts].map((start, index) => lineOf(line.words.slice(start, starts[index])));

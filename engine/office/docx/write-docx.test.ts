@@ -224,3 +224,61 @@ it('writes Arabic in logical order, in a right-to-left paragraph', async () => {
     { text: 'سلم كتب', xml: expect.stringMatching(/<w:bidi\/>.*<w:rtl\/>/) },
   ]);
 });
+
+it('places Bates numbers by position, so that paragraphs run on past them', async () => {
+  const pdf = await Typesetter.create();
+  const texts = Array.from({ length: 16 }, (_, at) => prose(130, at));
+  for (const text of texts) pdf.paragraph(text);
+  const stamps = pdf.document.getPages().map((page, at) => {
+    pdf.page = page;
+    pdf.text(`${at + 1}`, 810, { x: 295 });
+    pdf.text(`ACME-00012${at}`, 810, { x: 450 });
+    return `ACME-00012${at}`;
+  });
+  const { body, xml } = await pdf.toWord();
+  const boxes = /<w:txbxContent>.*?<\/w:txbxContent>/g;
+  expect(textsOf(paragraphsOf(body.match(boxes)!.join('')))).toEqual(stamps);
+  expect(textsOf(paragraphsOf(body.replace(boxes, '')))).toEqual(texts);
+  expect(xml('word/footer1.xml')).toContain(' PAGE ');
+});
+
+it('leaves no rule amid a table where its header was repeated', async () => {
+  const pdf = await Typesetter.create();
+  for (const [page, count] of [44, 6].entries()) {
+    if (page > 0) pdf.newPage();
+    pdf.rule(PAGE.left, 88, 420, 88);
+    for (let row = 0; row <= count; row++) {
+      const cells =
+        row === 0 ? ['Place', 'Depth', 'Flow'] : [`Gauge ${page}${row}x`, `${row}.5`, `${row}.25`];
+      for (const [column, cell] of cells.entries())
+        pdf.text(cell, 84 + 15 * row, { x: PAGE.left + 150 * column, bold: row === 0 });
+    }
+  }
+  const { body } = await pdf.toWord();
+  const ruledAbove = body.split('<w:tr>').flatMap((row, at) => (row.includes('<w:top ') ? at : []));
+  expect([body.match(/<w:tbl>/g), ruledAbove]).toEqual([['<w:tbl>'], [2]]);
+});
+
+it('writes Japanese in order and without spaces, with its language', async () => {
+  const pdf = await drawnPdf([printed('ABCDE', 72, 700, '/X 12')], {
+    extras: (context) => ({ resources: { Font: { X: fontFor(context, [...'川の水位表']) } } }),
+  });
+  const [paragraph] = paragraphsOf((await convertBytes(pdf, 'docx')).xml('word/document.xml'));
+  expect(paragraph!.text).toBe('川の水位表');
+  expect(paragraph!.xml).toContain('<w:lang w:eastAsia="ja-JP"/>');
+});
+
+it('keeps each address whole where an amount stands beside them', async () => {
+  const pdf = await Typesetter.create();
+  const blocks = [
+    ['Bill to', 'Harbour Trust', '1 High Street', 'York YO1 7HH'],
+    ['Ship to', 'Harbour Stores', 'Unit 4, Ring Road', 'York YO30 4XG'],
+  ];
+  for (const [column, lines] of blocks.entries()) {
+    for (const [row, line] of lines.entries())
+      pdf.text(line, 100 + 11.25 * row, { x: 72 + 170 * column, size: 10, bold: row === 0 });
+  }
+  pdf.text('Amount due', 109, { x: 440, size: 10 });
+  pdf.text('£3,990.60', 126, { x: 440, size: 16, bold: true });
+  expect(textsOf((await pdf.toWord()).paragraphs)).toEqual([...blocks.flat(), 'Amount due', '£3,990.60']);
+});

@@ -83,7 +83,7 @@ function tabsXml({ tabs, lines, rightToLeft }: Paragraph, frame: Frame, canvas: 
   const { words } = lines[0]!;
   const positions = rightToLeft
     ? tabs.map(({ position }) => position)
-    : tabGapsOf(lines[0]!).map((at) => words[at]!.left - frame.left);
+    : tabGapsOf(lines[0]!, lines.length > 1).map((at) => words[at]!.left - frame.left);
   const stops = positions
     .slice(0, MAX_TAB_STOPS)
     .map((position) => `<a:tab pos="${canvas.length(position)}" algn="l"/>`);

@@ -1,6 +1,6 @@
 import type { Raster } from '../../host';
 import { advancesOf, measure } from '../../layout/fonts/metrics';
-import { type Box, unionOf, widthOf } from '../../maths/geometry';
+import { type Box, heightOf, unionOf, widthOf } from '../../maths/geometry';
 import { commonest, isNear, quantile, sumOf } from '../../maths/statistics';
 import type { OcrLine, OcrWord } from '../../ocr/ocr-page';
 import { ASCENT, DESCENT, RECOGNISED_Z, type TextStyle, type Word } from '../page-content';
@@ -15,6 +15,8 @@ const SIZE_NOISE = 0.14;
 const BOLD_STROKE = 1.28;
 /** In ems: the white on each side of a word's ink that is part of its width. */
 const SIDE_BEARING = 0.035;
+/** Its width in ems, and the share of its box that is ink. */
+const BULLET = { from: 0.2, to: 0.6, cover: 0.65 };
 const PLAIN: TextStyle = {
   font: UNKNOWN_FONT,
   size: 11,
@@ -56,7 +58,7 @@ export function wordsOf(lines: OcrLine[], raster: Raster, scale: number, styles:
         top: baseline - ASCENT * size,
         right: word.right / scale + SIDE_BEARING * size,
         bottom: baseline + DESCENT * size,
-        text: word.text,
+        text: index === 0 && isBullet(word, size * scale, inks[at]![0]!.cover) ? '•' : word.text,
         style: styles.intern({ ...PLAIN, size, monospace, colour, bold: weight > BOLD_STROKE }),
         baseline,
         angle: 0,
@@ -66,6 +68,13 @@ export function wordsOf(lines: OcrLine[], raster: Raster, scale: number, styles:
       };
     });
   });
+}
+
+/** OCR for English has no bullet, and reads one as `®`, `¢`, `*` or `e`. No letter is a small, solid disc. */
+function isBullet(word: OcrWord, em: number, cover: number): boolean {
+  const [width, height] = [widthOf(word), heightOf(word)];
+  const isSmall = width > BULLET.from * em && width < BULLET.to * em;
+  return word.text.length <= 2 && isSmall && isNear(width, height, width / 3) && cover > BULLET.cover;
 }
 
 /** Each line's font size, drawn towards the commonest sizes so that one paragraph has one. */
@@ -107,8 +116,11 @@ function isTypewritten(lines: OcrLine[]): boolean {
   return words.length >= 10 && scatter((text) => text.length) < scatter((text) => measure(text, advances)!);
 }
 
-/** The average thickness of a word's strokes, and whether it is printed light on dark. */
-function inkOf(box: Box, { width, height, data }: Raster): { stroke: number; isLight: boolean } {
+/** The average thickness of a word's strokes, the share of its box that they cover, and whether it is printed light on dark. */
+function inkOf(
+  box: Box,
+  { width, height, data }: Raster,
+): { stroke: number; cover: number; isLight: boolean } {
   const [left, right] = [Math.max(1, Math.floor(box.left)), Math.min(width, Math.ceil(box.right))];
   const [top, bottom] = [Math.max(1, Math.floor(box.top)), Math.min(height, Math.ceil(box.bottom))];
   let [darkest, lightest, sum, edges, border] = [255, 0, 0, 0, 0];
@@ -125,7 +137,7 @@ function inkOf(box: Box, { width, height, data }: Raster): { stroke: number; isL
   const isLight = border / (right - left) < Math.min(150, darkest + 0.3 * (lightest - darkest));
   const area = (right - left) * (bottom - top);
   const ink = isLight ? sum - darkest * area : lightest * area - sum;
-  return { stroke: edges > 0 ? (2 * ink) / edges : 0, isLight };
+  return { stroke: edges > 0 ? (2 * ink) / edges : 0, cover: ink / (area * (lightest - darkest)), isLight };
 }
 
 /** A scan's own text layer in the form of recognised lines. `toPixels` maps its points onto the raster. */

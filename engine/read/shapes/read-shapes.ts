@@ -15,6 +15,7 @@ import {
 } from '../page-objects';
 import { boxAround, cornerRadiusOf, isRectangle, isUpright, readOutlines } from './outline';
 import { revealPatterns } from './patterns';
+import { revealSoftMasks } from './soft-masks';
 
 /** A filled rectangle up to this many points thick, and twice as long, is a rule. */
 const MAX_RULE_THICKNESS = 3;
@@ -38,12 +39,14 @@ export function readShapes(frame: PageFrame, objects: PageObject[], everything: 
     .filter(({ look }) => look.fill || look.stroke);
   revealPatterns(frame, painted, everything);
 
-  return painted.flatMap(({ object, look }) => {
+  const shapes = painted.flatMap(({ object, look }) => {
     const clip = clipOf(pdfium, object);
     return shapesOf(pdfium, object, look, clip)
       .map((shape) => Object.assign(shape, intersectionOf(shape, clip)))
       .filter((shape) => !isEmpty(shape));
   });
+  revealSoftMasks(frame, shapes, everything);
+  return shapes;
 }
 
 function lookOf(pdfium: Pdfium, object: PageObject): Look {

@@ -1,10 +1,11 @@
-import { heightOf, widthOf } from '../../maths/geometry';
-import { cosAndSin, mapX, mapY } from '../../maths/matrix';
+import { type Box, centreY, heightOf, widthOf } from '../../maths/geometry';
+import { cosAndSin, mapRectangle, mapX, mapY } from '../../maths/matrix';
 import { floatOut, type Pdfium } from '../../pdfium/instance';
 import { withTextPage } from '../../pdfium/text-page';
 import { RIGHT_TO_LEFT } from '../../writing-systems';
 import { type PageFrame, rectangleOut } from '../page-objects';
 import { characterOf } from './characters';
+import { extensionSign, isExtensionFont, MATH_AXIS } from './tex-extension';
 import { roundSize, type StyleBook, type TextRun } from './text-runs';
 
 /** In ems: the height of a capital or an ascender, from which a Type 3 font's size is judged. */
@@ -58,7 +59,7 @@ function listGlyphs(
 
   const glyphs: Glyph[] = [];
   let run: TextRun | undefined;
-  let [cos, sin, unmapped] = [1, 0, false];
+  let [cos, sin, unmapped, isExtension] = [1, 0, false, false];
   let [lastOrigin, lastEnd] = [Number.NaN, Number.NaN];
   const count = calls.FPDFText_CountChars(textPage);
   for (let index = 0; index < count; index++) {
@@ -70,10 +71,12 @@ function listGlyphs(
       if (!run) continue;
       [cos, sin] = cosAndSin(run.angle);
       unmapped = calls.FPDFText_HasUnicodeMapError(textPage, index) === 1;
+      isExtension = isExtensionFont(run.font.family);
       lastOrigin = Number.NaN;
     }
     if (run.visibility === 'clipped') continue;
-    const text = characterOf(code, run.font);
+    const sign = isExtension && (unmapped || code < 0x20) ? extensionSign(code) : undefined;
+    const text = sign?.text ?? characterOf(code, run.font);
 
     FPDFText_GetCharOrigin(textPage, index, out, out + 8);
     const pageX = memory.HEAPF64[out >>> 3]!;
@@ -81,7 +84,10 @@ function listGlyphs(
     const x = mapX(toShown, pageX, pageY);
     const y = mapY(toShown, pageX, pageY);
     let start = x * cos + y * sin;
-    const baseline = y * cos - x * sin;
+    const baseline =
+      sign?.isInline && run.angle === 0
+        ? centreY(inkOf(frame, textPage, index)) + MATH_AXIS * run.style.size
+        : y * cos - x * sin;
     FPDFText_GetLooseCharBox(textPage, index, out);
     const box = rectangleOut(pdfium, toShown);
     let end = (cos > 0 ? box.right : box.left) * cos + (sin > 0 ? box.bottom : box.top) * sin;
@@ -115,6 +121,13 @@ function listGlyphs(
     glyphs.push({ text, run, angle: run.angle, start, end: Math.max(start, end), baseline, unmapped });
   }
   return glyphs;
+}
+
+function inkOf({ pdfium, toShown }: PageFrame, textPage: number, index: number): Box {
+  const { calls, memory, out } = pdfium;
+  calls.FPDFText_GetCharBox(textPage, index, out, out + 8, out + 16, out + 24);
+  const [left, right, bottom, top] = memory.HEAPF64.subarray(out >>> 3, (out >>> 3) + 4);
+  return mapRectangle(toShown, left!, bottom!, right!, top!);
 }
 
 type AdvanceReader = (run: TextRun, code: number) => number;

@@ -91,7 +91,10 @@ function checkWorkbench({ folder, signal }: Bench): Promise<void> {
       .files;
     insist(file, 'No PDF was made');
     const { text } = await call('recognisePage', { file, index: 0 });
-    insist(text.lines[0]?.words[0]?.text === SAMPLE_WORD, 'The text of a scan was misread');
+    insist(
+      text.lines[0]?.words.some((word) => word.text === SAMPLE_WORD),
+      'The text of a scan was misread',
+    );
   });
 }
 

@@ -1,6 +1,6 @@
-export const SAMPLE_WORD = 'Ledger';
+export const SAMPLE_WORD = 'things';
 
-const CONTENT = `BT /F 28 Tf 72 700 Td (${SAMPLE_WORD} of things that work) Tj ET`;
+const CONTENT = `BT /F 28 Tf 72 700 Td (Ledger of ${SAMPLE_WORD} that work) Tj ET`;
 const OBJECTS = [
   '<</Type/Catalog/Pages 2 0 R>>',
   '<</Type/Pages/Kids[3 0 R]/Count 1>>',

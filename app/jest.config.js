@@ -20,4 +20,4 @@ const project = (platform) => {
   };
 };
 
-module.exports = { projects: ['android', 'ios'].map(project), testTimeout: 300_000 };
+module.exports = { projects: ['android', 'ios'].map(project), maxWorkers: '100%', testTimeout: 300_000 };

@@ -23,12 +23,13 @@ test('acceptance check 2: device index', async ({ app }) => {
 });
 
 test('a pull to refresh ends even if what the finger is on goes away', async ({ app }) => {
-  const start = await centreOf(app.button('Pick files'));
+  await app.addPdfs({ 'Menu.pdf': await numberedPdf(1) });
+  const start = await centreOf(app.row('Menu.pdf'));
   const finger = await putFingers(app.page, [start]);
   await finger.moveTo([{ x: start.x, y: start.y + 80 }]);
   await expect(app.refreshSpinner).toBeVisible();
   await app.control('textbox', 'Filter').fill('lease');
-  await expect(app.button('Pick files')).toBeHidden();
+  await expect(app.row('Menu.pdf')).toBeHidden();
   await finger.lift();
   await expect(app.refreshSpinner).toBeHidden();
 });
@@ -96,7 +97,7 @@ test('deleting several files asks first and can be undone', async ({ app }) => {
     await app.openFile('B.pdf');
     await app.tap('Delete');
     await expect(app.text('Delete 2 files?')).toBeVisible();
-    await app.tap('Delete');
+    await app.confirm('Delete');
   };
   await deleteTwo();
   await app.tap('Undo');

@@ -135,10 +135,10 @@ test('a card’s two sides share a page, and removing or discarding deletes the 
   await app.tap('Scan');
   await app.pick('Import photos', { 'a.jpg': await photo('Apple'), 'b.jpg': await photo('Banana') });
   await app.tap('Remove page 2');
-  await app.tap('Remove');
+  await app.confirm('Remove');
   await expect.poll(() => storedPhotos(app)).toBe(1);
   await app.tap('Discard');
-  await app.tap('Discard');
+  await app.confirm('Discard');
   await expect(app.text('No PDFs yet')).toBeVisible();
   expect(await storedPhotos(app)).toBe(0);
 

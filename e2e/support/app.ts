@@ -34,6 +34,11 @@ export class App {
     return this.button(name).tap();
   }
 
+  /** Waits for the sheet that asks, since the button that opened it often has the same name. */
+  confirm(name: string) {
+    return this.page.getByRole('dialog').getByRole('button', { name, exact: true }).tap();
+  }
+
   /** A tab of the app, or a shelf of Files. */
   tab(name: string) {
     return this.control('tab', name).tap();
@@ -66,6 +71,7 @@ export class App {
     await this.pick(/^Pick files/, files);
     const names = Array.isArray(files) ? files.map((path) => path.split('/').at(-1)!) : Object.keys(files);
     await expect(this.row(names.at(-1)!)).toBeVisible({ timeout: 120_000 });
+    await expect(this.page.getByRole('dialog')).toHaveCount(0);
   }
 
   row(name: string) {

@@ -21,7 +21,7 @@ test('settings are kept, and a plain-HTTP server is refused', async ({ app }) =>
 test('a licence can be read, and Escape closes only its sheet', async ({ app }) => {
   await app.tab('Settings');
   await app.tap('Third-party licences');
-  await app.tap(/^@babel\/code-frame/);
+  await app.tap(/^@babel\/runtime/);
   await expect(app.text(/Permission is hereby granted/)).toBeVisible();
   await app.page.keyboard.press('Escape');
   await expect(app.page.getByRole('dialog')).toBeHidden();

@@ -2,6 +2,7 @@
 import assert from 'node:assert/strict';
 import { copyFileSync, readFileSync, symlinkSync } from 'node:fs';
 import { basename, join, resolve } from 'node:path';
+import type { Licences } from '#contract/licences';
 import { scratchFolder } from '#testing/scratch';
 import { runExpo } from './expo';
 import { filesUnder } from './files-under';
@@ -29,11 +30,37 @@ function checkSource(): void {
   }
 }
 
+function checkModules(platform: string, sourceMap: string): void {
+  const { sources } = JSON.parse(read(sourceMap)) as { sources: string[] };
+  const packages = new Set(
+    sources.flatMap((path) => /^.*node_modules\/((?:@[^/]+\/)?[^/]+)/.exec(path)?.[1] ?? []),
+  );
+  const { expo } = JSON.parse(read('app/package.json')) as {
+    expo: { autolinking: Record<string, { exclude: string[] }> };
+  };
+  // Importing a native module that is not linked ends the app at launch.
+  for (const name of expo.autolinking[platform]?.exclude ?? [])
+    assert(!packages.has(name), `${name} is in the ${platform} bundle, but is not linked there`);
+  const listed = (JSON.parse(read('app/assets/generated/licences.bin')) as Licences).map(({ name }) => name);
+  const unlisted = [...packages].filter((name) => !listed.includes(name));
+  assert.deepEqual(unlisted, [], `The licence screen lacks ${unlisted.join(', ')}`);
+}
+
 function checkBundles(): void {
   const output = scratchFolder();
   // Hermes's compiler comes for Linux only on x64.
   const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
-  runExpo(['export', '--platform', 'android', '--platform', 'ios', '--output-dir', output, ...bytecode]);
+  runExpo([
+    'export',
+    '--platform',
+    'android',
+    '--platform',
+    'ios',
+    '--output-dir',
+    output,
+    '--source-maps',
+    ...bytecode,
+  ]);
   const { fileMetadata } = JSON.parse(read(join(output, 'metadata.json'))) as {
     fileMetadata: Record<string, { bundle: string; assets: { path: string }[] }>;
   };
@@ -46,6 +73,7 @@ function checkBundles(): void {
         `${basename(file)} is not in the ${platform} bundle`,
       );
     }
+    checkModules(platform, join(output, `${bundle}.map`));
     const megabytes = (parts: Uint8Array[]): string =>
       (parts.reduce((sum, { length }) => sum + length, 0) / 1e6).toFixed(1);
     console.log(
@@ -72,10 +100,10 @@ function generated(files: string[], ending: string): string {
 
 /** Gradle merges the libraries' manifests into ours, so theirs count too. */
 function permissionsOf(manifest: string): string[] {
-  const { dependencies } = JSON.parse(read('app/package.json')) as { dependencies: Record<string, string> };
-  const libraries = Object.keys(dependencies).flatMap((name) =>
-    filesUnder(`app/node_modules/${name}/android/src/main/AndroidManifest.xml`),
-  );
+  const { packages } = JSON.parse(read('app/package-lock.json')) as { packages: object };
+  const libraries = Object.keys(packages)
+    .filter(Boolean)
+    .flatMap((folder) => filesUnder(join('app', folder, 'android/src/main/AndroidManifest.xml')));
   const entries = [manifest, ...libraries.map(read)].flatMap((xml) => [
     ...xml.matchAll(/<uses-permission[^>]*?name="[\w.]*\.(\w+)"[^>]*>/g),
   ]);
@@ -93,6 +121,8 @@ function checkAndroid(): void {
   assertHas(manifest, 'The manifest', [
     'android:allowBackup="false"',
     'android:requestLegacyExternalStorage="true"',
+    'android:supportsRtl="false"',
+    'android.webkit.WebView.MetricsOptOut',
     '<data android:scheme="content"/>',
     '<data android:mimeType="application/pdf"/>',
     '<data android:mimeType="image/*"/>',
@@ -126,6 +156,8 @@ function checkIos(): void {
   assertHas(generated(files, 'PDFReaderConverter/PrivacyInfo.xcprivacy'), 'The privacy manifest', [
     '<key>NSPrivacyTracking</key><false/>',
   ]);
+  const copies = generated(files, 'project.pbxproj').match(/PrivacyInfo.xcprivacy in Resources \*\/,/g);
+  assert.equal(copies?.length, 2, 'The app and its share extension each need the privacy manifest');
   assertHas(generated(files, 'expo-sharing-extension/Info.plist'), 'The share extension', [
     'NSExtensionActivationSupportsFileWithMaxCount',
   ]);

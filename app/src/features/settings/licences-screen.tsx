@@ -16,7 +16,7 @@ import { licences } from '../../../assets/generated';
 function showLicence({ name, licence, text }: Licences[number]): Promise<unknown> {
   return openSheet({ title: name, detail: licence }, () => (
     <Text variant="detail" selectable>
-      {text || `This package is offered under the ${licence} licence, and comes with no text of its own.`}
+      {text}
     </Text>
   ));
 }

@@ -44,10 +44,11 @@ export async function deleteUpload(fileKey: string): Promise<boolean> {
   try {
     await deleteFromServer(upload);
   } catch (error) {
-    if (errorCodeOf(error) !== 'unreachable') throw error;
+    // Past its expiry it has gone, whatever the server now says.
     if (isOnServer(upload)) {
       clearTimeout(retryTimer);
       retryTimer = setTimeout(() => settleUploads().catch(reportError), RETRY_DELETION_MS);
+      if (errorCodeOf(error) !== 'unreachable') throw error;
       return false;
     }
   }
@@ -61,7 +62,9 @@ export async function settleUploads(): Promise<void> {
     eq(uploads.state, 'deleting'),
     and(ne(uploads.state, 'gone'), lte(uploads.expiresAt, Date.now())),
   );
-  for (const { fileKey } of await db.select().from(uploads).where(isDue)) await deleteUpload(fileKey);
+  // One server's refusal must not keep files on the others.
+  for (const { fileKey } of await db.select().from(uploads).where(isDue))
+    await deleteUpload(fileKey).catch(reportError);
 }
 
 export function keepUploadsSettled(): void {

@@ -126,6 +126,6 @@ module.exports = {
       'expo-image-picker',
       { photosPermission: 'The photos that you pick become pages of a PDF.', microphonePermission: false },
     ],
-    './plugins/with-android-application',
+    './plugins/with-android-manifest',
   ],
 };

@@ -17,7 +17,7 @@ declare global {
 
 const GRANT_SCHEME = 'folder:/';
 
-export const isStored = (uri: string): boolean => isOwn(uri) || uri.startsWith(GRANT_SCHEME);
+const isStored = (uri: string): boolean => isOwn(uri) || uri.startsWith(GRANT_SCHEME);
 
 export const isNotFound = (error: unknown): boolean =>
   error instanceof DOMException && error.name === 'NotFoundError';

@@ -1,3 +1,4 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Appearance, BackHandler, Platform } from 'react-native';
 import { ownUri } from '@/storage/own-uri';
 import type { Environment } from './environment.types';
@@ -11,6 +12,7 @@ export const environment: Environment = {
   textScale: 1,
   applyTheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
   keepStorage: async () => undefined,
+  keepScreenOn: async (isOn) => (isOn ? activateKeepAwakeAsync('work') : deactivateKeepAwake('work')),
 
   onDismissRequest(dismiss) {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {

@@ -10,6 +10,7 @@ export interface Environment {
   applyTheme(theme: 'system' | 'light' | 'dark'): void;
   /** Asks the platform not to clear the app's files when it runs short of space. */
   keepStorage(): Promise<void>;
+  keepScreenOn(isOn: boolean): Promise<void>;
   /** Android's back button, or Escape. The latest listener is asked first. Returns how to stop. */
   onDismissRequest(dismiss: () => void): () => void;
   /** Stores the app itself, where it came over the network. */

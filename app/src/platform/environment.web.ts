@@ -19,6 +19,8 @@ export const environment: Environment = {
     await navigator.storage.persist();
   },
 
+  keepScreenOn: async () => undefined,
+
   onDismissRequest(dismiss) {
     dismissers.push(dismiss);
     return () => {

@@ -1,47 +1,36 @@
-import { Directory, File } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { clearInitialURL, getLinkingURL } from 'expo-linking';
 import { clearSharedPayloads, getSharedPayloads } from 'expo-sharing';
 import { AppState, Linking, Platform } from 'react-native';
 import { errorCodeOf } from '#contract/errors';
-import { newDraftFolder, newDraftUri } from '@/storage/drafts';
+import { newDraftUri } from '@/storage/drafts';
 import { files } from './files';
-import { isOurOwnOffer, nativeUri } from './native-uri';
-import { guardSpace } from './no-space';
+import { isOurOwnOffer } from './native-uri';
 import type { IncomingFile } from './pick-files';
+import { providedName } from './provided-name';
 import type { Delivery, OnFilesReceived } from './received-files.types';
 import { isFileUrl } from './received-url';
 import { reportError } from './report-error';
 import { sharing } from './sharing';
 
-/** Copying into a folder is the one call that asks an Android provider for the file's real name. */
-async function copyUnderItsName(url: string): Promise<IncomingFile[]> {
-  const folderUri = newDraftFolder('cache');
-  const folder = new Directory(nativeUri(folderUri));
-  folder.create({ intermediates: true });
-  await guardSpace(() => new File(url).copy(folder));
-  return files.list(folderUri);
-}
-
-async function copyIn(url: string): Promise<IncomingFile[]> {
+/** Never into a folder: the library would then use the other app's name for the file as a path, unchecked. */
+async function copyIn(url: string): Promise<IncomingFile> {
+  const uri = newDraftUri('cache');
   try {
-    return await copyUnderItsName(url);
+    await files.copy(url, uri);
   } catch (cause) {
     if (errorCodeOf(cause) === 'no-space') throw cause;
     // Android repeats a task's first intent when it is opened from Recents, but not the grant.
-    if (!new File(url).exists)
-      throw new Error('That file can no longer be read. Open it again from the other app.', { cause });
-    // The library uses the name as a path, so one with a slash or over 255 bytes fails.
-    const uri = newDraftUri();
-    await files.copy(url, uri);
-    return [{ uri, name: 'Document' }];
+    throw new Error('That file can no longer be read. Open it again from the other app.', { cause });
   }
+  return { uri, name: await providedName(url) };
 }
 
 async function takeOpened(url: string): Promise<IncomingFile[]> {
   const received = await copyIn(url);
   // iOS leaves its own copy in the app's inbox.
   if (Platform.OS === 'ios' && url.includes('Inbox/')) await files.remove(url);
-  return received;
+  return [received];
 }
 
 /** Not the resolved payloads: resolving fetches a web address that was shared beside a file. */
@@ -55,7 +44,7 @@ let shareBeingTaken = '';
 async function takeShared(urls: string[]): Promise<IncomingFile[]> {
   const received: IncomingFile[] = [];
   try {
-    for (const url of urls) received.push(...(await copyIn(url)));
+    for (const url of urls) received.push(await copyIn(url));
   } finally {
     // A newer share may have taken its place meanwhile.
     if (String(sharedUrls()) === String(urls)) {

@@ -96,9 +96,12 @@ test('a picked file can be read by ranges, and is not copied by the picker', asy
 });
 
 if (Platform.OS === 'android') {
-  test('a file whose name cannot be a path still arrives', async () => {
-    otherApps.open(offered('Invoice 1/2.pdf', 'invoice'));
-    expect(await arrivals()).toEqual(['Document: invoice']);
+  test('a name from another app is never used as a path, and a file without one still arrives', async () => {
+    const before = new Set(disk.files.keys());
+    otherApps.share([offered('../../SQLite/library.db-wal', 'a'), offered(null, 'b')]);
+    expect(await arrivals()).toEqual(['../../SQLite/library.db-wal: a', expect.stringMatching(/^\d+: b$/)]);
+    const written = [...disk.files.keys()].filter((path) => !before.has(path));
+    expect(written).toEqual(Array(2).fill(expect.stringMatching(/cache\/drafts\/\w+\/\w+$/)));
   });
 
   test('"Open with" offers the other apps when this one is the default', async () => {

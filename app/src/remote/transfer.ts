@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { CodedError, errorCodeOf } from '#contract/errors';
 import { IDEMPOTENCY_HEADER, Key, TUS_HEADERS } from '#contract/http';
 import { files } from '@/platform/files';
+import { whileAwake } from '@/platform/stay-awake';
 import { newId } from '@/storage/new-id';
 import { type Connection, type Reply, send, sendOnce, strangeReply, withRetries } from './request';
 
@@ -83,14 +84,16 @@ export async function uploadFrom(
     }
   }
 
-  for (let offset = start; offset < size; ) {
-    progress(offset / size);
-    const from = offset;
-    offset = await withRetries(connection.signal, async (isRetry) => {
-      const stored = isRetry ? await storedOffset(connection, fileKey) : from;
-      return stored === from ? paced((length) => append(from, length)) : stored;
-    });
-  }
+  await whileAwake(async () => {
+    for (let offset = start; offset < size; ) {
+      progress(offset / size);
+      const from = offset;
+      offset = await withRetries(connection.signal, async (isRetry) => {
+        const stored = isRetry ? await storedOffset(connection, fileKey) : from;
+        return stored === from ? paced((length) => append(from, length)) : stored;
+      });
+    }
+  });
   progress(1);
 }
 
@@ -116,14 +119,12 @@ export async function download(
   }
 
   const writer = await files.openWriter(uri, { append: true });
-  try {
+  await whileAwake(async () => {
     while (offset < size) {
       progress(offset / size);
       const chunk = await withRetries(connection.signal, () => paced(fetchChunk));
       await writer.write(chunk);
       offset += chunk.length;
     }
-  } finally {
-    await writer.close();
-  }
+  }).finally(writer.close);
 }

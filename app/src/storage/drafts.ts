@@ -2,14 +2,15 @@ import { files } from '@/platform/files';
 import { newId } from './new-id';
 import { ownFolder, ownUri } from './own-uri';
 
+type DraftArea = 'private' | 'cache';
+
 const DRAFTS = 'drafts';
 const THIS_RUN = newId();
 
 /** A place for a file that is still being made. Move it to keep it: drafts go at the next launch. */
-export const newDraftUri = (): string => ownUri('private', DRAFTS, THIS_RUN, newId());
+export const newDraftUri = (area: DraftArea = 'private'): string => ownUri(area, DRAFTS, THIS_RUN, newId());
 
-export const newDraftFolder = (area: 'private' | 'cache'): string =>
-  ownFolder(area, DRAFTS, THIS_RUN, newId());
+export const newDraftFolder = (area: DraftArea): string => ownFolder(area, DRAFTS, THIS_RUN, newId());
 
 export async function removeOldDrafts(): Promise<void> {
   for (const area of ['private', 'cache'] as const) {

@@ -31,7 +31,7 @@ interface Draft {
 
 const handlesByVersion = new Map<string, string>();
 
-export async function readAsset({
+async function readAsset({
   name,
   position,
   length,

@@ -3,6 +3,7 @@ import { CodedError, errorCodeOf } from '#contract/errors';
 import { type Lane, splitLane } from '#contract/workbench/lanes';
 import { pageMethods } from '#contract/workbench/pages';
 import { reportError } from '@/platform/report-error';
+import { whileAwake } from '@/platform/stay-awake';
 import { createLane, type WorkbenchCall, type WorkbenchLane } from './lane';
 import { type Loan, startLoan } from './lend-files';
 import { usePageLink } from './page-link';
@@ -76,7 +77,9 @@ export async function withWorkbench<T>(
     return enqueue(lane, urgency, context.signal, () => lane.run(loan, method, params, context));
   };
   try {
-    return await use({ lend: loan.lend, uriOf: loan.uriOf, keep: loan.keep, call: call as WorkbenchCall });
+    const run = (): Promise<T> =>
+      use({ lend: loan.lend, uriOf: loan.uriOf, keep: loan.keep, call: call as WorkbenchCall });
+    return await (urgency === 'work' ? whileAwake(run) : run());
   } finally {
     await loan.end().catch(reportError);
   }

@@ -122,10 +122,7 @@ export class File extends Entry {
   }
 
   private targetOf(destination, { overwrite = false } = {}) {
-    const path =
-      destination instanceof File
-        ? destination.path
-        : `${destination.path}/${disk.offers.get(this.uri)?.name ?? this.name}`;
+    const { path } = destination;
     if (!disk.folders.has(parentOf(path))) throw new Error('The destination does not exist');
     if (disk.files.has(path) && !overwrite) throw new Error('The destination already exists');
     return path;
@@ -220,3 +217,11 @@ export async function mkdir(uri, { NSURLIsExcludedFromBackupKey }) {
   disk.makeFolder(path);
   if (NSURLIsExcludedFromBackupKey) disk.notBackedUp.add(path);
 }
+
+/** From `react-native-file-access`, which is linked only on Android. */
+export const FileSystem = {
+  async stat(uri) {
+    if (!disk.offers.get(uri)?.name) throw new Error(`'${uri}' does not exist.`);
+    return { filename: disk.offers.get(uri).name };
+  },
+};

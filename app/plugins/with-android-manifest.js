@@ -2,7 +2,7 @@ const { AndroidConfig, withAndroidManifest } = require('expo/config-plugins');
 
 const { addMetaDataItemToMainApplication, getMainApplicationOrThrow } = AndroidConfig.Manifest;
 
-/** Settings of the manifest's `<application>` that Expo's config has no key for. */
+/** Settings of the manifest that Expo's config has no key for. */
 module.exports = (config) =>
   withAndroidManifest(config, (mod) => {
     const application = getMainApplicationOrThrow(mod.modResults);
@@ -13,5 +13,9 @@ module.exports = (config) =>
     // Both would talk to Google about pages that never leave the app.
     addMetaDataItemToMainApplication(application, 'android.webkit.WebView.MetricsOptOut', 'true');
     addMetaDataItemToMainApplication(application, 'android.webkit.WebView.EnableSafeBrowsing', 'false');
+    // The camera permission would otherwise keep the app off devices that have none.
+    mod.modResults.manifest['uses-feature'] = ['camera', 'camera.autofocus'].map((name) => ({
+      $: { 'android:name': `android.hardware.${name}`, 'android:required': 'false' },
+    }));
     return mod;
   });

@@ -2,7 +2,6 @@ import type { Raster } from '../host';
 import type { Box } from '../maths/geometry';
 import { cropRaster, type Turn, turnRaster } from '../raster';
 import type { OcrLine } from './ocr-page';
-import type { ReadLines } from './tesseract';
 
 /** The sample is a square of this many cells; the page's longer side has `CELLS_ALONG`. */
 const SAMPLE_CELLS = 4;
@@ -17,11 +16,11 @@ const DECISIVE_SHARE = 0.6;
 const LEAST_LEAD = 8;
 
 /** Reads a small, dense piece of the page each way up until one way gives real words. */
-export function findTurn(page: Raster, dpi: number, readLines: ReadLines): Turn {
+export async function findTurn(page: Raster, read: (sample: Raster) => Promise<OcrLine[]>): Promise<Turn> {
   const sample = cropRaster(page, busiestSquare(page));
   const readings: { turn: Turn; sure: number }[] = [];
   for (const turn of [0, 90, 270, 180] as const) {
-    const { sure, all } = countLetters(readLines(turnRaster(sample, turn), dpi, 'block'));
+    const { sure, all } = countLetters(await read(turnRaster(sample, turn)));
     if (sure >= DECISIVE_LETTERS && sure >= all * DECISIVE_SHARE) return turn;
     readings.push({ turn, sure });
   }

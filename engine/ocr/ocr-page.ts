@@ -13,8 +13,8 @@ export interface OcrRequest {
   /** One channel, dark text on a light ground. */
   raster: Raster;
   dpi: number;
-  /** Finds which way up the text is, and reads it that way. */
-  findTurn: boolean;
+  /** Whether to find the columns of a page, or to take the raster as one block of lines. */
+  layout: 'page' | 'block';
   /** Read along with English. */
   language?: OcrLanguage;
 }
@@ -30,8 +30,6 @@ export interface OcrPage {
 }
 
 export interface OcrLine extends Box {
-  /** Lines with the same number form one paragraph. */
-  paragraph: number;
   /** From the top of an ascender to the foot of a descender: about nine tenths of the font size. */
   textHeight: number;
   /** Clockwise degrees of the baseline. */
@@ -50,7 +48,7 @@ export interface OcrWord extends Box {
 
 /** Runs OCR away from the calling thread, so that it can be stopped and holds up nothing. */
 export interface OcrRunner {
-  /** How many pages it reads at once. */
+  /** How many pages are worth reading at once. */
   readonly concurrency: number;
-  read(request: OcrRequest, signal: AbortSignal): Promise<OcrPage>;
+  read(request: OcrRequest, signal: AbortSignal): Promise<OcrLine[]>;
 }

@@ -3,6 +3,7 @@ import type { PdfDocument } from '../pdfium/open-document';
 import { pageSize, renderPage } from '../pdfium/render-page';
 import { toGrey } from '../raster';
 import type { OcrLanguage, OcrPage } from './ocr-page';
+import { readRaster } from './read-raster';
 
 const OCR_DPI = 300;
 /** An A4 page at 300 DPI is 8.7 million pixels; larger sheets are drawn coarser to fit in a phone's memory. */
@@ -20,5 +21,5 @@ export function readPdfPage(
   const longSide = Math.max(width, height);
   const scale = Math.min(OCR_DPI / 72, Math.sqrt(MAX_PIXELS / (width * height)), MAX_EDGE / longSide);
   const raster = toGrey(renderPage(document, index, longSide * scale));
-  return task.host.ocr.read({ raster, dpi: scale * 72, findTurn: true, language }, task.signal);
+  return readRaster({ raster, dpi: scale * 72, findTurn: true, language }, task);
 }

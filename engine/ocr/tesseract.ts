@@ -5,13 +5,12 @@ import createCore from 'tesseract.js-core/tesseract-core-simd-lstm.js';
 import { concatBytes } from '../bytes';
 import type { Host, Raster } from '../host';
 import type { Box } from '../maths/geometry';
-import type { OcrLanguage, OcrLine } from './ocr-page';
+import type { OcrLanguage, OcrLine, OcrRequest } from './ocr-page';
 
 const LSTM_ONLY = 1;
 const SEGMENTATION = { page: '3', block: '6' };
 
-/** Reads a grey raster, either finding the columns of a page or taking it as one block of lines. */
-export type ReadLines = (raster: Raster, dpi: number, layout: keyof typeof SEGMENTATION) => OcrLine[];
+export type ReadLines = (raster: Raster, dpi: number, layout: OcrRequest['layout']) => OcrLine[];
 
 interface Corners {
   x0: number;
@@ -56,19 +55,18 @@ export async function startTesseract(
     api.Clear();
     return blocks
       .flatMap((block) => block.paragraphs)
-      .flatMap(({ lines }, paragraph) => lines.map((line) => toLine(line, paragraph)))
+      .flatMap(({ lines }) => lines.map(toLine))
       .filter((line) => line.words.length > 0);
   };
 }
 
 const toBox = ({ x0, y0, x1, y1 }: Corners): Box => ({ left: x0, top: y0, right: x1, bottom: y1 });
 
-function toLine({ bbox, baseline, rowAttributes, words }: TesseractLine, paragraph: number): OcrLine {
+function toLine({ bbox, baseline, rowAttributes, words }: TesseractLine): OcrLine {
   const [run, rise] = [baseline.x1 - baseline.x0, baseline.y1 - baseline.y0];
   const isLevel = Math.abs(rise) < Math.abs(run);
   return {
     ...toBox(bbox),
-    paragraph,
     textHeight: rowAttributes.rowHeight,
     angle: (Math.atan2(rise, run) * 180) / Math.PI,
     words: words

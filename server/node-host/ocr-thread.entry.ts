@@ -1,4 +1,4 @@
-import { createPageReader } from '#engine/ocr/page-reader';
+import { createLineReader } from '#engine/ocr/line-reader';
 import { nodeHost } from './node-host';
 
-export default createPageReader(nodeHost.loadAsset);
+export default createLineReader(nodeHost.loadAsset);

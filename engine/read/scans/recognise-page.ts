@@ -4,6 +4,7 @@ import { areaOf, type Box, centreX, centreY, heightOf, holdsCentreOf, widthOf } 
 import { type Matrix, mapRectangle, multiply, scaleBox, turnToShown } from '../../maths/matrix';
 import { quantile, sumOf } from '../../maths/statistics';
 import type { OcrLine } from '../../ocr/ocr-page';
+import { readRaster } from '../../ocr/read-raster';
 import type { PdfDocument } from '../../pdfium/open-document';
 import { renderPage } from '../../pdfium/render-page';
 import { addTurns, type Turn, toGrey, turnRaster } from '../../raster';
@@ -41,8 +42,7 @@ export async function recognisePage(
   const rules = findRules(straight, scale);
   eraseRules(straight, rules);
 
-  const ocr = (raster: Raster, findTurn: boolean) =>
-    task.host.ocr.read({ raster, dpi: 72 * scale, findTurn }, task.signal);
+  const ocr = (raster: Raster, findTurn: boolean) => readRaster({ raster, dpi: 72 * scale, findTurn }, task);
   const toPixels = (box: Box): Box => scaleBox(swung(box, -skew, page), scale);
   const { turn, lines: read } =
     kind === 'layered'

@@ -158,7 +158,6 @@ export function linesOfLayer(words: Word[], toPixels: (box: Box) => Box, scale: 
       sumOf(row, (word) => word.style.size * word.text.length) / sumOf(row, (word) => word.text.length);
     return {
       ...unionOf(placed),
-      paragraph: 0,
       angle: 0,
       textHeight: size * TEXT_HEIGHT_EMS * scale,
       words: placed,

@@ -58,7 +58,7 @@ export async function readOverlooked(
       ) || 0;
     const [best = []] = readings.sort((a, b) => confidenceOf(b) - confidenceOf(a));
     const isText = confidenceOf(best) >= MIN_CONFIDENCE && best.some(({ text }) => /[\p{L}\d]/u.test(text));
-    return isText ? { ...unionOf(best), paragraph: -1, textHeight, angle: 0, words: best } : [];
+    return isText ? { ...unionOf(best), textHeight, angle: 0, words: best } : [];
   });
 }
 

@@ -1,16 +1,15 @@
 import type { Host } from '#engine/host';
-import { createPageReader } from '#engine/ocr/page-reader';
 import { type CallApp, readAsset } from '../../bridge/app-files';
 import { canvasCodec } from './canvas-codec';
 import { exactCodec } from './exact-codec';
+import { ocrWorkers } from './ocr-workers';
 
 export function createWorkbenchHost(callApp: CallApp): Host {
   const loadAsset: Host['loadAsset'] = (name) => readAsset(callApp, name);
   return {
     codec: canvasCodec,
     exactCodec,
-    // OCR has a worker to itself here, which the app cancels by ending it.
-    ocr: { concurrency: 1, read: createPageReader(loadAsset) },
+    ocr: ocrWorkers(loadAsset),
     loadAsset,
   };
 }

@@ -18,8 +18,8 @@ test('the sandboxed workbench turns a sideways photo into an upright, searchable
   expect([found.width, found.height]).toEqual([400, 283]);
 
   const pages = [{ photo, corners: found.corners, turn: 0 as const, filter: 'bw' as const }];
-  const file = (await workbench.call('exportScan', { pages, paper: 'a4', cards: false, format: 'pdf' }))
-    .result.files[0]!;
+  const file = (await workbench.call('exportSheet', { pages, paper: 'a4', cards: false, format: 'pdf' }))
+    .result;
   const { text } = (await workbench.call('recognisePage', { file, index: 0 })).result;
   const copy = (await workbench.call('addTextLayers', { file, pages: [text] })).result;
 

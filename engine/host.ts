@@ -1,5 +1,7 @@
-import type { OcrRunner } from './ocr/ocr-page';
+import type { ImagePage } from './images/image-page';
+import type { OcrLine, OcrRequest } from './ocr/ocr-page';
 import type { PageService } from './read/page-service';
+import type { SheetRequest } from './scan/export-scan';
 
 /** What the engine needs from wherever it runs. Node and the workbench each supply it once. */
 export interface Host {
@@ -9,12 +11,21 @@ export interface Host {
    * grey JPEGs of one channel. Its JPEGs take no alpha.
    */
   readonly exactCodec: ImageCodec;
-  readonly ocr: OcrRunner;
+  readonly ocr: Threads<OcrRequest, OcrLine[]>;
+  /** Where there is the memory to clean several photos at once. */
+  readonly sheetThreads?: Threads<SheetRequest, ImagePage>;
   /** Where there are threads and files: opens a PDF again, to be read beside the caller's own work. */
   openOnThreads?(file: { path: string; name: string; password: string | undefined }): Promise<PageService>;
   /** Where zlib can be called without waiting. */
   readonly deflatePiece?: DeflatePiece;
   loadAsset(name: EngineAsset): Promise<Uint8Array>;
+}
+
+/** Runs work away from the calling thread, so that it can be stopped and holds up nothing. */
+export interface Threads<Request, Result> {
+  /** How many pages are worth working on at once. */
+  readonly concurrency: number;
+  run(request: Request, signal: AbortSignal): Promise<Result>;
 }
 
 /** Compresses `data` so that the results, joined in order, are one raw deflate stream. */

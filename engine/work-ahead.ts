@@ -16,3 +16,19 @@ export async function* workAhead<Item>(source: AsyncGenerator<Item>, count: numb
     await source.return(undefined);
   }
 }
+
+/** Gives the next of `count` answers at each call, having asked for `lead` more after it. */
+export function askAhead<Answer>(
+  count: number,
+  lead: number,
+  ask: (index: number) => Promise<Answer>,
+): () => Promise<Answer> {
+  const asked: Promise<Answer>[] = [];
+  let next = 0;
+  return () => {
+    while (next < count && asked.length <= lead) asked.push(ask(next++));
+    // A failure is heard in its turn, and must not count as unhandled until then.
+    void Promise.allSettled(asked);
+    return asked.shift()!;
+  };
+}

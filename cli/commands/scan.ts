@@ -115,7 +115,7 @@ async function chooseWriter(sources: ByteSource[], output: string, options: Scan
     throw new Error(`${output}: The name must end in .pdf, .jpg or .png`);
   if (sheetCount(scan) > 1)
     throw new Error(`${output}: An image holds one page; write a .pdf to keep them all`);
-  if (extension !== '.png') return async (file, task) => file.write(await scanSheetAsJpeg(scan, 0, task));
+  if (extension !== '.png') return async (file, task) => file.write(await scanSheetAsJpeg(scan, task));
   if (scan.cards) throw new Error(`${output}: A card layout is written as .pdf or .jpg`);
   return async (file, task) =>
     file.write(await task.host.codec.encodePng(await renderScanPage(page(first), task, (size) => size)));

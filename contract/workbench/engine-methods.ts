@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { assembleMethods } from './assemble';
 import { compressMethods } from './compress';
 import { convertMethods } from './convert';
@@ -6,6 +7,8 @@ import { scanMethods } from './scan';
 
 /** What the engine's workers answer. */
 export const engineMethods = {
+  /** Loads what most work needs, so that the next call starts at once. */
+  warmUp: { params: v.object({}), result: v.undefined() },
   ...assembleMethods,
   ...compressMethods,
   ...imageMethods,

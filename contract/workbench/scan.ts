@@ -27,10 +27,10 @@ const preview = {
 };
 const Picture = v.object({ image: LentFile, width: v.number(), height: v.number() });
 
-const Scan = v.object({
-  pages: v.pipe(v.array(v.object({ photo: LentFile, ...edit })), v.minLength(1), v.maxLength(MAX_SCAN_PAGES)),
+const Sheet = v.object({
+  pages: v.pipe(v.array(v.object({ photo: LentFile, ...edit })), v.minLength(1), v.maxLength(2)),
   paper: v.picklist(['a4', 'letter', 'fit']),
-  /** Each two pages go on one sheet, at a card's true size. */
+  /** The pages are a card's front and back, to be shown at true size. */
   cards: v.boolean(),
   format: v.picklist(['pdf', 'jpeg']),
 });
@@ -64,9 +64,8 @@ export const scanMethods = {
   },
   /** With no corners, no turn and the original filter, this is the upright photo for the corner editor. */
   previewScanPage: { params: v.object({ ...preview, ...edit }), result: Picture },
-  expectedScanBytes: { params: Scan, result: v.number() },
-  /** One PDF, or one JPEG for each sheet. */
-  exportScan: { params: Scan, result: v.object({ files: v.array(LentFile), pageCount: v.number() }) },
+  /** One page of a saved scan, as a PDF or a JPEG. */
+  exportSheet: { params: Sheet, result: LentFile },
   /** Gives no lines for a page that is searchable already. `language` is read along with English. */
   recognisePage: {
     params: v.object({

@@ -45,10 +45,3 @@ export interface OcrWord extends Box {
   /** From 0 to 100. */
   confidence: number;
 }
-
-/** Runs OCR away from the calling thread, so that it can be stopped and holds up nothing. */
-export interface OcrRunner {
-  /** How many pages are worth reading at once. */
-  readonly concurrency: number;
-  read(request: OcrRequest, signal: AbortSignal): Promise<OcrLine[]>;
-}

@@ -11,7 +11,7 @@ export async function readRaster(
   { host, signal }: Task,
 ): Promise<OcrPage> {
   const read = (part: Raster, layout: OcrRequest['layout']): Promise<OcrLine[]> =>
-    host.ocr.read({ raster: part, dpi, layout, language }, signal);
+    host.ocr.run({ raster: part, dpi, layout, language }, signal);
   const turn = request.findTurn ? await findTurn(raster, (sample) => read(sample, 'block')) : 0;
   const upright = turnRaster(raster, turn);
   const bands = bandsOf(upright, dpi).map(async (band) =>

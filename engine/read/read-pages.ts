@@ -3,6 +3,7 @@ import { commonest } from '../maths/statistics';
 import { pace } from '../pace';
 import type { PdfDocument } from '../pdfium/open-document';
 import { type PageSize, pageSize } from '../pdfium/render-page';
+import { askAhead } from '../work-ahead';
 import type { PageContent, TextStyle } from './page-content';
 import type { PageService } from './page-service';
 import { type DrawnPage, stylesOf } from './read-page';
@@ -64,13 +65,9 @@ export async function* readPages(
 /** Gives the next page at each call, having asked for those after it. */
 function drawnPagesOf(document: PdfDocument, service: PageService, options: { upright: boolean }) {
   const styles = stylesOf(document);
-  const asked: Promise<DrawnPage>[] = [];
-  let next = 0;
+  const next = askAhead(document.pageCount, service.readAhead, (index) => service.readPage(index, options));
   return async (): Promise<DrawnPage> => {
-    while (next < document.pageCount && asked.length <= service.readAhead)
-      asked.push(service.readPage(next++, options));
-    void Promise.allSettled(asked);
-    const page = await asked.shift()!;
+    const page = await next();
     // A page from another thread comes with copies of its styles.
     const own = new Map<TextStyle, TextStyle>();
     for (const word of page.words) {

@@ -1,9 +1,12 @@
 import type { ByteSource, Host, OutputFile, Raster, Task } from '../host';
+import type { ImagePage } from '../images/image-page';
 import { layOutImage, PAPERS, type PaperChoice } from '../images/page-layout';
 import { readImageFile } from '../images/read-image';
+import { memorySource } from '../memory-file';
 import { NewDocument } from '../merge/new-document';
 import { pace } from '../pace';
 import type { PageSize } from '../pdfium/render-page';
+import { askAhead } from '../work-ahead';
 import { cardSheet, cardSize } from './card-sheet';
 import { findCorners } from './corners/find-corners';
 import { type Sheet, sheetAsJpeg, sheetAsPdfImages } from './encode-scan';
@@ -23,8 +26,6 @@ const PAGE_PIXELS: Record<ScanFilter, [least: number, most: number]> = {
   grey: [0, 3.9e6],
   bw: [6e6, 6e6],
 };
-const SIZE_SAMPLES = 3;
-const PDF_PAGE_BYTES = 1000;
 
 export interface ScanPage extends Omit<ScanEdit, 'corners'> {
   photo: ByteSource;
@@ -57,14 +58,14 @@ export async function renderScanPage(
 
 export const sheetCount = ({ pages, cards }: Scan): number => Math.ceil(pages.length / (cards ? 2 : 1));
 
-async function renderSheet({ pages, paper, cards }: Scan, index: number, task: Task): Promise<Sheet> {
-  const shown = cards ? pages.slice(2 * index, 2 * index + 2) : [pages[index]!];
+/** `pages` are those of one sheet. */
+async function renderSheet({ pages, paper, cards }: Scan, task: Task): Promise<Sheet> {
   const rasters: Raster[] = [];
-  for (const page of shown) {
+  for (const page of pages) {
     const sizeFor = cards ? cardSize : (size: PageSize) => withinPixels(size, ...PAGE_PIXELS[page.filter]);
     rasters.push(await renderScanPage(page, task, sizeFor, MAX_PHOTO_EDGE));
   }
-  const filters = shown.map(({ filter }) => filter);
+  const filters = pages.map(({ filter }) => filter);
   return {
     raster: cards ? cardSheet(rasters, PAPERS[paper === 'fit' ? 'a4' : paper]) : rasters[0]!,
     kind: filters.every((filter) => filter === 'bw')
@@ -75,46 +76,39 @@ async function renderSheet({ pages, paper, cards }: Scan, index: number, task: T
   };
 }
 
-/** Holds one photo at a time, however many there are. */
+/** One sheet as plain data, so that another thread can make it. */
+export interface SheetRequest extends Omit<Scan, 'pages'> {
+  pages: (Omit<ScanPage, 'photo'> & { name: string; bytes: Uint8Array })[];
+}
+
+export async function sheetAsPage(request: SheetRequest, task: Task): Promise<ImagePage> {
+  const pages = request.pages.map((page) => ({ ...page, photo: memorySource(page.name, page.bytes) }));
+  const sheet = await renderSheet({ ...request, pages }, task);
+  const { size, box } = layOutImage(sheet.raster, request.paper);
+  return { size, images: (await sheetAsPdfImages(sheet, task.host.codec)).map((image) => ({ image, box })) };
+}
+
+/** Holds one photo for each thread, however many there are. */
 export async function writeScanPdf(scan: Scan, output: OutputFile, task: Task): Promise<void> {
+  const [count, perSheet] = [sheetCount(scan), scan.cards ? 2 : 1];
+  const threads = count > 1 ? task.host.sheetThreads : undefined;
+  async function make(index: number): Promise<ImagePage> {
+    const shown = scan.pages.slice(index * perSheet, (index + 1) * perSheet);
+    const pages = await Promise.all(
+      shown.map(async ({ photo, ...edit }) => ({ ...edit, ...(await readImageFile(photo)) })),
+    );
+    return threads ? threads.run({ ...scan, pages }, task.signal) : sheetAsPage({ ...scan, pages }, task);
+  }
   const document = new NewDocument(output, task);
-  for (let index = 0; index < sheetCount(scan); index++) {
-    const sheet = await renderSheet(scan, index, task);
-    const { size, box } = layOutImage(sheet.raster, scan.paper);
-    const images = await sheetAsPdfImages(sheet, task.host.codec);
-    await document.addImagePage({ size, images: images.map((image) => ({ image, box })) });
-    task.progress((index + 1) / sheetCount(scan));
+  const next = askAhead(count, threads?.concurrency ?? 0, make);
+  for (let done = 1; done <= count; done++) {
+    await document.addImagePage(await next());
+    task.progress(done / count);
   }
   await document.finish();
 }
 
-export async function scanSheetAsJpeg(scan: Scan, index: number, task: Task): Promise<Uint8Array> {
-  return sheetAsJpeg(await renderSheet(scan, index, task), task.host.codec);
-}
-
-/** About how many bytes the scan will take, from making a few of its sheets for each kind of filter. */
-export async function expectedBytes(scan: Scan, format: 'pdf' | 'jpeg', task: Task): Promise<number> {
-  const groups = new Map<ScanFilter, number[]>();
-  for (let index = 0; index < sheetCount(scan); index++) {
-    const { filter } = scan.pages[scan.cards ? 2 * index : index]!;
-    groups.set(filter, [...(groups.get(filter) ?? []), index]);
-  }
-  let total = 0;
-  for (const indices of groups.values()) {
-    const count = Math.min(indices.length, Math.ceil((SIZE_SAMPLES * indices.length) / sheetCount(scan)));
-    for (let sample = 0; sample < count; sample++) {
-      const sheet = await renderSheet(
-        scan,
-        indices[Math.floor(((sample + 0.5) * indices.length) / count)]!,
-        task,
-      );
-      total += ((await storedBytes(sheet, format, task.host)) * indices.length) / count;
-    }
-  }
-  return Math.round(total);
-}
-
-async function storedBytes(sheet: Sheet, format: 'pdf' | 'jpeg', { codec }: Host): Promise<number> {
-  if (format === 'jpeg') return (await sheetAsJpeg(sheet, codec)).length;
-  return (await sheetAsPdfImages(sheet, codec)).reduce((sum, { data }) => sum + data.length, PDF_PAGE_BYTES);
+/** For a scan of one sheet. */
+export async function scanSheetAsJpeg(scan: Scan, task: Task): Promise<Uint8Array> {
+  return sheetAsJpeg(await renderSheet(scan, task), task.host.codec);
 }

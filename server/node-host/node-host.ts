@@ -1,10 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import { constants, deflateRawSync } from 'node:zlib';
 import type { EngineAsset, Host } from '#engine/host';
-import { ocrThreads } from './ocr-threads';
 import { packageFile } from './package-file';
 import { startPageThreads } from './page-threads';
 import { sharpCodec } from './sharp-codec';
+import { threadPool } from './thread-pool';
 
 const ASSET_FILES: Record<EngineAsset, string> = {
   'pdfium.wasm': '@embedpdf/pdfium/pdfium.wasm',
@@ -15,7 +15,9 @@ const ASSET_FILES: Record<EngineAsset, string> = {
 export const nodeHost: Host = {
   codec: sharpCodec,
   exactCodec: sharpCodec,
-  ocr: ocrThreads,
+  // A thread holds about 150 MB while it reads a page, and twice that while it cleans a photo.
+  ocr: threadPool('ocr-thread', 8),
+  sheetThreads: threadPool('sheet-thread', 4),
   openOnThreads: startPageThreads,
   deflatePiece: (data, { level, isLast }) =>
     // Copied, since a short result is a view of a much larger buffer.

@@ -1,7 +1,7 @@
 import { Worker } from 'node:worker_threads';
-import { EngineError, type EngineErrorCode } from '#engine/errors';
 import type { PageService } from '#engine/read/page-service';
 import { packageFile } from './package-file';
+import { resultOf, type ThreadReply } from './thread-reply';
 
 /** Enough for the reading thread to stay busy while a whole batch of pages is laid out. */
 const READ_AHEAD = 32;
@@ -16,8 +16,7 @@ export type PageCall =
   | { method: 'readPage'; args: Parameters<PageService['readPage']> }
   | { method: 'paint'; args: Parameters<PageService['paint']> };
 
-/** An error's class and code do not survive the way between threads. */
-export type PageReply = { result: unknown } | { code: EngineErrorCode; reason: string } | { error: unknown };
+type PageReply = ThreadReply<unknown>;
 
 /** Calls are sent at once and wait on the thread, since this one may be too busy to pass them on later. */
 class PageThread {
@@ -26,7 +25,7 @@ class PageThread {
   #lastId = 0;
   #failure?: PageReply;
 
-  constructor(readonly file: PageThreadData) {
+  constructor(file: PageThreadData) {
     this.#worker = new Worker(packageFile('#dist/page-thread.js'), { workerData: file });
     this.#worker.on('message', ([id, reply]: [number, PageReply]) => this.#waiting.get(id)?.(reply));
     this.#worker.on('error', (error) => {
@@ -44,8 +43,7 @@ class PageThread {
     this.#worker.postMessage([id, call]);
     const reply = this.#failure ?? (await new Promise<PageReply>((settle) => this.#waiting.set(id, settle)));
     this.#waiting.delete(id);
-    if ('result' in reply) return reply.result as Result;
-    throw 'error' in reply ? reply.error : new EngineError(reply.code, this.file.name, reply.reason);
+    return resultOf(reply) as Result;
   }
 
   async close(): Promise<void> {

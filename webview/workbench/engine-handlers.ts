@@ -1,5 +1,6 @@
 import type { Handlers } from '#contract/channel';
 import type { engineMethods } from '#contract/workbench/engine-methods';
+import { loadPdfium } from '#engine/pdfium/instance';
 import { assembleHandlers } from './assemble';
 import { compressHandlers } from './compress';
 import { convertHandlers } from './convert';
@@ -8,6 +9,7 @@ import { imageHandlers } from './images';
 import { scanHandlers } from './scan';
 
 export const engineHandlers: Handlers<typeof engineMethods, EngineContext> = {
+  warmUp: async (_, { task }) => void (await loadPdfium(task.host)),
   ...assembleHandlers,
   ...compressHandlers,
   ...imageHandlers,

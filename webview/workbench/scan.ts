@@ -1,18 +1,12 @@
 import type { Handlers } from '#contract/channel';
 import type { LentFile } from '#contract/file-access';
 import type { scanMethods } from '#contract/workbench/scan';
-import type { ByteSource, Raster } from '#engine/host';
+import type { Raster } from '#engine/host';
 import { readPageText } from '#engine/ocr/page-text';
 import { writeSearchableCopy } from '#engine/ocr/searchable-copy';
 import { openDocument, type PdfDocument } from '#engine/pdfium/open-document';
 import { findCorners } from '#engine/scan/corners/find-corners';
-import {
-  decodePhoto,
-  expectedBytes,
-  scanSheetAsJpeg,
-  sheetCount,
-  writeScanPdf,
-} from '#engine/scan/export-scan';
+import { decodePhoto, scanSheetAsJpeg, writeScanPdf } from '#engine/scan/export-scan';
 import { naturalSize, renderScan, type ScanEdit } from '#engine/scan/scan-page';
 import type { EngineContext } from './host/engine-context';
 
@@ -51,12 +45,6 @@ async function preview(
   return { image, width: page.width, height: page.height };
 }
 
-const withSources = <Page extends { photo: LentFile }>(
-  pages: Page[],
-  { source }: EngineContext,
-): (Omit<Page, 'photo'> & { photo: ByteSource })[] =>
-  pages.map((page) => ({ ...page, photo: source(page.photo) }));
-
 export const scanHandlers: Handlers<typeof scanMethods, EngineContext> = {
   async detectScanPage({ id, photo, filter, maxEdge }, context) {
     const raster = await previewPhoto(id, photo, context);
@@ -67,24 +55,15 @@ export const scanHandlers: Handlers<typeof scanMethods, EngineContext> = {
   previewScanPage: async ({ id, photo, maxEdge, ...edit }, context) =>
     preview(await previewPhoto(id, photo, context), edit, maxEdge, context),
 
-  expectedScanBytes: (request, context) =>
-    expectedBytes({ ...request, pages: withSources(request.pages, context) }, request.format, context.task),
-
-  async exportScan(request, context) {
-    const { task } = context;
-    const scan = { ...request, pages: withSources(request.pages, context) };
-    const pageCount = sheetCount(scan);
-    if (request.format === 'pdf') {
-      const output = await context.output('Scan.pdf');
-      await writeScanPdf(scan, output, task);
-      return { files: [await output.finish()], pageCount };
-    }
-    const files: LentFile[] = [];
-    while (files.length < pageCount) {
-      files.push(await context.save('Scan.jpg', await scanSheetAsJpeg(scan, files.length, task)));
-      task.progress(files.length / pageCount);
-    }
-    return { files, pageCount };
+  async exportSheet({ format, ...request }, { task, source, save, output }) {
+    const sheet = {
+      ...request,
+      pages: request.pages.map((page) => ({ ...page, photo: source(page.photo) })),
+    };
+    if (format === 'jpeg') return save('Scan.jpg', await scanSheetAsJpeg(sheet, task));
+    const draft = await output('Scan.pdf');
+    await writeScanPdf(sheet, draft, task);
+    return draft.finish();
   },
 
   async recognisePage({ file, password, index, language }, { task, source }) {

@@ -85,6 +85,14 @@ export async function withWorkbench<T>(
   }
 }
 
+/** Has the lane for the user's work load the engine, unless it is busy. */
+export async function warmWorkbench(): Promise<void> {
+  const lane = lanes.work;
+  if (lane.queue.pending > 0) return;
+  const loan = startLoan();
+  await enqueue(lane, 'background', undefined, () => lane.run(loan, 'warmUp', {}, {})).finally(loan.end);
+}
+
 /** For work that nobody watches: a phone also ends the page of an app that is merely in the background. */
 export function retryIfLost<T>(work: () => Promise<T>): Promise<T> {
   return work().catch((error) => (errorCodeOf(error) === 'page-lost' ? work() : Promise.reject(error)));

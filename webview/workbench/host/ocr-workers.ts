@@ -2,7 +2,6 @@ import source from 'worker:./ocr-worker';
 import { proxy, type Remote, wrap } from 'comlink';
 import PQueue from 'p-queue';
 import type { EngineAsset, Host } from '#engine/host';
-import type { OcrRunner } from '#engine/ocr/ocr-page';
 import { startWorker } from '../../bridge/start-worker';
 import type { OcrService } from './ocr-worker';
 
@@ -10,7 +9,7 @@ import type { OcrService } from './ocr-worker';
 const MAX_THREADS = 4;
 
 /** Workers of the engine's worker. The app cancels by ending that one, and these end with it. */
-export function ocrWorkers(loadAsset: Host['loadAsset']): OcrRunner {
+export function ocrWorkers(loadAsset: Host['loadAsset']): Host['ocr'] {
   const turns = new PQueue({ concurrency: Math.min(MAX_THREADS, navigator.hardwareConcurrency) });
   const idle: Remote<OcrService>[] = [];
   const assets = new Map<EngineAsset, Promise<Uint8Array>>();
@@ -25,7 +24,7 @@ export function ocrWorkers(loadAsset: Host['loadAsset']): OcrRunner {
   return {
     // A phone has the memory for the bands of one page, but not for several whole pages.
     concurrency: 1,
-    read: (request) =>
+    run: (request) =>
       turns.add(
         async () => {
           let service = idle.pop();

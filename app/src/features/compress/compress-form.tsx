@@ -15,6 +15,7 @@ import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
 import { space } from '@/ui/theme';
+import { useWarmWorkbench } from '@/workbench/use-warm-workbench';
 import { useDocument } from '../library/documents';
 import { PdfField } from '../library/pdf-field';
 import { useServerUrl } from '../settings/server-address';
@@ -44,6 +45,7 @@ function ServerNotice({ hasServer, isOffline }: { hasServer: boolean; isOffline:
 
 export function CompressForm({ documentId }: { documentId?: string }): ReactNode {
   const document = useDocument(documentId);
+  useWarmWorkbench(documentId);
   const hasServer = Boolean(useServerUrl());
   const isOffline = useIsOffline();
   const [choice, setChoice] = useState<Level | 'size'>('medium');

@@ -14,6 +14,7 @@ import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { OFFICE_ICONS } from '../library/document-thumbnail';
+import { useWarmWorkbench } from '@/workbench/use-warm-workbench';
 import { useDocument } from '../library/documents';
 import { FILE_KINDS } from '../library/file-names';
 import { PdfField } from '../library/pdf-field';
@@ -28,6 +29,7 @@ const USES: Record<Target, string> = {
 
 export function ConvertForm({ documentId }: { documentId?: string }): ReactNode {
   const document = useDocument(documentId);
+  useWarmWorkbench(documentId);
   const serverUrl = useServerUrl();
   const isOffline = useIsOffline();
   const [target, setTarget] = useState<Target>('docx');

@@ -22,6 +22,7 @@ import { SortableList } from '@/ui/sortable-list';
 import { Text } from '@/ui/text';
 import { attempt } from '@/ui/toast';
 import { useLeaveGuard } from '@/ui/use-leave-guard';
+import { useWarmWorkbench } from '@/workbench/use-warm-workbench';
 import { SIGNATURE_WARNING, SIZE_LIMIT } from '../assemble/inspect-file';
 import { usePickedFiles } from '../assemble/use-picked-files';
 import { choosePdfs } from '../library/choose-documents';
@@ -66,6 +67,7 @@ export function MergeScreen(): ReactNode {
   const { id, ids = id } = useLocalSearchParams<{ id?: string; ids?: string }>();
   const { inputs, adding, add, setInputs } = useMergeInputs();
   const adopt = usePickedFiles();
+  useWarmWorkbench(inputs.length);
   const [name, setName] = useState(() => datedName('Merged'));
   const [pageSize, setPageSize] = useState(useSettings.getState().defaultPageSize);
   useLeaveGuard(inputs.length >= MIN_INPUTS, 'These files have not been merged yet.');

@@ -8,6 +8,7 @@ import { errorCodeOf } from '#contract/errors';
 import { Button } from '@/ui/button';
 import { EmptyState, Loading } from '@/ui/empty-state';
 import { Screen } from '@/ui/screen';
+import { useWarmWorkbench } from '@/workbench/use-warm-workbench';
 import { assertFitsOnPhone, type InspectedFile, inspectFile } from '../assemble/inspect-file';
 import { choosePdfs } from '../library/choose-documents';
 import { getDocument } from '../library/documents';
@@ -22,6 +23,7 @@ async function open(id: string | undefined, signal: AbortSignal): Promise<Inspec
 
 export function OrganiseScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id?: string }>();
+  useWarmWorkbench();
   // Not cached, since the result holds the password.
   const {
     data: pdf,

@@ -1,3 +1,4 @@
+import type { CallContext } from '#contract/channel';
 import type { LentFile } from '#contract/file-access';
 import type { Document } from '@/db/library-tables';
 import { withProgress } from '@/ui/progress';
@@ -24,11 +25,11 @@ export function datedName(noun: string): string {
 /** Runs `write` behind a progress sheet that can cancel it, and puts what it made in the library. */
 export function saveFiles(
   { title, name, source }: { title: string; name: string; source: Document['source'] },
-  write: (workbench: Workbench) => Promise<Written>,
+  write: (workbench: Workbench, context: CallContext) => Promise<Written>,
 ): Promise<Document[]> {
   return withProgress(title, (context) =>
     withWorkbench({ urgency: 'work', ...context }, async (workbench) => {
-      const written = await write(workbench);
+      const written = await write(workbench, context);
       if (!Array.isArray(written)) {
         const { file, pageCount } = written;
         return [

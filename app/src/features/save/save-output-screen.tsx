@@ -2,12 +2,14 @@ import { useQuery } from '@tanstack/react-query';
 import { Redirect, router } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 import { create } from 'zustand';
+import type { CallContext } from '#contract/channel';
 import type { Document } from '@/db/library-tables';
 import { newId } from '@/storage/new-id';
 import { Button } from '@/ui/button';
 import { Choice, type Option } from '@/ui/choice';
 import { countOf, formatSize } from '@/ui/format';
 import { Screen } from '@/ui/screen';
+import { useWarmWorkbench } from '@/workbench/use-warm-workbench';
 import type { Workbench } from '@/workbench/workbench';
 import { nameProblem } from '../library/file-names';
 import { PAGE_SIZE_OPTIONS } from '../settings/page-sizes';
@@ -18,13 +20,23 @@ import { leaveWithSaved } from './saved-sheet';
 
 export type Format = 'pdf' | 'jpeg';
 
+export interface SaveChoices {
+  format: Format;
+  pageSize: PageSize;
+}
+
+export const defaultChoices = (): SaveChoices => ({
+  format: 'pdf',
+  pageSize: useSettings.getState().defaultPageSize,
+});
+
 export interface SaveRequest {
   name: string;
   source: Document['source'];
   pageCount: number;
   /** In bytes. Shown once it is known. */
-  expectedSize?(format: Format, signal: AbortSignal): Promise<number>;
-  write(choices: { format: Format; pageSize: PageSize }, workbench: Workbench): Promise<Written>;
+  expectedSize?(choices: SaveChoices, signal: AbortSignal): Promise<number>;
+  write(choices: SaveChoices, workbench: Workbench, context: CallContext): Promise<Written>;
   /** Runs once the files are in the library, before the success sheet. */
   onSaved?(saved: Document[]): unknown;
 }
@@ -49,18 +61,19 @@ export function SaveOutputScreen(): ReactNode {
 function SaveForm({ request }: { request: SaveRequest & { id: string } }): ReactNode {
   const { id, source, pageCount, expectedSize } = request;
   const [name, setName] = useState(request.name);
-  const [format, setFormat] = useState<Format>('pdf');
-  const [pageSize, setPageSize] = useState(useSettings.getState().defaultPageSize);
+  useWarmWorkbench();
+  const [format, setFormat] = useState(defaultChoices().format);
+  const [pageSize, setPageSize] = useState(defaultChoices().pageSize);
   const { data: bytes } = useQuery({
-    queryKey: ['expected-size', id, format],
-    queryFn: ({ signal }) => expectedSize?.(format, signal) ?? null,
+    queryKey: ['expected-size', id, format, pageSize],
+    queryFn: ({ signal }) => expectedSize?.({ format, pageSize }, signal) ?? null,
   });
   // A browser's Forward button must not save the same pages again.
   useEffect(() => () => useRequest.setState((current) => (current?.id === id ? null : current), true), [id]);
 
   async function save(): Promise<void> {
-    const saved = await saveFiles({ title: 'Saving', name, source }, (workbench) =>
-      request.write({ format, pageSize }, workbench),
+    const saved = await saveFiles({ title: 'Saving', name, source }, (workbench, context) =>
+      request.write({ format, pageSize }, workbench, context),
     );
     try {
       await request.onSaved?.(saved);

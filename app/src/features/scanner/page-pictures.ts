@@ -20,10 +20,14 @@ export const photoOf = ({ imageUri, order }: ScanPage): { uri: string; name: str
   name: `Page ${order + 1}`,
 });
 
-function thumbnailUri(imageUri: string, { crop, rotation, filter }: PageEdit): string {
-  const corners = crop?.flat().map((fraction) => Math.round(fraction * 1000)) ?? [];
-  return childUri(THUMBNAILS, `${[imageUri.split('/').at(-1), rotation, filter, ...corners].join('_')}.jpg`);
+/** Differs whenever the page would look different. */
+export function editName(imageUri: string, { crop, rotation, filter }: PageEdit): string {
+  const corners = crop?.flat().map((fraction) => Math.round(fraction * 10_000)) ?? [];
+  return [imageUri.split('/').at(-1), rotation, filter, ...corners].join('_');
 }
+
+const thumbnailUri = (imageUri: string, edit: PageEdit): string =>
+  childUri(THUMBNAILS, `${editName(imageUri, edit)}.jpg`);
 
 const detecting = new Map<string, Promise<void>>();
 

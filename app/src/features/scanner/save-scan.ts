@@ -1,58 +1,68 @@
-import type { Params } from '#contract/channel';
-import type { scanMethods } from '#contract/workbench/scan';
-import type { ScanPage } from '@/db/scan-tables';
-import { type Workbench, withWorkbench } from '@/workbench/workbench';
+import type { CallContext } from '#contract/channel';
+import { files } from '@/platform/files';
+import type { Workbench } from '@/workbench/workbench';
 import { isPdf } from '../library/documents';
 import { startOcr } from '../ocr/ocr-queue';
-import { datedName, PAPERS, type PageSize } from '../save/save-files';
-import { type Format, openSaveOutput } from '../save/save-output-screen';
-import { ensureDetected, photoOf } from './page-pictures';
+import { datedName, PAPERS, type Written } from '../save/save-files';
+import { defaultChoices, openSaveOutput, type SaveChoices } from '../save/save-output-screen';
+import { ensureDetected } from './page-pictures';
 import { closeSession, type OpenScan, readOpenScan } from './scan-session';
+import { makeSheet, prepareSheets, type Sheet, sheetsOf, stopPreparing } from './scan-sheets';
 
-type Scan = Params<typeof scanMethods, 'exportScan'>;
+/** The share of the progress bar before the sheets are joined. */
+const SHEETS_SHARE = 0.95;
 
 /** One snapshot of the pages, taken once each has been searched for its corners. */
-async function describeScan({ lend }: Workbench, format: Format, pageSize: PageSize): Promise<Scan> {
+async function currentSheets(choices: SaveChoices): Promise<Sheet[]> {
   await Promise.all((await readOpenScan()).pages.map(ensureDetected));
-  const { session, pages } = await readOpenScan();
-  const describe = async (page: ScanPage): Promise<Scan['pages'][number]> => ({
-    photo: await lend(photoOf(page)),
-    corners: page.crop,
-    turn: page.rotation,
-    filter: page.filter,
-  });
-  return {
-    pages: await Promise.all(pages.map(describe)),
-    paper: PAPERS[pageSize],
-    cards: session?.layout === 'cards',
-    format,
-  };
+  return sheetsOf(await readOpenScan(), choices);
 }
 
-export function saveScan({ session, pages }: OpenScan): void {
-  const pagesPerSheet = session?.layout === 'cards' ? 2 : 1;
-  const turnedPages = pages
-    .filter(({ rotation }) => rotation !== 0)
-    .map(({ order }) => Math.floor(order / pagesPerSheet));
+/** A sheet that is not made yet counts as the mean of those with its filter that are. */
+async function expectedSize(choices: SaveChoices, signal: AbortSignal): Promise<number> {
+  const sheets = await currentSheets(choices);
+  prepareSheets(choices);
+  let total = 0;
+  for (const filter of new Set(sheets.map(({ pages }) => pages[0]?.filter))) {
+    const alike = sheets.filter(({ pages }) => pages[0]?.filter === filter);
+    for (const sheet of alike.slice(0, 1)) await makeSheet(sheet, 'background', signal);
+    const made = (await Promise.all(alike.map(({ uri }) => files.stat(uri)))).filter((info) => info !== null);
+    total += (alike.length * made.reduce((sum, { size }) => sum + size, 0)) / made.length;
+  }
+  return total;
+}
+
+async function write(
+  choices: SaveChoices,
+  { call, lend }: Workbench,
+  context: CallContext,
+): Promise<Written> {
+  stopPreparing();
+  const sheets = await currentSheets(choices);
+  for (const [index, sheet] of sheets.entries()) {
+    await makeSheet(sheet, 'work', context.signal);
+    context.progress((SHEETS_SHARE * (index + 1)) / sheets.length);
+  }
+  const inputs = await Promise.all(
+    sheets.map(async ({ uri }) => ({ file: await lend({ uri, name: 'Scan' }) })),
+  );
+  const progress = (fraction: number): void => context.progress(SHEETS_SHARE + (1 - SHEETS_SHARE) * fraction);
+  return choices.format === 'pdf'
+    ? call('mergeFiles', { inputs, paper: PAPERS[choices.pageSize] }, { progress })
+    : call('imagesToJpeg', { inputs }, { progress });
+}
+
+export function saveScan(scan: OpenScan): void {
+  const sheets = sheetsOf(scan, defaultChoices());
+  const turnedPages = sheets.flatMap(({ pages }, index) =>
+    pages.some(({ rotation }) => rotation !== 0) ? [index] : [],
+  );
   openSaveOutput({
     name: datedName('Scan'),
     source: 'scan',
-    pageCount: Math.ceil(pages.length / pagesPerSheet),
-
-    // On the quick lane, so that Save never waits behind the estimate.
-    expectedSize: (format, signal) =>
-      withWorkbench({ urgency: 'quick', signal }, async (workbench) =>
-        workbench.call('expectedScanBytes', await describeScan(workbench, format, 'A4')),
-      ),
-
-    async write({ format, pageSize }, workbench) {
-      const { files, pageCount } = await workbench.call(
-        'exportScan',
-        await describeScan(workbench, format, pageSize),
-      );
-      const [file] = files;
-      return file && format === 'pdf' ? { file, pageCount } : files;
-    },
+    pageCount: sheets.length,
+    expectedSize,
+    write,
 
     async onSaved(saved) {
       for (const document of saved.filter(isPdf))

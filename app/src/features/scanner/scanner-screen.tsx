@@ -13,11 +13,13 @@ import { goBack, Screen } from '@/ui/screen';
 import { radius, SchemeContext, space, useColours } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { useRoom } from '@/ui/use-room';
+import { defaultChoices } from '../save/save-output-screen';
 import { CameraDenied } from './camera-denied';
 import { PageStrip } from './page-strip';
 import { saveScan } from './save-scan';
 import { askToDiscard, importPhotos, useArrivals, useRetake } from './scan-actions';
 import { type OpenScan, setLayout, useOpenScan } from './scan-session';
+import { prepareSheets } from './scan-sheets';
 import { useCamera } from './use-camera';
 import { Viewfinder } from './viewfinder';
 
@@ -37,6 +39,9 @@ function Scanner({ scan }: { scan: OpenScan }): ReactNode {
   const [hasTorchOn, setTorchOn] = useState(false);
   const retakenId = useRetake(({ pageId }) => pageId);
   useEffect(() => () => useRetake.setState({ pageId: undefined }), []);
+  useEffect(() => {
+    if (scan.pages.length > 0) prepareSheets(defaultChoices());
+  }, [scan]);
 
   const { pages } = scan;
   const isCards = scan.session?.layout === 'cards';

@@ -87,9 +87,7 @@ function checkWorkbench({ folder, signal }: Bench): Promise<void> {
       height: 1200,
     });
     const page = { photo: image, corners: null, turn: 0, filter: 'bw' } as const;
-    const [file] = (await call('exportScan', { pages: [page], paper: 'a4', cards: false, format: 'pdf' }))
-      .files;
-    insist(file, 'No PDF was made');
+    const file = await call('exportSheet', { pages: [page], paper: 'a4', cards: false, format: 'pdf' });
     const { text } = await call('recognisePage', { file, index: 0 });
     insist(
       text.lines[0]?.words.some((word) => word.text === SAMPLE_WORD),

@@ -1,0 +1,27 @@
+import { availableParallelism } from 'node:os';
+import type { Piscina } from 'piscina';
+import type { Threads } from '#engine/host';
+import { packageFile } from './package-file';
+import { resultOf } from './thread-reply';
+
+const IDLE_MS = 5000;
+
+/** Runs the default export of `dist/ENTRY.js`, on a thread for each core. Nothing starts before the first call. */
+export function threadPool<Request, Result>(entry: string, maxThreads: number): Threads<Request, Result> {
+  const concurrency = Math.min(availableParallelism(), maxThreads);
+  let pool: Promise<Piscina> | undefined;
+
+  async function start(): Promise<Piscina> {
+    const { Piscina } = await import('piscina');
+    const filename = packageFile(`#dist/${entry}.js`);
+    return new Piscina({ filename, minThreads: 0, maxThreads: concurrency, idleTimeout: IDLE_MS });
+  }
+
+  return {
+    concurrency,
+    async run(request, signal) {
+      pool ??= start();
+      return resultOf(await (await pool).run(request, { signal }));
+    },
+  };
+}

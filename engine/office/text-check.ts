@@ -1,9 +1,9 @@
-import { Unzip, UnzipInflate } from 'fflate';
 import type { Span } from '../bytes';
 import type { ByteSource } from '../host';
 import { isCode, isPageLabel } from '../layout/page/page-numbers';
 import { placeOf } from '../layout/page/repeats';
 import type { PageContent, Word } from '../read/page-content';
+import { readText } from './ooxml/read-text';
 
 /** A run of letters, or one letter of a script that is written without spaces. */
 const TOKEN =
@@ -13,7 +13,6 @@ const SAMPLES_PER_PAGE = 24;
 /** Mended hyphens and dates turned into values change a few words, but never half of them. */
 const MIN_FOUND = 0.5;
 const MIN_SAMPLES = 4;
-const CHUNK_BYTES = 256 * 1024;
 
 /** Remembers some words from all over each page, and later looks for them in the finished file. */
 export class TextCheck {
@@ -92,30 +91,4 @@ function changedValues(words: Word[], previous: Map<number, string>): string[] {
     const countsOn = before.match(DIGITS)?.some((earlier) => digits.includes(`${+earlier + 1}`));
     return isLabelled && !countsOn ? digits : [];
   });
-}
-
-/** Unzips every XML part, a chunk at a time, and passes on its text without the markup. */
-async function readText(file: ByteSource, skipped: Span[], onText: (text: string) => void): Promise<void> {
-  const unzip = new Unzip((entry) => {
-    const decoder = new TextDecoder();
-    let rest = '';
-    entry.ondata = (error, chunk) => {
-      if (error) throw error;
-      if (!entry.name.endsWith('.xml')) return;
-      const xml = rest + decoder.decode(chunk, { stream: true });
-      const end = xml.lastIndexOf('>') + 1;
-      rest = xml.slice(end);
-      onText(xml.slice(0, end).replace(/(?:<[^>]*>)+/g, ' '));
-    };
-    entry.start();
-  });
-  unzip.register(UnzipInflate);
-  let position = 0;
-  for (const [start, end] of [...skipped, [file.size, file.size] as const]) {
-    for (; position < start; position += CHUNK_BYTES) {
-      unzip.push(await file.read(position, Math.min(CHUNK_BYTES, start - position)));
-    }
-    position = end;
-  }
-  unzip.push(new Uint8Array(), true);
 }

@@ -5,7 +5,9 @@ import { diskSource } from './disk-file';
 import { nodeHost } from './node-host';
 import type { PageCall, PageThreadData } from './page-threads';
 import { replyWith } from './thread-reply';
+import { tuneV8 } from './tune-v8';
 
+tuneV8();
 const { path, name, password } = workerData as PageThreadData;
 // Calls wait in the port until the file is open. Heard earlier, none would be answered until all were done.
 const document = await openDocument(await diskSource(path, name), nodeHost, password);

@@ -11,7 +11,7 @@ const MAX_PACKAGE_BYTES = 2 ** 32 - 1;
 const MAX_ENTRIES = 65_535;
 /** Higher levels take twice as long for a few percent. */
 const DEFLATE_LEVEL = 2;
-const ZIP_METHOD_DEFLATE = 8;
+export const ZIP_METHOD_DEFLATE = 8;
 const BATCH_CHARACTERS = 256 * 1024;
 
 const encoder = new TextEncoder();

@@ -1,9 +1,11 @@
 import { fileKindOf } from '../file-kind';
-import type { OutputFile, Task } from '../host';
+import type { ByteSource, OutputFile, Task } from '../host';
 import { singleImagePage } from '../images/image-page';
 import type { PaperChoice } from '../images/page-layout';
 import { type ImageInput, readImage } from '../images/read-image';
+import { memorySource } from '../memory-file';
 import { loadPdf } from '../pdf/load-pdf';
+import { askAhead } from '../work-ahead';
 import type { CatalogPart } from './catalog/catalog-part';
 import { pinDestinations } from './catalog/destinations';
 import { dropSignatures } from './catalog/fields';
@@ -36,7 +38,13 @@ interface MergeReport {
 
 const PARTS = [outlinePart, formPart, namesPart, layersPart, pageLabelsPart, structurePart, settingsPart];
 
-/** Joins PDFs and images into one unlocked PDF, holding one input in memory at a time. */
+/** An input up to this size is read while the one before it is written. */
+const READ_AHEAD_BYTES = 16 * 2 ** 20;
+
+const heldIfSmall = async (source: ByteSource): Promise<ByteSource> =>
+  source.size <= READ_AHEAD_BYTES ? memorySource(source.name, await source.read()) : source;
+
+/** Joins PDFs and images into one unlocked PDF, holding one large input in memory at a time. */
 export async function mergeFiles(
   request: MergeRequest,
   output: OutputFile,
@@ -69,7 +77,11 @@ export async function mergeFiles(
     await document.addImagePage(singleImagePage(image, paper));
   }
 
-  for (const input of inputs) await ((await fileKindOf(input.source)) === 'pdf' ? addPdf : addImage)(input);
+  const nextSource = askAhead(inputs.length, 1, (index) => heldIfSmall(inputs[index]!.source));
+  for (const { turn } of inputs) {
+    const source = await nextSource();
+    await ((await fileKindOf(source)) === 'pdf' ? addPdf : addImage)({ source, turn });
+  }
   await document.finish(Object.assign({}, ...parts.map((part) => part.finish(document.pageCount))));
   task.progress(1);
   return { pageCount: document.pageCount, pdfs };

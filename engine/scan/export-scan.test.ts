@@ -92,3 +92,12 @@ test('a JPEG is upright and carries nothing of the camera', async () => {
   expect(width / height).toBeCloseTo(612 / 792, 2);
   expect(exif).toBeUndefined();
 });
+
+test('a damaged photo among several is named, whichever thread meets it', async () => {
+  const whole = await pageOf(letter);
+  const torn = { ...whole, photo: memorySource('torn.jpg', await whole.photo.read(0, 300)) };
+  await expect(saved({ pages: [torn, whole], paper: 'a4' })).rejects.toMatchObject({
+    code: 'unsupported-image',
+    fileName: 'torn.jpg',
+  });
+});

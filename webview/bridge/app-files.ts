@@ -55,10 +55,15 @@ export async function createDraft(call: CallApp, name: string): Promise<Draft> {
   let filled = 0;
   let finished: Promise<LentFile> | undefined;
 
+  let crossing = Promise.resolve();
+
+  /** The next chunk is made while this one crosses. Its failure is heard at the next flush. */
   async function flush(): Promise<void> {
     const base64 = toBase64(buffer.subarray(0, filled));
     filled = 0;
-    await call('appendFile', { handle, base64 });
+    await crossing;
+    crossing = call('appendFile', { handle, base64 });
+    void Promise.allSettled([crossing]);
   }
 
   return {
@@ -72,7 +77,9 @@ export async function createDraft(call: CallApp, name: string): Promise<Draft> {
       }
     },
     finish() {
-      finished ??= flush().then(() => call('finishFile', { handle }));
+      finished ??= flush()
+        .then(() => crossing)
+        .then(() => call('finishFile', { handle }));
       return finished;
     },
   };

@@ -1,4 +1,5 @@
 import type { Raster } from '../../host';
+import type { PageSize } from '../../pdfium/render-page';
 import { blankRaster, luma, toGrey } from '../../raster';
 import { forEachRegion } from '../regions';
 import { estimatePaper } from './paper';
@@ -16,28 +17,47 @@ const FRINGE = 1;
  */
 export function liftBlackPrint(page: Raster, enlarged: Raster): { print: Raster; rest: Raster } {
   const { width, height } = enlarged;
-  const { bare } = estimatePaper(enlarged);
+  const { bare } = estimatePaper(page);
   const print = blankRaster(width, height, 1);
   print.data.fill(255);
   const covered = new Uint8Array(page.width * page.height + FRINGE * (page.width + 1));
-  const placeIn = (other: { width: number; height: number }, at: number): number =>
-    Math.floor((Math.floor(at / width) * other.height) / height) * other.width +
-    Math.floor(((at % width) * other.width) / width);
+  const [placeInBare, placeInPage] = [placer(enlarged, bare), placer(enlarged, page)];
 
-  const grey = toGrey(enlarged).data;
-  const marks = new Uint8Array(grey.length);
-  for (let at = 0; at < grey.length; at++) if (grey[at]! < STROKE_EDGE) marks[at] = 1;
-  forEachRegion(marks, width, (pixels) => {
-    if (!isBlack(enlarged, pixels) || pixels.some((at) => bare.data[placeIn(bare, at)] === 0)) return;
+  forEachRegion(marksOf(enlarged), width, (pixels) => {
+    if (!isBlack(enlarged, pixels)) return;
+    for (const at of pixels) if (bare.data[placeInBare(at)] === 0) return;
+    let last = -1;
     for (const at of pixels) {
       print.data[at] = 0;
-      const under = placeIn(page, at);
+      const under = placeInPage(at);
+      if (under === last) continue;
+      last = under;
       for (let row = under - FRINGE * page.width; row <= under + FRINGE * page.width; row += page.width) {
         for (let near = Math.max(0, row - FRINGE); near <= row + FRINGE; near++) covered[near] = 1;
       }
     }
   });
   return { print, rest: paintOut(page, covered) };
+}
+
+/** Finds a pixel's place in a smaller picture of the same page. */
+function placer(from: PageSize, to: PageSize): (at: number) => number {
+  const { width } = from;
+  const rows = new Int32Array(from.height).map(
+    (_, y) => Math.floor((y * to.height) / from.height) * to.width,
+  );
+  const columns = new Int32Array(width).map((_, x) => (x * to.width) / width);
+  return (at) => {
+    const y = (at / width) | 0;
+    return rows[y]! + columns[at - y * width]!;
+  };
+}
+
+function marksOf(raster: Raster): Uint8Array {
+  const grey = toGrey(raster).data;
+  const marks = new Uint8Array(grey.length);
+  for (let at = 0; at < grey.length; at++) marks[at] = (grey[at]! - STROKE_EDGE) >>> 31;
+  return marks;
 }
 
 function isBlack({ data, channels }: Raster, pixels: Int32Array): boolean {

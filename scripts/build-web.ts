@@ -12,6 +12,8 @@ const INPUTS = [
   'app/assets',
   'app/public',
   'app/app.config.js',
+  'app/babel.config.js',
+  'app/metro.config.js',
   'app/package-lock.json',
   'contract',
   'webview/service-worker.ts',

@@ -35,6 +35,7 @@ Examples:
     const server = await startServer(settings);
     const stopped = stopOnSignal(server);
     console.log(`PDF Reader Converter is at ${server.url}`);
+    if (settings.publicUrl) console.log(`Its public address is ${settings.publicUrl}`);
     const { hasWebApp } = await import('#server/http/web-app');
     if (!hasWebApp) console.log('Only the API is served; `npm run build:all` builds the app.');
     await stopped;

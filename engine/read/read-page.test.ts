@@ -234,3 +234,12 @@ test('TeX’s enlarged brackets are read, though their font names no characters'
   );
   expect(texts.join('')).toBe('[(a+b)]');
 });
+
+test('a syllable that is drawn as several glyphs is read once, and leaves no gap in its word', async () => {
+  const glyph = (code: string, x: number) => printed(code, x, 700, '/M 20');
+  const syllable = (hex: string, drawn: string) => `/Span <</ActualText <feff${hex}>>> BDC ${drawn} EMC `;
+  const { texts } = await read(
+    syllable('092d093e', glyph('W', 72) + glyph('H', 84)) + syllable('0930', glyph('W', 96)),
+  );
+  expect(texts).toEqual(['भार']);
+});

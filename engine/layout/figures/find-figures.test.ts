@@ -56,3 +56,14 @@ test('the text of a sidebar stays text, though artwork stands on it too', () => 
   const shapes = [shape('rectangle', 0, 0, 200, 842), shape('path', 50, 20, 90, 90), ...rules];
   expect(findFigures({ ...page, shapes }).figures).toMatchObject([{ left: 50, right: 140, words: [] }]);
 });
+
+test('the text of a card stays text, though it has an icon and a shadow', () => {
+  const page = sketchedPage('\n\n\nGuided walks leave\nfrom the old mill\nat ten and two');
+  const card = [
+    shape('rectangle', 40, 45, 105, 90),
+    shape('rectangle', 44, 48, 97, 82),
+    shape('rule', 50, 80, 60, 1),
+  ];
+  const { figures } = findFigures({ ...page, shapes: [...card, shape('path', 50, 52, 24, 24)] });
+  expect(figures.flatMap(({ words }) => words)).toEqual([]);
+});

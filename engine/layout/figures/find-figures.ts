@@ -9,6 +9,7 @@ import {
   unionOf,
   widthOf,
 } from '../../maths/geometry';
+import { sumOf } from '../../maths/statistics';
 import type { PageContent, PlacedImage, Shape, Word } from '../../read/page-content';
 import { type Figure, figureOf } from './figure';
 
@@ -24,6 +25,8 @@ const PROSE_WORDS = 7;
 const PROSE_COVER = 0.06;
 /** A tinted area that runs along this share of a side of the page is no part of a chart. */
 const PANEL_SPAN = 0.9;
+/** The least that a card holds: lines, words on each, and the share of it that they cover. */
+const CARD = { lines: 3, words: 3, cover: 0.15 };
 /** Fewer bars than this are more likely decoration than a chart. */
 const MIN_BARS = 4;
 /** How far, in font sizes, an axis label may stand from its chart. */
@@ -55,8 +58,10 @@ export function findFigures(page: PageContent): FoundFigures {
   const grounds: Shape[] = [];
   for (const picture of joinStrips(page.images)) (isGround(picture) ? found.backdrops : pieces).push(picture);
   const loose: Shape[] = [];
+  const passages = runs.filter(({ words }) => words.length >= CARD.words && words[0]!.angle === 0);
   for (const shape of page.shapes) {
-    if (isGround(shape) || isPanel(shape, page)) {
+    if (isShadow(shape)) grounds.push(shape);
+    else if (isGround(shape) || isPanel(shape, page) || isCard(shape, passages)) {
       if (shape.kind === 'path') grounds.push(shape);
     } else if (shape.kind !== 'rule' || !prose.some((run) => decorates(shape, run))) loose.push(shape);
   }
@@ -134,6 +139,8 @@ function isProse({ words }: Run): boolean {
   return words[0]!.angle === 0 && count >= PROSE_WORDS;
 }
 
+const isShadow = ({ kind, fill, stroke }: Shape): boolean => kind === 'rectangle' && !fill && !stroke;
+
 /** A sidebar or a banner. What is written on it is the page's own text, though artwork may stand there too. */
 function isPanel(shape: Shape, { width, height, words }: PageContent): boolean {
   const spansPage = widthOf(shape) > PANEL_SPAN * width || heightOf(shape) > PANEL_SPAN * height;
@@ -142,6 +149,17 @@ function isPanel(shape: Shape, { width, height, words }: PageContent): boolean {
     shape.fill !== null &&
     shape.kind === 'rectangle' &&
     words.some((word) => holdsCentreOf(shape, word))
+  );
+}
+
+/** A box around running text that is set too narrow to count as prose, with an icon perhaps. */
+function isCard(shape: Shape, passages: Run[]): boolean {
+  if (shape.kind !== 'rectangle') return false;
+  const lines = passages.filter((run) => holdsCentreOf(shape, run));
+  return (
+    lines.length >= CARD.lines &&
+    sumOf(lines, areaOf) > CARD.cover * areaOf(shape) &&
+    lines.some(({ words }) => /^\p{Ll}/u.test(words[0]!.text))
   );
 }
 

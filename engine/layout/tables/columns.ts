@@ -38,7 +38,11 @@ export function columnsOf(body: Strip[], header: Strip[] = []): Column[] {
   }
   const columns = slots.filter((slot) => slot.length > 0).map(columnOf);
   const headings = phrasesOf(header.filter((strip) => strip.phrases.length > 1));
-  return joinStrays(withEmptyColumns(columns, header.at(-1)?.phrases ?? []), rows, headings);
+  return joinStrays(
+    withEmptyColumns(withWrappedColumns(columns, body, rows.length), header.at(-1)?.phrases ?? []),
+    rows,
+    headings,
+  );
 }
 
 /** The valleys in the count of phrases that cover each place from left to right. */
@@ -65,6 +69,17 @@ function guttersOf(phrases: Phrase[]): number[] {
     }
   });
   return gutters;
+}
+
+/** Where cells are centred on their row, a column whose cells all wrap has every line to itself. */
+function withWrappedColumns(columns: Column[], body: Strip[], rowCount: number): Column[] {
+  const lone = phrasesOf(body.filter((strip) => strip.phrases.length === 1));
+  return columns.flatMap((column, index) => {
+    const between = lone.filter(
+      ({ left, right }) => left > column.right && right < (columns[index + 1]?.left ?? 0),
+    );
+    return between.length > rowCount ? [column, columnOf(between)] : column;
+  });
 }
 
 /** A heading with nothing under it is a column all the same, unless its neighbour lacks a heading. */

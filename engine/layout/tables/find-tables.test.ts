@@ -265,3 +265,24 @@ test('whatever the page, cells cover each grid exactly once and no word is in tw
     { seed: 6, numRuns: 1000 },
   );
 });
+
+test('a column whose cells all wrap is found where the others are centred on them', () => {
+  const entry = (day: number) => `
+                        Lastschrift
+0${day}.03.2026   0${day}.03.                              -8${day},00
+                        Stadtwerke am Rhein`;
+  const page = sketchedPage(
+    `Buchung      Wert             Vorgang           Betrag !${[1, 2, 3].map(entry).join('')}`,
+  );
+  for (const word of page.words) {
+    const shift = word.text === 'Lastschrift' ? 6 : /Stadtwerke|am|Rhein/.test(word.text) ? -6 : 0;
+    Object.assign(word, {
+      top: word.top + shift,
+      bottom: word.bottom + shift,
+      baseline: word.baseline + shift,
+    });
+  }
+  expect(findTables(page).map(rowsOf)[0]![2]).toBe(
+    '02.03.2026|02.03.|Lastschrift Stadtwerke am Rhein|-82,00',
+  );
+});

@@ -1,8 +1,15 @@
+import { onWhite } from '../../colour';
 import type { Block, Float } from '../../layout/blocks';
 import type { Figure } from '../../layout/figures/figure';
 import { type Box, centreX, centreY, heightOf, widthOf } from '../../maths/geometry';
 import type { Shape } from '../../read/page-content';
-import { offsetAndExtentXml, pictureBodyXml, rectangleGeometryXml, solidXml } from '../ooxml/drawing-xml';
+import {
+  fillXml,
+  offsetAndExtentXml,
+  pictureBodyXml,
+  rectangleGeometryXml,
+  solidXml,
+} from '../ooxml/drawing-xml';
 import { emu, NAMESPACE } from '../ooxml/xml';
 import type { Context } from './context';
 
@@ -66,9 +73,12 @@ function rectangleXml(
   angle = 0,
 ): string {
   const geometry = rectangleGeometryXml(box, cornerRadius);
+  // A blended fill has no opacity of its own, and keeps the colour that it has on white.
+  const paint =
+    pen?.fill && onWhite(pen.fill) === fill ? pen.fill : fill ? { colour: fill, opacity: 1 } : null;
   const dashes = pen?.dashed ? '<a:prstDash val="dash"/>' : '';
   const turn = angle ? ` rot="${Math.round(angle * 60_000)}"` : '';
-  return `<wps:spPr><a:xfrm${turn}>${offsetAndExtentXml(atOrigin(box))}</a:xfrm>${geometry}${solidXml(fill)}<a:ln w="${emu(Math.min(strokeWidth, 100))}">${solidXml(stroke)}${dashes}</a:ln></wps:spPr>`;
+  return `<wps:spPr><a:xfrm${turn}>${offsetAndExtentXml(atOrigin(box))}</a:xfrm>${geometry}${fillXml(paint)}<a:ln w="${emu(Math.min(strokeWidth, 100))}">${solidXml(stroke)}${dashes}</a:ln></wps:spPr>`;
 }
 
 function floatGraphicXml(float: Float, context: Context, blocksXml: (blocks: Block[]) => string): string {
@@ -96,7 +106,9 @@ export function floatXml(float: Float, context: Context, blocksXml: (blocks: Blo
   const extent = content.kind === 'picture' ? pictureExtentXml(content.figure, context) : extentXml(float);
   const top = frame.top - (offset === undefined ? 0 : float.top - offset);
   const distance = emu(wrap ?? 0);
+  // Slanting text is a watermark, and has lost the transparency that let the page show through it.
+  const isBehindText = wrap === undefined && (content.kind !== 'text' || content.angle % 90 !== 0);
   const position = `<wp:simplePos x="0" y="0"/><wp:positionH relativeFrom="page"><wp:posOffset>${emu(frame.left)}</wp:posOffset></wp:positionH><wp:positionV relativeFrom="${offset === undefined ? 'page' : 'paragraph'}"><wp:posOffset>${emu(top)}</wp:posOffset></wp:positionV>`;
   const wrapping = wrap === undefined ? '<wp:wrapNone/>' : '<wp:wrapSquare wrapText="bothSides"/>';
-  return `<w:r><w:drawing><wp:anchor distT="0" distB="0" distL="${distance}" distR="${distance}" simplePos="0" relativeHeight="${float.z + 2}" behindDoc="${Number(wrap === undefined && content.kind !== 'text')}" locked="0" layoutInCell="1" allowOverlap="1">${position}${extent}${wrapping}${floatGraphicXml(float, context, blocksXml)}</wp:anchor></w:drawing></w:r>`;
+  return `<w:r><w:drawing><wp:anchor distT="0" distB="0" distL="${distance}" distR="${distance}" simplePos="0" relativeHeight="${float.z + 2}" behindDoc="${Number(isBehindText)}" locked="0" layoutInCell="1" allowOverlap="1">${position}${extent}${wrapping}${floatGraphicXml(float, context, blocksXml)}</wp:anchor></w:drawing></w:r>`;
 }

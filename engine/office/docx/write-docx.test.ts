@@ -1,4 +1,4 @@
-import { PDFString, rgb } from '@cantoo/pdf-lib';
+import { degrees, PDFString, rgb } from '@cantoo/pdf-lib';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { drawnPdf, fontFor, printed } from '#testing/drawn-pdf';
@@ -281,4 +281,37 @@ it('keeps each address whole where an amount stands beside them', async () => {
   pdf.text('Amount due', 109, { x: 440, size: 10 });
   pdf.text('£3,990.60', 126, { x: 440, size: 16, bold: true });
   expect(textsOf((await pdf.toWord()).paragraphs)).toEqual([...blocks.flat(), 'Amount due', '£3,990.60']);
+});
+
+it.each([
+  ['.2026 םולש', 'שלום 2026.'],
+  ['.(PDF) םולש', 'שלום (PDF).'],
+  ['1,250.50 םולש', 'שלום 1,250.50'],
+  ['םולש Go (v2) םולש', 'שלום Go (v2) שלום'],
+])('reads the punctuation of right-to-left text that is printed as %s', async (seen, logical) => {
+  const letters = [...new Set(seen)];
+  const codes = [...seen].map((letter) => String.fromCharCode(65 + letters.indexOf(letter))).join('');
+  const pdf = await drawnPdf([printed(codes, 72, 700, '/X 12')], {
+    extras: (context) => ({ resources: { Font: { X: fontFor(context, letters) } } }),
+  });
+  expect(textsOf(paragraphsOf((await convertBytes(pdf, 'docx')).xml('word/document.xml')))).toEqual([
+    logical,
+  ]);
+});
+
+it('puts a watermark behind the text, and lets a picture show through a tint', async () => {
+  const pdf = await Typesetter.create();
+  pdf.page.drawImage(await pdf.document.embedJpg(new Uint8Array(await photo())), {
+    x: 0,
+    y: 0,
+    width: 595,
+    height: 300,
+  });
+  pdf.page.drawRectangle({ x: 0, y: 0, width: 595, height: 100, color: rgb(0, 0, 0), opacity: 0.6 });
+  pdf
+    .paragraph(prose(200))
+    .page.drawText('DRAFT', { x: 150, y: 500, size: 90, rotate: degrees(40), opacity: 0.1 });
+  const { body } = await pdf.toWord();
+  expect(body.split('<wp:anchor ').find((anchor) => anchor.includes('DRAFT'))).toContain('behindDoc="1"');
+  expect(body).toContain('<a:srgbClr val="000000"><a:alpha val="60000"/>');
 });

@@ -1,8 +1,9 @@
-import { RIGHT_TO_LEFT } from '../../writing-systems';
+import { directionOf, isRightToLeft, RIGHT_TO_LEFT } from '../../writing-systems';
 import { COMBINING_ACCENTS } from './characters';
 import type { Glyph } from './read-glyphs';
 
 const BRACKETS = ['()', '[]', '{}', '«»'];
+const PUNCTUATION = /^[.,:;!?()[\]{}«»"]$/;
 const MARK = /^\p{M}+$/u;
 const UPRIGHT_IN_COLUMNS = /[\u3000-\u9fff\uac00-\ud7af\ufe10-\ufe4f\uff00-\uffef]/;
 /** In ems: how far below one glyph the next stands in vertical writing. Wrapped lines stand further apart. */
@@ -80,6 +81,7 @@ export function restoreVisualOrder(glyphs: Glyph[]): void {
         Number(RIGHT_TO_LEFT.test(b.text)) - Number(RIGHT_TO_LEFT.test(a.text)),
     );
     faceBracketsInwards(line);
+    for (const passage of passagesOf(line)) if (isRightToLeft(passage)) directPunctuation(passage);
     for (const [at, glyph] of line.entries()) glyphs[first + at] = glyph;
   }
 }
@@ -95,6 +97,40 @@ function faceBracketsInwards(line: Glyph[]): void {
   }
 }
 
+/** Cuts a line where one cell or column ends. */
+function passagesOf(line: Glyph[]): Glyph[][] {
+  const passages: Glyph[][] = [];
+  line.forEach((glyph, at) => {
+    if (at > 0 && glyph.start - line[at - 1]!.end < glyph.run.style.size) passages.at(-1)!.push(glyph);
+    else passages.push([glyph]);
+  });
+  return passages;
+}
+
+/** In right-to-left text, punctuation runs that way too, unless it lies within a number or a Latin phrase. */
+function directPunctuation(passage: Glyph[]): void {
+  const directions = passage.map(({ text }) => directionOf(text));
+  passage.forEach((glyph, at) => {
+    if (!PUNCTUATION.test(glyph.text)) return;
+    const isInLatin =
+      directions.slice(0, at).findLast(Boolean) === 'ltr' && directions.slice(at).find(Boolean) === 'ltr';
+    glyph.followsRightToLeft = !isInLatin && !(isDigit(passage[at - 1]) && isDigit(passage[at + 1]));
+  });
+  for (const pair of BRACKETS) {
+    const brackets = passage.filter(({ text }) => text === pair[0] || text === pair[1]);
+    for (let at = 0; at + 1 < brackets.length; at += 2) {
+      const [opening, closing] = [brackets[at]!, brackets[at + 1]!];
+      opening.followsRightToLeft = closing.followsRightToLeft =
+        opening.followsRightToLeft && closing.followsRightToLeft;
+    }
+  }
+}
+
+export const runsRightToLeft = ({ text, followsRightToLeft }: Glyph): boolean =>
+  followsRightToLeft || (text >= '\u0590' && RIGHT_TO_LEFT.test(text));
+
+const isDigit = (glyph?: Glyph): boolean => glyph !== undefined && /\p{N}/u.test(glyph.text);
+
 function mirrored(text: string): string {
   const pair = BRACKETS.find((brackets) => text.length === 1 && brackets.includes(text));
   return pair ? pair.replace(text, '') : text;
@@ -103,7 +139,6 @@ function mirrored(text: string): string {
 /** Numbers keep their order inside a right-to-left word. */
 export function logicalText(visual: Glyph[]): string {
   const pieces: string[] = [];
-  const isDigit = (glyph?: Glyph): boolean => glyph !== undefined && /\p{N}/u.test(glyph.text);
   let inNumber = false;
   visual.forEach((glyph, at) => {
     const continues: boolean =

@@ -28,6 +28,8 @@ export interface Glyph {
   baseline: number;
   /** Its font does not say which character it is. */
   unmapped: boolean;
+  /** Punctuation that runs from right to left with the text around it. */
+  followsRightToLeft?: boolean;
 }
 
 export function readGlyphs(frame: PageFrame, runs: TextRun[], styles: StyleBook): Glyph[] {

@@ -1,11 +1,19 @@
 import { addToGroup } from '../../groups';
 import { type Box, isEmpty, overlapX, overlapY, widthOf } from '../../maths/geometry';
 import { cosAndSin, mapRectangle } from '../../maths/matrix';
-import { directionOf, RIGHT_TO_LEFT } from '../../writing-systems';
+import { directionOf } from '../../writing-systems';
 import { ASCENT, DESCENT, type Word } from '../page-content';
 import type { PageFrame, PageObject } from '../page-objects';
-import { attachAccents, logicalText, restoreVisualOrder, shareBaseline, turnColumns } from './glyph-order';
+import {
+  attachAccents,
+  logicalText,
+  restoreVisualOrder,
+  runsRightToLeft,
+  shareBaseline,
+  turnColumns,
+} from './glyph-order';
 import { type Glyph, readGlyphs } from './read-glyphs';
+import { mendSyllables } from './syllables';
 import { readRuns, type StyleBook, type TextRun } from './text-runs';
 
 // Lengths are in ems.
@@ -33,7 +41,7 @@ export interface PageText {
 export function readWords(frame: PageFrame, objects: PageObject[], styles: StyleBook): PageText {
   if (objects.length === 0) return { words: [], hiddenWords: [], unmappedShare: 0 };
   const runs = readRuns(frame.pdfium, objects, styles);
-  const drawn = readGlyphs(frame, runs, styles);
+  const drawn = mendSyllables(frame.pdfium, runs, readGlyphs(frame, runs, styles));
   // PDFium reports nothing of an object that holds only spaces.
   const spaceObjects = new Set(runs.filter(({ box }) => isEmpty(box)).map(({ object }) => object.z));
   const page = { left: 0, top: 0, right: frame.width, bottom: frame.height };
@@ -43,7 +51,7 @@ export function readWords(frame: PageFrame, objects: PageObject[], styles: Style
     const chosen = drawn.filter(({ run }) => run.visibility === visibility);
     turnColumns(chosen);
     const glyphs = attachAccents(chosen);
-    if (glyphs.some(({ text }) => text >= '\u0590' && RIGHT_TO_LEFT.test(text))) restoreVisualOrder(glyphs);
+    if (glyphs.some(runsRightToLeft)) restoreVisualOrder(glyphs);
     const words = phrasesOf(glyphs).flatMap((phrase) => splitPhrase(phrase, wordGap, spaceObjects));
     return withoutDuplicates(
       words.filter((word) => word.text && isOn(page, word)),
@@ -100,13 +108,13 @@ function splitPhrase(phrase: Glyph[], wordGap: number, spaceObjects: Set<number>
   const words: Word[] = [];
   let glyphs: Glyph[] = [];
   let spaceBefore = false;
-  const isMixed = phrase.some(({ text }) => text >= '\u0590' && RIGHT_TO_LEFT.test(text));
+  const isMixed = phrase.some(runsRightToLeft);
   const endWord = (atSpace: boolean): void => {
     if (glyphs.length > 0) {
       const word = wordOf(glyphs, spacing);
       const spaceOnRight =
         atSpace || (spaceObjects.has((word.lastZ ?? word.z) + 1) && glyphs.at(-1) === phrase.at(-1));
-      word.spaceAfter = word.text >= '\u0590' && RIGHT_TO_LEFT.test(word.text) ? spaceBefore : spaceOnRight;
+      word.spaceAfter = isMixed && glyphs.some(runsRightToLeft) ? spaceBefore : spaceOnRight;
       words.push(word);
     }
     glyphs = [];
@@ -148,8 +156,9 @@ function isCovered(last: Glyph, space: Glyph, next: Glyph): boolean {
 }
 
 function changesDirection(word: Glyph[], next: Glyph): boolean {
-  const direction = directionOf(next.text);
-  return direction !== null && word.some(({ text }) => (directionOf(text) ?? direction) !== direction);
+  const wayOf = (glyph: Glyph) => (glyph.followsRightToLeft ? 'rtl' : directionOf(glyph.text));
+  const direction = wayOf(next);
+  return direction !== null && word.some((glyph) => (wayOf(glyph) ?? direction) !== direction);
 }
 
 /** Whether a row of dots or underscores runs from the glyph at `from`, forwards or backwards. */
@@ -175,9 +184,8 @@ function wordOf(glyphs: Glyph[], spacing: number): Word {
     z = Math.min(z, glyph.run.object.z);
     lastZ = Math.max(lastZ, glyph.run.object.z);
   }
-  if (/[^ -~]/.test(text)) {
-    text = (RIGHT_TO_LEFT.test(text) ? logicalText(glyphs) : text).replace(/\p{Cs}/gu, '').normalize('NFC');
-  }
+  if (glyphs.some(runsRightToLeft)) text = logicalText(glyphs);
+  if (/[^ -~]/.test(text)) text = text.replace(/\p{Cs}/gu, '').normalize('NFC');
   const [cos, sin] = cosAndSin(angle);
   const { left, top, right, bottom } = mapRectangle(
     [cos, sin, -sin, cos, 0, 0],

@@ -84,7 +84,8 @@ export function asBlocks(table: OpenTable, order: DrawingOrder): OpenTable | und
   const lengths = new Set(blocks.map((block) => block.length));
   // One amount under its label, such as the sum due, is a block like the addresses beside it.
   const listsValues = (column: Column): boolean => column.phrases.length > 1 && holdsValues(column);
-  if (lengths.size === 1 || lengths.has(0) || starts.some(listsValues)) return undefined;
+  if (lengths.size === 1 || lengths.has(0) || (starts.some(holdsValues) && columns.some(listsValues)))
+    return undefined;
   const cells = blocks.map((block) => phraseOf(block.flatMap((phrase) => phrase.words)));
   return { ...table, header: [], rows: [[stripOf(cells)]], columns: cells.map((cell) => columnOf([cell])) };
 }

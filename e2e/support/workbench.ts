@@ -2,53 +2,57 @@ import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import type { Page } from '@playwright/test';
 import { build } from 'esbuild';
 import type { Params, Result } from '#contract/channel';
 import type { LentFile } from '#contract/file-access';
 import type { engineMethods } from '#contract/workbench/engine-methods';
 import { bundlePage } from '../../scripts/bundle-page';
 import { ASSET_PACKS } from '../../scripts/page-assets';
+import type { Browser } from './browsers';
 import type { Driver } from './workbench-driver';
 
 declare const driver: Driver;
 type Methods = typeof engineMethods;
 
-export async function addScript(page: Page, entry: string) {
+export async function bundledScript(entry: string) {
   const { outputFiles } = await build({
     entryPoints: [entry],
     bundle: true,
     write: false,
     logLevel: 'error',
   });
-  await page.addScriptTag({ content: outputFiles[0]!.text });
+  return outputFiles[0]!.text;
 }
 
 /** The real, sandboxed workbench page with no screens around it. */
-export async function openWorkbench(page: Page) {
+export async function openWorkbench(browser: Browser) {
   const assets = Object.assign({}, ...Object.values(ASSET_PACKS));
   const served = new Map<string, string | Uint8Array>([
-    ['index.html', '<body></body>'],
+    ['index.html', '<iframe src="/driver.html"></iframe>'],
+    ['driver.html', '<body><script src="/driver.js"></script></body>'],
+    ['driver.js', await bundledScript('e2e/support/workbench-driver.ts')],
     ['workbench.html', await bundlePage('webview/workbench')],
   ]);
   const server = createServer(({ url }, response) => {
     const name = url!.slice(1);
-    response.setHeader('Content-Type', name.endsWith('.html') ? 'text/html' : 'application/octet-stream');
+    response.setHeader(
+      'Content-Type',
+      name.endsWith('.html') ? 'text/html; charset=utf-8' : 'text/javascript',
+    );
     response.end(assets[name] ? readFileSync(assets[name]) : served.get(name));
   });
   await once(server.listen(0, '127.0.0.1').unref(), 'listening');
-  await page.goto(`http://127.0.0.1:${(server.address() as AddressInfo).port}/index.html`);
-  await addScript(page, 'e2e/support/workbench-driver.ts');
+  await browser.load(`http://127.0.0.1:${(server.address() as AddressInfo).port}/index.html`);
 
   return {
     lend(name: string, bytes: Uint8Array) {
       served.set(name, bytes);
-      return page.evaluate((name) => driver.lend(name), name);
+      return browser.run((name) => driver.lend(name), name);
     },
     read: async (file: LentFile) =>
-      Buffer.from(await page.evaluate((file) => driver.read(file), file), 'base64'),
+      Buffer.from(await browser.run((file) => driver.read(file), file), 'base64'),
     call: <Name extends keyof Methods>(method: Name, params: Params<Methods, Name>) =>
-      page.evaluate(([method, params]) => driver.call(method, params), [method, params] as Parameters<
+      browser.run(([method, params]) => driver.call(method, params), [method, params] as Parameters<
         Driver['call']
       >) as Promise<{
         result: Result<Methods, Name>;

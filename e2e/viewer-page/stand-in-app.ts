@@ -7,7 +7,7 @@ import { type Channel, createChannel, type Params } from '#contract/channel';
 import { PAGE_READY } from '#contract/page-signals';
 import { type readerMethods, viewerHostMethods, viewerMethods } from '#contract/viewer';
 import { ASSET_PACKS } from '../../scripts/page-assets';
-import type { Browser } from './browsers';
+import type { Browser } from '../support/browsers';
 
 type Told = { [Name in keyof typeof readerMethods]?: Params<typeof readerMethods, Name> };
 type OpenOptions = Partial<Omit<Params<typeof viewerMethods, 'open'>, 'file'>>;

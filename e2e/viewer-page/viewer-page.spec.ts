@@ -4,8 +4,8 @@ import { NO_MARKUP } from '#contract/markup';
 import { imagePdf } from '#testing/image-pdf';
 import { applicationPdf, linkedPdf, numberedPdf, softMaskPdf } from '#testing/reader-pdfs';
 import { textPdf } from '#testing/text-pdf';
+import { type Browser, chromiumBrowser, startWebKit } from '../support/browsers';
 import { expect, test } from '../support/test';
-import { type Browser, chromiumBrowser, startWebKit } from './browsers';
 import * as inPage from './in-page';
 import { type StandInApp, startStandInApp } from './stand-in-app';
 

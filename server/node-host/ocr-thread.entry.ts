@@ -1,7 +1,7 @@
 import { createLineReader } from '#engine/ocr/line-reader';
 import type { OcrLine, OcrRequest } from '#engine/ocr/ocr-page';
+import { replyWith, type ThreadReply } from '#engine/thread-reply';
 import { nodeHost } from './node-host';
-import { replyWith, type ThreadReply } from './thread-reply';
 
 const readLines = createLineReader(nodeHost.loadAsset);
 

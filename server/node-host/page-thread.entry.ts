@@ -1,10 +1,10 @@
 import { parentPort, workerData } from 'node:worker_threads';
 import { openDocument } from '#engine/pdfium/open-document';
 import { pageServiceOf } from '#engine/read/page-service';
+import { replyWith } from '#engine/thread-reply';
 import { diskSource } from './disk-file';
 import { nodeHost } from './node-host';
 import type { PageCall, PageThreadData } from './page-threads';
-import { replyWith } from './thread-reply';
 import { tuneV8 } from './tune-v8';
 
 tuneV8();

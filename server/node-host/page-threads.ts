@@ -1,7 +1,7 @@
 import { Worker } from 'node:worker_threads';
 import type { PageService } from '#engine/read/page-service';
+import { resultOf, type ThreadReply } from '#engine/thread-reply';
 import { packageFile } from './package-file';
-import { resultOf, type ThreadReply } from './thread-reply';
 
 /** Enough for the reading thread to stay busy while a whole batch of pages is laid out. */
 const READ_AHEAD = 32;

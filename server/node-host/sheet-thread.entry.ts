@@ -1,7 +1,7 @@
 import type { ImagePage } from '#engine/images/image-page';
 import { type SheetRequest, sheetAsPage } from '#engine/scan/export-scan';
+import { replyWith, type ThreadReply } from '#engine/thread-reply';
 import { nodeHost } from './node-host';
-import { replyWith, type ThreadReply } from './thread-reply';
 
 /** A thread is cancelled by ending it. */
 const task = { host: nodeHost, signal: new AbortController().signal, progress: () => undefined };

@@ -1,8 +1,8 @@
 import { availableParallelism } from 'node:os';
 import type { Piscina } from 'piscina';
 import type { Threads } from '#engine/host';
+import { resultOf } from '#engine/thread-reply';
 import { packageFile } from './package-file';
-import { resultOf } from './thread-reply';
 
 const IDLE_MS = 5000;
 

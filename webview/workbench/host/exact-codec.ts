@@ -1,41 +1,25 @@
+import source from 'worker:./decode-worker';
+import { type Remote, transfer, wrap } from 'comlink';
 import PQueue from 'p-queue';
-import pica from 'pica/pica_main';
-import type { ImageCodec, Raster } from '#engine/host';
+import type { ImageCodec } from '#engine/host';
 import { encodeExactJpeg } from '#engine/jpeg/jpeg-encoder';
-import { canvasCodec, fromRgba, scaled, sizeWithin, toRgba, withBitmap } from './canvas-codec';
+import { resultOf } from '#engine/thread-reply';
+import { startWorker } from '../../bridge/start-worker';
+import { canvasCodec } from './canvas-codec';
+import type { DecodeService } from './decode-worker';
+import { lanczos } from './lanczos';
 
-/** A canvas halves an image well, so Lanczos is left only the last step, of between this and twice this. */
-const LAST_STEP = 1.3;
-
-/** A decoded photo takes a hundred megabytes, and this thread can only work on one anyway. */
+/** A decoded photo takes a hundred megabytes. */
 const decodes = new PQueue({ concurrency: 1 });
 
-const resizer = pica({ features: ['js'] });
+let decoder: Remote<DecodeService> | undefined;
 
-async function lanczos(raster: Raster, toWidth: number, toHeight: number): Promise<Raster> {
-  const { width, height, channels } = raster;
-  if (width === toWidth && height === toHeight) return raster;
-  const rgba = await resizer.resizeBuffer({
-    src: toRgba(raster),
-    width,
-    height,
-    toWidth,
-    toHeight,
-    filter: 'lanczos3',
-  });
-  return fromRgba(rgba, toWidth, toHeight, channels);
-}
-
-const decode: ImageCodec['decode'] = (file, maxEdge) =>
-  withBitmap(file, (bitmap) => {
-    const { width, height } = sizeWithin(bitmap, maxEdge);
-    const shrink = 2 ** Math.max(0, Math.floor(Math.log2(bitmap.width / width / LAST_STEP)));
-    return lanczos(
-      scaled(bitmap, Math.ceil(bitmap.width / shrink), Math.ceil(bitmap.height / shrink), 4),
-      width,
-      height,
-    );
-  });
+/** On a thread of its own, so that the next image is decoded while this thread encodes the last. */
+const decode: ImageCodec['decode'] = async ({ name, bytes }, maxEdge) => {
+  decoder ??= wrap<DecodeService>(startWorker(source));
+  const copy = bytes.slice();
+  return resultOf(await decoder(transfer({ name, bytes: copy }, [copy.buffer]), maxEdge));
+};
 
 /** A canvas blurs small print as it shrinks it, and its JPEGs differ from one browser to the next. */
 export const exactCodec: ImageCodec = {

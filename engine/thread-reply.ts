@@ -1,4 +1,4 @@
-import { EngineError, type EngineErrorCode } from '#engine/errors';
+import { EngineError, type EngineErrorCode } from './errors';
 
 /** An error's class and code do not survive the way between threads. */
 export type ThreadReply<Result> =

@@ -4,7 +4,7 @@ import { expect, type Page } from '@playwright/test';
 import { scratchFolder } from '#testing/scratch';
 import { freePort } from '#testing/server-process';
 
-/** The little that the viewer page's tests need of a browser. Scripts run inside the viewer's frame. */
+/** The little that the pages' tests need of a browser. Scripts run inside the loaded page's first frame. */
 export interface Browser {
   load(url: string): Promise<void>;
   stop(): Promise<void>;
@@ -41,7 +41,7 @@ export async function startWebKit(): Promise<Browser> {
   }
 
   await expect(() => command('/status')).toPass({ timeout: 30_000 });
-  const session = `/session/${(await command('/session', { capabilities: {} })).sessionId}`;
+  const session = `/session/${(await command('/session', { capabilities: { alwaysMatch: { timeouts: { script: null } } } })).sessionId}`;
   return {
     async load(url) {
       await command(`${session}/url`, { url });

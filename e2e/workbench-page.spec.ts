@@ -1,0 +1,56 @@
+import { imagePdf } from '#testing/image-pdf';
+import { PROSE, photograph, printedSheet, writeProse } from '#testing/photographed-page';
+import { storedPhotos } from '#testing/photos';
+import { readBack } from '#testing/read-back';
+import { type Browser, chromiumBrowser, startWebKit } from './support/browsers';
+import { expect, test } from './support/test';
+import { openWorkbench } from './support/workbench';
+
+for (const engine of ['Chromium', 'WebKit']) {
+  test.describe(`the sandboxed workbench in ${engine}`, () => {
+    // One after another, in one page.
+    test.describe.configure({ mode: 'default' });
+    let browser: Browser;
+    let workbench: Awaited<ReturnType<typeof openWorkbench>>;
+
+    test.beforeAll(async ({ browser: chromium }) => {
+      browser = engine === 'WebKit' ? await startWebKit() : chromiumBrowser(await chromium.newPage());
+      workbench = await openWorkbench(browser);
+    });
+    test.afterAll(() => browser.stop());
+
+    test('turns a sideways photo into an upright, searchable page', async () => {
+      const shot = photograph(await printedSheet((sheet) => writeProse(sheet, 3, 16)), {
+        width: 1600,
+        height: 1200,
+        spin: -86,
+      });
+      const photo = await workbench.lend('shot.jpg', await shot.jpeg());
+
+      const found = (
+        await workbench.call('detectScanPage', { id: 'shot', photo, filter: 'colour', maxEdge: 400 })
+      ).result;
+      expect([found.width, found.height]).toEqual([400, 283]);
+
+      const pages = [{ photo, corners: found.corners, turn: 0 as const, filter: 'bw' as const }];
+      const file = (await workbench.call('exportSheet', { pages, paper: 'a4', cards: false, format: 'pdf' }))
+        .result;
+      const { text } = (await workbench.call('recognisePage', { file, index: 0 })).result;
+      const copy = (await workbench.call('addTextLayers', { file, pages: [text] })).result;
+
+      const pdf = readBack(await workbench.read(copy));
+      expect(pdf.sizes()).toEqual([[595, 842]]);
+      expect(pdf.images().map(({ bits }) => bits)).toEqual([1]);
+      expect(pdf.texts()[0]!.replace(/\s+/g, ' ')).toBe(PROSE.repeat(3).trim());
+    });
+
+    test('compresses a photograph to the level’s resolution', async () => {
+      const file = await workbench.lend(
+        'album.pdf',
+        await imagePdf(await storedPhotos(1, 1200, 900), [288, 216]),
+      );
+      const { result } = (await workbench.call('compress', { file, goal: { level: 'low' } })).result;
+      expect(readBack(await workbench.read(result)).images()).toMatchObject([{ width: 600, height: 450 }]);
+    });
+  });
+}

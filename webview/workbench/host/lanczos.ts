@@ -1,0 +1,19 @@
+import pica from 'pica/pica_main';
+import type { Raster } from '#engine/host';
+import { fromRgba, toRgba } from './canvas-codec';
+
+const resizer = pica({ features: ['js'] });
+
+export async function lanczos(raster: Raster, toWidth: number, toHeight: number): Promise<Raster> {
+  const { width, height, channels } = raster;
+  if (width === toWidth && height === toHeight) return raster;
+  const rgba = await resizer.resizeBuffer({
+    src: toRgba(raster),
+    width,
+    height,
+    toWidth,
+    toHeight,
+    filter: 'lanczos3',
+  });
+  return fromRgba(rgba, toWidth, toHeight, channels);
+}

@@ -155,7 +155,7 @@ export class JobWorker {
         this.#places.markLong(id);
         sandbox.lowerPriority();
       }
-      if (this.#places.isFirstToYield(id) && (await queues.jobs.getWaitingCount()) > 0) return undefined;
+      if (this.#places.isFirstToYield(id) && (await queues.countNewJobs())) return undefined;
       if (progress > recorded) {
         recorded = progress;
         await jobs.recordAttempt(id, { state: 'processing', progress, workspace: sandbox.workspace });

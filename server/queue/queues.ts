@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import {
   type ConnectionOptions,
   createPostgresBackend,
@@ -13,6 +14,8 @@ import type { DataFolder } from '../store/data-folder';
 /** A job whose worker has been silent for this long goes to another. */
 const LOCK_MS = 10_000;
 const STALLED_CHECK_MS = 2_500;
+/** While Redis is down, a command waits for it without end. */
+const ANSWER_TIMEOUT_MS = 3_000;
 
 interface QueueData {
   /** The entry's id is the job's id, and the data folder has the rest. */
@@ -28,6 +31,8 @@ export interface Queues {
     concurrency: number,
     processor: Processor<QueueData[Name]>,
   ): Worker<QueueData[Name]>;
+  /** Jobs that have not had a try yet; `undefined` if the queue does not answer. */
+  countNewJobs(): Promise<number | undefined>;
   /** Reclaims the space of finished entries. */
   tidy(): Promise<unknown>;
   close(): Promise<void>;
@@ -74,6 +79,8 @@ export async function openQueues(folder: DataFolder, redisUrl?: string): Promise
     jobs,
     expiry,
     tidy,
+    countNewJobs: () =>
+      Promise.race([jobs.getWaitingCount(), setTimeout(ANSWER_TIMEOUT_MS, undefined, { ref: false })]),
     work: (name, concurrency, processor) =>
       new Worker(name, processor, {
         connection,

@@ -54,6 +54,7 @@ test('a reply slower than 15 s is retried after 2, 4 and 8 s, and then the job f
     app,
     http.post('*/jobs', () => delay('infinite')),
   );
+  await expect(app.button('Upload and convert')).toBeEnabled();
   // From here the page's time passes only when it is told to, so a busy machine adds none.
   await app.page.clock.pauseAt(Date.now() + 60_000);
   await app.tap('Upload and convert');

@@ -33,13 +33,16 @@ const storedPhotos = (app: App) =>
 test('acceptance check 5: scan to PDF', async ({ app, camera }) => {
   await app.tap('Scan');
   await expect(app.button('Done')).toBeDisabled();
-  for (const [index, title] of ['Apple', 'Banana', 'Cherry'].entries())
+  for (const [index, title] of ['Apple', 'Damson', 'Cherry', 'Banana'].entries())
     await shoot(app, camera, title, index + 1);
-  await expect(app.page.getByTestId('scan-thumbnail').locator('img')).toHaveCount(3);
+  await expect(app.page.getByTestId('scan-thumbnail').locator('img')).toHaveCount(4);
   await holdAndDrag(app.button('Page 3'), app.button('Page 1'));
   await expect
     .poll(async () => (await centreOf(app.button('Page 1'))).x < (await centreOf(app.button('Page 3'))).x)
     .toBe(true);
+  await app.tap('Remove page 3');
+  await app.confirm('Remove');
+  await expect(tiles(app)).toHaveCount(3);
   await app.tap('Page 1');
   await app.tap('Rotate');
   await app.tap('Apply');

@@ -71,7 +71,7 @@ describe.each(['Redis with a separate worker', 'embedded PGlite'])('on %s', (bac
       await api.send('DELETE', `/jobs/${id}`);
       expect((await api.status(id)).state).toBe('cancelled');
     }
-    await expect.poll(() => storedIn(server.data, 'work'), { timeout: 5000 }).toEqual([]);
+    await expect.poll(() => storedIn(server.data, 'work')).toEqual([]);
   });
 
   test('a second server on the same folder is refused', async () => {
@@ -98,7 +98,7 @@ describe.each(['Redis with a separate worker', 'embedded PGlite'])('on %s', (bac
     await api.append(resumed, 100, letter.subarray(100));
     expect(await api.download(`/files/${resumed}`)).toEqual(letter);
     expect(storedIn(server.data, 'files')).not.toContain(expired);
-    await expect.poll(() => storedIn(server.data, 'uploads', 'work'), { timeout: 30_000 }).toEqual([]);
+    await expect.poll(() => storedIn(server.data, 'uploads', 'work')).toEqual([]);
   });
 
   test('a graceful stop keeps a running job, and delayed jobs delete what has expired', async () => {
@@ -123,7 +123,7 @@ describe.each(['Redis with a separate worker', 'embedded PGlite'])('on %s', (bac
     const outcome = join(server.data, 'jobs', finished, 'outcome.json');
     writeFileSync(outcome, JSON.stringify({ ...JSON.parse(readFileSync(outcome, 'utf8')), expiresAt: 0 }));
     await scheduleExpiry(services, { fileKeys: [soon, kept], jobId: finished }, 0);
-    await expect.poll(() => storedIn(server.data, 'jobs'), { timeout: 15_000 }).not.toContain(finished);
+    await expect.poll(() => storedIn(server.data, 'jobs')).not.toContain(finished);
     expect(storedIn(server.data, 'files')).not.toContain(soon);
     expect(storedIn(server.data, 'files')).toContain(kept);
     await stopExpiry();

@@ -3,13 +3,13 @@ import { once } from 'node:events';
 import { existsSync, readFileSync, rmSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { get } from 'node:https';
-import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { INSTALL_ID_HEADER } from '#contract/http';
 import { apiClient } from '#testing/api-client';
 import { greedyPdf, slowPdf } from '#testing/costly-pdf';
+import { listenOnLoopback } from '#testing/loopback';
 import { scratchFolder } from '#testing/scratch';
 import { startRedis, startServer, startWorker } from '#testing/server-process';
 import { textPdf } from '#testing/text-pdf';
@@ -120,17 +120,16 @@ test('a crash report holds no name, path or key', async () => {
   const sentry = createServer(async (request, response) => {
     envelopes.push(await text(request));
     response.end('{}');
-  }).listen(0, '127.0.0.1');
-  await once(sentry, 'listening');
+  });
   onTestFinished(() => void sentry.close());
-  const dsn = `http://public@127.0.0.1:${(sentry.address() as AddressInfo).port}/1`;
+  const dsn = `http://public@127.0.0.1:${await listenOnLoopback(sentry)}/1`;
   const { api, data, output } = await serve(`--jobs 0 --sentry-dsn ${dsn}`);
 
   const fileKey = await api.upload(letter);
   rmSync(join(data, 'links'), { recursive: true });
   expect((await api.post('/links', { fileKey, name: 'Salary review.pdf' })).status).toBe(500);
 
-  await expect.poll(() => envelopes, { timeout: 10_000 }).toHaveLength(1);
+  await expect.poll(() => envelopes).toHaveLength(1);
   const { exception, ...rest } = JSON.parse(envelopes[0]!.split('\n')[2]!);
   expect(exception.values[0]).toMatchObject({ type: 'Error', stacktrace: { frames: expect.any(Array) } });
   expect(JSON.stringify(exception)).not.toMatch(/[0-9a-f]{32}|\//);

@@ -1,8 +1,9 @@
 import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { type AddressInfo, createServer } from 'node:net';
+import { createServer } from 'node:net';
 import { join } from 'node:path';
 import { packageFile } from '#server/node-host/package-file';
+import { listenOnLoopback } from './loopback';
 import { scratchFolder } from './scratch';
 
 export interface Running {
@@ -45,9 +46,8 @@ const pdfrc = (args: string[], ready: RegExp) =>
   start(process.execPath, [packageFile('#dist/pdfrc.js'), ...args], ready);
 
 export async function freePort() {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address() as AddressInfo;
+  const probe = createServer();
+  const port = await listenOnLoopback(probe);
   await once(probe.close(), 'close');
   return port;
 }

@@ -10,6 +10,7 @@ import { space, TOUCH_TARGET, useColours } from '@/ui/theme';
 import { attempt } from '@/ui/toast';
 import { Toolbar } from '@/ui/toolbar';
 import { useDismiss } from '@/ui/use-dismiss';
+import { useWarmWorkbench } from '@/workbench/use-warm-workbench';
 import { saveFilledCopy } from '../../save/save-filled-copy';
 import { Bar, BarTitle } from '../bar';
 import { PageIndicator } from '../page-indicator';
@@ -48,6 +49,7 @@ async function choose(name: ToolName): Promise<void> {
 }
 
 export function FillBars({ document }: { document: Document }): ReactNode {
+  useWarmWorkbench();
   const { accentSoft } = useColours();
   const tool = useFill((state) => FILL_TOOLS.find(({ name }) => name === state.tool));
   const canUndo = useFill(({ history }) => history.length > 0);

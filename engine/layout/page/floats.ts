@@ -90,7 +90,7 @@ export function anchorFloats(
       (
         (float.content.kind === 'table' && nearest) ||
         settled[settled.length >> 2] ||
-        paragraphs[0]!
+        (paragraphs.at(-1)!.runs.length === 0 ? paragraphs.at(-1)! : paragraphs[0]!)
       ).floats.push(float);
   }
 }

@@ -3,6 +3,8 @@ import type { Shape } from '../../read/page-content';
 import { isRightToLeft } from '../../writing-systems';
 import type { Block, Float, PageNumber, PageSetup, RunningHead, RunningHeads } from '../blocks';
 import type { Frame } from '../model';
+import { SENTENCE_END } from '../text/paragraph-breaks';
+import { runsText } from '../text/runs';
 import { type BlockContext, sliceBlocks, slicesOf } from './column-blocks';
 import { decorate, joinStackedFills } from './decorations';
 import { anchorFloats, emptyBlock, pictureFloat, shapeFloats } from './floats';
@@ -129,12 +131,15 @@ function keyOf(item: Item): string {
 }
 
 /** Spaces the page's blocks within its margins, and gives its floats their paragraphs. Returns by how much they overrun it. */
-export function settlePage({ bands, heads, floats }: PageLayout, setup: PageSetup): number {
+export function settlePage({ bands, heads, floats, page }: PageLayout, setup: PageSetup): number {
   let top = Math.max(setup.body.top, heads.header ? bottomOf(heads.header.blocks.at(-1)!) : 0);
   if (bands.length === 0) bands.push([{ frame: setup.body, blocks: [], bottom: 0 }]);
   const columns = bands.flat();
   const blocks = columns.flatMap((column) => column.blocks);
-  if (blocks.length === 0 || (floats.length > 0 && blocks.every((block) => block.kind === 'table'))) {
+  const lacksAnchor =
+    (floats.length > 0 && blocks.every((block) => block.kind === 'table')) ||
+    (page.stamps.length > 0 && mayBeTailOnly(blocks));
+  if (blocks.length === 0 || lacksAnchor) {
     const last = columns.at(-1)!;
     last.blocks.push(emptyBlock(last.frame, last.blocks[0] ? bottomOf(last.blocks.at(-1)!) : top));
   }
@@ -156,3 +161,7 @@ export function settlePage({ bands, heads, floats }: PageLayout, setup: PageSetu
   );
   return top - setup.body.bottom;
 }
+
+/** A page may hold only the end of a paragraph, which would take its floats back to the page where it starts. */
+const mayBeTailOnly = ([first, second]: Block[]): boolean =>
+  !second && first?.kind === 'paragraph' && SENTENCE_END.test(runsText(first.runs).slice(-6));

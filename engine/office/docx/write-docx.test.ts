@@ -227,7 +227,7 @@ it('writes Arabic in logical order, in a right-to-left paragraph', async () => {
 
 it('places Bates numbers by position, so that paragraphs run on past them', async () => {
   const pdf = await Typesetter.create();
-  const texts = Array.from({ length: 16 }, (_, at) => prose(130, at));
+  const texts = [...Array.from({ length: 9 }, (_, at) => prose(130, at)), prose(500)];
   for (const text of texts) pdf.paragraph(text);
   const stamps = pdf.document.getPages().map((page, at) => {
     pdf.page = page;
@@ -239,6 +239,8 @@ it('places Bates numbers by position, so that paragraphs run on past them', asyn
   const boxes = /<w:txbxContent>.*?<\/w:txbxContent>/g;
   expect(textsOf(paragraphsOf(body.match(boxes)!.join('')))).toEqual(stamps);
   expect(textsOf(paragraphsOf(body.replace(boxes, '')))).toEqual(texts);
+  // The last page has only the end of a paragraph, so its stamp needs an anchor after that.
+  expect(body.indexOf(stamps.at(-1)!)).toBeGreaterThan(body.indexOf(texts.at(-1)!));
   expect(xml('word/footer1.xml')).toContain(' PAGE ');
 });
 

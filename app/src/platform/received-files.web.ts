@@ -1,4 +1,5 @@
 import type { IncomingFile } from './pick-files';
+import { pickedBlobs } from './picked-blobs';
 import type { OnFilesReceived } from './received-files.types';
 
 declare global {
@@ -8,7 +9,11 @@ declare global {
   }
 }
 
-const incoming = (file: File): IncomingFile => ({ uri: URL.createObjectURL(file), name: file.name });
+function incoming(file: File): IncomingFile {
+  const uri = URL.createObjectURL(file);
+  pickedBlobs.set(uri, file);
+  return { uri, name: file.name };
+}
 
 export const onFilesReceived: OnFilesReceived = (receive) => {
   const listening = new AbortController();

@@ -1,10 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { createChannel } from '#contract/channel';
 import { PAGE_READY, PAGE_UNSUPPORTED, RECEIVE_FUNCTION } from '#contract/page-signals';
 import { viewerHostMethods, viewerMethods } from '#contract/viewer';
 import { disk, Paths } from '../../../testing/stand-ins/expo-file-system';
+import { otherApps } from '../../../testing/stand-ins/other-apps';
 
 const mockInjected = { run: (_script) => undefined };
 jest.mock('react-native-webview', () => ({
@@ -40,9 +41,7 @@ test('a killed WebView comes back at the same page with its unsaved work, until 
   await find('heading', 'No PDFs yet');
   disk.put(`${Paths.cache.path}/Inbox/Lease.pdf`, '%PDF-1.7');
   const url = `${Paths.cache.uri}Inbox/Lease.pdf`;
-  await act(async () =>
-    Linking.addEventListener.mock.calls.forEach(([, listener]) => void listener({ url })),
-  );
+  await act(async () => otherApps.open(url));
 
   let page = await startPage();
   await find('button', /^Page 1 \/ 12/);

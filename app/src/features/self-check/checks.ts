@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 import { createChannel, type Handlers } from '#contract/channel';
 import { viewerHostMethods, viewerMethods } from '#contract/viewer';
 import { db } from '@/db/database';
+import { keepPrivateFolderOutOfBackups } from '@/platform/backups';
 import { files } from '@/platform/files';
 import { childUri } from '@/storage/own-uri';
 import { startLoan } from '@/workbench/lend-files';
@@ -48,6 +49,7 @@ async function checkFiles({ folder }: Bench): Promise<void> {
 }
 
 async function checkDatabase(): Promise<void> {
+  await keepPrivateFolderOutOfBackups();
   await saveSetting('installId', useSettings.getState().installId);
   const [[verdict] = []] = await db.values<[string]>(sql`PRAGMA quick_check`);
   insist(verdict === 'ok', `The database is damaged: ${verdict}`);

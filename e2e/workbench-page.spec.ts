@@ -2,11 +2,11 @@ import { imagePdf } from '#testing/image-pdf';
 import { PROSE, photograph, printedSheet, writeProse } from '#testing/photographed-page';
 import { storedPhotos } from '#testing/photos';
 import { readBack } from '#testing/read-back';
-import { type Browser, chromiumBrowser, startWebKit } from './support/browsers';
+import { type Browser, ENGINES } from './support/browsers';
 import { expect, test } from './support/test';
 import { openWorkbench } from './support/workbench';
 
-for (const engine of ['Chromium', 'WebKit']) {
+for (const [engine, start] of Object.entries(ENGINES)) {
   test.describe(`the sandboxed workbench in ${engine}`, () => {
     // One after another, in one page.
     test.describe.configure({ mode: 'default' });
@@ -14,7 +14,7 @@ for (const engine of ['Chromium', 'WebKit']) {
     let workbench: Awaited<ReturnType<typeof openWorkbench>>;
 
     test.beforeAll(async ({ browser: chromium }) => {
-      browser = engine === 'WebKit' ? await startWebKit() : chromiumBrowser(await chromium.newPage());
+      browser = await start(chromium);
       workbench = await openWorkbench(browser);
     });
     test.afterAll(() => browser.stop());

@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { expect, type Page } from '@playwright/test';
+import { type Browser as Chromium, expect, type Page } from '@playwright/test';
 import { scratchFolder } from '#testing/scratch';
 import { freePort } from '#testing/server-process';
 
@@ -23,7 +23,7 @@ export function chromiumBrowser(page: Page): Browser {
 }
 
 /** WebKitGTK through its WebDriver, the nearest thing to iOS that runs on Linux. */
-export async function startWebKit(): Promise<Browser> {
+async function startWebKit(): Promise<Browser> {
   const port = await freePort();
   const driver = spawn('xvfb-run', ['-a', 'WebKitWebDriver', `--port=${port}`], {
     stdio: 'ignore',
@@ -57,3 +57,8 @@ export async function startWebKit(): Promise<Browser> {
     },
   };
 }
+
+export const ENGINES: Record<string, (chromium: Chromium) => Promise<Browser>> = {
+  Chromium: async (chromium) => chromiumBrowser(await chromium.newPage({ deviceScaleFactor: 2 })),
+  WebKit: startWebKit,
+};

@@ -1,14 +1,13 @@
-import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { build } from 'esbuild';
 import type { Params, Result } from '#contract/channel';
 import type { LentFile } from '#contract/file-access';
 import type { engineMethods } from '#contract/workbench/engine-methods';
+import { listenOnLoopback } from '#testing/loopback';
 import { bundlePage } from '../../scripts/bundle-page';
-import { ASSET_PACKS } from '../../scripts/page-assets';
 import type { Browser } from './browsers';
+import { ASSET_PATHS } from './page-assets';
 import type { Driver } from './workbench-driver';
 
 declare const driver: Driver;
@@ -26,7 +25,6 @@ export async function bundledScript(entry: string) {
 
 /** The real, sandboxed workbench page with no screens around it. */
 export async function openWorkbench(browser: Browser) {
-  const assets = Object.assign({}, ...Object.values(ASSET_PACKS));
   const served = new Map<string, string | Uint8Array>([
     ['index.html', '<iframe src="/driver.html"></iframe>'],
     ['driver.html', '<body><script src="/driver.js"></script></body>'],
@@ -39,10 +37,9 @@ export async function openWorkbench(browser: Browser) {
       'Content-Type',
       name.endsWith('.html') ? 'text/html; charset=utf-8' : 'text/javascript',
     );
-    response.end(assets[name] ? readFileSync(assets[name]) : served.get(name));
+    response.end(ASSET_PATHS[name] ? readFileSync(ASSET_PATHS[name]) : served.get(name));
   });
-  await once(server.listen(0, '127.0.0.1').unref(), 'listening');
-  await browser.load(`http://127.0.0.1:${(server.address() as AddressInfo).port}/index.html`);
+  await browser.load(`http://127.0.0.1:${await listenOnLoopback(server.unref())}/index.html`);
 
   return {
     lend(name: string, bytes: Uint8Array) {

@@ -1,13 +1,13 @@
 import { EventEmitter, once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { createServer, type ServerResponse } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { type Channel, createChannel, type Params } from '#contract/channel';
 import { PAGE_READY } from '#contract/page-signals';
 import { type readerMethods, viewerHostMethods, viewerMethods } from '#contract/viewer';
-import { ASSET_PACKS } from '../../scripts/page-assets';
+import { listenOnLoopback } from '#testing/loopback';
 import type { Browser } from '../support/browsers';
+import { ASSET_PATHS } from '../support/page-assets';
 
 type Told = { [Name in keyof typeof readerMethods]?: Params<typeof readerMethods, Name> };
 type OpenOptions = Partial<Omit<Params<typeof viewerMethods, 'open'>, 'file'>>;
@@ -18,7 +18,6 @@ const HOST_PAGE = `<!doctype html><body style="margin:0"><script>
   onmessage = ({ data }) => { sent = sent.then(() => fetch('/to-app', { method: 'POST', body: data })); };
   new EventSource('/to-page').onmessage = ({ data }) => frames[0].postMessage(data, '*');
 </script><iframe src="/viewer" sandbox="allow-scripts" style="display:block;border:0;width:390px;height:700px"></iframe>`;
-const ASSETS: Record<string, string> = Object.assign({}, ...Object.values(ASSET_PACKS));
 
 /** The app's end of the viewer's channel, over the built page in a real browser. */
 export async function startStandInApp(browser: Browser) {
@@ -41,7 +40,7 @@ export async function startStandInApp(browser: Browser) {
         state.bytesRead += range.length;
         return slice(file, range);
       },
-      readAsset: (range) => slice(readFileSync(ASSETS[range.name]!), range),
+      readAsset: (range) => slice(readFileSync(ASSET_PATHS[range.name]!), range),
       createFile: refuse,
       appendFile: refuse,
       finishFile: refuse,
@@ -69,9 +68,8 @@ export async function startStandInApp(browser: Browser) {
       request.url!
     ];
     response.writeHead(200, { 'content-type': 'text/html' }).end(page?.());
-  }).listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  await browser.load(`http://127.0.0.1:${(server.address() as AddressInfo).port}/`);
+  });
+  await browser.load(`http://127.0.0.1:${await listenOnLoopback(server)}/`);
 
   return Object.assign(state, {
     call: channel.call,

@@ -4,12 +4,12 @@ import { NO_MARKUP } from '#contract/markup';
 import { imagePdf } from '#testing/image-pdf';
 import { applicationPdf, linkedPdf, numberedPdf, softMaskPdf } from '#testing/reader-pdfs';
 import { textPdf } from '#testing/text-pdf';
-import { type Browser, chromiumBrowser, startWebKit } from '../support/browsers';
+import { type Browser, ENGINES } from '../support/browsers';
 import { expect, test } from '../support/test';
 import * as inPage from './in-page';
 import { type StandInApp, startStandInApp } from './stand-in-app';
 
-for (const engine of ['Chromium', 'WebKit']) {
+for (const [engine, start] of Object.entries(ENGINES)) {
   test.describe(`the viewer page in ${engine}`, () => {
     // One after another, in one page.
     test.describe.configure({ mode: 'default' });
@@ -22,10 +22,7 @@ for (const engine of ['Chromium', 'WebKit']) {
     };
 
     test.beforeAll(async ({ browser: chromium }) => {
-      browser =
-        engine === 'WebKit'
-          ? await startWebKit()
-          : chromiumBrowser(await chromium.newPage({ deviceScaleFactor: 2 }));
+      browser = await start(chromium);
       app = await startStandInApp(browser);
     });
     test.afterAll(async () => {

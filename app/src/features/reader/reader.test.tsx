@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { createChannel } from '#contract/channel';
 import { PAGE_READY, PAGE_UNSUPPORTED, RECEIVE_FUNCTION } from '#contract/page-signals';
 import { viewerHostMethods, viewerMethods } from '#contract/viewer';
+import { find, SLOW, tap } from '../../../testing/on-screen';
 import { disk, Paths } from '../../../testing/stand-ins/expo-file-system';
 import { otherApps } from '../../../testing/stand-ins/other-apps';
 
@@ -16,9 +17,6 @@ jest.mock('react-native-webview', () => ({
   },
 }));
 
-const SLOW = { timeout: 60_000 };
-const find = (role, name) => screen.findByRole(role, { name }, SLOW);
-const tap = async (name) => fireEvent.press(await find('button', name));
 const webView = () => screen.findByLabelText('Document', { includeHiddenElements: true }, SLOW);
 
 /** Plays the viewer page's end of the channel, through the WebView's own props. */
@@ -48,7 +46,7 @@ test('a killed WebView comes back at the same page with its unsaved work, until 
   const place = { page: 7, offset: 0.25, zoom: 2 };
   const markup = { fields: [{ name: 'Name', value: { kind: 'text', text: 'Zoë' } }], marks: [] };
   await page.tell('placeChanged', place);
-  await tap('Fill & sign');
+  await tap('button', 'Fill & sign');
   await page.tell('markupChanged', { markup, step: 'typing' });
 
   await killPage();

@@ -1,13 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
+import { find, SLOW, tap } from '../../../testing/on-screen';
 import { disk, Paths } from '../../../testing/stand-ins/expo-file-system';
 import { otherApps } from '../../../testing/stand-ins/other-apps';
 import { TOOLS } from '../tools/tools';
-
-const SLOW = { timeout: 60_000 };
-const find = (role, name) => screen.findByRole(role, { name }, SLOW);
-const tap = async (role, name) => fireEvent.press(await find(role, name));
 
 test('every screen renders, and a file from another app is copied in once and opens', async () => {
   renderRouter('./src/app');

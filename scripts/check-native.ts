@@ -5,6 +5,7 @@ import { basename, join, resolve } from 'node:path';
 import type { Licences } from '#contract/licences';
 import { scratchFolder } from '#testing/scratch';
 import { runExpo } from './expo';
+import { exportNative } from './export-native';
 import { filesUnder } from './files-under';
 
 const ALL_FILES = 'MANAGE_EXTERNAL_STORAGE';
@@ -47,25 +48,8 @@ function checkModules(platform: string, sourceMap: string): void {
 }
 
 function checkBundles(): void {
-  const output = scratchFolder();
-  // Hermes's compiler comes for Linux only on x64.
-  const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
-  runExpo([
-    'export',
-    '--platform',
-    'android',
-    '--platform',
-    'ios',
-    '--output-dir',
-    output,
-    '--source-maps',
-    ...bytecode,
-  ]);
-  const { fileMetadata } = JSON.parse(read(join(output, 'metadata.json'))) as {
-    fileMetadata: Record<string, { bundle: string; assets: { path: string }[] }>;
-  };
-  for (const [platform, { bundle, assets }] of Object.entries(fileMetadata)) {
-    const shipped = assets.map(({ path }) => readFileSync(join(output, path)));
+  for (const { platform, code, assets } of exportNative()) {
+    const shipped = assets.map((path) => readFileSync(path));
     for (const file of filesUnder('app/assets/generated').filter((path) => /\.(html|bin)$/.test(path))) {
       const bytes = readFileSync(file);
       assert(
@@ -73,12 +57,7 @@ function checkBundles(): void {
         `${basename(file)} is not in the ${platform} bundle`,
       );
     }
-    checkModules(platform, join(output, `${bundle}.map`));
-    const megabytes = (parts: Uint8Array[]): string =>
-      (parts.reduce((sum, { length }) => sum + length, 0) / 1e6).toFixed(1);
-    console.log(
-      `${platform}: ${megabytes([readFileSync(join(output, bundle))])} MB of code, ${megabytes(shipped)} MB of assets`,
-    );
+    checkModules(platform, `${code}.map`);
   }
 }
 

@@ -4,6 +4,9 @@ import { Reader } from './support/reader';
 import { expect, test } from './support/test';
 import { doubleTap } from './support/touch';
 
+// The other browser tests ask for reduced motion; here sheets, bars and zooms really move.
+test.use({ contextOptions: { reducedMotion: 'no-preference' } });
+
 const widthOf = async (reader: Reader, page: number) => (await reader.sheet(page).boundingBox())!.width;
 
 test('acceptance check 3: search', async ({ app }) => {

@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { create } from 'zustand';
@@ -66,13 +67,21 @@ function NoticeView({ message, isError, action }: Notice): ReactNode {
 
 const config: ToastConfig = { notice: ({ props, isVisible }) => isVisible && <NoticeView {...props} /> };
 
+const AT_ONCE = { type: 'timing', duration: 0 } as const;
+
 /** The height of what stands at the foot of the screen in front. */
 export const useFootHeight = create<number>(() => 0);
 
 export function ToastHost(): ReactNode {
   const foot = Math.max(TAB_BAR.height, useFootHeight());
+  const animationConfig = useReducedMotion() ? AT_ONCE : undefined;
   return (
-    <Toast config={config} position="bottom" bottomOffset={useSafeAreaInsets().bottom + foot + space.m} />
+    <Toast
+      config={config}
+      animationConfig={animationConfig}
+      position="bottom"
+      bottomOffset={useSafeAreaInsets().bottom + foot + space.m}
+    />
   );
 }
 

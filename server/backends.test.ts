@@ -74,6 +74,19 @@ describe.each(['Redis with a separate worker', 'embedded PGlite'])('on %s', (bac
     await expect.poll(() => storedIn(server.data, 'work')).toEqual([]);
   });
 
+  test('a job that made way gets the next long job’s place, ahead of newer ones', async () => {
+    const [first, displaced] = [await startSlowJob(), await startSlowJob()];
+    const fileKey = await api.upload(slow);
+    const newer = [];
+    while (newer.length < 4) newer.push(await api.startJob(fileKey));
+    await api.until(displaced, ['queued']);
+    await api.send('DELETE', `/jobs/${first}`);
+    await api.until(displaced, ['processing']);
+    expect((await api.status(newer.at(-1))).state).toBe('queued');
+    for (const id of [displaced, ...newer]) await api.send('DELETE', `/jobs/${id}`);
+    await expect.poll(() => storedIn(server.data, 'work')).toEqual([]);
+  });
+
   test('a second server on the same folder is refused', async () => {
     await expect(startServer([], server.data)).rejects.toThrow('Another server is using this data folder');
   });

@@ -20,6 +20,7 @@ const LONG_AFTER_MS = 2_000;
 const LONG_ABOVE_BYTES = 10 * 2 ** 20;
 /** BullMQ takes an entry with any priority after those with none, and does not count it as waiting. */
 const AFTER_NEW_JOBS = { priority: 1 };
+const BEFORE_NEW_JOBS = { priority: 0, lifo: true };
 const SHUTDOWN_GRACE_MS = 5_000;
 
 const failure = (code: Outcome['code'], error: string): Outcome => ({ state: 'failed', code, error });
@@ -71,9 +72,13 @@ export class JobWorker {
     }
 
     const started = Date.now();
-    this.#places.take(id);
-    if (entry.priority > 0) this.#places.markLong(id);
-    const outcome = await this.#settle(id, order).finally(() => this.#places.release(id));
+    let wasLong = false;
+    this.#places.take(id, entry.timestamp);
+    if (entry.attemptsStarted > 1) this.#places.markLong(id);
+    const outcome = await this.#settle(id, order).finally(() => {
+      wasLong = this.#places.isLong(id);
+      this.#places.release(id);
+    });
     if (!outcome) {
       await jobs.recordAttempt(id, { state: 'queued', progress: 0 });
       await entry.changePriority(AFTER_NEW_JOBS);
@@ -90,6 +95,15 @@ export class JobWorker {
       { kind: order.kind, state: standing?.state, code: standing?.code, ms: Date.now() - started },
       'job',
     );
+    if (wasLong) await this.#recallOldest();
+  }
+
+  /** A long job's place goes to the oldest that made way, which new jobs would otherwise keep out for ever. */
+  async #recallOldest(): Promise<void> {
+    const [oldest] = (await this.services.queues.jobs.getPrioritized()).sort(
+      (a, b) => a.timestamp - b.timestamp,
+    );
+    await oldest?.changePriority(BEFORE_NEW_JOBS);
   }
 
   /** Resolves to nothing if the job is to wait in the queue again. */

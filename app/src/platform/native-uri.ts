@@ -1,7 +1,6 @@
 import { Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { isOwn, type OwnArea, splitOwn } from '@/storage/own-uri';
-import { buildSettings } from './build-settings';
 
 function areaUri(area: OwnArea): string {
   if (area === 'cache') return Paths.cache.uri;
@@ -18,10 +17,6 @@ export function nativeUri(uri: string): string {
   const { area, path } = splitOwn(uri);
   return areaUri(area) + path;
 }
-
-/** A file that this app offered to another, by the address that `File.contentUri` gave it. */
-export const isOurOwnOffer = (uri: string): boolean =>
-  uri.startsWith(`content://${buildSettings.androidPackage}.FileSystemFileProvider/`);
 
 /** Only this provider's document ids are paths, and only it can be read by ranges. */
 const DEVICE_STORAGE_PROVIDER = 'content://com.android.externalstorage.documents/';

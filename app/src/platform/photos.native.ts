@@ -2,10 +2,12 @@ import { Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { CodedError } from '#contract/errors';
+import { newDraftUri } from '@/storage/drafts';
 import { isOwn } from '@/storage/own-uri';
 import { files } from './files';
 import { nativeUri } from './native-uri';
 import type { Photos } from './photos.types';
+import type { IncomingFile } from './pick-files';
 
 const JPEG_QUALITY = 0.92;
 const HEIF_MARK = { position: 4, text: 'ftyp' };
@@ -18,6 +20,18 @@ async function saveAsJpeg(uri: string): Promise<string> {
     .saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })
     .finally(() => image.release());
   return saved.uri;
+}
+
+async function withoutHeif(file: IncomingFile): Promise<IncomingFile> {
+  const mark = await files.readBytes(file.uri, HEIF_MARK.position, HEIF_MARK.text.length);
+  if (String.fromCharCode(...mark) !== HEIF_MARK.text) return file;
+  try {
+    return { ...file, uri: await saveAsJpeg(nativeUri(file.uri)) };
+  } catch (cause) {
+    throw new CodedError('unsupported-image', `${file.name}: This image cannot be read on this phone`, {
+      cause,
+    });
+  }
 }
 
 export const photos: Photos = {
@@ -36,15 +50,13 @@ export const photos: Photos = {
   },
 
   async makeReadable(file) {
-    const mark = await files.readBytes(file.uri, HEIF_MARK.position, HEIF_MARK.text.length);
-    if (String.fromCharCode(...mark) !== HEIF_MARK.text) return file;
-    try {
-      return { ...file, uri: await saveAsJpeg(nativeUri(file.uri)) };
-    } catch (cause) {
-      throw new CodedError('unsupported-image', `${file.name}: This image cannot be read on this phone`, {
-        cause,
-      });
-    }
+    if (!file.uri.startsWith('content:')) return withoutHeif(file);
+    // Android's picker gives an address that cannot be read by ranges.
+    const copy = { ...file, uri: newDraftUri() };
+    await files.copy(file.uri, copy.uri);
+    const readable = await withoutHeif(copy);
+    if (readable !== copy) await files.remove(copy.uri);
+    return readable;
   },
 
   async release({ uri }) {

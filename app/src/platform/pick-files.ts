@@ -10,10 +10,11 @@ export interface IncomingFile {
   name: string;
 }
 
-/** iOS has made a copy that is ours to take; Android gives an address that cannot be read by ranges. */
-async function intoDraft(uri: string): Promise<string> {
+/** iOS has made a copy that is ours to take. Android's address is copied by whoever can show the progress. */
+async function takeOver(uri: string): Promise<string> {
+  if (Platform.OS !== 'ios') return uri;
   const draftUri = newDraftUri();
-  await (Platform.OS === 'ios' ? files.move(uri, draftUri) : files.copy(uri, draftUri));
+  await files.move(uri, draftUri);
   return draftUri;
 }
 
@@ -24,7 +25,7 @@ export async function pickFiles(mimeTypes: string[], { multiple = true } = {}): 
   const picked: IncomingFile[] = [];
   for (const { uri, name, file: blob } of (await getDocumentAsync(options)).assets ?? []) {
     if (blob) pickedBlobs.set(uri, blob);
-    picked.push({ name, uri: blob ? uri : await intoDraft(uri) });
+    picked.push({ name, uri: await takeOver(uri) });
   }
   return picked;
 }

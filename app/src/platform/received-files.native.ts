@@ -1,17 +1,15 @@
-import { File } from 'expo-file-system';
 import { clearInitialURL, getLinkingURL } from 'expo-linking';
 import { clearSharedPayloads, getSharedPayloads } from 'expo-sharing';
 import { AppState, Linking, Platform } from 'react-native';
 import { errorCodeOf } from '#contract/errors';
 import { newDraftUri } from '@/storage/drafts';
 import { files } from './files';
-import { isOurOwnOffer } from './native-uri';
 import type { IncomingFile } from './pick-files';
 import { providedName } from './provided-name';
 import type { Delivery, OnFilesReceived } from './received-files.types';
 import { isFileUrl } from './received-url';
 import { reportError } from './report-error';
-import { sharing } from './sharing';
+import { offers, sharing } from './sharing.native';
 
 /** Never into a folder: the library would then use the other app's name for the file as a path, unchecked. */
 async function copyIn(url: string): Promise<IncomingFile> {
@@ -69,10 +67,10 @@ async function takeWaiting(receive: (delivery: Delivery) => void): Promise<void>
   const url = getLinkingURL();
   if (!url || !isFileUrl(url)) return;
   clearInitialURL();
-  if (!isOurOwnOffer(url)) return receive(() => takeOpened(url));
+  const offered = offers.get(url);
+  if (!offered) return receive(() => takeOpened(url));
   // "Open with" comes straight back where this app is the default, so the other apps are offered instead.
-  const { name, type } = new File(url);
-  await sharing.sendFiles([{ uri: url, name, mediaType: type }]);
+  await sharing.sendFiles([offered]);
 }
 
 export const onFilesReceived: OnFilesReceived = (receive) => {

@@ -24,6 +24,9 @@ async function copyFor({ uri, name }: OutgoingFile): Promise<string> {
   return nativeUri(copy);
 }
 
+/** What "Open with" has offered, by the address that the other app was given. */
+export const offers = new Map<string, OutgoingFile>();
+
 export const sharing: Sharing = {
   async sendFiles(outgoing) {
     const urls: string[] = [];
@@ -41,6 +44,7 @@ export const sharing: Sharing = {
   async openWith(outgoing) {
     if (Platform.OS === 'ios') return sharing.sendFiles([outgoing]);
     const data = new File(await copyFor(outgoing)).contentUri;
+    offers.set(data, outgoing);
     try {
       await startActivityAsync('android.intent.action.VIEW', {
         data,

@@ -6,6 +6,7 @@ import SystemShare from 'react-native-share';
 import { disk, File, Paths, SHARED } from '../../testing/stand-ins/expo-file-system';
 import { otherApps } from '../../testing/stand-ins/other-apps';
 import { files } from './files';
+import { photos } from './photos';
 import { pickFiles } from './pick-files';
 import { onFilesReceived } from './received-files';
 import { sharing } from './sharing';
@@ -90,7 +91,8 @@ test('a file whose grant has ended says what to do', async () => {
 test('a picked file can be read by ranges, and is not copied by the picker', async () => {
   const uri = offered('Picked.pdf', 'picked');
   getDocumentAsync.mockResolvedValueOnce({ assets: [{ uri, name: 'Picked.pdf' }] });
-  expect(await described(await pickFiles(['application/pdf']))).toEqual(['Picked.pdf: picked']);
+  const [picked] = await pickFiles(['application/pdf']);
+  expect(await described([await photos.makeReadable(picked)])).toEqual(['Picked.pdf: picked']);
   expect(getDocumentAsync.mock.lastCall[0].copyToCacheDirectory).toBe(false);
   expect(new File(uri).exists).toBe(Platform.OS === 'android');
 });
@@ -112,5 +114,13 @@ if (Platform.OS === 'android') {
       url: expect.stringMatching(/\/Lease\.pdf$/),
       excludedActivityTypes: ['app'],
     });
+  });
+
+  test('an address under our own provider that we never offered is not passed on', async () => {
+    await sharing.openWith(deviceFile('Lease.pdf', 'application/pdf'));
+    const guessed = startActivityAsync.mock.lastCall[1].data.replace('Lease.pdf', 'library.db');
+    SystemShare.open.mockClear();
+    await expect(arrivals(() => otherApps.open(guessed))).rejects.toThrow('can no longer be read');
+    expect(SystemShare.open).not.toHaveBeenCalled();
   });
 }

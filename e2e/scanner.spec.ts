@@ -24,10 +24,19 @@ async function save(app: App, ...choices: string[]) {
   await expect(app.control('dialog', 'Saved')).toBeVisible();
 }
 
+/** How many photos are stored, or have a thumbnail or a sheet. */
 const storedPhotos = (app: App) =>
   app.page.evaluate(async () => {
-    const own = await (await navigator.storage.getDirectory()).getDirectoryHandle('private');
-    return (await Array.fromAsync((await own.getDirectoryHandle('scan', { create: true })).keys())).length;
+    const root = await navigator.storage.getDirectory();
+    const ids = new Set();
+    for (const area of ['private', 'cache']) {
+      const folder = await (await root.getDirectoryHandle(area, { create: true })).getDirectoryHandle(
+        'scan',
+        { create: true },
+      );
+      for await (const name of folder.keys()) ids.add(name.split('_')[0]);
+    }
+    return ids.size;
   });
 
 test('acceptance check 5: scan to PDF', async ({ app, camera }) => {
@@ -59,7 +68,7 @@ test('acceptance check 5: scan to PDF', async ({ app, camera }) => {
   ]);
   // Each is the sheet, not the photo, and the first lies on its side.
   expect(pdf.sizes().map(([width, height]) => Math.round((10 * width) / height))).toEqual([14, 7, 7]);
-  expect(await storedPhotos(app)).toBe(0);
+  await expect.poll(() => storedPhotos(app)).toBe(0);
 });
 
 testInWholeChromium('acceptance check 6: camera denied', async ({ app, context }) => {
@@ -137,13 +146,14 @@ test('a dragged corner changes the crop, Reset undoes it, and pages save as JPEG
 test('a card’s two sides share a page, and removing or discarding deletes the photos', async ({ app }) => {
   await app.tap('Scan');
   await app.pick('Import photos', { 'a.jpg': await photo('Apple'), 'b.jpg': await photo('Banana') });
+  await expect(app.page.getByTestId('scan-thumbnail').locator('img')).toHaveCount(2);
   await app.tap('Remove page 2');
   await app.confirm('Remove');
   await expect.poll(() => storedPhotos(app)).toBe(1);
   await app.tap('Discard');
   await app.confirm('Discard');
   await expect(app.text('No PDFs yet')).toBeVisible();
-  expect(await storedPhotos(app)).toBe(0);
+  await expect.poll(() => storedPhotos(app)).toBe(0);
 
   await app.tap('Scan');
   await app.control('switch', /^Card/).tap();

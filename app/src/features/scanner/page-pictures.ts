@@ -1,9 +1,9 @@
 import { errorCodeOf } from '#contract/errors';
 import type { ScanPage } from '@/db/scan-tables';
 import { files } from '@/platform/files';
-import { childUri } from '@/storage/own-uri';
 import { withWorkbench } from '@/workbench/workbench';
-import { type PageEdit, recordDetection, removePage, THUMBNAILS } from './scan-session';
+import { photoIdOf, pictureUri, storePicture } from './scan-files';
+import { type PageEdit, recordDetection, removePage } from './scan-session';
 
 /** Sharp at three pixels a point in the strip. */
 const THUMBNAIL_EDGE = 280;
@@ -23,11 +23,11 @@ export const photoOf = ({ imageUri, order }: ScanPage): { uri: string; name: str
 /** Differs whenever the page would look different. */
 export function editName(imageUri: string, { crop, rotation, filter }: PageEdit): string {
   const corners = crop?.flat().map((fraction) => Math.round(fraction * 10_000)) ?? [];
-  return [imageUri.split('/').at(-1), rotation, filter, ...corners].join('_');
+  return [photoIdOf(imageUri), rotation, filter, ...corners].join('_');
 }
 
 const thumbnailUri = (imageUri: string, edit: PageEdit): string =>
-  childUri(THUMBNAILS, `${editName(imageUri, edit)}.jpg`);
+  pictureUri(`${editName(imageUri, edit)}.jpg`);
 
 const detecting = new Map<string, Promise<void>>();
 
@@ -42,7 +42,9 @@ async function detect(page: ScanPage): Promise<void> {
         filter,
         maxEdge: THUMBNAIL_EDGE,
       });
-      await files.move(uriOf(image), thumbnailUri(imageUri, { crop: corners, rotation: 0, filter }));
+      await storePicture(uriOf(image), thumbnailUri(imageUri, { crop: corners, rotation: 0, filter }), [
+        imageUri,
+      ]);
       await recordDetection(imageUri, corners);
     });
   } catch (error) {
@@ -85,6 +87,6 @@ export async function thumbnailOf(page: ScanPage, signal: AbortSignal): Promise<
   if (!page.isDetected) return ensureDetected(page).then(() => null);
   const uri = thumbnailUri(page.imageUri, page);
   if (!(await files.stat(uri)))
-    await files.move((await drawPage(page, page, signal, THUMBNAIL_EDGE)).uri, uri);
+    await storePicture((await drawPage(page, page, signal, THUMBNAIL_EDGE)).uri, uri, [page.imageUri]);
   return uri;
 }

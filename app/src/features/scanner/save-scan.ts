@@ -25,7 +25,7 @@ async function expectedSize(choices: SaveChoices, signal: AbortSignal): Promise<
   let total = 0;
   for (const filter of new Set(sheets.map(({ pages }) => pages[0]?.filter))) {
     const alike = sheets.filter(({ pages }) => pages[0]?.filter === filter);
-    for (const sheet of alike.slice(0, 1)) await makeSheet(sheet, 'background', signal);
+    for (const sheet of alike.slice(0, 1)) await makeSheet(sheet, 'quick', signal);
     const made = (await Promise.all(alike.map(({ uri }) => files.stat(uri)))).filter((info) => info !== null);
     total += (alike.length * made.reduce((sum, { size }) => sum + size, 0)) / made.length;
   }

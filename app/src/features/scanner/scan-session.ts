@@ -8,7 +8,7 @@ import { queryClient } from '@/db/query-client';
 import { type ScanPage, type ScanSession, scanPages, scanSessions } from '@/db/scan-tables';
 import { files } from '@/platform/files';
 import { newId } from '@/storage/new-id';
-import { childUri, ownFolder } from '@/storage/own-uri';
+import { deleteAllPhotos, deletePhoto, newPhotoUri } from './scan-files';
 
 export interface OpenScan {
   session: ScanSession | null;
@@ -17,9 +17,6 @@ export interface OpenScan {
 export type PageEdit = Pick<ScanPage, 'crop' | 'rotation' | 'filter'>;
 
 const SCAN_KEY = ['scan'];
-/** Only one session is ever open, so these two folders are its own. */
-const PHOTOS = ownFolder('private', 'scan');
-export const THUMBNAILS = ownFolder('cache', 'scan');
 
 export async function readOpenScan(): Promise<OpenScan> {
   const [session] = await db.select().from(scanSessions).where(eq(scanSessions.status, 'open'));
@@ -66,7 +63,7 @@ export function addPhoto(uri: string, retakenId?: string): Promise<void> {
     if (!retaken && pages.length >= MAX_SCAN_PAGES) {
       throw new CodedError('too-large', `A scan holds at most ${MAX_SCAN_PAGES} pages`);
     }
-    const imageUri = childUri(PHOTOS, newId());
+    const imageUri = newPhotoUri();
     const photo = { imageUri, rotation: 0, crop: null, isDetected: false, detectedCrop: null } as const;
     try {
       await files.copy(uri, imageUri);
@@ -80,7 +77,7 @@ export function addPhoto(uri: string, retakenId?: string): Promise<void> {
       await files.remove(imageUri);
       throw error;
     }
-    if (retaken) await files.remove(retaken.imageUri);
+    if (retaken) await deletePhoto(retaken.imageUri);
   });
 }
 
@@ -111,7 +108,7 @@ export function removePage({ id, imageUri }: ScanPage): Promise<void> {
       db.delete(scanPages).where(eq(scanPages.id, id)),
       ...renumbering(pages.filter((page) => page.id !== id)),
     ]);
-    await files.remove(imageUri);
+    await deletePhoto(imageUri);
   });
 }
 
@@ -130,7 +127,6 @@ export function closeSession(status: 'saved' | 'discarded'): Promise<void> {
       db.delete(scanPages).where(eq(scanPages.sessionId, session.id)),
       db.update(scanSessions).set({ status }).where(eq(scanSessions.id, session.id)),
     ]);
-    await files.remove(PHOTOS);
-    await files.remove(THUMBNAILS);
+    await deleteAllPhotos();
   });
 }

@@ -1,14 +1,14 @@
 import PQueue from 'p-queue';
 import { CodedError } from '#contract/errors';
 import type { ScanPage } from '@/db/scan-tables';
-import { files } from '@/platform/files';
 import { reportError } from '@/platform/report-error';
-import { childUri } from '@/storage/own-uri';
 import { type Urgency, withWorkbench } from '@/workbench/workbench';
+import { useOcr } from '../ocr/ocr-queue';
 import { PAPERS } from '../save/save-files';
 import type { SaveChoices } from '../save/save-output-screen';
 import { editName, photoOf } from './page-pictures';
-import { type OpenScan, readOpenScan, THUMBNAILS } from './scan-session';
+import { allExist, pictureUri, storePicture } from './scan-files';
+import { type OpenScan, readOpenScan } from './scan-session';
 
 /** One page of the saved scan, as a file of its own. Its address changes with anything that it shows. */
 export interface Sheet extends SaveChoices {
@@ -25,18 +25,15 @@ export function sheetsOf({ session, pages }: OpenScan, choices: SaveChoices): Sh
     const name = [...shown.map((page) => editName(page.imageUri, page)), perSheet, choices.pageSize].join(
       '_',
     );
-    return { ...choices, cards, pages: shown, uri: childUri(THUMBNAILS, `${name}.${choices.format}`) };
+    return { ...choices, cards, pages: shown, uri: pictureUri(`${name}.${choices.format}`) };
   });
 }
 
-const isPresent = async (uri: string): Promise<boolean> => (await files.stat(uri)) !== null;
-
-const hasPhotos = async ({ pages }: Sheet): Promise<boolean> =>
-  (await Promise.all(pages.map(({ imageUri }) => isPresent(imageUri)))).every(Boolean);
+const photosOf = ({ pages }: Sheet): string[] => pages.map(({ imageUri }) => imageUri);
 
 async function draw(sheet: Sheet, urgency: Urgency, signal?: AbortSignal): Promise<void> {
   const { uri, cards, format, pageSize } = sheet;
-  if (await isPresent(uri)) return;
+  if (await allExist([uri])) return;
   await withWorkbench({ urgency, signal }, async ({ call, lend, uriOf }) => {
     const pages = await Promise.all(
       sheet.pages.map(async (page) => ({
@@ -46,13 +43,9 @@ async function draw(sheet: Sheet, urgency: Urgency, signal?: AbortSignal): Promi
         filter: page.filter,
       })),
     );
-    await files.move(
-      uriOf(await call('exportSheet', { pages, cards, format, paper: PAPERS[pageSize] })),
-      uri,
-    );
+    const made = await call('exportSheet', { pages, cards, format, paper: PAPERS[pageSize] });
+    await storePicture(uriOf(made), uri, photosOf(sheet));
   });
-  // The scan may have been discarded meanwhile, and nothing of it is to stay.
-  if (!(await hasPhotos(sheet))) await files.remove(uri);
 }
 
 /** One at a time, since each holds a whole photo. */
@@ -71,13 +64,14 @@ let preparing = Promise.resolve();
 
 /** Reads the scan afresh for each sheet, since the user goes on shooting and editing. */
 async function makeMissing(): Promise<void> {
-  const choices = wanted;
+  // Behind another document's OCR, a sheet would keep its turn while it waits, and hold up Save.
+  const choices = Object.values(useOcr.getState()).some(Boolean) ? undefined : wanted;
   for (const sheet of choices ? sheetsOf(await readOpenScan(), choices) : []) {
-    if (sheet.pages.some(({ isDetected }) => !isDetected) || (await isPresent(sheet.uri))) continue;
+    if (sheet.pages.some(({ isDetected }) => !isDetected) || (await allExist([sheet.uri]))) continue;
     await makeSheet(sheet, 'background').catch(async (error: unknown) => {
-      if (await hasPhotos(sheet)) throw error;
+      if (await allExist(photosOf(sheet))) throw error;
     });
-    return (await isPresent(sheet.uri)) ? makeMissing() : undefined;
+    return (await allExist([sheet.uri])) ? makeMissing() : undefined;
   }
 }
 

@@ -6,6 +6,7 @@ import { Row, type RowProps } from './row';
 import { openSheet, type SheetHeading } from './sheet';
 import { Text } from './text';
 import { TextField } from './text-field';
+import { space } from './theme';
 
 interface Question {
   title: string;
@@ -23,7 +24,7 @@ export async function confirm({
   const answer = await openSheet<boolean>({ title }, (close) => (
     <>
       {message && <Text colour="muted">{message}</Text>}
-      <ButtonRow>
+      <ButtonRow style={{ marginTop: space.s }}>
         <Button label={action} kind={danger ? 'danger' : 'primary'} onPress={() => close(true)} />
         <Button label="Cancel" kind="secondary" onPress={() => close(false)} />
       </ButtonRow>

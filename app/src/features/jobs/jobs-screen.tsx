@@ -5,6 +5,7 @@ import { FlatList } from 'react-native';
 import { Button } from '@/ui/button';
 import { EmptyState, Loading } from '@/ui/empty-state';
 import { Screen } from '@/ui/screen';
+import { space } from '@/ui/theme';
 import { isActive, useJobs } from './job-records';
 import { JobRow } from './job-row';
 import { removeJob } from './job-runner';
@@ -41,7 +42,7 @@ export function JobsScreen(): ReactNode {
         data={jobs}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <JobRow job={item} />}
-        contentContainerStyle={{ flexGrow: 1 }}
+        contentContainerStyle={{ flexGrow: 1, paddingTop: space.s }}
         ListEmptyComponent={jobs ? <NoJobs /> : <Loading label="Loading jobs" />}
       />
     </Screen>

@@ -1,6 +1,7 @@
 import { and, desc, eq, notInArray } from 'drizzle-orm';
 import { router } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
+import { View } from 'react-native';
 import type { CallContext } from '#contract/channel';
 import { CodedError } from '#contract/errors';
 import { LinkReply } from '#contract/http';
@@ -87,8 +88,9 @@ export async function sendLinks(documents: Document[]): Promise<void> {
     return;
   }
   const links = await withProgress('Uploading', (context) => makeLinks(serverUrl, documents, context));
-  const text = links.map(({ url }) => url).join('\n');
   const isOne = links.length === 1;
+  const named = links.map(({ url }, index) => ({ url, name: documents[index]?.name ?? '' }));
+  const text = named.map(({ name, url }) => (isOne ? url : `${name}\n${url}`)).join('\n\n');
   // A browser shares only straight after a tap, and the upload may have taken minutes.
   const heading = {
     title: isOne ? 'Your link is ready' : `Your ${countOf(links.length, 'link')} are ready`,
@@ -96,9 +98,14 @@ export async function sendLinks(documents: Document[]): Promise<void> {
   };
   await openSheet(heading, (close) => (
     <>
-      <Text selectable variant="label" colour="accent">
-        {text}
-      </Text>
+      {named.map(({ name, url }) => (
+        <View key={url}>
+          <Text numberOfLines={1}>{name}</Text>
+          <Text selectable variant="detail" colour="accent">
+            {url}
+          </Text>
+        </View>
+      ))}
       <Text variant="detail" colour="muted">
         Anyone with a link can download its file. Revoke it any time in Settings, under “What left this
         phone”.

@@ -149,9 +149,11 @@ export function MergeScreen(): ReactNode {
           header={
             <>
               <Warnings inputs={inputs} />
-              <Text variant="detail" colour="muted">
-                Hold and drag to reorder.
-              </Text>
+              {inputs.length > 1 && (
+                <Text variant="detail" colour="muted">
+                  Hold and drag to reorder.
+                </Text>
+              )}
             </>
           }
           footer={

@@ -26,8 +26,12 @@ export interface TextRun {
 }
 
 /** A page's text. Offsets into it count one character for each line's end. */
+/** A glyph that stands for no letter comes as NUL, where SQLite would take the page's text to end. */
 export function textOf(runs: Pick<TextRun, 'text' | 'endsLine'>[]): string {
-  return runs.map(({ text, endsLine }) => (endsLine ? `${text}\n` : text)).join('');
+  return runs
+    .map(({ text, endsLine }) => (endsLine ? `${text}\n` : text))
+    .join('')
+    .replaceAll('\0', '\ufffd');
 }
 
 export function boxAround(points: readonly (readonly [number, number])[]): Box {

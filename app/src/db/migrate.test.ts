@@ -31,8 +31,9 @@ const rowsOf = async (sqlite, query) =>
 
 beforeAll(() => databaseFrom('library.db', RELEASED));
 
-test('a released library opens whole', async () => {
+test('a released library opens whole, with its texts due to be read again', async () => {
   const released = await databaseFrom('released', RELEASED);
+  await released.execAsync('UPDATE texts SET modified_at = -1');
   for (const [name] of await rowsOf(released, "SELECT name FROM sqlite_schema WHERE type = 'table'")) {
     const columns = await rowsOf(released, `SELECT name FROM pragma_table_info('${name}')`);
     const query = `SELECT "${columns.join('", "')}" FROM ${name}`;

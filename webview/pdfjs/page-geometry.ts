@@ -25,8 +25,10 @@ export interface TextRun {
   naturalLength: number;
 }
 
-/** A page's text. Offsets into it count one character for each line's end. */
-/** A glyph that stands for no letter comes as NUL, where SQLite would take the page's text to end. */
+/**
+ * A page's text. Offsets into it count one character for each line's end. A glyph that stands for no letter comes as
+ * NUL, which is replaced, since SQLite would take the text to end there.
+ */
 export function textOf(runs: Pick<TextRun, 'text' | 'endsLine'>[]): string {
   return runs
     .map(({ text, endsLine }) => (endsLine ? `${text}\n` : text))

@@ -1,5 +1,5 @@
 import { defineConfig } from 'vitest/config';
-import { scratchFolder } from './testing/scratch';
+import { scratchFolder } from './testing/scratch.ts';
 
 export default defineConfig({
   test: {

@@ -5,12 +5,16 @@ import { replyWith } from '#engine/thread-reply';
 import { diskSource } from './disk-file';
 import { nodeHost } from './node-host';
 import type { PageCall, PageThreadData } from './page-threads';
-import { tuneV8 } from './tune-v8';
+import { compileLess, growHeapsSlowly } from './tune-v8';
 
-tuneV8();
+/** A shorter document ends before its garbage has piled up. */
+const LONG_PAGES = 300;
+
+compileLess();
 const { path, name, password } = workerData as PageThreadData;
 // Calls wait in the port until the file is open. Heard earlier, none would be answered until all were done.
 const document = await openDocument(await diskSource(path, name), nodeHost, password);
+if (document.pageCount > LONG_PAGES) growHeapsSlowly();
 const service = pageServiceOf(document, nodeHost.codec);
 
 const answer = (call: PageCall): Promise<unknown> =>

@@ -3,8 +3,12 @@ import type { PageService } from '#engine/read/page-service';
 import { resultOf, type ThreadReply } from '#engine/thread-reply';
 import { packageFile } from './package-file';
 
-/** Enough for the reading thread to stay busy while a whole batch of pages is laid out. */
+/** Enough for the threads to stay busy while a whole batch of pages is laid out. */
 const READ_AHEAD = 32;
+/** Neighbouring pages share fonts, which a thread then loads once. */
+const PAGES_IN_A_RUN = 8;
+/** About how long each call takes. */
+const COSTS = { readPage: 1, paint: 4 };
 
 export interface PageThreadData {
   path: string;
@@ -23,6 +27,8 @@ class PageThread {
   readonly #worker: Worker;
   readonly #waiting = new Map<number, (reply: PageReply) => void>();
   #lastId = 0;
+  /** The cost of the calls that are not yet answered. */
+  backlog = 0;
   #failure?: PageReply;
 
   constructor(file: PageThreadData) {
@@ -34,15 +40,13 @@ class PageThread {
     });
   }
 
-  get backlog(): number {
-    return this.#waiting.size;
-  }
-
   async ask<Result>(call: PageCall): Promise<Result> {
     const id = ++this.#lastId;
+    this.backlog += COSTS[call.method];
     this.#worker.postMessage([id, call]);
     const reply = this.#failure ?? (await new Promise<PageReply>((settle) => this.#waiting.set(id, settle)));
     this.#waiting.delete(id);
+    this.backlog -= COSTS[call.method];
     return resultOf(reply) as Result;
   }
 
@@ -51,22 +55,20 @@ class PageThread {
   }
 }
 
-/**
- * One thread reads pages and another paints pictures, each with its own PDFium, while the caller lays out.
- * The reader paints too when it has less to do.
- */
+/** Two threads, each with its own PDFium, read pages and paint pictures while the caller lays out. */
 export async function startPageThreads(file: PageThreadData): Promise<PageService> {
-  const reader = new PageThread(file);
-  let painter: PageThread | undefined;
+  const [first, second] = [new PageThread(file), new PageThread(file)];
+  const lessBusy = (): PageThread => (second.backlog < first.backlog ? second : first);
+  let reader = first;
   return {
     readAhead: READ_AHEAD,
-    readPage: (...args) => reader.ask({ method: 'readPage', args }),
-    paint(...args) {
-      painter ??= new PageThread(file);
-      return (reader.backlog < painter.backlog ? reader : painter).ask({ method: 'paint', args });
+    readPage(index, options) {
+      if (index % PAGES_IN_A_RUN === 0) reader = lessBusy();
+      return reader.ask({ method: 'readPage', args: [index, options] });
     },
+    paint: (...args) => lessBusy().ask({ method: 'paint', args }),
     async close() {
-      await Promise.all([reader.close(), painter?.close()]);
+      await Promise.all([first.close(), second.close()]);
     },
   };
 }

@@ -28,6 +28,8 @@ interface ScreenProps {
   aside?: ReactNode;
   /** A button over the content's lower corner. */
   floating?: ReactNode;
+  /** The height of controls at the foot of the content itself, which toasts must not cover. */
+  controlsHeight?: number;
   /** Off for content that scrolls by itself; it then gets no margins either. */
   scrolls?: boolean;
   /** For content that makes use of a tablet's width. A tab always does. */
@@ -75,6 +77,7 @@ export function Screen({
   footer,
   aside,
   floating,
+  controlsHeight = floating ? FLOATING_BUTTON_SIZE + space.l : 0,
   scrolls = true,
   spreads = tab,
   children,
@@ -87,9 +90,7 @@ export function Screen({
   const hasFoot = Boolean(footer || aside);
   const hasLargeTitle = tab && !isLow;
   const frame = spreads ? spread : column;
-  useToastsAbove(
-    (hasTabBar ? TAB_BAR.height : 0) + (hasFoot ? footHeight : floating ? FLOATING_BUTTON_SIZE + space.l : 0),
-  );
+  useToastsAbove((hasTabBar ? TAB_BAR.height : 0) + (hasFoot ? footHeight : controlsHeight));
 
   const edges = {
     paddingTop: top,

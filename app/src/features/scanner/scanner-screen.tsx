@@ -37,6 +37,7 @@ function Scanner({ scan }: { scan: OpenScan }): ReactNode {
   const isFocused = useIsFocused();
   const { isLandscape } = useRoom();
   const [hasTorchOn, setTorchOn] = useState(false);
+  const [panelHeight, setPanelHeight] = useState(0);
   const retakenId = useRetake(({ pageId }) => pageId);
   useEffect(() => () => useRetake.setState({ pageId: undefined }), []);
   useEffect(() => {
@@ -53,6 +54,7 @@ function Scanner({ scan }: { scan: OpenScan }): ReactNode {
       title="Scan"
       scrolls={false}
       spreads
+      controlsHeight={isLandscape ? 0 : panelHeight}
       actions={
         <>
           <IconSwitch
@@ -86,7 +88,10 @@ function Scanner({ scan }: { scan: OpenScan }): ReactNode {
             <Viewfinder camera={camera} hasTorchOn={hasTorchOn} hint={hintFor(scan, retakenId)} />
           )}
         </View>
-        <View style={isLandscape && styles.panel}>
+        <View
+          style={isLandscape && styles.panel}
+          onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)}
+        >
           {pages.length > 0 && <PageStrip pages={pages} />}
           <View style={styles.controls}>
             <View style={styles.start}>

@@ -5,6 +5,7 @@ import { expect, test } from './support/test';
 for (const [colorScheme, width] of [
   ['light', 390],
   ['dark', 320],
+  ['light', 1180],
 ] as const) {
   test.describe(() => {
     test.use({ colorScheme, viewport: { width, height: 700 } });

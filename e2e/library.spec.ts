@@ -3,7 +3,7 @@ import { numberedPdf } from '#testing/reader-pdfs';
 import { grantDeviceFolder } from './support/device-folder';
 import { Reader } from './support/reader';
 import { expect, test } from './support/test';
-import { centreOf, putFingers } from './support/touch';
+import { centreOf, drag, putFingers } from './support/touch';
 
 test('acceptance check 1: empty start', async ({ app }) => {
   await expect(app.text('No PDFs yet')).toBeVisible();
@@ -62,6 +62,15 @@ test('picked PDFs get thumbnails, sort, filter and star, and survive a restart',
   await expect(app.names).toHaveText(['Résumé.pdf']);
   await app.tab('Outputs');
   await expect(app.text('No outputs yet')).toBeVisible();
+});
+
+test('a sheet closes when it is dragged down', async ({ app }) => {
+  await app.addPdfs({ 'Lease.pdf': await numberedPdf(1) });
+  await app.tap('More for Lease.pdf');
+  const sheet = app.control('dialog', 'Lease.pdf');
+  const grip = await centreOf(sheet.getByRole('heading'));
+  await drag(app.page, grip, { x: grip.x, y: grip.y + 200 });
+  await expect(sheet).toBeHidden();
 });
 
 test('a rename follows the name rules and keeps the file and its star', async ({ app }) => {

@@ -2,7 +2,7 @@ import { linkedPdf, numberedPdf } from '#testing/reader-pdfs';
 import { textPdf } from '#testing/text-pdf';
 import { Reader } from './support/reader';
 import { expect, test } from './support/test';
-import { doubleTap } from './support/touch';
+import { doubleTap, pressAndHold } from './support/touch';
 
 // The other browser tests ask for reduced motion; here sheets, bars and zooms really move.
 test.use({ contextOptions: { reducedMotion: 'no-preference' } });
@@ -120,7 +120,7 @@ test('links, contents, thumbnails and the fast scroller lead through a document 
   await expect(app.text('Contents')).toBeInViewport();
 });
 
-test('selected text is copied, an outside link opens once agreed to, and printing gets the file', async ({
+test('a held word is copied, an outside link opens once agreed to, and printing gets the file', async ({
   app,
   context,
 }) => {
@@ -128,9 +128,9 @@ test('selected text is copied, an outside link opens once agreed to, and printin
   await context.route('https://example.com/**', (route) => route.fulfill({ body: 'Terms' }));
   const letter = await Reader.open(app, 'Letter.pdf', await textPdf(['Enclosed please find']));
   await letter.expectSharp(1);
-  const { x, y } = await letter.pointOn(1, 90, 78);
   await expect(letter.sheet(1)).toContainText('Enclosed');
-  await app.page.mouse.dblclick(x, y);
+  const hasSelection = () => letter.sheet(1).evaluate(() => !getSelection().isCollapsed);
+  await pressAndHold(app.page, await letter.pointOn(1, 90, 78), hasSelection);
   await app.page.keyboard.press('Control+C');
   await expect.poll(() => app.page.evaluate(() => navigator.clipboard.readText())).toBe('Enclosed');
 

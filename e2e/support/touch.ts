@@ -70,3 +70,14 @@ export async function holdAndDrag(item: Locator, place: Locator) {
   await expect.poll(() => centreOf(place)).not.toEqual(destination);
   await finger.lift();
 }
+
+/** Until `hasEffect`. Only Chromium's own touch emulator turns a resting finger into a long press. */
+export async function pressAndHold(page: Page, { x, y }: Point, hasEffect: () => Promise<boolean>) {
+  const devtools = await page.context().newCDPSession(page);
+  const press = { x: Math.round(x), y: Math.round(y), button: 'left', clickCount: 1 } as const;
+  await devtools.send('Emulation.setEmitTouchEventsForMouse', { enabled: true, configuration: 'mobile' });
+  await devtools.send('Input.emulateTouchFromMouseEvent', { type: 'mousePressed', ...press });
+  await expect.poll(hasEffect).toBe(true);
+  await devtools.send('Input.emulateTouchFromMouseEvent', { type: 'mouseReleased', ...press });
+  await devtools.send('Emulation.setEmitTouchEventsForMouse', { enabled: false });
+}

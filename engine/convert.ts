@@ -109,6 +109,8 @@ async function convertDocument(
   });
   await office.finish(titleOf(document));
 
+  // Its threads hold memory that the check would add to.
+  await service.close();
   const { missing, incomplete, judged } = await check.run(await output.reopen(), office.mediaSpans);
   if (missing.length > Math.max(1, judged / 2)) {
     throw new EngineError(

@@ -9,7 +9,6 @@ import { Button } from '@/ui/button';
 import { Choice, type Option } from '@/ui/choice';
 import { countOf, formatSize } from '@/ui/format';
 import { Screen } from '@/ui/screen';
-import { useWarmWorkbench } from '@/workbench/use-warm-workbench';
 import type { Workbench } from '@/workbench/workbench';
 import { nameProblem } from '../library/file-names';
 import { PAGE_SIZE_OPTIONS } from '../settings/page-sizes';
@@ -61,7 +60,6 @@ export function SaveOutputScreen(): ReactNode {
 function SaveForm({ request }: { request: SaveRequest & { id: string } }): ReactNode {
   const { id, source, pageCount, expectedSize } = request;
   const [name, setName] = useState(request.name);
-  useWarmWorkbench();
   const [format, setFormat] = useState(defaultChoices().format);
   const [pageSize, setPageSize] = useState(defaultChoices().pageSize);
   const { data: bytes } = useQuery({
